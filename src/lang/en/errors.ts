@@ -1,0 +1,40 @@
+import type { ErrorName } from "@/types/errors";
+
+/** What went wrong and what to do. An error's detail, when it has one, is shown after this. */
+export const errors: Record<ErrorName, string> = {
+  NotAPdf: "This file could not be read as a PDF",
+  Incomplete:
+    "This file could not be read as a PDF: its end is missing. Download it again, or ask for a new copy.",
+  NoPages: "This file could not be read as a PDF: it has no pages.",
+  PageDamaged:
+    "This file could not be read as a PDF: a page is damaged, and a copy would lose it. Ask for a new copy.",
+  PasswordRequired: "This PDF needs its password to open.",
+  PasswordIncorrect: "Password incorrect",
+  CertificateProtected:
+    "This PDF is encrypted with a certificate, not a password. Open it in the program that holds the certificate and save an unprotected copy.",
+  UnknownProtection:
+    "This PDF is protected by a rights-management system that PDF Prep cannot open. Ask its sender for a copy without it.",
+  FileTooLarge: "This file is over the 300 MB limit. Split it into smaller files first.",
+  TooManyPages: "This PDF is over the limit of 10,000 pages. Split it into smaller files first.",
+  TooManyObjects:
+    "This PDF is over the limit of 250,000 internal objects. Split it, or print it to a new PDF first.",
+  NestedTooDeep: "This PDF is over the limit of 256 nested levels. Print it to a new PDF first.",
+  StreamTooLarge:
+    "A part of this PDF unpacks to more than the 256 MB limit. Print it to a new PDF first.",
+  DynamicXfa:
+    "This is a dynamic XFA form: its real pages exist only in Adobe Reader, and this copy would lose them. Print it to PDF from Adobe Reader, then choose that file.",
+  Portfolio:
+    "This is a PDF portfolio: its documents are attachments, and this copy would lose them. Take the files out in Adobe Reader, then choose each one.",
+  RasterizeNotAllowed:
+    "A page is damaged and cannot be copied as it is. Turn on “Rasterize if needed” to keep what can be seen of it as a picture.",
+  SignatureWarningRequired:
+    "This PDF is signed, and the signatures will not be valid in a copy. Accept the signature warning to go on.",
+  NotEnoughStorage: "Not enough storage",
+  FileMissing: "The file is no longer there. Choose it again.",
+  FileAccessFailed: "The file could not be read or written.",
+  RasterizerFailed: "A page could not be turned into a picture. Best Quality needs no pictures.",
+  OutputInvalid: "The copy failed its final check and was deleted. Your original is unchanged.",
+  Interrupted: "The app was closed before this job finished. Your original is unchanged.",
+  Cancelled: "Cancelled. No file was made.",
+  Unexpected: "Something went wrong. Your original is unchanged.",
+};

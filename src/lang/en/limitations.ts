@@ -1,0 +1,28 @@
+import type { Limitation } from "@/types/vocabulary";
+
+export const limitations: Record<Limitation, string> = {
+  textLost: "Text is no longer selectable or searchable",
+  linksLost: "Links no longer work",
+  formsLost: "Form fields can no longer be filled in",
+  annotationsLost: "Annotations can no longer be edited or opened",
+  accessibilityLost: "Accessibility data for screen readers is lost",
+  signaturesLost: "Digital signatures are no longer valid",
+  signaturesRemoved: "Digital signatures were removed, since no copy can keep them valid",
+  usageRightsRemoved: "Adobe Reader’s extended usage rights were removed",
+  protectionRemoved: "The copy has no password, restrictions or encryption",
+  fieldsFlattened: "Form fields are now part of the page and cannot be filled in",
+  markupsFlattened: "Markups are now part of the page and cannot be edited",
+  commentsLost: "Comments inside notes and markups are lost",
+  xfaRemoved: "The form’s hidden XFA copy was removed",
+  attachmentsRemoved: "Attached files were removed",
+  scriptsRemoved: "Scripts and launch actions were removed",
+  notRedaction: "This is not redaction: whatever is on the pages is still there",
+  passwordKept: "The copy opens with the same password",
+  restrictionsKept: "The copy keeps the original’s encryption and restrictions",
+  fieldsKept: "The copy still has form fields",
+  activeContentKept: "The copy still has scripts or attached files",
+  someStayLive:
+    "Some fields or annotations could not become part of the page, and stay as they were",
+  pagesKeptForFonts:
+    "Pages whose font is not in the file stay as text: a picture could show the wrong letters",
+};

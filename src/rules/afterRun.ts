@@ -1,0 +1,38 @@
+/** What to say of a finished copy, and what can be done with it next. */
+import type { WrittenCopy } from "@/types/engine";
+import { type Limitation, LIMITATIONS, REMOVALS } from "@/types/vocabulary";
+import { exceeds, type SizeLimits } from "./sizes";
+
+/** A copy of a copy lacks whatever its parent lost. */
+export function withInheritedLosses(
+  copy: WrittenCopy,
+  parent: Pick<WrittenCopy, "rasterized" | "limitations">,
+): WrittenCopy {
+  const inherited = REMOVALS.filter((loss) => parent.limitations.includes(loss));
+  const all = new Set<Limitation>([...copy.limitations, ...inherited]);
+  return {
+    ...copy,
+    rasterized: copy.rasterized || parent.rasterized,
+    limitations: LIMITATIONS.filter((limitation) => all.has(limitation)),
+  };
+}
+
+export function offersCompression(copy: WrittenCopy, limits: SizeLimits): boolean {
+  return exceeds(copy.sizeBytes, limits.emailLimitMB);
+}
+
+/** No picture of a picture: after a job that rasterized, compress starts from that job's source. */
+export function compressesFromSource(copy: WrittenCopy): boolean {
+  return copy.picturePageCount > 0;
+}
+
+const BLOCKING = ["passwordKept", "restrictionsKept", "fieldsKept", "activeContentKept"] as const;
+export type UploadBlocker = (typeof BLOCKING)[number] | "overUploadLimit";
+
+/** What a signing portal may still refuse in a signing-ready copy. */
+export function uploadBlockers(copy: WrittenCopy, limits: SizeLimits): UploadBlocker[] {
+  const blockers: UploadBlocker[] = BLOCKING.filter((kept) => copy.limitations.includes(kept));
+  return exceeds(copy.sizeBytes, limits.uploadLimitMB)
+    ? [...blockers, "overUploadLimit"]
+    : blockers;
+}

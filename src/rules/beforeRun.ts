@@ -1,0 +1,51 @@
+/** What a run will do to a file, and whether it may start. Options shows it; the engine obeys it. */
+import type { Inspection } from "@/types/engine";
+import type { ErrorName } from "@/types/errors";
+import type { JobOptions } from "@/types/records";
+import type { Shell, Workflow } from "@/types/vocabulary";
+import { PRESET_RULES } from "./presets";
+
+export interface Plan {
+  workflow: Workflow;
+  options: JobOptions;
+}
+
+export function mayRasterize({ workflow, options }: Plan): boolean {
+  if (workflow === "correction") return options.allowRasterize;
+  return (
+    workflow === "compress" &&
+    options.preset !== null &&
+    PRESET_RULES[options.preset].picture !== null
+  );
+}
+
+export type ProtectionFate =
+  "unprotected" | "passwordKept" | "restrictionsKept" | "protectionRemoved";
+
+export function protectionFate(
+  file: Pick<Inspection, "isEncrypted" | "needsOpenPassword">,
+  { workflow, options }: Plan,
+): ProtectionFate {
+  if (!file.isEncrypted) return "unprotected";
+  if (workflow === "correction") return "protectionRemoved";
+  if (file.needsOpenPassword) return "passwordKept";
+  return workflow === "signingReady" && options.removeRestrictions
+    ? "protectionRemoved"
+    : "restrictionsKept";
+}
+
+/** Why the run may not start, or null. */
+export function refusal(
+  file: { hasSignature: boolean; shell: Shell | null },
+  plan: Plan,
+): ErrorName | null {
+  const { workflow, options } = plan;
+  // Only the lossless preset leaves XFA alone, and only while there is no signature to remove.
+  const keepsXfa = workflow === "compress" && !mayRasterize(plan) && !file.hasSignature;
+  if (file.shell === "dynamicXfa" && !keepsXfa) return "DynamicXfa";
+  const dropsAttachments =
+    workflow === "metadata" || (workflow === "signingReady" && options.stripMetadata);
+  if (file.shell === "portfolio" && dropsAttachments) return "Portfolio";
+  if (file.hasSignature && !options.signatureWarningAccepted) return "SignatureWarningRequired";
+  return null;
+}

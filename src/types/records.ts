@@ -1,0 +1,115 @@
+/** The data model. Each record is declared once, as the schema that reads it back from storage. */
+import { z } from "zod";
+import {
+  CONTENT_TYPES,
+  JOB_STATES,
+  LIMITATIONS,
+  PRESETS,
+  SHELLS,
+  SIZE_HINTS,
+  WORKFLOWS,
+} from "./vocabulary";
+
+const count = z.number().int().nonnegative();
+const ratio = z.number().min(0).max(1);
+
+/** What the advisors know of a file beyond its counts. It holds nothing of the document's text. */
+const traitsSchema = z.object({
+  /** Adds up to the file's size. */
+  bytes: z.object({ pictures: count, fonts: count, content: count, other: count }),
+  /** Scanned pages with invisible, searchable text behind them. */
+  isSearchableScan: z.boolean(),
+  /** Scanned pages of one bit per pixel, which a JPEG seldom beats. */
+  isBlackAndWhiteScan: z.boolean(),
+  isPhonePhotos: z.boolean(),
+  hasLinks: z.boolean(),
+  isTagged: z.boolean(),
+  /** Fields with no value, signature boxes and push buttons left out. */
+  emptyFieldCount: count,
+  emptySignatureCount: count,
+  shell: z.enum(SHELLS).nullable(),
+});
+export type Traits = z.infer<typeof traitsSchema>;
+
+export const sourceDocumentSchema = z.object({
+  id: z.string(),
+  originalName: z.string(),
+  /** Relative to the app's folder, which iOS moves at every update. */
+  sandboxPath: z.string(),
+  sizeBytes: count,
+  pageCount: count,
+  isEncrypted: z.boolean(),
+  needsOpenPassword: z.boolean(),
+  hasRestrictions: z.boolean(),
+  hasSignature: z.boolean(),
+  formFieldCount: count,
+  annotationCount: count,
+  importedAt: z.iso.datetime(),
+});
+export type SourceDocument = z.infer<typeof sourceDocumentSchema>;
+
+export const analysisSchema = z.object({
+  sourceId: z.string(),
+  contentType: z.enum(CONTENT_TYPES),
+  imagePageRatio: ratio,
+  textCharsPerPage: z.number().nonnegative(),
+  sizeHints: z.array(z.enum(SIZE_HINTS)),
+  recommendedPreset: z.enum(PRESETS).nullable(),
+  traits: traitsSchema,
+});
+export type Analysis = z.infer<typeof analysisSchema>;
+
+const jobOptionsSchema = z.object({
+  preset: z.enum(PRESETS).nullable(),
+  keepSmallerPages: z.boolean(),
+  flatten: z.boolean(),
+  stripMetadata: z.boolean(),
+  removeRestrictions: z.boolean(),
+  includeAnnotations: z.boolean(),
+  allowRasterize: z.boolean(),
+  signatureWarningAccepted: z.boolean(),
+});
+export type JobOptions = z.infer<typeof jobOptionsSchema>;
+
+export const jobSchema = z.object({
+  id: z.string(),
+  sourceId: z.string(),
+  parentJobId: z.string().nullable(),
+  workflow: z.enum(WORKFLOWS),
+  options: jobOptionsSchema,
+  state: z.enum(JOB_STATES),
+  progress: ratio,
+  /** A PrepError's message, which `PrepError.from` reads back. */
+  error: z.string().nullable(),
+  createdAt: z.iso.datetime(),
+  finishedAt: z.iso.datetime().nullable(),
+});
+export type Job = z.infer<typeof jobSchema>;
+
+export const outputFileSchema = z.object({
+  jobId: z.string(),
+  path: z.string(),
+  name: z.string(),
+  sizeBytes: count,
+  pageCount: count,
+  rasterized: z.boolean(),
+  limitations: z.array(z.enum(LIMITATIONS)),
+  /** How many pages this job turned into pictures. */
+  picturePageCount: count,
+  /** The index of one of those pages, for the before-and-after sample. */
+  samplePage: count.nullable(),
+});
+export type OutputFile = z.infer<typeof outputFileSchema>;
+
+const presetForecastSchema = z.object({
+  /** What the preset would write. At or over the source's size, a run ends with no gain. */
+  bytes: count,
+  bytesKeepingSmallerPages: count,
+  picturePageCount: count,
+  /** Nothing was sampled: the preset makes no picture, or every page was measured. */
+  isExact: z.boolean(),
+});
+export type PresetForecast = z.infer<typeof presetForecastSchema>;
+
+export const forecastSchema = z.record(z.enum(PRESETS), presetForecastSchema);
+export type Forecast = z.infer<typeof forecastSchema>;
