@@ -1,0 +1,80 @@
+import fs from "node:fs";
+import fsp from "node:fs/promises";
+import { dirname } from "node:path";
+import { namingFailures } from "@/platform/failures";
+import { type ErrorName, PrepError } from "@/types/errors";
+import type { Files } from "@/types/ports";
+
+const NAMES_BY_CODE: Record<string, ErrorName> = {
+  ENOENT: "FileMissing",
+  ENOSPC: "NotEnoughStorage",
+  EDQUOT: "NotEnoughStorage",
+};
+
+const codeOf = (thrown: unknown): string => (thrown as NodeJS.ErrnoException).code ?? "";
+
+const { now, later } = namingFailures((thrown) =>
+  PrepError.from(thrown, NAMES_BY_CODE[codeOf(thrown)] ?? "FileAccessFailed"),
+);
+
+function whenMissing<T>(value: T): (thrown: unknown) => T {
+  return (thrown) => {
+    if (codeOf(thrown) !== "ENOENT") throw thrown;
+    return value;
+  };
+}
+
+/** A descriptor's number is reused, so a second close could close another file. */
+function closeOnce(descriptor: number): () => void {
+  let isOpen = true;
+  return () => {
+    if (!isOpen) return;
+    isOpen = false;
+    now(() => fs.closeSync(descriptor));
+  };
+}
+
+export const nodeFiles: Files = {
+  openRead: (path) =>
+    later(() => {
+      const descriptor = fs.openSync(path, "r");
+      const { size } = fs.fstatSync(descriptor);
+      return {
+        size,
+        read: (offset, length) =>
+          now(() => {
+            const bytes = new Uint8Array(Math.max(0, Math.min(length, size - offset)));
+            return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, bytes.length, offset));
+          }),
+        close: closeOnce(descriptor),
+      };
+    }),
+
+  openWrite: (path) =>
+    later(() => {
+      fs.mkdirSync(dirname(path), { recursive: true });
+      const descriptor = fs.openSync(path, "wx");
+      return {
+        write: (bytes) => now(() => fs.writeFileSync(descriptor, bytes)),
+        close: closeOnce(descriptor),
+      };
+    }),
+
+  move: (from, to) =>
+    later(async () => {
+      await fsp.mkdir(dirname(to), { recursive: true });
+      // A rename would replace a file. A link refuses to, and so does an exclusive copy on the
+      // volumes that have no links, such as a FAT memory stick.
+      await fsp.link(from, to).catch(() => fsp.copyFile(from, to, fs.constants.COPYFILE_EXCL));
+      await fsp.unlink(from);
+    }),
+
+  remove: (path) => later(() => fsp.rm(path, { recursive: true, force: true })),
+
+  list: (folder) => later(() => fsp.readdir(folder).catch(whenMissing([]))),
+
+  size: (path) => later(() => fsp.stat(path).then(({ size }) => size, whenMissing(null))),
+
+  freeBytes: (folder) =>
+    later(() => fsp.statfs(folder).then(({ bavail, bsize }) => bavail * bsize, whenMissing(null))),
+};

@@ -1,0 +1,40 @@
+/** Node's pictures: PDFium in worker threads, which Cancel can end, and sharp for JPEG. */
+import { createRequire } from "node:module";
+import sharp, { type Sharp } from "sharp";
+import Tinypool from "tinypool";
+import type { PictureRequest, Rasterizer } from "@/types/ports";
+
+// Each file is read once, and pages already run side by side.
+sharp.cache(false);
+sharp.concurrency(1);
+
+function encode(image: Sharp, quality: number): Promise<Uint8Array> {
+  return image.jpeg({ quality: Math.round(quality * 100), optimiseCoding: true }).toBuffer();
+}
+
+async function scaleJpeg({ path, width, height, quality }: PictureRequest): Promise<Uint8Array> {
+  // Scanners write small faults that every viewer passes over.
+  const image = sharp(path, { failOn: "none" });
+  const { channels } = await image.metadata();
+  image.resize(width, height, { fit: "fill" }).toColourspace(channels === 1 ? "b-w" : "srgb");
+  return encode(image, quality);
+}
+
+export interface Pictures extends Omit<Rasterizer, "concurrency"> {
+  dispose(): Promise<void>;
+}
+
+export function createPictures(maxThreads: number): Pictures {
+  const filename = createRequire(import.meta.url).resolve("#render-worker");
+  const pool = new Tinypool({ filename, minThreads: 0, maxThreads, idleTimeout: 10_000 });
+  return {
+    async renderPage(request, signal) {
+      const { width, height, quality } = request;
+      const pixels: ArrayBuffer = await pool.run(request, { signal });
+      const image = sharp(new Uint8Array(pixels), { raw: { width, height, channels: 4 } });
+      return encode(image.removeAlpha(), quality);
+    },
+    scaleJpeg,
+    dispose: () => pool.destroy(),
+  };
+}

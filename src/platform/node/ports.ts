@@ -1,0 +1,43 @@
+import { mkdtempSync } from "node:fs";
+import { readFile } from "node:fs/promises";
+import { createRequire } from "node:module";
+import { availableParallelism, tmpdir } from "node:os";
+import { join } from "node:path";
+import { pictureCall } from "@/platform/failures";
+import type { Ports } from "@/types/ports";
+import { nodeFiles } from "./files";
+import type { Pictures } from "./pictures";
+import { privateFolderPrefix } from "./privateFolders";
+
+/** sharp works in libuv's pool, which has four threads. */
+const MAX_CONCURRENCY = 4;
+const FONT = "@expo-google-fonts/montserrat/400Regular/Montserrat_400Regular.ttf";
+
+export type NodePorts = Ports & { dispose(): Promise<void> };
+
+export function createNodePorts(): NodePorts {
+  const scratchFolder = mkdtempSync(join(tmpdir(), privateFolderPrefix()));
+  const concurrency = Math.min(availableParallelism(), MAX_CONCURRENCY);
+  // Loaded for the first picture, so that lossless work starts fast and needs no WebAssembly.
+  let pictures: Promise<Pictures> | undefined;
+  const load = (): Promise<Pictures> =>
+    (pictures ??= import("./pictures").then((module) => module.createPictures(concurrency)));
+
+  return {
+    files: nodeFiles,
+    rasterizer: {
+      concurrency,
+      renderPage: pictureCall(async (...call) => (await load()).renderPage(...call)),
+      scaleJpeg: pictureCall(async (...call) => (await load()).scaleJpeg(...call)),
+    },
+    scratchFolder,
+    randomBytes: (length) => crypto.getRandomValues(new Uint8Array(length)),
+    loadFont: async () =>
+      new Uint8Array(await readFile(createRequire(import.meta.url).resolve(FONT))),
+    async dispose() {
+      // A failure to load has already been reported to the call that needed a picture.
+      await Promise.allSettled([pictures?.then((loaded) => loaded.dispose())]);
+      await nodeFiles.remove(scratchFolder);
+    },
+  };
+}

@@ -1,0 +1,58 @@
+/** Draws a page with PDFium in WebAssembly, for the browser's workers and Node's alike. */
+import { init, type WrappedPdfiumModule } from "@embedpdf/pdfium";
+
+/** Four bytes a pixel, row after row: red, green, blue and an opaque alpha. */
+export type Pixels = Uint8ClampedArray<ArrayBuffer>;
+
+const WHITE = 0xffffffff;
+/** FPDF_REVERSE_BYTE_ORDER gives RGB. FPDF_ANNOT is left off: the engine bakes appearances in. */
+const RENDER_FLAGS = 0x10;
+
+export async function startPdfium(wasmBinary: ArrayBuffer): Promise<WrappedPdfiumModule> {
+  // Without `locateFile`, the loader builds an address from its own, which a blob does not have.
+  const library = await init({ wasmBinary, locateFile: (name) => name });
+  library.PDFiumExt_Init();
+  return library;
+}
+
+export function drawOnlyPage(
+  library: WrappedPdfiumModule,
+  pdf: Uint8Array,
+  width: number,
+  height: number,
+): Pixels {
+  const { malloc, free } = library.pdfium.wasmExports;
+  const releases: (() => void)[] = [];
+  const hold = (pointer: number, release: (pointer: number) => void, failure: string): number => {
+    if (!pointer) throw new Error(`PDFium ${failure}`);
+    releases.unshift(() => release(pointer));
+    return pointer;
+  };
+  try {
+    const data = hold(malloc(pdf.length), free, "has no memory for the file");
+    library.pdfium.HEAPU8.set(pdf, data);
+    const document = hold(
+      library.FPDF_LoadMemDocument(data, pdf.length, ""),
+      library.FPDF_CloseDocument,
+      "cannot open the file",
+    );
+    const page = hold(
+      library.FPDF_LoadPage(document, 0),
+      library.FPDF_ClosePage,
+      "cannot open the page",
+    );
+    const bitmap = hold(
+      library.FPDFBitmap_Create(width, height, 0),
+      library.FPDFBitmap_Destroy,
+      "has no memory for the picture",
+    );
+    library.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, WHITE);
+    library.FPDF_RenderPageBitmap(bitmap, page, 0, 0, width, height, 0, RENDER_FLAGS);
+    const start = library.FPDFBitmap_GetBuffer(bitmap);
+    return new Uint8ClampedArray(
+      library.pdfium.HEAPU8.slice(start, start + width * height * 4).buffer,
+    );
+  } finally {
+    for (const release of releases) release();
+  }
+}
