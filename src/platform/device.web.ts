@@ -1,0 +1,60 @@
+/** The browser as a device: files stay in its private file system, and the engine in a worker. */
+import { proxy } from "comlink";
+import { getDocumentAsync } from "expo-document-picker";
+import type { Device } from "@/types/device";
+import type { Progress } from "@/types/engine";
+import { inWorker } from "./web/connection";
+
+/** The address stays valid for the page's life: it holds no bytes, and a preview can be reloaded. */
+async function follow(path: string, link: Partial<HTMLAnchorElement>): Promise<void> {
+  const file = await inWorker((files) => files.blobAt(path));
+  const href = URL.createObjectURL(file.slice(0, file.size, "application/pdf"));
+  Object.assign(document.createElement("a"), link, { href }).click();
+}
+
+export const device: Device = {
+  engine: {
+    analyze: (...call) => inWorker((_, engine) => engine.analyze(...call)),
+    forecast: (...call) => inWorker((_, engine) => engine.forecast(...call)),
+    sample: (...call) => inWorker((_, engine) => engine.sample(...call)),
+    findMetadata: (...call) => inWorker((_, engine) => engine.findMetadata(...call)),
+    run(job, onProgress, signal) {
+      // Progress has its own channel, so its last message can arrive after the outcome.
+      let isRunning = true;
+      const report = proxy((progress: Progress) => {
+        if (isRunning) onProgress(progress);
+      });
+      return inWorker((_, engine) => engine.run(job, report, signal)).finally(() => {
+        isRunning = false;
+      });
+    },
+  },
+
+  files: {
+    move: (from, to) => inWorker((files) => files.move(from, to)),
+    copy: (from, to) => inWorker(async (files) => files.saveBlob(await files.blobAt(from), to)),
+    remove: (path) => inWorker((files) => files.remove(path)),
+    list: (folder) => inWorker((files) => files.list(folder)),
+    size: (path) => inWorker((files) => files.size(path)),
+    freeBytes: (folder) => inWorker((files) => files.freeBytes(folder)),
+  },
+
+  prepare: () => inWorker(async () => {}),
+
+  async pickPdf() {
+    const { assets } = await getDocumentAsync({ type: "application/pdf", base64: false });
+    const { file, uri } = assets?.[0] ?? {};
+    if (!file || !uri) return null;
+    URL.revokeObjectURL(uri);
+    return {
+      name: file.name,
+      sizeBytes: file.size,
+      copyTo: (path) => inWorker((files) => files.saveBlob(file, path)),
+      async discard() {},
+    };
+  },
+
+  share: (path) => follow(path, { download: path.slice(path.lastIndexOf("/") + 1) }),
+  preview: (path) => follow(path, { target: "_blank" }),
+  async tap() {},
+};

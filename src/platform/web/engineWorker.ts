@@ -1,0 +1,52 @@
+/** The worker that holds the engine and the files, since only a worker can read synchronously. */
+// The engine imports this on demand. A worker cannot fetch a chunk later, so it comes along now.
+import "@cantoo/fontkit";
+import { expose, proxy, type ProxyMarked } from "comlink";
+import { createPdfEngine } from "@/engine/pdfEngine";
+import { SCRATCH_FOLDER } from "@/types/device";
+import type { PdfEngine } from "@/types/engine";
+import { PrepError } from "@/types/errors";
+import { blobAt, saveBlob, webFiles } from "./files";
+import { createWebRasterizer } from "./rasterizer";
+import "./signals";
+
+/** After a reload, the last page's worker takes a moment to let go. */
+const LOCK_PATIENCE_MS = 5000;
+
+export interface Downloads {
+  pictureScript: Blob;
+  wasm: Blob;
+  font: Blob;
+}
+
+/** Held while this worker lives: a second tab would sweep away this one's running job. */
+function claimFiles(): Promise<void> {
+  return new Promise((claimed, refused) => {
+    navigator.locks
+      .request("pdf-prep", { signal: AbortSignal.timeout(LOCK_PATIENCE_MS) }, () => {
+        claimed();
+        return new Promise(() => {});
+      })
+      .catch(() => refused(new PrepError("FileAccessFailed", "PDF Prep is open in another tab.")));
+  });
+}
+
+async function launch({ pictureScript, wasm, font }: Downloads): Promise<PdfEngine & ProxyMarked> {
+  await claimFiles();
+  await webFiles.remove(SCRATCH_FOLDER);
+  return proxy(
+    createPdfEngine({
+      files: webFiles,
+      rasterizer: createWebRasterizer(pictureScript, wasm),
+      scratchFolder: SCRATCH_FOLDER,
+      randomBytes: (length) => crypto.getRandomValues(new Uint8Array(length)),
+      loadFont: async () => new Uint8Array(await font.arrayBuffer()),
+    }),
+  );
+}
+
+const api = { ...webFiles, blobAt, saveBlob, launch };
+
+export type EngineWorker = typeof api;
+
+expose(api);

@@ -1,0 +1,49 @@
+/** A worker that makes one picture at a time: PDFium for a page, the browser's codec for JPEG. */
+import type { WrappedPdfiumModule } from "@embedpdf/pdfium";
+import { expose, transfer } from "comlink";
+import { drawOnlyPage, startPdfium } from "@/platform/pdfium";
+import type { PictureRequest } from "@/types/ports";
+import { blobAt } from "./files";
+import "./importMeta";
+
+let pdfium: Promise<WrappedPdfiumModule> | undefined;
+
+async function encode(
+  { width, height, quality }: PictureRequest,
+  draw: (context: OffscreenCanvasRenderingContext2D) => void,
+): Promise<Uint8Array> {
+  const canvas = new OffscreenCanvas(width, height);
+  // Encoding reads the pixels back, so they stay off the graphics card.
+  const context = canvas.getContext("2d", { alpha: false, willReadFrequently: true });
+  if (!context) throw new Error("The browser has no memory for the picture");
+  draw(context);
+  const jpeg = await (await canvas.convertToBlob({ type: "image/jpeg", quality })).arrayBuffer();
+  canvas.width = 0;
+  return transfer(new Uint8Array(jpeg), [jpeg]);
+}
+
+const pictures = {
+  async renderPage(request: PictureRequest, wasm: Blob): Promise<Uint8Array> {
+    const { path, width, height } = request;
+    const library = await (pdfium ??= wasm.arrayBuffer().then(startPdfium));
+    const pdf = new Uint8Array(await (await blobAt(path)).arrayBuffer());
+    const image = new ImageData(drawOnlyPage(library, pdf, width, height), width, height);
+    return encode(request, (context) => context.putImageData(image, 0, 0));
+  },
+
+  async scaleJpeg(request: PictureRequest): Promise<Uint8Array> {
+    const bitmap = await createImageBitmap(await blobAt(request.path), {
+      resizeWidth: request.width,
+      resizeHeight: request.height,
+      resizeQuality: "high",
+    });
+    return encode(request, (context) => {
+      context.drawImage(bitmap, 0, 0);
+      bitmap.close();
+    });
+  },
+};
+
+export type PictureWorker = typeof pictures;
+
+expose(pictures);
