@@ -2,7 +2,7 @@
 import { proxy } from "comlink";
 import { getDocumentAsync } from "expo-document-picker";
 import type { Device } from "@/types/device";
-import type { Progress } from "@/types/engine";
+import type { Progress, RunOutcome } from "@/types/engine";
 import { inWorker } from "./web/connection";
 
 /** The address stays valid for the page's life: it holds no bytes, and a preview can be reloaded. */
@@ -24,7 +24,7 @@ export const device: Device = {
       const report = proxy((progress: Progress) => {
         if (isRunning) onProgress(progress);
       });
-      return inWorker((_, engine) => engine.run(job, report, signal)).finally(() => {
+      return inWorker<RunOutcome>((_, engine) => engine.run(job, report, signal)).finally(() => {
         isRunning = false;
       });
     },

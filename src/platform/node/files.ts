@@ -1,6 +1,7 @@
 import fs from "node:fs";
 import fsp from "node:fs/promises";
 import { dirname } from "node:path";
+import { closeOnce } from "@/platform/closeOnce";
 import { namingFailures } from "@/platform/failures";
 import { type ErrorName, PrepError } from "@/types/errors";
 import type { Files } from "@/types/ports";
@@ -24,16 +25,6 @@ function whenMissing<T>(value: T): (thrown: unknown) => T {
   };
 }
 
-/** A descriptor's number is reused, so a second close could close another file. */
-function closeOnce(descriptor: number): () => void {
-  let isOpen = true;
-  return () => {
-    if (!isOpen) return;
-    isOpen = false;
-    now(() => fs.closeSync(descriptor));
-  };
-}
-
 export const nodeFiles: Files = {
   openRead: (path) =>
     later(() => {
@@ -46,7 +37,7 @@ export const nodeFiles: Files = {
             const bytes = new Uint8Array(Math.max(0, Math.min(length, size - offset)));
             return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, bytes.length, offset));
           }),
-        close: closeOnce(descriptor),
+        close: closeOnce(() => now(() => fs.closeSync(descriptor))),
       };
     }),
 
@@ -56,7 +47,7 @@ export const nodeFiles: Files = {
       const descriptor = fs.openSync(path, "wx");
       return {
         write: (bytes) => now(() => fs.writeFileSync(descriptor, bytes)),
-        close: closeOnce(descriptor),
+        close: closeOnce(() => now(() => fs.closeSync(descriptor))),
       };
     }),
 

@@ -1,0 +1,13 @@
+/** The native module in modules/page-renderer. */
+import { requireOptionalNativeModule } from "expo";
+
+interface PageRenderer {
+  renderPage(uri: string, width: number, height: number, quality: number): Promise<Uint8Array>;
+  /** iOS only: Android's manifest keeps the whole app out of backups. */
+  excludeFromBackup(uri: string): Promise<void>;
+}
+
+/** Null in Expo Go, where all but drawing a page still works. */
+export function findPageRenderer(): PageRenderer | null {
+  return requireOptionalNativeModule<PageRenderer>("PageRenderer");
+}
