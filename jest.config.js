@@ -4,23 +4,24 @@ const preset = require("jest-expo/jest-preset");
 const ES_MODULES = ["@noble", "@reduxjs/toolkit", "immer", "react-redux"];
 const [untransformed, ...alsoUntransformed] = preset.transformIgnorePatterns;
 
-const project = (name, setupFilesAfterEnv) => ({
-  displayName: name,
-  preset: "jest-expo",
-  roots: ["<rootDir>/src", "<rootDir>/modules", `<rootDir>/tests/${name}`],
-  testMatch: [`<rootDir>/tests/${name}/**/*.test.{ts,tsx}`],
+const project = (folder, platformPreset) => ({
+  displayName: `${folder} (${platformPreset})`,
+  preset: platformPreset,
+  roots: ["<rootDir>/src", `<rootDir>/tests/${folder}`],
+  testMatch: [`<rootDir>/tests/${folder}/**/*.test.{ts,tsx}`],
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
   transformIgnorePatterns: [
     untransformed.replace("(?!(", `(?!(${ES_MODULES.join("|")}|`),
     ...alsoUntransformed,
   ],
-  setupFilesAfterEnv,
+  setupFilesAfterEnv: [`<rootDir>/tests/${folder}/support/setup.ts`],
 });
 
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    project("screens", ["<rootDir>/tests/screens/support/setup.ts"]),
-    project("native", []),
+    project("screens", "jest-expo"),
+    project("native", "jest-expo/ios"),
+    project("native", "jest-expo/android"),
   ],
 };

@@ -1,0 +1,5 @@
+module.exports = {
+  presets: ["babel-preset-expo"],
+  // Metro handles `import()` itself. Jest cannot.
+  env: { test: { plugins: ["@babel/plugin-transform-dynamic-import"] } },
+};

@@ -1,0 +1,41 @@
+/** Puts a stand-in behind each native module. Expo's JavaScript above them is the real one. */
+import { randomFillSync } from "node:crypto";
+import { rmSync } from "node:fs";
+import { dirname, join } from "node:path";
+import { container, nativeFileSystem } from "./nativeFileSystem";
+import { nativeImageManipulator, nativePageRenderer } from "./nativePictures";
+
+const FONT = "@expo-google-fonts/montserrat/400Regular/Montserrat_400Regular.ttf";
+
+function standIn(library: string, file: string, native: object): void {
+  const path = join(dirname(require.resolve(`${library}/package.json`)), "src", file);
+  jest.doMock(path, () => ({ __esModule: true, default: native }));
+}
+
+export const picker = { getDocumentAsync: jest.fn() };
+export const sharing = { shareAsync: jest.fn(async () => {}) };
+export const haptics = { impactAsync: jest.fn(), performHapticsAsync: jest.fn() };
+export const build = { hasPageRenderer: true };
+
+standIn("expo-file-system", "ExpoFileSystem", nativeFileSystem);
+standIn("expo-image-manipulator", "NativeImageManipulatorModule", nativeImageManipulator);
+standIn("expo-document-picker", "ExpoDocumentPicker", picker);
+standIn("expo-sharing", "SharingNativeModule", sharing);
+standIn("expo-haptics", "ExpoHaptics", haptics);
+standIn("expo-crypto", "ExpoCrypto", { getRandomValues: randomFillSync });
+
+jest.doMock("expo-application", () => ({ applicationId: "app.pdfprep" }));
+jest.doMock("expo-asset", () => ({
+  Asset: {
+    fromModule: () => ({
+      downloadAsync: async () => ({ localUri: `file://${require.resolve(FONT)}` }),
+    }),
+  },
+}));
+jest.doMock("expo", () => ({
+  ...jest.requireActual("expo"),
+  requireOptionalNativeModule: (name: string) =>
+    name === "PageRenderer" && build.hasPageRenderer ? nativePageRenderer : null,
+}));
+
+afterAll(() => rmSync(container, { recursive: true }));

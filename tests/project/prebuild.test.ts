@@ -1,0 +1,83 @@
+/** Reads the native projects that `expo prebuild` makes, in a copy of the configuration. */
+import { execFileSync } from "node:child_process";
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join, resolve } from "node:path";
+import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { androidLibraryFolders } from "./support/autolinking";
+
+const copy = mkdtempSync(join(tmpdir(), "prebuild-"));
+const read = (path: string) => readFileSync(resolve(copy, path), "utf8");
+const all = (text: string, pattern: RegExp) => [...text.matchAll(pattern)].map((match) => match[1]);
+
+beforeAll(() => {
+  for (const name of ["app.json", "package.json", "assets", "modules", "plugins"]) {
+    cpSync(name, join(copy, name), { recursive: true });
+  }
+  symlinkSync(resolve("node_modules"), join(copy, "node_modules"));
+  const env = { ...process.env, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
+  execFileSync("npx", ["expo", "prebuild", "--no-install"], { cwd: copy, env, stdio: "pipe" });
+});
+afterAll(() => rmSync(copy, { recursive: true }));
+
+describe("Android", () => {
+  const manifest = (variant: string) => read(`android/app/src/${variant}/AndroidManifest.xml`);
+  const permissionsIn = (xml: string) => all(xml, /<uses-permission[^>]*android:name="([^"]+)"/g);
+  const removedIn = (xml: string) => all(xml, /android:name="([^"]+)" tools:node="remove"/g);
+
+  it("removes from a release every permission that the app or a linked library asks for", () => {
+    const libraryManifests = androidLibraryFolders()
+      .flatMap((folder) =>
+        ["main", "release"].map((variant) => join(folder, "src", variant, "AndroidManifest.xml")),
+      )
+      .filter(existsSync);
+    const asked = [manifest("main"), manifest("release"), ...libraryManifests.map(read)].flatMap(
+      permissionsIn,
+    );
+
+    expect(libraryManifests.length).toBeGreaterThan(10);
+    expect(new Set(asked)).toEqual(new Set(removedIn(manifest("release"))));
+  });
+
+  it("lets a debug build reach Metro", () => {
+    expect(permissionsIn(manifest("main"))).toContain("android.permission.INTERNET");
+    expect(removedIn(manifest("main") + manifest("debug"))).toEqual([]);
+  });
+
+  it.each(["cloud-backup", "device-transfer"])("keeps documents and records out of %s", (route) => {
+    expect(manifest("main")).toContain('android:allowBackup="false"');
+    const [rules] = all(manifest("main"), /android:dataExtractionRules="@(.+?)"/g);
+    const [section] = all(
+      read(`android/app/src/main/res/${rules}.xml`),
+      new RegExp(`<${route}>(.*)</${route}>`, "gs"),
+    );
+    expect(all(section!, /<exclude domain="(\w+)" path="\."/g)).toEqual(
+      expect.arrayContaining(["root", "file", "database", "sharedpref"]),
+    );
+  });
+});
+
+describe("iOS", () => {
+  const infoPlist = () => read("ios/PDFPrep/Info.plist");
+
+  it("has no permission prompt but the development launcher's, which a release strips", () => {
+    expect(all(infoPlist(), /<key>(\w+UsageDescription)</g)).toEqual([
+      "NSLocalNetworkUsageDescription",
+    ]);
+    expect(read("ios/PDFPrep.xcodeproj/project.pbxproj")).toContain(
+      "Delete :NSLocalNetworkUsageDescription",
+    );
+  });
+
+  it("keeps records out of backups, and documents out of the Files app and iCloud", () => {
+    expect(infoPlist()).toMatch(/<key>RCTAsyncStorageExcludeFromBackup<\/key>\s*<true\/>/);
+    expect(infoPlist()).not.toContain("UIFileSharingEnabled");
+    expect(read("ios/PDFPrep/PDFPrep.entitlements")).not.toMatch(/icloud/i);
+  });
+
+  it("speaks English and French", () => {
+    expect(infoPlist()).toMatch(
+      /CFBundleLocalizations<\/key>\s*<array>\s*<string>en<\/string>\s*<string>fr</,
+    );
+  });
+});
