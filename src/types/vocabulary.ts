@@ -43,6 +43,7 @@ export const REMOVALS = [
   "attachmentsRemoved",
   "scriptsRemoved",
   "notRedaction",
+  "damagedPagesPictured",
 ] as const;
 
 /** What is still in a copy: the next workflow may change it. */

@@ -7,7 +7,7 @@ export const errors: Record<ErrorName, string> = {
     "This file could not be read as a PDF: its end is missing. Download it again, or ask for a new copy.",
   NoPages: "This file could not be read as a PDF: it has no pages.",
   PageDamaged:
-    "This file could not be read as a PDF: a page is damaged, and a copy would lose it. Ask for a new copy.",
+    "This file could not be read as a PDF: a page is damaged or missing. Ask for a new copy, or see what Correction Copy can save of it.",
   PasswordRequired: "This PDF needs its password to open.",
   PasswordIncorrect: "Password incorrect",
   CertificateProtected:

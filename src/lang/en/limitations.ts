@@ -17,6 +17,8 @@ export const limitations: Record<Limitation, string> = {
   attachmentsRemoved: "Attached files were removed",
   scriptsRemoved: "Scripts and launch actions were removed",
   notRedaction: "This is not redaction: whatever is on the pages is still there",
+  damagedPagesPictured:
+    "Damaged pages became pictures of what could still be seen, which may be nothing: check them",
   passwordKept: "The copy opens with the same password",
   restrictionsKept: "The copy keeps the original’s encryption and restrictions",
   fieldsKept: "The copy still has form fields",
