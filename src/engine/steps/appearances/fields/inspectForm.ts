@@ -1,0 +1,66 @@
+/** Reads what a widget's stored appearance shows (ISO 32000-2, 8.2 and 9.4.3). */
+import type { PDFDict, PDFStream } from "@cantoo/pdf-lib";
+import { asName, dictAt, isString, nameAt, streamAt } from "@/engine/pdf/objects";
+import type { Studio } from "@/engine/steps/appearances/studio";
+import { textOfCodes } from "./fontCodes";
+import { instructionsIn } from "./tokens";
+
+export interface Inspection {
+  /** Undefined when it cannot be read: a picture, outlines, or a font that does not tell. */
+  text: string | undefined;
+  /** No more than a background and a border. */
+  isEmpty: boolean;
+  /** Not even those. */
+  isBare: boolean;
+  /** The fonts that the stream names and its own resources lack. */
+  missingFonts: Set<string>;
+}
+
+const SHOWS_TEXT = new Set(["Tj", "TJ", "'", '"']);
+const PAINTS_PATH = new Set(["S", "s", "f", "F", "f*", "B", "B*", "b", "b*"]);
+/** Inline images, shadings and curves, which may be a barcode or the outlines of letters. */
+const PICTORIAL = new Set(["BI", "sh", "c", "v", "y"]);
+/** Writers wrap a field's text in a form or two. More than this is a picture, or a cycle. */
+const MOST_FORMS = 8;
+
+export async function inspectForm(form: PDFStream, studio: Studio): Promise<Inspection> {
+  const missingFonts = new Set<string>();
+  let text = "";
+  let isLegible = true;
+  let paintsPath = false;
+  let formsLeft = MOST_FORMS;
+
+  async function visit(stream: PDFStream, resources: PDFDict | undefined): Promise<void> {
+    let font: PDFDict | undefined;
+    for (const { operator, operands } of instructionsIn(await studio.readStream(stream))) {
+      if (studio.pacer.isDue) await studio.pacer.rest();
+      const name = asName(operands[0]) ?? "";
+      if (PAINTS_PATH.has(operator)) paintsPath = true;
+      if (PICTORIAL.has(operator)) isLegible = false;
+      if (operator === "BI") return;
+      if (operator === "Tf") {
+        font = dictAt(dictAt(resources, "Font"), name);
+        if (!font && stream === form) missingFonts.add(name);
+        font ??= dictAt(dictAt(dictAt(studio.acroForm, "DR"), "Font"), name);
+      }
+      for (const string of SHOWS_TEXT.has(operator) ? operands.filter(isString) : []) {
+        const shown = await textOfCodes(string.asBytes(), font, studio);
+        if (shown === undefined) isLegible = false;
+        else text += shown;
+      }
+      const inner = operator === "Do" && streamAt(dictAt(resources, "XObject"), name);
+      if (!inner) continue;
+      if (nameAt(inner.dict, "Subtype") === "Image" || formsLeft-- <= 0) isLegible = false;
+      else await visit(inner, dictAt(inner.dict, "Resources") ?? resources);
+    }
+  }
+
+  await visit(form, dictAt(form.dict, "Resources"));
+  const isEmpty = isLegible && !text.trim();
+  return {
+    text: isLegible ? text : undefined,
+    isEmpty,
+    isBare: isEmpty && !paintsPath,
+    missingFonts,
+  };
+}

@@ -1,0 +1,130 @@
+/**
+ * Sets text in a box (ISO 32000-2, 12.7.4.3). A live field scrolls, but a baked one cannot, so text
+ * that overflows is set smaller. pdf-lib's layout lets it run out of the box, measures with kerning
+ * that it does not draw, and grows automatic multi-line text to fill the field.
+ */
+import type { Box, Point } from "@/engine/steps/appearances/drawing/shapes";
+import type { Studio } from "@/engine/steps/appearances/studio";
+import type { TextStyle } from "./style";
+import type { Typeface } from "./typefaces";
+
+export interface TextBlock {
+  typeface: Typeface;
+  size: number;
+  /** Each starts at its point, on the baseline. */
+  runs: (Point & { text: string })[];
+}
+
+/** One line, wrapped lines, or one line with a letter in each of so many cells. */
+export type Flow = "line" | "paragraphs" | { cells: number };
+
+/** In units of the font size. */
+export const LINE_HEIGHT = 1.15;
+const DESCENT = 0.22;
+const HALF_CAP_HEIGHT = 0.35;
+
+/** Viewers give this size to automatic text of several lines. */
+export const USUAL_SIZE = 12;
+const SMALLEST_SIZE = 4;
+const SHRINK_STEP = 0.94;
+/** Several pages of print, which no box holds. */
+const LONGEST_TEXT = 20_000;
+
+/** Undefined when a letter is in no font of ours, or the text would be too small to read. */
+export async function layOut(
+  text: string,
+  flow: Flow,
+  box: Box,
+  style: TextStyle,
+  studio: Studio,
+): Promise<TextBlock | undefined> {
+  if (text.length > LONGEST_TEXT) return undefined;
+  const line = text.replace(/\n/g, " ");
+  const typeface = await studio.typefaces.choose(style.font, line);
+  if (!typeface) return undefined;
+  if (flow === "paragraphs") return setParagraphs(text.trimEnd(), box, style, typeface, studio);
+  const letters = [...line];
+  // Programs that fill forms pay no heed to MaxLen.
+  if (flow === "line" || letters.length > flow.cells)
+    return setCells([line], 1, box, style, typeface);
+  return setCells(letters, flow.cells, box, style, typeface, 0.5);
+}
+
+export function isLegible(size: number, style: TextStyle): boolean {
+  return size >= Math.min(SMALLEST_SIZE, style.size || SMALLEST_SIZE);
+}
+
+/** Centres capitals in the box, but keeps descenders inside it. */
+export function baselineIn(box: Box, size: number): number {
+  return box.y + Math.max(box.height / 2 - HALF_CAP_HEIGHT * size, DESCENT * size);
+}
+
+export function startOf(width: number, box: Box, alignment: number): number {
+  return box.x + (box.width - width) * alignment;
+}
+
+function setCells(
+  texts: string[],
+  cells: number,
+  box: Box,
+  style: TextStyle,
+  typeface: Typeface,
+  alignmentInCell = style.alignment,
+): TextBlock | undefined {
+  const cellWidth = box.width / cells;
+  const widest = texts.reduce((most, text) => Math.max(most, typeface.widthOf(text.trimEnd())), 0);
+  const size = Math.min(style.size || box.height / LINE_HEIGHT, box.height, cellWidth / widest);
+  if (!isLegible(size, style)) return undefined;
+  const firstCell = Math.floor((cells - texts.length) * style.alignment);
+  const runs = texts.map((text, at) => {
+    const cell = { ...box, x: box.x + (firstCell + at) * cellWidth, width: cellWidth };
+    const x = startOf(typeface.widthOf(text.trimEnd()) * size, cell, alignmentInCell);
+    return { text: text.trimEnd(), x, y: baselineIn(box, size) };
+  });
+  return { typeface, size, runs };
+}
+
+async function setParagraphs(
+  text: string,
+  box: Box,
+  style: TextStyle,
+  typeface: Typeface,
+  { pacer }: Studio,
+): Promise<TextBlock | undefined> {
+  const largest = Math.min(style.size || USUAL_SIZE, box.height, box.width);
+  for (let size = largest; isLegible(size, style); size *= SHRINK_STEP) {
+    const lines: string[] = [];
+    for (const paragraph of text.split("\n")) {
+      if (pacer.isDue) await pacer.rest();
+      lines.push(...wrap(paragraph, box.width / size, typeface));
+    }
+    // Lines close up before the letters shrink.
+    const step = Math.min(LINE_HEIGHT * size, box.height / lines.length);
+    if (step < size) continue;
+    const runs = lines.map((line, at) => ({
+      text: line,
+      x: startOf(typeface.widthOf(line) * size, box, style.alignment),
+      y: box.y + box.height - (at + 1) * step + DESCENT * size,
+    }));
+    return { typeface, size, runs };
+  }
+  return undefined;
+}
+
+/** Breaks after spaces, and within a word only when it is longer than a line. */
+function wrap(paragraph: string, room: number, typeface: Typeface): string[] {
+  const lines: string[] = [];
+  let line = "";
+  let used = 0;
+  for (const word of paragraph.match(/[^ ]+ *| +/g) ?? []) {
+    for (const piece of typeface.widthOf(word.trimEnd()) > room ? [...word] : [word]) {
+      if (line && piece.trim() && used + typeface.widthOf(piece.trimEnd()) > room) {
+        lines.push(line.trimEnd());
+        [line, used] = ["", 0];
+      }
+      line += piece;
+      used += typeface.widthOf(piece);
+    }
+  }
+  return [...lines, line.trimEnd()];
+}
