@@ -1,10 +1,10 @@
 /** A worker that makes one picture at a time: PDFium for a page, the browser's codec for JPEG. */
+import "./importMeta"; // First: PDFium needs it as it loads.
 import type { WrappedPdfiumModule } from "@embedpdf/pdfium";
 import { expose, transfer } from "comlink";
 import { drawOnlyPage, startPdfium } from "@/platform/pdfium";
 import type { PictureRequest } from "@/types/ports";
 import { blobAt } from "./files";
-import "./importMeta";
 
 let pdfium: Promise<WrappedPdfiumModule> | undefined;
 
