@@ -63,12 +63,13 @@ export const FONTS = {
   bold: "Montserrat-700",
 };
 
-export const RADIUS = { small: 6, row: 12, card: 20, round: 999 };
+export const RADIUS = { row: 12, card: 20, round: 999 };
 
 export const SIZE = {
   line: 1,
   strongLine: 2,
   dot: 10,
+  rowGap: 10,
   bar: 10,
   limitMark: 18,
   smallIcon: 16,

@@ -1,0 +1,1 @@
+export { FlowFrame as default } from "@/screens/frames/FlowFrame";

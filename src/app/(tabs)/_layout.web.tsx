@@ -1,0 +1,40 @@
+import { Tabs } from "expo-router/js-tabs";
+import type { ReactNode } from "react";
+import { useLook } from "@/components/hooks/useLook";
+import { useWording } from "@/components/hooks/useWording";
+import { TABS } from "@/components/symbols";
+import { Icon } from "@/components/ui/Icon";
+import { SIZE } from "@/theme";
+
+/** In a browser, native tabs are a pill that covers the title. */
+export default function BrowserTabs(): ReactNode {
+  const { colors, type } = useLook();
+  const { words } = useWording();
+  return (
+    <Tabs
+      detachInactiveScreens
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.tones.brand.ink,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelStyle: type.tag,
+        tabBarStyle: {
+          height: SIZE.tabBar,
+          backgroundColor: colors.tabBar,
+          borderColor: colors.border,
+        },
+      }}
+    >
+      {TABS.map(({ name, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title: words.shell.tabs[name],
+            tabBarIcon: ({ focused }) => <Icon name={icon} ink={focused ? "brand" : "muted"} />,
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,1 @@
+export { JobHistoryScreen as default } from "@/screens/JobHistoryScreen";

@@ -1,0 +1,3 @@
+export { BareStack as default } from "@/screens/frames/BareStack";
+
+export const unstable_settings = { anchor: "index" };

@@ -1,0 +1,1 @@
+export { JobResultScreen as default } from "@/screens/JobResultScreen";

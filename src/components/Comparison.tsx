@@ -1,0 +1,60 @@
+import { fromByteArray } from "base64-js";
+import { type ReactNode, useMemo } from "react";
+import { Image } from "react-native";
+import type { Reply } from "@/store/useAnswer";
+import { RADIUS, SIZE } from "@/theme";
+import type { Sample } from "@/types/engine";
+import { Failure } from "./Failure";
+import { useLook } from "./hooks/useLook";
+import { useWording } from "./hooks/useWording";
+import { Column } from "./ui/Flex";
+import { Point, Waiting } from "./ui/Notes";
+import { Text } from "./ui/Text";
+
+function Piece({ sample, side }: { sample: Sample; side: "before" | "after" }): ReactNode {
+  const { colors } = useLook();
+  const text = useWording().words.compress.sample;
+  const uri = useMemo(
+    () => `data:image/jpeg;base64,${fromByteArray(sample[side])}`,
+    [sample, side],
+  );
+  return (
+    <Column gap="xs">
+      <Text variant="tag">{text[side]}</Text>
+      <Image
+        accessible
+        accessibilityLabel={`${text[side]}: ${text.caption(sample.pageNumber)}`}
+        source={{ uri }}
+        style={{
+          width: "100%",
+          aspectRatio: sample.width / sample.height,
+          borderRadius: RADIUS.row,
+          borderWidth: SIZE.line,
+          borderColor: colors.border,
+          backgroundColor: colors.paper,
+        }}
+      />
+    </Column>
+  );
+}
+
+/** The same enlarged piece of a page in the original and in the copy. */
+export function Comparison({ reply }: { reply: Reply<Sample | null> }): ReactNode {
+  const text = useWording().words.compress.sample;
+  if (reply.state === "waiting") return <Waiting text={text.drawing} />;
+  if (reply.state === "failed") {
+    if (reply.error.name === "PasswordRequired") return <Point text={text.locked} />;
+    return <Failure error={reply.error} />;
+  }
+  const sample = reply.answer;
+  if (!sample) return <Point tone="good" text={text.unchanged} />;
+  return (
+    <>
+      <Piece sample={sample} side="before" />
+      <Piece sample={sample} side="after" />
+      <Text variant="caption" ink="muted">
+        {text.caption(sample.pageNumber)}
+      </Text>
+    </>
+  );
+}

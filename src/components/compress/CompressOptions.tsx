@@ -1,0 +1,121 @@
+import { type ReactNode, useMemo } from "react";
+import type { AnalysedSource } from "@/rules/analysis";
+import { mayRasterize, type Plan } from "@/rules/beforeRun";
+import {
+  type Choice,
+  forecastBytes,
+  forecastFit,
+  keepingSmallerPagesHelps,
+  type Outlook,
+} from "@/rules/forecastAdvice";
+import { optionsChanged } from "@/store/slices/draft";
+import { selectSettings } from "@/store/slices/preferences";
+import { useAppDispatch, useAppSelector } from "@/store/store";
+import { forecastOf, sampleOf } from "@/store/thunks/questions";
+import { useAnswer } from "@/store/useAnswer";
+import { PRESETS } from "@/types/vocabulary";
+import { Comparison } from "../Comparison";
+import { Failure } from "../Failure";
+import { useWording } from "../hooks/useWording";
+import { OptionToggles } from "../options/OptionToggles";
+import { RasterizeWarning } from "../options/Warnings";
+import { FoldedLimitFields } from "../settings/LimitFields";
+import { LimitGauges } from "../size/LimitGauges";
+import { Card, Fact, Topic } from "../ui/Card";
+import { Column } from "../ui/Flex";
+import { Waiting } from "../ui/Notes";
+import { forecastText } from "./forecastText";
+import { PresetCard } from "./PresetCard";
+import { SecondOpinion } from "./SecondOpinion";
+
+function WillItFit({ outlook, choice }: { outlook: Outlook; choice: Choice }): ReactNode {
+  const wording = useWording();
+  // A run that gains nothing hands back the source, so no copy is larger than that.
+  const bytes = Math.min(forecastBytes(outlook.forecast, choice), outlook.sourceBytes);
+  const value =
+    bytes < outlook.sourceBytes
+      ? forecastText(wording, outlook.forecast, choice)
+      : wording.words.compress.staysAt(wording.format.size(bytes));
+  return (
+    <Topic icon="speedometer-outline" title={wording.words.compress.fitTitle}>
+      <Card>
+        <Fact label={wording.format.choice(choice)} value={value} />
+        <LimitGauges bytes={bytes} fitFor={(limitMB) => forecastFit(outlook, choice, limitMB)} />
+        <FoldedLimitFields />
+      </Card>
+    </Topic>
+  );
+}
+
+function CanItBeRead({
+  sourceId,
+  preset,
+  keepSmallerPages,
+}: Choice & { sourceId: string }): ReactNode {
+  const { words } = useWording();
+  const question = useMemo(
+    () => sampleOf(sourceId, { preset, keepSmallerPages }),
+    [sourceId, preset, keepSmallerPages],
+  );
+  return (
+    <Topic icon="search-outline" title={words.compress.sample.title}>
+      <Card>
+        <Comparison reply={useAnswer(question)} />
+      </Card>
+    </Topic>
+  );
+}
+
+export function CompressOptions({
+  analysed,
+  plan,
+}: {
+  analysed: AnalysedSource;
+  plan: Plan;
+}): ReactNode {
+  const dispatch = useAppDispatch();
+  const text = useWording().words.compress;
+  const { id: sourceId, sizeBytes: sourceBytes } = analysed.source;
+  const limits = useAppSelector(selectSettings);
+  const forecast = useAppSelector((state) => state.draft?.forecast);
+  const measuring = useAnswer(
+    useMemo(() => (forecast ? null : forecastOf(sourceId)), [forecast, sourceId]),
+  );
+
+  const outlook = forecast ? { sourceBytes, forecast, limits } : null;
+  const { keepSmallerPages } = plan.options;
+  const choice = { preset: plan.options.preset ?? limits.defaultPreset, keepSmallerPages };
+  const offersKeeping =
+    keepSmallerPages || (outlook && keepingSmallerPagesHelps(outlook, choice.preset));
+  const makesPictures = mayRasterize(plan) && forecast?.[choice.preset].picturePageCount !== 0;
+
+  return (
+    <>
+      <Column>
+        <Column role="radiogroup" aria-label={text.presets}>
+          {PRESETS.map((preset) => (
+            <PresetCard
+              key={preset}
+              analysed={analysed}
+              choice={{ preset, keepSmallerPages }}
+              outlook={outlook}
+              isSelected={preset === choice.preset}
+              onSelect={() => dispatch(optionsChanged({ preset }))}
+            />
+          ))}
+        </Column>
+        {!outlook && measuring.state === "waiting" && <Waiting text={text.measuring} />}
+        {measuring.state === "failed" && (
+          <Card tone="caution">
+            <Failure error={measuring.error} instead={text.notMeasured} />
+          </Card>
+        )}
+        {outlook && <SecondOpinion outlook={outlook} selected={choice} />}
+        {offersKeeping && <OptionToggles names={["keepSmallerPages"]} options={plan.options} />}
+        {makesPictures && <RasterizeWarning />}
+      </Column>
+      {outlook && <CanItBeRead sourceId={sourceId} {...choice} />}
+      {outlook && <WillItFit outlook={outlook} choice={choice} />}
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import { type ReactNode, useRef } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+} from "react-native-reanimated";
+import { RADIUS, SIZE } from "@/theme";
+import { useLook } from "../hooks/useLook";
+import { useWording } from "../hooks/useWording";
+import { Icon } from "../ui/Icon";
+import { Tappable } from "../ui/Tappable";
+import { Text } from "../ui/Text";
+
+/** A row let go past this share of the window is deleted without a further tap. */
+const FULL_SWIPE = 0.55;
+
+interface RedActionProps {
+  label: string;
+  translation: SharedValue<number>;
+  /** Takes the translation's value: Swipeable tells only its actions how far the row has moved. */
+  mirror: SharedValue<number>;
+  row: SwipeableMethods;
+  onDelete(): void;
+}
+
+/** A keyboard reaches it with Tab, which slides the row open. */
+function RedAction({ label, translation, mirror, row, onDelete }: RedActionProps): ReactNode {
+  const { words } = useWording();
+  useDerivedValue(() => mirror.set(translation.get()));
+  return (
+    <Tappable
+      aria-label={label}
+      onPress={onDelete}
+      onFocus={row.openRight}
+      onBlur={row.close}
+      style={{ width: SIZE.swipeAction, alignItems: "center" }}
+    >
+      <Icon name="trash-outline" ink="onBrand" />
+      <Text variant="tag" ink="onBrand" centred>
+        {words.history.remove}
+      </Text>
+    </Tappable>
+  );
+}
+
+interface Props {
+  deleteLabel: string;
+  onOpen(): void;
+  onDelete(): void;
+  children: ReactNode;
+}
+
+export function SwipeToDelete({ deleteLabel, onOpen, onDelete, children }: Props): ReactNode {
+  const { colors, space } = useLook();
+  const { width } = useWindowDimensions();
+  const offset = useSharedValue(0);
+  // In a browser, a mouse drag ends in a click on the row.
+  const wasDragged = useRef(false);
+  const noteDrag = (): void => {
+    wasDragged.current = true;
+  };
+  const red = useAnimatedStyle(() => ({ opacity: offset.get() < -SIZE.line ? 1 : 0 }));
+
+  return (
+    <View style={{ borderRadius: RADIUS.row, overflow: "hidden" }}>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.destructive }, red]}
+      />
+      <Swipeable
+        onSwipeableOpenStartDrag={noteDrag}
+        onSwipeableCloseStartDrag={noteDrag}
+        onSwipeableWillOpen={() => offset.get() < -width * FULL_SWIPE && onDelete()}
+        childrenContainerStyle={{ backgroundColor: colors.card }}
+        renderRightActions={(_, translation, row) => (
+          <RedAction
+            label={deleteLabel}
+            translation={translation}
+            mirror={offset}
+            row={row}
+            onDelete={onDelete}
+          />
+        )}
+      >
+        <Tappable
+          accessibilityActions={[{ name: "delete", label: deleteLabel }]}
+          onAccessibilityAction={({ nativeEvent }) =>
+            nativeEvent.actionName === "delete" && onDelete()
+          }
+          onPressIn={() => (wasDragged.current = false)}
+          onPress={() => !wasDragged.current && onOpen()}
+          style={{ padding: space.m, borderRadius: RADIUS.row }}
+        >
+          {children}
+        </Tappable>
+      </Swipeable>
+    </View>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from "react";
+import type { AnalysedSource } from "@/rules/analysis";
+import { mayRasterize, type Plan } from "@/rules/beforeRun";
+import { CompressOptions } from "../compress/CompressOptions";
+import { useWording } from "../hooks/useWording";
+import { Point } from "../ui/Notes";
+import { MetadataList } from "./MetadataList";
+import { OptionToggles } from "./OptionToggles";
+import { RasterizeWarning } from "./Warnings";
+
+function FlatteningCost({ source, analysis }: AnalysedSource): ReactNode {
+  const text = useWording().words.options;
+  const { emptyFieldCount, emptySignatureCount } = analysis.traits;
+  return (
+    <>
+      {source.formFieldCount + source.annotationCount === 0 && (
+        <Point text={text.nothingToFlatten} />
+      )}
+      {emptyFieldCount > 0 && <Point tone="caution" text={text.emptyFields(emptyFieldCount)} />}
+      {emptySignatureCount > 0 && (
+        <Point tone="caution" text={text.emptySignatures(emptySignatureCount)} />
+      )}
+    </>
+  );
+}
+
+export function WorkflowOptions({
+  analysed,
+  plan,
+}: {
+  analysed: AnalysedSource;
+  plan: Plan;
+}): ReactNode {
+  const { words } = useWording();
+  const { options } = plan;
+  switch (plan.workflow) {
+    case "compress":
+      return <CompressOptions analysed={analysed} plan={plan} />;
+    case "metadata":
+      return <MetadataList sourceId={analysed.source.id} />;
+    case "signingReady":
+      return (
+        <>
+          <OptionToggles
+            names={["flatten", "stripMetadata", "removeRestrictions"]}
+            options={options}
+          />
+          {options.flatten && <FlatteningCost {...analysed} />}
+        </>
+      );
+    case "flatten":
+      return (
+        <>
+          <OptionToggles names={["includeAnnotations"]} options={options} />
+          <FlatteningCost {...analysed} />
+        </>
+      );
+    case "correction":
+      return (
+        <>
+          <OptionToggles names={["allowRasterize"]} options={options} />
+          {mayRasterize(plan) && <RasterizeWarning />}
+          <Point text={words.options.correction} />
+        </>
+      );
+  }
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+import type { Tone } from "@/theme";
+import { useLook } from "../hooks/useLook";
+import { Emblem } from "../ui/Emblem";
+import { Column } from "../ui/Flex";
+import type { IconName } from "../ui/Icon";
+import { Text } from "../ui/Text";
+
+interface Props {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  headingLevel: 1 | 2;
+  children?: ReactNode;
+}
+
+export function Hero({ icon, tone, title, headingLevel, children }: Props): ReactNode {
+  const { space } = useLook();
+  return (
+    <Column gap="m" align="center" style={{ paddingTop: space.l }}>
+      <Emblem icon={icon} tone={tone} isLarge />
+      <Text variant="hero" headingLevel={headingLevel} centred>
+        {title}
+      </Text>
+      {children}
+    </Column>
+  );
+}

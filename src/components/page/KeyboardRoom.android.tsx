@@ -1,0 +1,11 @@
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView } from "react-native";
+
+/** An edge-to-edge window no longer shrinks for the keyboard, so the screen must. */
+export function KeyboardRoom({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}

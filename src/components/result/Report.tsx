@@ -1,0 +1,111 @@
+import { type ReactNode, useMemo, useState } from "react";
+import { offersCompression } from "@/rules/afterRun";
+import { choiceIn } from "@/rules/verdicts";
+import { selectSettings } from "@/store/slices/preferences";
+import type { FinishedRecord } from "@/store/storage";
+import { useAppSelector } from "@/store/store";
+import { compressOutput } from "@/store/thunks/followUps";
+import { sampleOf } from "@/store/thunks/questions";
+import { useAnswer } from "@/store/useAnswer";
+import { Comparison } from "../Comparison";
+import { useWording } from "../hooks/useWording";
+import { LimitGauges } from "../size/LimitGauges";
+import { WORKFLOW_ICONS } from "../symbols";
+import { Button } from "../ui/Button";
+import { Card, Fact, Topic } from "../ui/Card";
+import { Segments } from "../ui/Choices";
+import { Column, Row } from "../ui/Flex";
+import { CompressAdvice } from "./CompressAdvice";
+import { Limitations, UploadBlockers } from "./Limitations";
+import { NextSteps } from "./NextSteps";
+import { SizeChange, Verdict } from "./Outcome";
+import { useFollowUp } from "./useFollowUp";
+
+const VIEWS = ["summary", "comparison"] as const;
+
+function OutputFacts({ job, output }: FinishedRecord): ReactNode {
+  const { words, format } = useWording();
+  const choice = choiceIn(job.options);
+  return (
+    <Topic icon="document-text-outline" title={words.result.output}>
+      <Card>
+        <Fact label={words.result.outputName} value={output.name} />
+        <Row gap="m" align="flex-start" wraps>
+          <Fact isHalf label={words.analysis.facts.pages} value={format.number(output.pageCount)} />
+          <Fact
+            isHalf
+            label={words.result.madeWith}
+            value={choice ? format.choice(choice) : words.workflows[job.workflow].name}
+          />
+        </Row>
+        <LimitGauges bytes={output.sizeBytes} />
+      </Card>
+    </Topic>
+  );
+}
+
+function BeforeAndAfter({
+  sourceId,
+  outputPath,
+  page,
+}: {
+  sourceId: string;
+  outputPath: string;
+  page: number;
+}): ReactNode {
+  const question = useMemo(
+    () => sampleOf(sourceId, { outputPath, page }),
+    [sourceId, outputPath, page],
+  );
+  return (
+    <Card>
+      <Comparison reply={useAnswer(question)} />
+    </Card>
+  );
+}
+
+/** All that Result says of a job that made a copy. */
+export function Report(record: FinishedRecord): ReactNode {
+  const text = useWording().words.result;
+  const followUp = useFollowUp();
+  const limits = useAppSelector(selectSettings);
+  const [view, setView] = useState<(typeof VIEWS)[number]>("summary");
+  const { job, output } = record;
+  const tried = choiceIn(job.options);
+
+  return (
+    <>
+      <Verdict {...record} />
+      <Column gap="m">
+        <SizeChange {...record} />
+        {tried && <CompressAdvice record={record} tried={tried} />}
+        {job.workflow === "signingReady" && <UploadBlockers {...record} />}
+        {offersCompression(output, limits) && (
+          <Button
+            kind="secondary"
+            icon={WORKFLOW_ICONS.compress}
+            label={text.next.compress}
+            onPress={() => followUp(compressOutput(record), "/options")}
+          />
+        )}
+        {output.samplePage !== null && (
+          <Segments
+            label={text.title}
+            segments={VIEWS.map((value) => ({ value, label: text.views[value] }))}
+            selected={view}
+            onSelect={(value) => setView(value)}
+          />
+        )}
+      </Column>
+      {view === "comparison" && output.samplePage !== null ? (
+        <BeforeAndAfter sourceId={job.sourceId} outputPath={output.path} page={output.samplePage} />
+      ) : (
+        <>
+          <OutputFacts {...record} />
+          <Limitations {...record} />
+        </>
+      )}
+      <NextSteps {...record} />
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from "react";
+import { RADIUS, SIZE } from "@/theme";
+import { useLook } from "../hooks/useLook";
+import { Row } from "./Flex";
+import { Icon, type IconName } from "./Icon";
+import { Tappable } from "./Tappable";
+import { Text } from "./Text";
+
+interface Props {
+  label: string;
+  onPress(): void;
+  kind?: "primary" | "secondary" | "destructive" | "onBrand";
+  icon?: IconName;
+  disabled?: boolean;
+  /** For a button inside a card. */
+  isCompact?: boolean;
+}
+
+export function Button({ label, kind = "primary", icon, isCompact, ...press }: Props): ReactNode {
+  const { colors, space } = useLook();
+  const grounds = {
+    primary: colors.brand,
+    secondary: colors.tones.brand.wash,
+    destructive: colors.destructive,
+    onBrand: colors.screen,
+  };
+  const ink = kind === "primary" || kind === "destructive" ? "onBrand" : "brand";
+  return (
+    <Tappable
+      {...press}
+      style={{
+        flexGrow: 1,
+        maxWidth: "100%",
+        minHeight: isCompact ? SIZE.target : SIZE.button,
+        paddingHorizontal: space.l,
+        paddingVertical: space.s,
+        borderRadius: SIZE.button / 2,
+        backgroundColor: grounds[kind],
+      }}
+    >
+      <Row style={{ justifyContent: "center" }}>
+        {icon && <Icon name={icon} ink={ink} />}
+        <Text variant={isCompact ? "strong" : "value"} ink={ink} centred>
+          {label}
+        </Text>
+      </Row>
+    </Tappable>
+  );
+}
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+}
+
+export function IconButton({ icon, label, onPress }: IconButtonProps): ReactNode {
+  return (
+    <Tappable
+      aria-label={label}
+      onPress={onPress}
+      style={{ alignItems: "center", borderRadius: RADIUS.round }}
+    >
+      <Icon name={icon} />
+    </Tappable>
+  );
+}

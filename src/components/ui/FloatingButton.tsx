@@ -1,0 +1,29 @@
+import type { ComponentProps, ReactNode } from "react";
+import type { ViewStyle } from "react-native";
+import { SIZE } from "@/theme";
+import type { IconButton } from "./Button";
+import { Icon } from "./Icon";
+import { Lens } from "./Lens";
+import { Tappable } from "./Tappable";
+
+const DISC: ViewStyle = {
+  width: SIZE.floatingButton,
+  height: SIZE.floatingButton,
+  borderRadius: SIZE.floatingButton / 2,
+  alignItems: "center",
+  justifyContent: "center",
+};
+
+export function FloatingButton({
+  icon,
+  label,
+  onPress,
+}: ComponentProps<typeof IconButton>): ReactNode {
+  return (
+    <Tappable aria-label={label} onPress={onPress} style={{ alignItems: "center" }}>
+      <Lens style={DISC}>
+        <Icon name={icon} ink="text" />
+      </Lens>
+    </Tappable>
+  );
+}

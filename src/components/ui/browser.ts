@@ -1,0 +1,6 @@
+/** What only a browser needs from the controls: see browser.web.ts. */
+import type * as Web from "./browser.web";
+
+export const pressOnSpace: typeof Web.pressOnSpace = () => ({});
+export const thumbWhenOn: typeof Web.thumbWhenOn = () => ({});
+export const nameDocument: typeof Web.nameDocument = () => undefined;

@@ -1,0 +1,52 @@
+import type { PictureLoss } from "@/types/vocabulary";
+
+const losses: Record<PictureLoss, string> = {
+  textLost: "selectable text",
+  linksLost: "links",
+  formsLost: "fillable fields",
+  annotationsLost: "editable annotations",
+  accessibilityLost: "accessibility data",
+  signaturesLost: "signatures",
+};
+
+export const compress = {
+  presets: "Presets",
+  recommended: "Recommended",
+  estimate: (size: string) => `${size} estimate`,
+  measured: (estimate: string) => `Measured, in place of the ${estimate}`,
+  measuring: "Measuring on your pages…",
+  notMeasured: "The sizes could not be measured, so only rough estimates are shown.",
+  about: (size: string) => `about ${size}`,
+  verdicts: {
+    fits: () => "Fits",
+    mayFit: () => "May fit",
+    over: (limit: string) => `Over the ${limit} limit`,
+    larger: () => "Larger than the original",
+    noSmaller: () => "No smaller",
+  },
+  losses,
+  givesUp: (list: string) => `Gives up ${list}.`,
+  noPictures: "No page of this file becomes a picture.",
+  bestIsSmaller: "Best Quality is smaller and loses nothing.",
+  keepingPages: (preset: string) => `${preset}, keeping smaller pages`,
+  fitTitle: "Will it fit?",
+  staysAt: (size: string) => `Stays at ${size}`,
+  opinions: {
+    milderFits: (choice: string, size: string, limit: string) =>
+      `A gentler choice than the recommended one is enough for your ${limit}: ${choice} (${size}).`,
+    otherFits: (choice: string, size: string, limit: string) =>
+      `The mildest choice that should fit your ${limit} is ${choice} (${size}).`,
+    noneFits: (choice: string, size: string, limit: string) =>
+      `No preset fits your ${limit}. The closest is ${choice} (${size}). Beyond that, split the document.`,
+  },
+  choose: (choice: string) => `Use ${choice}`,
+  sample: {
+    title: "Can it still be read?",
+    drawing: "Drawing a sample…",
+    unchanged: "Yes. No page becomes a picture, so each looks exactly as it does now.",
+    locked: "The comparison needs this file’s password, which is forgotten when the app closes.",
+    before: "Original",
+    after: "Copy",
+    caption: (page: number) => `An enlarged piece of page ${page}`,
+  },
+};

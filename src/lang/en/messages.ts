@@ -1,0 +1,30 @@
+import { analysis, size } from "./analysis";
+import { compress } from "./compress";
+import { errors } from "./errors";
+import { limitations } from "./limitations";
+import { options } from "./options";
+import { result } from "./result";
+import { aboutApp, settings } from "./settings";
+import { history, home, processing, shell } from "./shell";
+import { presets, workflows } from "./workflows";
+
+export const en = {
+  shell,
+  home,
+  analysis,
+  size,
+  options,
+  compress,
+  processing,
+  result,
+  history,
+  settings,
+  aboutApp,
+  workflows,
+  presets,
+  errors,
+  limitations,
+};
+
+/** English sets the shape: a key that another language lacks is a type error. */
+export type Messages = typeof en;

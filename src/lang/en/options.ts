@@ -1,0 +1,87 @@
+import type { HiddenKind } from "@/types/engine";
+
+const propertyNames: Record<string, string> = {
+  Title: "Title",
+  Author: "Author",
+  Subject: "Subject",
+  Keywords: "Keywords",
+  Creator: "Creator",
+  Producer: "Producer",
+  CreationDate: "Created",
+  ModDate: "Modified",
+};
+
+const hiddenKinds: Record<HiddenKind, string> = {
+  xmp: "XMP metadata",
+  scripts: "JavaScript and launch actions",
+  thumbnails: "Page thumbnails",
+  editorData: "Private data of editing programs",
+  photoData: "Camera and location data in photos",
+  xfa: "The form’s hidden XFA copy",
+  revisions: "Earlier revisions",
+};
+
+export const options = {
+  run: "Run",
+  acceptFirst: "Accept the signature warning to run.",
+  fromOutput: (workflow: string) => `Continues from your ${workflow} job.`,
+  fromSource: (workflow: string) =>
+    `Continues from your ${workflow} job, starting again from its original so that no quality is lost twice.`,
+  signature: {
+    title: "This PDF is signed",
+    warning:
+      "Editing, rebuilding, flattening, unlocking or compressing it may invalidate its digital signatures. Your original keeps them.",
+    accept: "I understand that the copy will not be validly signed",
+  },
+  rasterize: {
+    title: "Pages may become pictures",
+    warning:
+      "A rasterized page loses selectable text, links, forms, annotations, accessibility data and signature validity.",
+  },
+  protection: {
+    passwordKept: "The copy will open with the same password. Correction Copy removes it.",
+    restrictionsKept: "The copy will keep the original’s encryption and restrictions.",
+    protectionRemoved: "The copy will have no password, restrictions or encryption.",
+  },
+  toggles: {
+    flatten: { name: "Flatten", effect: "Form values and markups become part of the page." },
+    stripMetadata: {
+      name: "Strip metadata",
+      effect: "Clears hidden properties, scripts and attached files.",
+    },
+    removeRestrictions: {
+      name: "Remove restrictions",
+      effect: "Lifts encryption from a file that opens without a password.",
+    },
+    includeAnnotations: {
+      name: "Include annotations",
+      effect: "Highlights, drawings and stamps become part of the page too.",
+    },
+    allowRasterize: {
+      name: "Rasterize if needed",
+      effect: "A page that cannot be copied as it is becomes a picture.",
+    },
+    keepSmallerPages: {
+      name: "Keep smaller pages",
+      effect: "A page stays as it is when that is smaller than its picture.",
+    },
+  },
+  correction:
+    "The copy has no signatures, signature boxes or restrictions. Other fields stay fillable, with their values.",
+  nothingToFlatten: "This PDF has no form fields or annotations, so the copy will look the same.",
+  emptyFields: (amount: number) =>
+    `${amount} empty ${amount === 1 ? "field" : "fields"} will no longer be fillable.`,
+  emptySignatures: (amount: number) =>
+    `${amount} empty signature ${amount === 1 ? "box" : "boxes"} will no longer take a signature.`,
+  metadata: {
+    title: "What will be cleared",
+    searching: "Looking through the file…",
+    nothingFound: "No hidden properties were found in this file.",
+    always:
+      "Always cleared: title, author, subject, keywords, creator, producer, dates, XMP metadata, JavaScript, attached files and page thumbnails.",
+    attachments: "Attached files",
+    markupAuthors: "Authors of markups",
+    propertyNames,
+    hiddenKinds,
+  },
+};

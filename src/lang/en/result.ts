@@ -1,0 +1,56 @@
+import type { UploadBlocker } from "@/rules/afterRun";
+
+const blockers: Record<UploadBlocker, string> = {
+  passwordKept: "It needs a password. Run Correction Copy on this output to remove it.",
+  restrictionsKept: "It is still encrypted. Run Signing-Ready with “Remove restrictions” on.",
+  fieldsKept: "It still has form fields. Run Flatten on this output.",
+  activeContentKept: "It still has scripts or attached files. Run Remove Metadata on this output.",
+  overUploadLimit: "It is over your upload limit. Compress it.",
+};
+
+export const result = {
+  title: "Result",
+  leave: "Close",
+  send: "Share",
+  views: { summary: "Summary", comparison: "Before and after" },
+  fitsBoth: "Fits both limits",
+  originalSize: "Original size",
+  outputSize: "Output size",
+  output: "Output",
+  outputName: "Name",
+  madeWith: "Made with",
+  limitations: "Limitations",
+  noLimitations: "Nothing was lost.",
+  picturePages: (amount: number, pageCount: number) =>
+    `${amount} of ${pageCount} ${pageCount === 1 ? "page" : "pages"} became ${amount === 1 ? "a picture" : "pictures"}.`,
+  earlierPictures: "Pages became pictures in an earlier job.",
+  alsoOnPictures: "Also true of pictures, though this file had none to lose:",
+  blockersTitle: "A portal may still refuse it",
+  blockers,
+  missing: "This copy is no longer on the device",
+  failed: "No copy was made",
+  tryAgain: "Try again",
+  noGain: {
+    title: "No size reduction achieved",
+    unchanged: "The copy is identical to your original, with nothing lost.",
+    measuring: "Measuring what would help…",
+    notMeasured: "What would help could not be measured. Try another preset to compare them.",
+    stronger: {
+      helps: "A stronger preset will help.",
+      wouldNotHelp: "The stronger presets would not help.",
+      none: "There is no stronger preset.",
+    },
+    suggestion: (choice: string, size: string) => `Try ${choice} (${size}).`,
+    nothingHelps: "To go smaller, split the document, or scan it again at a lower resolution.",
+    runChoice: (choice: string) => `Run ${choice}`,
+  },
+  next: {
+    title: "Next steps",
+    shareOrSave: "Share/Save",
+    preview: "Open preview",
+    compress: "Compress this output",
+    otherPreset: "Try another preset",
+    another: "Run another workflow on this output",
+    done: "Done",
+  },
+};

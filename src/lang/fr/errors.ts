@@ -1,0 +1,44 @@
+import type { Messages } from "../en/messages";
+
+export const errors: Messages["errors"] = {
+  NotAPdf: "Ce fichier n’a pas pu être lu comme un PDF",
+  Incomplete:
+    "Ce fichier n’a pas pu être lu comme un PDF\u00a0: sa fin est manquante. Téléchargez-le à nouveau ou demandez un autre exemplaire.",
+  NoPages: "Ce fichier n’a pas pu être lu comme un PDF\u00a0: il n’a aucune page.",
+  PageDamaged:
+    "Ce fichier n’a pas pu être lu comme un PDF\u00a0: une page est endommagée et une copie la perdrait. Demandez un autre exemplaire.",
+  PasswordRequired: "Ce PDF demande son mot de passe pour s’ouvrir.",
+  PasswordIncorrect: "Mot de passe incorrect",
+  CertificateProtected:
+    "Ce PDF est chiffré par certificat, et non par mot de passe. Ouvrez-le dans le logiciel qui détient le certificat et enregistrez une copie non protégée.",
+  UnknownProtection:
+    "Ce PDF est protégé par un système de gestion des droits que PDF Prep ne peut pas ouvrir. Demandez à son expéditeur une copie sans protection.",
+  FileTooLarge:
+    "Ce fichier dépasse la limite de 300\u00a0Mo. Scindez-le d’abord en fichiers plus petits.",
+  TooManyPages:
+    "Ce PDF dépasse la limite de 10\u00a0000 pages. Scindez-le d’abord en fichiers plus petits.",
+  TooManyObjects:
+    "Ce PDF dépasse la limite de 250\u00a0000 objets internes. Scindez-le ou imprimez-le d’abord dans un nouveau PDF.",
+  NestedTooDeep:
+    "Ce PDF dépasse la limite de 256 niveaux d’imbrication. Imprimez-le d’abord dans un nouveau PDF.",
+  StreamTooLarge:
+    "Une partie de ce PDF dépasse, une fois décompressée, la limite de 256\u00a0Mo. Imprimez-le d’abord dans un nouveau PDF.",
+  DynamicXfa:
+    "C’est un formulaire XFA dynamique\u00a0: ses vraies pages n’existent que dans Adobe Reader et cette copie les perdrait. Imprimez-le en PDF depuis Adobe Reader, puis choisissez ce fichier.",
+  Portfolio:
+    "C’est un porte-documents PDF\u00a0: ses documents sont des pièces jointes et cette copie les perdrait. Extrayez-les dans Adobe Reader, puis choisissez-les un à un.",
+  RasterizeNotAllowed:
+    "Une page est endommagée et ne peut pas être copiée telle quelle. Activez «\u00a0Convertir en image si besoin\u00a0» pour garder ce qui en est visible.",
+  SignatureWarningRequired:
+    "Ce PDF est signé et ses signatures ne seront pas valides dans une copie. Acceptez l’avertissement pour continuer.",
+  NotEnoughStorage: "Espace de stockage insuffisant",
+  FileMissing: "Le fichier n’est plus là. Choisissez-le à nouveau.",
+  FileAccessFailed: "Le fichier n’a pas pu être lu ou écrit.",
+  RasterizerFailed:
+    "Une page n’a pas pu être convertie en image. Qualité maximale n’en a pas besoin.",
+  OutputInvalid:
+    "La copie a échoué à la vérification finale et a été supprimée. L’original est intact.",
+  Interrupted: "L’application a été fermée avant la fin de cette tâche. L’original est intact.",
+  Cancelled: "Annulé. Aucun fichier n’a été créé.",
+  Unexpected: "Une erreur est survenue. L’original est intact.",
+};

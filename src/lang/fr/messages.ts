@@ -1,0 +1,28 @@
+import type { Messages } from "../en/messages";
+import { analysis, size } from "./analysis";
+import { compress } from "./compress";
+import { errors } from "./errors";
+import { limitations } from "./limitations";
+import { options } from "./options";
+import { result } from "./result";
+import { aboutApp, settings } from "./settings";
+import { history, home, processing, shell } from "./shell";
+import { presets, workflows } from "./workflows";
+
+export const fr: Messages = {
+  shell,
+  home,
+  analysis,
+  size,
+  options,
+  compress,
+  processing,
+  result,
+  history,
+  settings,
+  aboutApp,
+  workflows,
+  presets,
+  errors,
+  limitations,
+};

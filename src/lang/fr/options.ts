@@ -1,0 +1,88 @@
+import type { Messages } from "../en/messages";
+
+export const options: Messages["options"] = {
+  run: "Lancer",
+  acceptFirst: "Acceptez l’avertissement sur la signature pour lancer.",
+  fromOutput: (workflow) => `Fait suite à votre tâche «\u00a0${workflow}\u00a0».`,
+  fromSource: (workflow) =>
+    `Fait suite à votre tâche «\u00a0${workflow}\u00a0», en repartant de son original pour ne pas perdre deux fois en qualité.`,
+  signature: {
+    title: "Ce PDF est signé",
+    warning:
+      "Le modifier, le reconstruire, l’aplatir, le déverrouiller ou le compresser peut invalider ses signatures numériques. Votre original les conserve.",
+    accept: "Je comprends que la copie n’aura pas de signature valide",
+  },
+  rasterize: {
+    title: "Des pages peuvent devenir des images",
+    warning:
+      "Une page convertie en image perd le texte sélectionnable, les liens, les formulaires, les annotations, les données d’accessibilité et la validité des signatures.",
+  },
+  protection: {
+    passwordKept:
+      "La copie s’ouvrira avec le même mot de passe. «\u00a0Copie à corriger\u00a0» le retire.",
+    restrictionsKept: "La copie gardera le chiffrement et les restrictions de l’original.",
+    protectionRemoved: "La copie n’aura ni mot de passe, ni restriction, ni chiffrement.",
+  },
+  toggles: {
+    flatten: { name: "Aplatir", effect: "Les champs et les annotations sont intégrés à la page." },
+    stripMetadata: {
+      name: "Retirer les métadonnées",
+      effect: "Efface les propriétés cachées, les scripts et les pièces jointes.",
+    },
+    removeRestrictions: {
+      name: "Lever les restrictions",
+      effect: "Retire le chiffrement d’un fichier qui s’ouvre sans mot de passe.",
+    },
+    includeAnnotations: {
+      name: "Inclure les annotations",
+      effect: "Les surlignages, dessins et tampons sont aussi intégrés à la page.",
+    },
+    allowRasterize: {
+      name: "Convertir en image si besoin",
+      effect: "Une page impossible à copier telle quelle devient une image.",
+    },
+    keepSmallerPages: {
+      name: "Garder les pages légères",
+      effect: "Une page reste telle quelle si elle pèse moins que son image.",
+    },
+  },
+  correction:
+    "La copie n’a ni signature, ni zone de signature, ni restriction. Les autres champs restent modifiables, avec leurs valeurs.",
+  nothingToFlatten: "Ce PDF n’a ni champ ni annotation\u00a0: la copie aura le même aspect.",
+  emptyFields: (amount) =>
+    amount > 1
+      ? `${amount} champs vides ne pourront plus être remplis.`
+      : `${amount} champ vide ne pourra plus être rempli.`,
+  emptySignatures: (amount) =>
+    amount > 1
+      ? `${amount} zones de signature vides ne pourront plus être signées.`
+      : `${amount} zone de signature vide ne pourra plus être signée.`,
+  metadata: {
+    title: "Ce qui sera effacé",
+    searching: "Examen du fichier…",
+    nothingFound: "Aucune propriété cachée n’a été trouvée dans ce fichier.",
+    always:
+      "Toujours effacés\u00a0: titre, auteur, sujet, mots-clés, application, outil de conversion, dates, métadonnées XMP, JavaScript, pièces jointes et vignettes.",
+    attachments: "Pièces jointes",
+    markupAuthors: "Auteurs des annotations",
+    propertyNames: {
+      Title: "Titre",
+      Author: "Auteur",
+      Subject: "Sujet",
+      Keywords: "Mots-clés",
+      Creator: "Application",
+      Producer: "Outil de conversion",
+      CreationDate: "Création",
+      ModDate: "Modification",
+    },
+    hiddenKinds: {
+      xmp: "Métadonnées XMP",
+      scripts: "JavaScript et actions de lancement",
+      thumbnails: "Vignettes des pages",
+      editorData: "Données privées des logiciels d’édition",
+      photoData: "Appareil et lieu de prise des photos",
+      xfa: "Copie XFA cachée du formulaire",
+      revisions: "Versions antérieures",
+    },
+  },
+};

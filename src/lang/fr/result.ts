@@ -1,0 +1,60 @@
+import type { Messages } from "../en/messages";
+
+export const result: Messages["result"] = {
+  title: "Résultat",
+  leave: "Fermer",
+  send: "Partager",
+  views: { summary: "Résumé", comparison: "Avant et après" },
+  fitsBoth: "Respecte les deux limites",
+  originalSize: "Taille d’origine",
+  outputSize: "Taille de la copie",
+  output: "Copie",
+  outputName: "Nom",
+  madeWith: "Traitement",
+  limitations: "Limitations",
+  noLimitations: "Rien n’a été perdu.",
+  picturePages: (amount, pageCount) =>
+    amount > 1
+      ? `${amount} pages sur ${pageCount} sont devenues des images.`
+      : `${amount} page sur ${pageCount} est devenue une image.`,
+  earlierPictures: "Des pages sont devenues des images lors d’une tâche précédente.",
+  alsoOnPictures: "Vrai aussi des images, même si ce fichier n’avait rien à y perdre\u00a0:",
+  blockersTitle: "Un portail peut encore la refuser",
+  blockers: {
+    passwordKept:
+      "Elle demande un mot de passe. Lancez «\u00a0Copie à corriger\u00a0» pour le retirer.",
+    restrictionsKept:
+      "Elle est encore chiffrée. Lancez «\u00a0Prêt à signer\u00a0» avec «\u00a0Lever les restrictions\u00a0».",
+    fieldsKept: "Elle contient encore des champs. Lancez «\u00a0Aplatir\u00a0» sur cette copie.",
+    activeContentKept:
+      "Elle contient encore des scripts ou des pièces jointes. Lancez «\u00a0Retirer les métadonnées\u00a0».",
+    overUploadLimit: "Elle dépasse votre limite de dépôt. Compressez-la.",
+  },
+  missing: "Cette copie n’est plus sur l’appareil",
+  failed: "Aucune copie n’a été créée",
+  tryAgain: "Réessayer",
+  noGain: {
+    title: "Aucune réduction de taille",
+    unchanged: "La copie est identique à l’original, sans aucune perte.",
+    measuring: "Recherche de ce qui aiderait…",
+    notMeasured:
+      "Impossible de mesurer ce qui aiderait. Essayez un autre niveau pour les comparer.",
+    stronger: {
+      helps: "Un niveau plus fort aidera.",
+      wouldNotHelp: "Les niveaux plus forts n’aideraient pas.",
+      none: "Il n’y a pas de niveau plus fort.",
+    },
+    suggestion: (choice, size) => `Essayez ${choice} (${size}).`,
+    nothingHelps: "Pour le réduire, scindez le document ou numérisez-le à plus basse résolution.",
+    runChoice: (choice) => `Lancer ${choice}`,
+  },
+  next: {
+    title: "Et ensuite",
+    shareOrSave: "Partager/Enregistrer",
+    preview: "Ouvrir l’aperçu",
+    compress: "Compresser cette copie",
+    otherPreset: "Essayer un autre niveau",
+    another: "Lancer un autre traitement sur cette copie",
+    done: "Terminé",
+  },
+};

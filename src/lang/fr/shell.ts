@@ -1,0 +1,46 @@
+import type { Messages } from "../en/messages";
+
+const count = (amount: number, noun: string): string => `${amount} ${noun}${amount > 1 ? "s" : ""}`;
+
+export const shell: Messages["shell"] = {
+  appName: "PDF Prep",
+  tabs: { index: "Accueil", history: "Historique", settings: "Réglages" },
+  goBack: "Retour",
+  dismiss: "Masquer",
+  stop: "Annuler",
+  units: { kB: "ko", MB: "Mo" },
+  pages: (amount) => count(amount, "page"),
+  onPage: (page) => `Page ${page}`,
+  unsaved:
+    "Ce changement n’a pas pu être enregistré et risque de disparaître à la prochaine ouverture.",
+};
+
+export const home: Messages["home"] = {
+  pitch: "Un PDF prêt à signer, à envoyer ou à déposer",
+  promise: "Il reste sur cet appareil, et l’original n’est jamais modifié.",
+  choose: "Choisir un PDF",
+  opening: "Ouverture…",
+  workflows: "Ou partez d’un objectif",
+};
+
+export const processing: Messages["processing"] = {
+  title: "Traitement en cours",
+  page: (page, pageCount) => `Page ${page} sur ${pageCount}`,
+  timeLeft: {
+    seconds: (amount) => `Encore ${count(amount, "seconde")} environ`,
+    minutes: (amount) => `Encore ${count(amount, "minute")} environ`,
+  },
+  timing: "Calcul du temps restant…",
+  cancelling: "Annulation…",
+  stay: "Gardez l’application ouverte. L’original n’est pas modifié.",
+};
+
+export const history: Messages["history"] = {
+  empty: "Aucun PDF préparé pour l’instant. Choisissez un PDF dans l’accueil.",
+  states: { pending: "En attente", running: "En cours", failed: "Échec", cancelled: "Annulé" },
+  remove: "Supprimer",
+  removeJob: (name) => `Supprimer ${name}`,
+  swipeHint: "Balayez une tâche vers la gauche pour la supprimer avec son fichier.",
+  unreadable: (amount) =>
+    `Impossible de lire ${count(amount, "tâche")}. Les fichiers sont conservés jusqu’à ce que vous les effaciez dans les réglages.`,
+};

@@ -1,0 +1,79 @@
+/** The messages of the user's language, and figures and dates in the user's locale. */
+import type { Choice } from "@/rules/forecastAdvice";
+import { roundSize, type SizeLimits } from "@/rules/sizes";
+import type { PrepError } from "@/types/errors";
+import { en, type Messages } from "./en/messages";
+import { fr } from "./fr/messages";
+
+const LANGUAGES: Record<string, Messages> = { en, fr };
+/** D:YYYYMMDDHHmm, then seconds and a time zone. It is shown in the time of whoever wrote it. */
+const PDF_DATE = /^D:(\d{4})(\d\d)(\d\d)(\d\d)(\d\d).*$/;
+
+interface Locale {
+  languageCode: string | null;
+  languageTag: string;
+}
+
+export interface Wording {
+  language: string;
+  words: Messages;
+  format: {
+    number(value: number): string;
+    size(bytes: number): string;
+    /** "10 MB" */
+    limit(limit: keyof SizeLimits): string;
+    /** "10 MB e-mail limit" */
+    namedLimit(limit: keyof SizeLimits): string;
+    percent(wholePercent: number): string;
+    date(iso: string): string;
+    /** A document property's value, with a PDF date made readable. */
+    property(value: string): string;
+    choice(choice: Choice): string;
+    /** The page or the platform's own message that an error carries. */
+    detail(error: PrepError): string | undefined;
+  };
+}
+
+/** `locales` is in the order of the user's preference. */
+export function wordingFor(locales: readonly Locale[], limits: SizeLimits): Wording {
+  const spoken = locales.find(({ languageCode }) => languageCode && languageCode in LANGUAGES);
+  const language = spoken?.languageCode ?? "en";
+  const words = LANGUAGES[language] ?? en;
+  const tag = (spoken ?? locales[0])?.languageTag;
+  const { units, onPage } = words.shell;
+
+  const number = (value: number, style?: Intl.NumberFormatOptions): string =>
+    new Intl.NumberFormat(tag, style).format(value);
+  const limit = (key: keyof SizeLimits): string => `${number(limits[key])}\u00a0${units.MB}`;
+
+  const format: Wording["format"] = {
+    number,
+    limit,
+    namedLimit: (key) => words.size.limits[key](limit(key)),
+    size(bytes) {
+      const { value, decimals, unit } = roundSize(bytes, [
+        limits.emailLimitMB,
+        limits.uploadLimitMB,
+      ]);
+      return `${number(value, { minimumFractionDigits: decimals })}\u00a0${units[unit]}`;
+    },
+    percent: (whole) => number(whole / 100, { style: "percent" }).replace("-", "−"),
+    date: (iso) =>
+      new Intl.DateTimeFormat(tag, { dateStyle: "medium", timeStyle: "short" }).format(
+        new Date(iso),
+      ),
+    property(value) {
+      const iso = value.replace(PDF_DATE, "$1-$2-$3T$4:$5");
+      return iso === value || Number.isNaN(Date.parse(iso)) ? value : format.date(iso);
+    },
+    choice({ preset, keepSmallerPages }) {
+      const { name } = words.presets[preset];
+      return keepSmallerPages ? words.compress.keepingPages(name) : name;
+    },
+    detail({ name, detail }) {
+      const isPage = name === "PageDamaged" || name === "RasterizeNotAllowed";
+      return detail && isPage ? onPage(detail) : detail;
+    },
+  };
+  return { language, words, format };
+}

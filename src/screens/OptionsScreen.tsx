@@ -1,0 +1,81 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { Keyboard } from "react-native";
+import { FileLine } from "@/components/FileLine";
+import { useWording } from "@/components/hooks/useWording";
+import { SignatureWarning } from "@/components/options/Warnings";
+import { WorkflowOptions } from "@/components/options/WorkflowOptions";
+import { Exit } from "@/components/page/Exit";
+import { Page } from "@/components/page/Page";
+import { Scroller } from "@/components/page/Scroller";
+import { Button } from "@/components/ui/Button";
+import { Column } from "@/components/ui/Flex";
+import { Callout, Point } from "@/components/ui/Notes";
+import { Text } from "@/components/ui/Text";
+import { protectionFate, refusal } from "@/rules/beforeRun";
+import { selectAnalysedDraft, selectDraft } from "@/store/slices/draft";
+import { selectJob } from "@/store/slices/jobs";
+import { useAppDispatch, useAppSelector } from "@/store/store";
+import { startJob } from "@/store/thunks/running";
+
+export function OptionsScreen(): ReactNode {
+  const dispatch = useAppDispatch();
+  const { words } = useWording();
+  const text = words.options;
+  const draft = useAppSelector(selectDraft);
+  const analysed = useAppSelector(selectAnalysedDraft);
+  const parent = useAppSelector((state) => selectJob(state, draft?.parentJobId)?.job);
+  const isRunning = useAppSelector((state) => state.activity.run !== null);
+  if (!draft) return null;
+  if (!draft.workflow || !analysed) return <Exit to="/analysis" />;
+
+  const { source, analysis } = analysed;
+  const plan = { workflow: draft.workflow, options: draft.options };
+  const refused = refusal({ ...source, ...analysis.traits }, plan);
+  const awaitsConsent = refused === "SignatureWarningRequired";
+  const fate = protectionFate(source, plan);
+  const lineage = parent?.sourceId === source.id ? text.fromSource : text.fromOutput;
+
+  const run = async (): Promise<void> => {
+    Keyboard.dismiss();
+    if (await dispatch(startJob())) router.push("/processing");
+  };
+  const footer = (
+    <>
+      {awaitsConsent && (
+        <Text variant="caption" ink="muted" centred>
+          {text.acceptFirst}
+        </Text>
+      )}
+      <Button label={text.run} disabled={refused !== null || isRunning} onPress={run} />
+    </>
+  );
+
+  return (
+    <Page title={words.workflows[plan.workflow].name} hasBack footer={footer}>
+      <Scroller>
+        <Column gap="m">
+          <FileLine name={source.originalName} source={source} />
+          {parent && (
+            <Point
+              icon="link-outline"
+              tone="brand"
+              text={lineage(words.workflows[parent.workflow].name)}
+            />
+          )}
+          {refused && !awaitsConsent && <Callout tone="bad" text={words.errors[refused]} />}
+          {source.hasSignature && (
+            <SignatureWarning isAccepted={plan.options.signatureWarningAccepted} />
+          )}
+          {fate !== "unprotected" && (
+            <Point
+              icon={fate === "protectionRemoved" ? "lock-open-outline" : "lock-closed-outline"}
+              text={text.protection[fate]}
+            />
+          )}
+        </Column>
+        <WorkflowOptions analysed={analysed} plan={plan} />
+      </Scroller>
+    </Page>
+  );
+}

@@ -1,0 +1,95 @@
+/** Records in async-storage: one key each, with a format version, read back through zod. */
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { z } from "zod";
+import { settingsSchema } from "@/rules/settings";
+import {
+  analysisSchema,
+  forecastSchema,
+  type Job,
+  jobSchema,
+  type OutputFile,
+  outputFileSchema,
+  sourceDocumentSchema,
+} from "@/types/records";
+import { WORKFLOWS } from "@/types/vocabulary";
+
+const FORMAT_VERSION = 1;
+const JOB_PREFIX = "job/";
+
+const jobRecordSchema = z.object({
+  job: jobSchema,
+  source: sourceDocumentSchema,
+  analysis: analysisSchema,
+  /** What the source had already lost, when it is a copy of an earlier job's output. */
+  inherited: outputFileSchema.pick({ rasterized: true, limitations: true }).nullable(),
+  forecast: forecastSchema.nullable(),
+  output: outputFileSchema.nullable(),
+});
+/** All that History and Result need of one job, so that no record depends on another. */
+export type JobRecord = z.infer<typeof jobRecordSchema>;
+export type FinishedRecord = JobRecord & { output: OutputFile };
+
+const preferenceSchemas = { settings: settingsSchema, workflow: z.enum(WORKFLOWS).nullable() };
+export type Preferences = z.infer<z.ZodObject<typeof preferenceSchemas>>;
+
+/** The key names the job's files, so that they are spared even when its record is unreadable. */
+export type JobKey = Pick<Job, "id" | "sourceId">;
+const keyOf = ({ id, sourceId }: JobKey): string => `${JOB_PREFIX}${id}/${sourceId}`;
+
+function write(key: string, value: unknown): Promise<void> {
+  return AsyncStorage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, value }));
+}
+
+/** Undefined for a record that is missing, damaged or of another format version. */
+function parse<Value>(text: string | null, schema: z.ZodType<Value>): Value | undefined {
+  const envelope = z.object({ version: z.literal(FORMAT_VERSION), value: z.unknown() });
+  try {
+    return schema.parse(envelope.parse(JSON.parse(text ?? "")).value);
+  } catch (thrown) {
+    if (thrown instanceof SyntaxError || thrown instanceof z.ZodError) return undefined;
+    throw thrown;
+  }
+}
+
+export async function readPreferences(fallback: Preferences): Promise<Preferences> {
+  const { settings, workflow } = preferenceSchemas;
+  return {
+    settings: parse(await AsyncStorage.getItem("settings"), settings) ?? fallback.settings,
+    workflow: parse(await AsyncStorage.getItem("workflow"), workflow) ?? fallback.workflow,
+  };
+}
+
+export function writePreference<Key extends keyof Preferences>(
+  key: Key,
+  value: Preferences[Key],
+): Promise<void> {
+  return write(key, preferenceSchemas[key].parse(value));
+}
+
+async function jobKeys(): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(JOB_PREFIX));
+}
+
+export interface StoredJobs {
+  records: JobRecord[];
+  unreadable: JobKey[];
+}
+
+export async function readJobs(): Promise<StoredJobs> {
+  const stored: StoredJobs = { records: [], unreadable: [] };
+  for (const [key, text] of await AsyncStorage.multiGet(await jobKeys())) {
+    const record = parse(text, jobRecordSchema);
+    const [, id = "", sourceId = ""] = key.split("/");
+    if (record) stored.records.push(record);
+    else stored.unreadable.push({ id, sourceId });
+  }
+  return stored;
+}
+
+export const writeJob = (record: JobRecord): Promise<void> => write(keyOf(record.job), record);
+export const eraseJob = (job: JobKey): Promise<void> => AsyncStorage.removeItem(keyOf(job));
+
+export async function eraseAllJobs(): Promise<void> {
+  const keys = await jobKeys();
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+}

@@ -1,0 +1,44 @@
+/** What screens ask of a document while they are open. Of the answers, only a forecast is kept. */
+import type { MetadataReport, PdfSource, Sample, SampleSubject } from "@/types/engine";
+import type { Forecast } from "@/types/records";
+import { sourcePath } from "../paths";
+import { draftChanged } from "../slices/draft";
+import { selectJob } from "../slices/jobs";
+import type { AppThunk } from "../store";
+import { recordJob } from "./running";
+
+export type Question<Answer> = (signal: AbortSignal) => AppThunk<Answer>;
+
+function pdfSource(sourceId: string, passwords: Map<string, string>): PdfSource {
+  return { path: sourcePath(sourceId), password: passwords.get(sourceId) };
+}
+
+/** The answer goes to the job that is named, or else to the draft. */
+export function forecastOf(sourceId: string, jobId?: string): Question<Forecast> {
+  return (signal) =>
+    async (dispatch, getState, { device, passwords }) => {
+      const forecast = await device.engine.forecast(pdfSource(sourceId, passwords), signal);
+      const record = selectJob(getState(), jobId);
+      if (record) await dispatch(recordJob({ ...record, forecast }));
+      else if (getState().draft?.identity.id === sourceId) dispatch(draftChanged({ forecast }));
+      return forecast;
+    };
+}
+
+export function sampleOf(sourceId: string, subject: SampleSubject): Question<Sample | null> {
+  return (signal) =>
+    (_, __, { device, passwords }) =>
+      device.engine.sample(pdfSource(sourceId, passwords), subject, signal);
+}
+
+export function metadataOf(sourceId: string): Question<MetadataReport> {
+  return (signal) =>
+    (_, __, { device, passwords }) =>
+      device.engine.findMetadata(pdfSource(sourceId, passwords), signal);
+}
+
+export function isFileMissing(path: string): Question<boolean> {
+  return () =>
+    async (_, __, { device }) =>
+      (await device.files.size(path)) === null;
+}

@@ -1,0 +1,39 @@
+import { useIsFocused } from "expo-router";
+import { useEffect, useState } from "react";
+import { PrepError } from "@/types/errors";
+import { selectIsOccupied } from "./slices/activity";
+import { useAppDispatch, useAppSelector } from "./store";
+import type { Question } from "./thunks/questions";
+
+export type Reply<Answer> =
+  | { state: "waiting" }
+  | { state: "answered"; answer: Answer }
+  | { state: "failed"; error: PrepError };
+
+/**
+ * Asks a memoized question while the screen is in front and nothing else is under way, so that it
+ * never delays Run. A question that was cut short is asked again. Null asks nothing.
+ */
+export function useAnswer<Answer>(question: Question<Answer> | null): Reply<Answer> {
+  const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
+  const isOccupied = useAppSelector(selectIsOccupied);
+  const [last, setLast] = useState<{ question: Question<Answer>; reply: Reply<Answer> }>();
+  const reply = last?.question === question ? last.reply : undefined;
+  const shouldAsk = isFocused && !isOccupied && !reply;
+
+  useEffect(() => {
+    if (!question || !shouldAsk) return;
+    const controller = new AbortController();
+    const settle = (settled: Reply<Answer>): void => {
+      if (!controller.signal.aborted) setLast({ question, reply: settled });
+    };
+    dispatch(question(controller.signal)).then(
+      (answer) => settle({ state: "answered", answer }),
+      (thrown: unknown) => settle({ state: "failed", error: PrepError.from(thrown) }),
+    );
+    return () => controller.abort();
+  }, [dispatch, question, shouldAsk]);
+
+  return reply ?? { state: "waiting" };
+}
