@@ -3,6 +3,7 @@ import type { PDFRef } from "@cantoo/pdf-lib";
 import { cbc } from "@noble/ciphers/aes.js";
 import { md5 } from "@noble/hashes/legacy.js";
 import { concatBytes } from "@noble/hashes/utils.js";
+import { type Chunks, inPieces } from "@/engine/pdf/bytes";
 import { rc4 } from "./rc4";
 
 export type CipherName = "RC4" | "AES-128" | "AES-256";
@@ -10,8 +11,8 @@ export type RandomBytes = (length: number) => Uint8Array;
 
 export interface StreamCipher {
   /** Lazy. Takes chunks of any size, and holds no more than one. */
-  decrypt(chunks: Iterable<Uint8Array>): Iterable<Uint8Array>;
-  encrypt(chunks: Iterable<Uint8Array>): Iterable<Uint8Array>;
+  decrypt(chunks: Chunks): Chunks;
+  encrypt(chunks: Chunks): Chunks;
   encryptedLength(plainLength: number): number;
 }
 
@@ -29,7 +30,7 @@ export function objectCipher(
 ): StreamCipher {
   const key = objectKey(name, fileKey, owner);
   if (name === "RC4") {
-    const apply = (chunks: Iterable<Uint8Array>): Iterable<Uint8Array> => applyRc4(key, chunks);
+    const apply = (chunks: Chunks): Chunks => applyRc4(key, chunks);
     return { decrypt: apply, encrypt: apply, encryptedLength: (plainLength) => plainLength };
   }
   return {
@@ -48,26 +49,16 @@ function objectKey(name: CipherName, fileKey: Uint8Array, owner: PDFRef): Uint8A
   return md5(concatBytes(fileKey, identity)).subarray(0, fileKey.length + identity.length);
 }
 
-function* pieces(chunks: Iterable<Uint8Array>): Iterable<Uint8Array> {
-  for (const chunk of chunks) {
-    for (let at = 0; at < chunk.length; at += PIECE) yield chunk.subarray(at, at + PIECE);
-  }
-}
-
-function* applyRc4(key: Uint8Array, chunks: Iterable<Uint8Array>): Iterable<Uint8Array> {
+function* applyRc4(key: Uint8Array, chunks: Chunks): Chunks {
   const apply = rc4(key);
-  for (const piece of pieces(chunks)) yield apply(piece);
+  for (const piece of inPieces(chunks, PIECE)) yield apply(piece);
 }
 
-function* encryptAes(
-  key: Uint8Array,
-  iv: Uint8Array,
-  chunks: Iterable<Uint8Array>,
-): Iterable<Uint8Array> {
+function* encryptAes(key: Uint8Array, iv: Uint8Array, chunks: Chunks): Chunks {
   let previous = iv.slice();
   let waiting = new Uint8Array(0);
   yield iv;
-  for (const piece of pieces(chunks)) {
+  for (const piece of inPieces(chunks, PIECE)) {
     const plain = concatBytes(waiting, piece);
     const whole = plain.length - (plain.length % BLOCK);
     waiting = plain.subarray(whole);
@@ -80,11 +71,11 @@ function* encryptAes(
 }
 
 /** Bytes after the last whole block are dropped: some writers count the line end in Length. */
-function* decryptAes(key: Uint8Array, chunks: Iterable<Uint8Array>): Iterable<Uint8Array> {
+function* decryptAes(key: Uint8Array, chunks: Chunks): Chunks {
   // Each round's input opens with the block that it chains from: at first, the IV.
   let waiting = new Uint8Array(0);
   let lastBlock: Uint8Array | undefined;
-  for (const piece of pieces(chunks)) {
+  for (const piece of inPieces(chunks, PIECE)) {
     waiting = concatBytes(waiting, piece);
     const whole = waiting.length - (waiting.length % BLOCK);
     if (whole < 2 * BLOCK) continue;

@@ -5,6 +5,7 @@ import { asDict, asName, itemsAt, nameAt } from "@/engine/pdf/objects";
 import type { Pacer } from "@/engine/pdf/pacer";
 import { PrepError } from "@/types/errors";
 import { type CipherName, objectCipher, type RandomBytes, type StreamCipher } from "./ciphers";
+import { clearMetadataCipher } from "./clearMetadata";
 import {
   cipherOfFilter,
   type Protection,
@@ -24,7 +25,7 @@ export interface Security {
   readonly hasRestrictions: boolean;
   decryptString(bytes: Uint8Array, owner: PDFRef): Uint8Array;
   encryptString(bytes: Uint8Array, owner: PDFRef): Uint8Array;
-  /** Null when this stream is stored in clear. */
+  /** Null when the file says that this stream is stored in clear. */
   streamCipher(dict: PDFDict, owner: PDFRef): StreamCipher | null;
 }
 
@@ -50,13 +51,14 @@ export async function openSecurity(request: SecurityRequest): Promise<Security> 
   const cipherFor = (name: CipherName | null, owner: PDFRef): StreamCipher | null =>
     name && objectCipher(name, fileKey, owner, randomBytes);
 
-  function streamCipherName(dict: PDFDict): CipherName | null {
+  function streamCipher(dict: PDFDict, owner: PDFRef): StreamCipher | null {
     const type = nameAt(dict, "Type");
     if (type === "XRef") return null;
     const ownFilter = cryptFilterOf(dict);
-    if (ownFilter) return cipherNamed(ownFilter);
-    if (type === "Metadata" && !protection.encryptsMetadata) return null;
-    return type === "EmbeddedFile" ? forAttachments : forStreams;
+    if (ownFilter) return cipherFor(cipherNamed(ownFilter), owner);
+    const cipher = cipherFor(type === "EmbeddedFile" ? forAttachments : forStreams, owner);
+    const mayBeClear = type === "Metadata" && !protection.encryptsMetadata;
+    return cipher && mayBeClear ? clearMetadataCipher(dict, cipher) : cipher;
   }
 
   return {
@@ -66,7 +68,7 @@ export async function openSecurity(request: SecurityRequest): Promise<Security> 
       concatBytes(...(cipherFor(forStrings, owner)?.decrypt([bytes]) ?? [bytes])),
     encryptString: (bytes, owner) =>
       concatBytes(...(cipherFor(forStrings, owner)?.encrypt([bytes]) ?? [bytes])),
-    streamCipher: (dict, owner) => cipherFor(streamCipherName(dict), owner),
+    streamCipher,
   };
 }
 

@@ -1,7 +1,7 @@
 /** Chooses among the appearance streams that an annotation carries (ISO 32000-2, 12.5.5). */
 import { type PDFDict, PDFRef, PDFStream } from "@cantoo/pdf-lib";
 import { asName, dictAt, key, nameAt } from "@/engine/pdf/objects";
-import { boxAt, hasArea } from "./drawing/shapes";
+import { boundsAt, hasArea } from "./drawing/shapes";
 import type { Appearance } from "./studio";
 
 export interface StoredForm {
@@ -28,7 +28,7 @@ export function storedForm(
     : appearances?.get(key("N"));
   if (!(ref instanceof PDFRef)) return undefined;
   const stream = annotation.context.lookup(ref);
-  if (!(stream instanceof PDFStream) || !hasArea(boxAt(stream.dict, "BBox"))) return undefined;
+  if (!(stream instanceof PDFStream) || !hasArea(boundsAt(stream.dict, "BBox"))) return undefined;
   return { ref, stream };
 }
 

@@ -7,14 +7,15 @@ import {
   type PDFDict,
   type PDFOperator,
 } from "@cantoo/pdf-lib";
-import { numbersAt } from "@/engine/pdf/objects";
+import { boxAt } from "@/engine/pdf/geometry";
 
 export interface Point {
   x: number;
   y: number;
 }
 
-export interface Box extends Point {
+/** A box by its lower left corner and its size, which suits layout better than two corners. */
+export interface Bounds extends Point {
   width: number;
   height: number;
 }
@@ -32,7 +33,7 @@ export function pointsOf(coordinates: number[]): Point[] {
   return coordinates.flatMap((y, at) => (at % 2 ? [{ x: coordinates[at - 1] ?? 0, y }] : []));
 }
 
-export function boxAround(points: Point[]): Box {
+export function boundsOf(points: Point[]): Bounds {
   if (points.length === 0) return { x: 0, y: 0, width: 0, height: 0 };
   let [left, bottom, right, top] = [Infinity, Infinity, -Infinity, -Infinity];
   for (const { x, y } of points) {
@@ -44,24 +45,24 @@ export function boxAround(points: Point[]): Box {
   return { x: left, y: bottom, width: right - left, height: top - bottom };
 }
 
-/** A rectangle entry, whichever two opposite corners it gives. A broken one has no area. */
-export function boxAt(dict: PDFDict, name: string): Box {
-  return boxAround(pointsOf(numbersAt(dict, name).slice(0, 4)));
+/** A rectangle entry that is missing or broken has no area. */
+export function boundsAt(dict: PDFDict, name: string): Bounds {
+  return boundsOf(pointsOf(boxAt(dict, name) ?? []));
 }
 
-export function hasArea({ width, height }: Box): boolean {
+export function hasArea({ width, height }: Bounds): boolean {
   return width > 0 && height > 0;
 }
 
 /** Negative margins grow the box. It shrinks no further than to its middle. */
-export function inset(box: Box, sideways: number, upright = sideways): Box {
+export function inset(box: Bounds, sideways: number, upright = sideways): Bounds {
   const dx = Math.min(sideways, box.width / 2);
   const dy = Math.min(upright, box.height / 2);
   return { x: box.x + dx, y: box.y + dy, width: box.width - 2 * dx, height: box.height - 2 * dy };
 }
 
 /** Anticlockwise from the lower left. */
-export function cornersOf({ x, y, width, height }: Box): [Point, Point, Point, Point] {
+export function cornersOf({ x, y, width, height }: Bounds): [Point, Point, Point, Point] {
   return [
     { x, y },
     { x: x + width, y },
@@ -98,11 +99,11 @@ export function polygon(points: Point[]): Path {
   return { operators: [...polyline(points).operators, closePath()], hull: points };
 }
 
-export function rectangle(box: Box): Path {
+export function rectangle(box: Bounds): Path {
   return polygon(cornersOf(box));
 }
 
-export function ellipse(box: Box): Path {
+export function ellipse(box: Bounds): Path {
   const x = (unit: number): number => rounded(box.x + (box.width * (1 + unit)) / 2);
   const y = (unit: number): number => rounded(box.y + (box.height * (1 + unit)) / 2);
   const operators = [

@@ -3,6 +3,7 @@ import {
   beginText,
   type BlendMode,
   type Color,
+  drawObject,
   endText,
   fill,
   fillAndStroke,
@@ -28,7 +29,7 @@ import {
 import { type Appearance, BLANK } from "@/engine/steps/appearances/studio";
 import type { TextBlock } from "@/engine/steps/appearances/text/layout";
 import type { Pen } from "./pen";
-import { type Box, boxAround, cornersOf, inset, type Path, type Point, rounded } from "./shapes";
+import { type Bounds, boundsOf, cornersOf, inset, type Path, type Point, rounded } from "./shapes";
 
 export class Sketch {
   opacity = 1;
@@ -39,15 +40,15 @@ export class Sketch {
   private readonly reach: Point[] = [];
 
   /** The box around the paths so far, with the width of their strokes. */
-  get bounds(): Box {
-    return boxAround(this.reach);
+  get bounds(): Bounds {
+    return boundsOf(this.reach);
   }
 
   /**
    * Turns what follows anticlockwise within `box`, by a multiple of 90 degrees, and returns that
    * box as it is then seen.
    */
-  turn(box: Box, degrees: number): Box {
+  turn(box: Bounds, degrees: number): Bounds {
     const quarters = ((Math.round(degrees / 90) % 4) + 4) % 4;
     if (quarters === 0) return box;
     const origin = cornersOf(box)[quarters] ?? box;
@@ -76,7 +77,7 @@ export class Sketch {
     }
     const paint = !outline ? fill : interior ? fillAndStroke : stroke;
     this.add([...path.operators, paint()]);
-    this.reach.push(...cornersOf(inset(boxAround(path.hull), outline ? -pen.width / 2 : 0)));
+    this.reach.push(...cornersOf(inset(boundsOf(path.hull), outline ? -pen.width / 2 : 0)));
   }
 
   write({ typeface, size, runs }: TextBlock, color: Color): void {
@@ -95,19 +96,24 @@ export class Sketch {
   }
 
   /** `box` is the annotation's Rect, so the form is placed without scaling. */
-  toAppearance(context: PDFContext, { x, y, width, height }: Box): Appearance {
+  toAppearance(context: PDFContext, { x, y, width, height }: Bounds): Appearance {
     const isEmpty = this.reach.length === 0 && Object.keys(this.fonts).length === 0;
     if (isEmpty || this.opacity === 0) return BLANK;
-    const isPlain = this.opacity === 1 && !this.blendMode;
+    const form = (content: string[], entries: Parameters<PDFContext["stream"]>[1]): PDFRef => {
+      const dict = { Type: "XObject", Subtype: "Form", BBox: [x, y, x + width, y + height] };
+      return context.register(context.stream(content.join("\n"), { ...dict, ...entries }));
+    };
+    const Resources = { Font: this.fonts };
+    if (this.opacity === 1 && !this.blendMode) {
+      return { kind: "drawn", form: form(this.content, { Resources }) };
+    }
+    // As a group, so that a stroke is not darker where it lies over a fill or another stroke.
+    const group = form(this.content, { Resources, Group: { S: "Transparency" } });
     const state = { CA: this.opacity, ca: this.opacity, BM: this.blendMode };
-    const content = isPlain ? this.content : [setGraphicsState("State"), ...this.content];
-    const form = context.stream(content.join("\n"), {
-      Type: "XObject",
-      Subtype: "Form",
-      BBox: [x, y, x + width, y + height],
-      Resources: { Font: this.fonts, ExtGState: isPlain ? undefined : { State: state } },
+    const blended = form([setGraphicsState("State"), drawObject("Group")].map(String), {
+      Resources: { ExtGState: { State: state }, XObject: { Group: group } },
     });
-    return { kind: "drawn", form: context.register(form) };
+    return { kind: "drawn", form: blended };
   }
 
   private add(operators: PDFOperator[]): void {

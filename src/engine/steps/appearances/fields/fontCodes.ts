@@ -1,5 +1,7 @@
 /** Tells what text the codes of a font stand for (ISO 32000-2, 9.10). */
 import { type PDFDict, pdfDocEncodingDecode, type PDFStream } from "@cantoo/pdf-lib";
+import { latin1 } from "@/engine/pdf/bytes";
+import { bytesPerCharacter, FONT_FILE_KEYS } from "@/engine/pdf/fonts";
 import { dictAt, nameAt, streamAt } from "@/engine/pdf/objects";
 import type { Studio } from "@/engine/steps/appearances/studio";
 
@@ -19,7 +21,7 @@ export async function textOfCodes(
   font: PDFDict | undefined,
   studio: Studio,
 ): Promise<string | undefined> {
-  const isComposite = nameAt(font, "Subtype") === "Type0";
+  const isComposite = bytesPerCharacter(font) === 2;
   const codes = isComposite ? pairsOf(bytes) : [...bytes];
   if (/UCS2|UTF16/.test(nameAt(font, "Encoding") ?? "")) return textOf(codes);
 
@@ -32,16 +34,14 @@ export async function textOfCodes(
   if (isComposite) return undefined;
   // An embedded font may put any letter at a code outside ASCII.
   const descriptor = dictAt(font, "FontDescriptor");
-  const isEmbedded = ["FontFile", "FontFile2", "FontFile3"].some((file) =>
-    streamAt(descriptor, file),
-  );
+  const isEmbedded = FONT_FILE_KEYS.some((file) => streamAt(descriptor, file));
   if (isEmbedded && codes.some((code) => code < 0x20 || code > 0x7e)) return undefined;
   return pdfDocEncodingDecode(bytes);
 }
 
 async function readCodeMap(toUnicode: PDFStream, { readStream, pacer }: Studio): Promise<CodeMap> {
   const map: CodeMap = new Map();
-  const source = new TextDecoder().decode(await readStream(toUnicode));
+  const source = latin1(await readStream(toUnicode));
   for (const [, kind, entries = ""] of source.matchAll(SECTION)) {
     for (const match of entries.matchAll(kind === "char" ? CHARACTER : RANGE)) {
       if (pacer.isDue) await pacer.rest();

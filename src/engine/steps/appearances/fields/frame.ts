@@ -3,8 +3,8 @@ import { grayscale, type PDFDict } from "@cantoo/pdf-lib";
 import { dictAt, nameAt, numberAt } from "@/engine/pdf/objects";
 import { borderPen, colorAt, type Pen } from "@/engine/steps/appearances/drawing/pen";
 import {
-  type Box,
-  boxAt,
+  type Bounds,
+  boundsAt,
   cornersOf,
   ellipse,
   inset,
@@ -18,8 +18,8 @@ import type { Appearance } from "@/engine/steps/appearances/studio";
 export interface Frame {
   sketch: Sketch;
   /** The whole widget, and the part within its border, both as its text is turned. */
-  outer: Box;
-  inner: Box;
+  outer: Bounds;
+  inner: Bounds;
   pen: Pen;
   finish(): Appearance;
 }
@@ -32,7 +32,7 @@ const RELIEFS = new Map<string | undefined, [number, number]>([
 
 export function drawFrame(widget: PDFDict, shape: "square" | "round" = "square"): Frame {
   const looks = dictAt(widget, "MK");
-  const rect = boxAt(widget, "Rect");
+  const rect = boundsAt(widget, "Rect");
   const sketch = new Sketch();
   const outer = sketch.turn(rect, numberAt(looks, "R") ?? 0);
   const pen = borderPen(widget, colorAt(looks, "BC"));
@@ -59,13 +59,18 @@ export function drawDividers({ sketch, outer, pen }: Frame, cells: number): void
   }
 }
 
-function circleIn(box: Box): ReturnType<typeof ellipse> {
+function circleIn(box: Bounds): ReturnType<typeof ellipse> {
   const diameter = Math.min(box.width, box.height);
   return ellipse(inset(box, (box.width - diameter) / 2, (box.height - diameter) / 2));
 }
 
 /** Returns the box that is left within. */
-function drawRelief(sketch: Sketch, box: Box, width: number, [light, dark]: [number, number]): Box {
+function drawRelief(
+  sketch: Sketch,
+  box: Bounds,
+  width: number,
+  [light, dark]: [number, number],
+): Bounds {
   const within = inset(box, width);
   const [a, b, c, d] = cornersOf(box);
   const [innerA, innerB, innerC, innerD] = cornersOf(within);

@@ -1,9 +1,18 @@
 /** Reads what a widget's stored appearance shows (ISO 32000-2, 8.2 and 9.4.3). */
-import type { PDFDict, PDFStream } from "@cantoo/pdf-lib";
-import { asName, dictAt, isString, nameAt, streamAt } from "@/engine/pdf/objects";
+import {
+  PDFArray,
+  type PDFContext,
+  type PDFDict,
+  type PDFStream,
+  typedArrayFor,
+} from "@cantoo/pdf-lib";
+import { latin1 } from "@/engine/pdf/bytes";
+import { operations } from "@/engine/pdf/content";
+import { parseOrUndefined } from "@/engine/pdf/indirectObject";
+import { ObjectParser } from "@/engine/pdf/libraryInternals";
+import { dictAt, isString, nameAt, streamAt } from "@/engine/pdf/objects";
 import type { Studio } from "@/engine/steps/appearances/studio";
 import { textOfCodes } from "./fontCodes";
-import { instructionsIn } from "./tokens";
 
 export interface Inspection {
   /** Undefined when it cannot be read: a picture, outlines, or a font that does not tell. */
@@ -32,19 +41,21 @@ export async function inspectForm(form: PDFStream, studio: Studio): Promise<Insp
 
   async function visit(stream: PDFStream, resources: PDFDict | undefined): Promise<void> {
     let font: PDFDict | undefined;
-    for (const { operator, operands } of instructionsIn(await studio.readStream(stream))) {
+    const content = latin1(await studio.readStream(stream));
+    let operandsStart = 0;
+    for (const { operator, name = "", start, end } of operations(content)) {
       if (studio.pacer.isDue) await studio.pacer.rest();
-      const name = asName(operands[0]) ?? "";
+      const operands = SHOWS_TEXT.has(operator) ? content.slice(operandsStart, start) : "";
+      operandsStart = end;
       if (PAINTS_PATH.has(operator)) paintsPath = true;
       if (PICTORIAL.has(operator)) isLegible = false;
-      if (operator === "BI") return;
       if (operator === "Tf") {
         font = dictAt(dictAt(resources, "Font"), name);
         if (!font && stream === form) missingFonts.add(name);
         font ??= dictAt(dictAt(dictAt(studio.acroForm, "DR"), "Font"), name);
       }
-      for (const string of SHOWS_TEXT.has(operator) ? operands.filter(isString) : []) {
-        const shown = await textOfCodes(string.asBytes(), font, studio);
+      for (const codes of stringsIn(operands, studio.context)) {
+        const shown = await textOfCodes(codes, font, studio);
         if (shown === undefined) isLegible = false;
         else text += shown;
       }
@@ -63,4 +74,16 @@ export async function inspectForm(form: PDFStream, studio: Studio): Promise<Insp
     isBare: isEmpty && !paintsPath,
     missingFonts,
   };
+}
+
+/** The bytes of each string among an operator's operands, those within an array included. */
+function stringsIn(operands: string, context: PDFContext): Uint8Array[] {
+  const list =
+    operands && parseOrUndefined(new ObjectParser(typedArrayFor(`[${operands}\n]`), context));
+  if (!(list instanceof PDFArray)) return [];
+  return list
+    .asArray()
+    .flatMap((item) => (item instanceof PDFArray ? item.asArray() : [item]))
+    .filter(isString)
+    .map((string) => string.asBytes());
 }

@@ -1,7 +1,7 @@
 /** Draws text fields, combo boxes and list boxes (ISO 32000-2, 12.7.5.3 and 12.7.5.4). */
 import { type PDFDict, rgb } from "@cantoo/pdf-lib";
 import { holderOf, numbersAt } from "@/engine/pdf/objects";
-import { type Box, inset, rectangle } from "@/engine/steps/appearances/drawing/shapes";
+import { type Bounds, inset, rectangle } from "@/engine/steps/appearances/drawing/shapes";
 import { type Appearance, type Studio, UNDRAWABLE } from "@/engine/steps/appearances/studio";
 import { type Flow, layOut, LINE_HEIGHT, USUAL_SIZE } from "@/engine/steps/appearances/text/layout";
 import { type Choice, choicesOf, hasFlag, inheritedNumber, styleOf, valuesOf } from "./field";
@@ -77,7 +77,7 @@ function flowOf(widget: PDFDict): Flow {
   return hasFlag(widget, "comb") && cells > 0 ? { cells } : "line";
 }
 
-function textBox({ outer, inner }: Frame, flow: Flow): Box {
+function textBox({ outer, inner }: Frame, flow: Flow): Bounds {
   if (typeof flow === "object") return { ...inner, x: outer.x, width: outer.width };
   // A box for one letter, or for one line, has no room to spare.
   const sideways = Math.min(PADDING, inner.width / 10);

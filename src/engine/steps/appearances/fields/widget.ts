@@ -1,7 +1,7 @@
 /** Decides between a widget's stored appearance and a new one (ISO 32000-2, 12.7.4.3). */
 import type { PDFDict } from "@cantoo/pdf-lib";
 import { asName, dictAt, valueAt } from "@/engine/pdf/objects";
-import { boxAt, hasArea } from "@/engine/steps/appearances/drawing/shapes";
+import { boundsAt, hasArea } from "@/engine/steps/appearances/drawing/shapes";
 import { asStored, statesOf, storedForm } from "@/engine/steps/appearances/stored";
 import { type Appearance, BLANK, type Studio, UNDRAWABLE } from "@/engine/steps/appearances/studio";
 import { drawPushButton, drawToggle, OFF, stateOf } from "./button";
@@ -12,7 +12,7 @@ import { storedField } from "./storedField";
 import { drawListBox, drawTextField } from "./textField";
 
 export async function widgetAppearance(widget: PDFDict, studio: Studio): Promise<Appearance> {
-  if (!hasArea(boxAt(widget, "Rect"))) return BLANK;
+  if (!hasArea(boundsAt(widget, "Rect"))) return BLANK;
   const type = asName(inherited(widget, "FT"));
   if (type === "Btn") return (hasFlag(widget, "pushButton") ? pushButton : toggle)(widget, studio);
   if (type === "Ch" && !hasFlag(widget, "combo")) return listBox(widget, studio);

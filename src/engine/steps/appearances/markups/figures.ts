@@ -10,8 +10,8 @@ import {
 } from "@/engine/steps/appearances/drawing/pen";
 import {
   axesAlong,
-  type Box,
-  boxAt,
+  type Bounds,
+  boundsAt,
   distance,
   ellipse,
   hasArea,
@@ -78,9 +78,9 @@ export async function drawInk(markup: PDFDict, sketch: Sketch, { pacer }: Studio
 }
 
 /** The Rect less the margins in RD, which leave room for a callout or a border effect. */
-export function innerRect(markup: PDFDict): Box {
-  const rect = boxAt(markup, "Rect");
-  // The standard says left, top, right, bottom, but Acrobat writes them in the order of a Rect.
+export function innerRect(markup: PDFDict): Bounds {
+  const rect = boundsAt(markup, "Rect");
+  // The standard says left, top, right, bottom, but PDFBox and others use the order of a Rect.
   const [left = 0, bottom = 0, right = 0, top = 0] = numbersAt(markup, "RD");
   const inner = {
     x: rect.x + left,
@@ -95,7 +95,7 @@ function penOf(markup: PDFDict): Pen {
   return borderPen(markup, colorAt(markup, "C", BLACK));
 }
 
-function drawWithinRect(markup: PDFDict, sketch: Sketch, outline: (box: Box) => Path): void {
+function drawWithinRect(markup: PDFDict, sketch: Sketch, outline: (box: Bounds) => Path): void {
   const [box, pen] = [innerRect(markup), penOf(markup)];
   if (hasArea(box)) sketch.draw(outline(inset(box, pen.width / 2)), pen, colorAt(markup, "IC"));
 }

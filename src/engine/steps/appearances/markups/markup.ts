@@ -12,9 +12,9 @@ import {
 } from "@/engine/pdf/objects";
 import { clampToUnit } from "@/engine/steps/appearances/drawing/pen";
 import {
-  type Box,
-  boxAround,
-  boxAt,
+  type Bounds,
+  boundsOf,
+  boundsAt,
   cornersOf,
   hasArea,
 } from "@/engine/steps/appearances/drawing/shapes";
@@ -77,6 +77,6 @@ function hasOrnament(markup: PDFDict): boolean {
 }
 
 /** Writers that store no appearance often leave Rect empty, or forget the width of the stroke. */
-function rectHolding(markup: PDFDict, drawing: Box): Box {
-  return boxAround([boxAt(markup, "Rect"), drawing].filter(hasArea).flatMap(cornersOf));
+function rectHolding(markup: PDFDict, drawing: Bounds): Bounds {
+  return boundsOf([boundsAt(markup, "Rect"), drawing].filter(hasArea).flatMap(cornersOf));
 }

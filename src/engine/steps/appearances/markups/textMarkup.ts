@@ -3,7 +3,7 @@ import { BlendMode, type PDFDict, rgb } from "@cantoo/pdf-lib";
 import { numbersAt } from "@/engine/pdf/objects";
 import { BLACK, colorAt } from "@/engine/steps/appearances/drawing/pen";
 import {
-  boxAt,
+  boundsAt,
   cornersOf,
   distance,
   type Point,
@@ -24,13 +24,8 @@ const MOST_WAVES = 1000;
 
 export function drawHighlight(markup: PDFDict, sketch: Sketch): void {
   sketch.blendMode = BlendMode.Multiply;
-  const paths = quadsOf(markup).map(polygon);
-  // As one path, so that lines which overlap are not darker there.
-  const operators = paths.flatMap((path) => path.operators);
-  sketch.fill(
-    { operators, hull: paths.flatMap((path) => path.hull) },
-    colorAt(markup, "C", YELLOW),
-  );
+  const color = colorAt(markup, "C", YELLOW);
+  for (const quad of quadsOf(markup)) sketch.fill(polygon(quad), color);
 }
 
 export function drawUnderline(markup: PDFDict, sketch: Sketch): void {
@@ -74,7 +69,7 @@ function quadsOf(markup: PDFDict): Quad[] {
   const quads: Quad[] = [];
   for (let at = 0; at + 4 <= points.length; at += 4)
     quads.push(inOrder(points.slice(at, at + 4) as Quad));
-  return quads.length > 0 ? quads : [cornersOf(boxAt(markup, "Rect"))];
+  return quads.length > 0 ? quads : [cornersOf(boundsAt(markup, "Rect"))];
 }
 
 /**

@@ -3,7 +3,7 @@
  * that overflows is set smaller. pdf-lib's layout lets it run out of the box, measures with kerning
  * that it does not draw, and grows automatic multi-line text to fill the field.
  */
-import type { Box, Point } from "@/engine/steps/appearances/drawing/shapes";
+import type { Bounds, Point } from "@/engine/steps/appearances/drawing/shapes";
 import type { Studio } from "@/engine/steps/appearances/studio";
 import type { TextStyle } from "./style";
 import type { Typeface } from "./typefaces";
@@ -34,7 +34,7 @@ const LONGEST_TEXT = 20_000;
 export async function layOut(
   text: string,
   flow: Flow,
-  box: Box,
+  box: Bounds,
   style: TextStyle,
   studio: Studio,
 ): Promise<TextBlock | undefined> {
@@ -55,18 +55,18 @@ export function isLegible(size: number, style: TextStyle): boolean {
 }
 
 /** Centres capitals in the box, but keeps descenders inside it. */
-export function baselineIn(box: Box, size: number): number {
+export function baselineIn(box: Bounds, size: number): number {
   return box.y + Math.max(box.height / 2 - HALF_CAP_HEIGHT * size, DESCENT * size);
 }
 
-export function startOf(width: number, box: Box, alignment: number): number {
+export function startOf(width: number, box: Bounds, alignment: number): number {
   return box.x + (box.width - width) * alignment;
 }
 
 function setCells(
   texts: string[],
   cells: number,
-  box: Box,
+  box: Bounds,
   style: TextStyle,
   typeface: Typeface,
   alignmentInCell = style.alignment,
@@ -86,7 +86,7 @@ function setCells(
 
 async function setParagraphs(
   text: string,
-  box: Box,
+  box: Bounds,
   style: TextStyle,
   typeface: Typeface,
   { pacer }: Studio,
