@@ -1,0 +1,75 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { formPdf, textPdf } from "./support/documents";
+import { phone } from "./support/phone";
+import {
+  expectShown,
+  goTo,
+  killAndRelaunch,
+  launchApp,
+  press,
+  runWorkflow,
+  settle,
+  storedJobs,
+} from "./support/user";
+
+const EMPTY = "No prepared PDFs yet. Choose a PDF on Home.";
+const rows = () =>
+  screen.queryAllByText(/ · /).map((row) => String(row.props.children).split(" · ")[0]);
+
+async function runTwoJobs(): Promise<void> {
+  await runWorkflow("Flatten", textPdf());
+  await goTo("/");
+  await runWorkflow("Remove Metadata", textPdf());
+  await press("Done");
+}
+
+beforeEach(() => launchApp());
+
+test("jobs are listed newest first, also after a relaunch", async () => {
+  await runTwoJobs();
+  expect(rows()).toEqual(["Remove Metadata", "Flatten"]);
+  await killAndRelaunch("/history");
+  expect(rows()).toEqual(["Remove Metadata", "Flatten"]);
+  await press(/Flatten · /);
+  expectShown("lease-ready-flatten.pdf");
+});
+
+test("deleting a parent leaves its child whole, and the last job takes every file", async () => {
+  await runWorkflow("Flatten", formPdf());
+  await press("Compress this output");
+  await press("Run");
+  await press("Done");
+  const child = (await storedJobs())[1]!;
+
+  await press("Delete lease.pdf");
+  expect(phone.paths()).toEqual([child.source.sandboxPath, child.output?.path]);
+
+  const row = screen.getByRole("button", { name: /Compress · / });
+  fireEvent(row, "accessibilityAction", { nativeEvent: { actionName: "delete" } });
+  await settle();
+  expectShown(EMPTY);
+  expect([phone.paths(), await storedJobs()]).toEqual([[], []]);
+});
+
+test.each(["{not json", '{"version":2,"value":{}}', '{"version":1,"value":{"job":7}}'])(
+  "a record that reads %s costs neither the others nor its own files",
+  async (damaged) => {
+    await runTwoJobs();
+    const files = phone.paths();
+    const key = (await AsyncStorage.getAllKeys()).find((name) => name.startsWith("job/"));
+    await AsyncStorage.setItem(key!, damaged);
+    await killAndRelaunch("/history");
+    expectShown(/^1 job could not be read/);
+    expect([rows(), phone.paths()]).toEqual([["Remove Metadata"], files]);
+  },
+);
+
+test("nothing is swept when History cannot be loaded", async () => {
+  await runTwoJobs();
+  const files = phone.paths();
+  jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error("database is locked"));
+  await killAndRelaunch();
+  expectShown("database is locked");
+  expect(phone.paths()).toEqual(files);
+});

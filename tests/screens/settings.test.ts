@@ -1,0 +1,81 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { scanPdf, textPdf } from "./support/documents";
+import { phone } from "./support/phone";
+import {
+  expectShown,
+  fillIn,
+  goTo,
+  killAndRelaunch,
+  launchApp,
+  openOptions,
+  pick,
+  press,
+  runWorkflow,
+  storedJobs,
+} from "./support/user";
+
+const SUFFIX = "Output file name suffix";
+const EMAIL = "E-mail size limit (MB)";
+
+beforeEach(() => launchApp("/settings"));
+
+test.each([
+  [EMAIL, "501", "Enter a limit from 1 to 500 MB.", "10"],
+  [EMAIL, "ten", "Enter a number, such as 10 or 2.5.", "10"],
+  [SUFFIX, "", "Use 1 to 20 characters.", "-ready"],
+  [SUFFIX, "a/b", "A suffix cannot contain slashes.", "-ready"],
+])("%s refuses “%s” and does not store it", async (label, typed, message, kept) => {
+  await fillIn(label, typed);
+  expectShown(message);
+  await killAndRelaunch("/settings");
+  expect(screen.getByLabelText(label)).toHaveDisplayValue(kept);
+});
+
+test("settings outlive a relaunch and shape the next job", async () => {
+  await fillIn(EMAIL, "2,5");
+  await fillIn(SUFFIX, "-sent");
+  await press("Smallest File", "radio");
+  await killAndRelaunch();
+  await openOptions("Compress", scanPdf());
+  expect(screen.getByRole("radio", { name: /^Smallest File/ })).toBeChecked();
+  await press("Run");
+  expectShown("lease-sent-compress.pdf", "Fits 2.5 MB e-mail limit");
+});
+
+test("a value that is still being typed is kept when the tab is left", async () => {
+  fireEvent.changeText(screen.getByLabelText(EMAIL), "25");
+  await goTo("/");
+  await pick("Choose PDF", scanPdf());
+  expectShown("Exceeds 25 MB e-mail limit");
+});
+
+test("Clear all app files asks first, and keeps Settings", async () => {
+  await fillIn(SUFFIX, "-sent");
+  await goTo("/");
+  await runWorkflow("Flatten", textPdf());
+  await goTo("/settings");
+  await press("Clear all app files");
+  await press("Cancel");
+  expect(phone.paths()).toHaveLength(2);
+
+  await press("Clear all app files");
+  await press("Clear");
+  expect([phone.paths(), await storedJobs()]).toEqual([[], []]);
+  await killAndRelaunch("/settings");
+  expect(screen.getByLabelText(SUFFIX)).toHaveDisplayValue("-sent");
+});
+
+test("About gives the non-affiliation and local-only statements", async () => {
+  await press("About");
+  expectShown(/not affiliated with any electronic signature provider/, /No PDF is uploaded/);
+});
+
+test.each([
+  ["fr-FR", "Choisir un PDF", "35,0 Mo · 33 pages"],
+  ["de-DE", "Choose PDF", "35,0 MB · 33 pages"],
+])("a phone set to %s gets its words and figures", async (languageTag, button, summary) => {
+  phone.locales = [{ languageCode: languageTag.slice(0, 2), languageTag }];
+  await killAndRelaunch();
+  await pick(button, scanPdf());
+  expectShown(summary);
+});

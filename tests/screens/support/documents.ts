@@ -1,0 +1,61 @@
+/** Stand-ins for PDFs: each is only the numbers that the fixed engine gives for it. */
+import type { Inspection } from "@/types/engine";
+import type { ErrorName } from "@/types/errors";
+import type { Traits } from "@/types/records";
+import type { Preset } from "@/types/vocabulary";
+
+export const MB = 1_000_000;
+
+export interface FakePdf {
+  inspection: Inspection;
+  /** What each preset writes, as a share of the file's size. */
+  shares: Record<Preset, number>;
+  password?: string;
+  unreadable?: ErrorName;
+}
+
+export function textPdf(facts: Partial<Inspection> = {}, traits: Partial<Traits> = {}): FakePdf {
+  const sizeBytes = facts.sizeBytes ?? 2 * MB;
+  const inspection: Inspection = {
+    sizeBytes,
+    pageCount: 40,
+    isEncrypted: false,
+    needsOpenPassword: false,
+    hasRestrictions: false,
+    hasSignature: false,
+    formFieldCount: 0,
+    annotationCount: 0,
+    imagePageRatio: 0,
+    textCharsPerPage: 2_000,
+    traits: {
+      bytes: { pictures: 0, fonts: 0, content: sizeBytes, other: 0 },
+      isSearchableScan: false,
+      isBlackAndWhiteScan: false,
+      isPhonePhotos: false,
+      hasLinks: false,
+      isTagged: false,
+      emptyFieldCount: 0,
+      emptySignatureCount: 0,
+      shell: null,
+      ...traits,
+    },
+    ...facts,
+  };
+  return { inspection, shares: { best: 0.8, balanced: 0.8, smallLegible: 6, smallest: 3 } };
+}
+
+export const scanPdf = (): FakePdf => ({
+  ...textPdf({ sizeBytes: 35 * MB, pageCount: 33, imagePageRatio: 1, textCharsPerPage: 0 }),
+  shares: { best: 0.99, balanced: 0.22, smallLegible: 0.12, smallest: 0.04 },
+});
+
+export const formPdf = (): FakePdf =>
+  textPdf(
+    { sizeBytes: 15 * MB, formFieldCount: 12 },
+    { emptyFieldCount: 3, emptySignatureCount: 1 },
+  );
+
+export const lockedPdf = (password: string): FakePdf => ({
+  ...textPdf({ sizeBytes: 15 * MB, isEncrypted: true, needsOpenPassword: true }),
+  password,
+});

@@ -1,0 +1,102 @@
+/** The PdfEngine of the screen tests: fixed numbers, and no rendering. */
+import { PRESET_RULES } from "@/rules/presets";
+import type { PdfEngine, PdfSource } from "@/types/engine";
+import { PrepError } from "@/types/errors";
+import type { Forecast, PresetForecast } from "@/types/records";
+import { PICTURE_LOSSES, type Preset, PRESETS } from "@/types/vocabulary";
+import type { FakePdf } from "./documents";
+import { phone } from "./phone";
+
+const aborted = (signal: AbortSignal): Promise<unknown> =>
+  new Promise((resolve) => signal.addEventListener("abort", resolve));
+
+function open({ path, password }: PdfSource): FakePdf {
+  const pdf = phone.files.get(path);
+  if (!pdf) throw new PrepError("FileMissing");
+  if (pdf.unreadable) throw new PrepError(pdf.unreadable);
+  if (pdf.password && pdf.password !== password) {
+    throw new PrepError(password ? "PasswordIncorrect" : "PasswordRequired");
+  }
+  return pdf;
+}
+
+function measure({ inspection, shares }: FakePdf, preset: Preset): PresetForecast {
+  const pages = PRESET_RULES[preset].picture?.pages;
+  const share = pages === "all" ? 1 : pages === "image" ? inspection.imagePageRatio : 0;
+  const bytes = Math.round(inspection.sizeBytes * shares[preset]);
+  return {
+    bytes,
+    bytesKeepingSmallerPages: pages ? Math.min(bytes, inspection.sizeBytes * shares.best) : bytes,
+    picturePageCount: inspection.pageCount * share,
+    isExact: share === 0,
+  };
+}
+
+export const fixedEngine: PdfEngine = {
+  analyze: async (path, password) => open({ path, password }).inspection,
+
+  async run({ source, options, outputPath }, onProgress, signal) {
+    const pdf = open(source);
+    const { pageCount, sizeBytes: sourceBytes } = pdf.inspection;
+    onProgress({ fraction: 0.36, page: 12, pageCount });
+    if (phone.runFailure) throw new PrepError(phone.runFailure, "7");
+    if (phone.stalled.has("run")) return aborted(signal).then(() => ({ state: "cancelled" }));
+
+    const measured = options.preset && measure(pdf, options.preset);
+    const bytes = options.keepSmallerPages ? measured?.bytesKeepingSmallerPages : measured?.bytes;
+    const sizeBytes = Math.min(bytes ?? sourceBytes, sourceBytes);
+    const picturePageCount =
+      measured && sizeBytes < sourceBytes && !options.keepSmallerPages
+        ? measured.picturePageCount
+        : 0;
+    const rasterized = picturePageCount > 0;
+    phone.files.set(outputPath, { ...pdf, inspection: { ...pdf.inspection, sizeBytes } });
+    const limitations = [
+      ...(rasterized ? PICTURE_LOSSES : []),
+      ...(pdf.password ? (["passwordKept"] as const) : []),
+    ];
+    const samplePage = rasterized ? 0 : null;
+    const copy = { sizeBytes, pageCount, rasterized, limitations, picturePageCount, samplePage };
+    return { state: "succeeded", copy };
+  },
+
+  async forecast(source, signal) {
+    const pdf = open(source);
+    if (phone.stalled.has("forecast")) {
+      await aborted(signal);
+      phone.stoppedForecasts++;
+      throw new PrepError("Cancelled");
+    }
+    return Object.fromEntries(PRESETS.map((preset) => [preset, measure(pdf, preset)])) as Forecast;
+  },
+
+  async sample(source, subject) {
+    const pdf = open(source);
+    if ("preset" in subject && measure(pdf, subject.preset).picturePageCount === 0) return null;
+    return {
+      pageNumber: 3,
+      width: 4,
+      height: 2,
+      before: Uint8Array.of(1),
+      after: Uint8Array.of(2),
+    };
+  },
+
+  findMetadata: async () => ({
+    properties: [
+      { key: "Author", value: "Ada Lovelace" },
+      { key: "ModDate", value: "D:20240305143000+01'00'" },
+    ],
+    attachments: ["salaries.xlsx"],
+    markupAuthors: [],
+    found: {
+      xmp: true,
+      scripts: false,
+      thumbnails: false,
+      editorData: false,
+      photoData: false,
+      xfa: false,
+      revisions: false,
+    },
+  }),
+};
