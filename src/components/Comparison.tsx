@@ -1,6 +1,6 @@
 import { fromByteArray } from "base64-js";
 import { type ReactNode, useMemo } from "react";
-import { Image } from "react-native";
+import { Image, View } from "react-native";
 import type { Reply } from "@/store/useAnswer";
 import { RADIUS, SIZE } from "@/theme";
 import type { Sample } from "@/types/engine";
@@ -21,19 +21,20 @@ function Piece({ sample, side }: { sample: Sample; side: "before" | "after" }): 
   return (
     <Column gap="xs">
       <Text variant="tag">{text[side]}</Text>
-      <Image
-        accessible
-        accessibilityLabel={`${text[side]}: ${text.caption(sample.pageNumber)}`}
-        source={{ uri }}
-        style={{
-          width: "100%",
-          aspectRatio: sample.width / sample.height,
-          borderRadius: RADIUS.row,
-          borderWidth: SIZE.line,
-          borderColor: colors.border,
-          backgroundColor: colors.paper,
-        }}
-      />
+      <View accessible role="img" aria-label={`${text[side]}: ${text.caption(sample.pageNumber)}`}>
+        <Image
+          aria-hidden
+          source={{ uri }}
+          style={{
+            width: "100%",
+            aspectRatio: sample.width / sample.height,
+            borderRadius: RADIUS.row,
+            borderWidth: SIZE.line,
+            borderColor: colors.border,
+            backgroundColor: colors.paper,
+          }}
+        />
+      </View>
     </Column>
   );
 }

@@ -65,11 +65,13 @@ test.each(["{not json", '{"version":2,"value":{}}', '{"version":1,"value":{"job"
   },
 );
 
-test("nothing is swept when History cannot be loaded", async () => {
+test("a launch that fails sweeps nothing, and can be tried again", async () => {
   await runTwoJobs();
   const files = phone.paths();
   jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error("database is locked"));
   await killAndRelaunch();
-  expectShown("database is locked");
+  expectShown("The app could not open its files", "database is locked");
+  await press("Try again");
+  expectShown("Choose PDF");
   expect(phone.paths()).toEqual(files);
 });

@@ -38,6 +38,13 @@ export function LimitGauges({
   );
   const share = (part: number): `${number}%` => `${(part / scale) * 100}%`;
   const bar = { height: SIZE.bar, borderRadius: RADIUS.round };
+  // Of a file that is over, only the excess is coloured.
+  const allowance = {
+    position: "absolute",
+    borderTopRightRadius: 0,
+    borderBottomRightRadius: 0,
+    backgroundColor: colors.chart.other,
+  } as const;
   const mark = {
     position: "absolute",
     width: SIZE.strongLine,
@@ -50,6 +57,7 @@ export function LimitGauges({
       {LIMIT_KEYS.map((key) => {
         const fit = fitFor(limits[key]);
         const tone = VERDICT_TONES[fit];
+        const limit = share(megabytesToBytes(limits[key]));
         const fill = {
           width: share(bytes),
           minWidth: SIZE.bar,
@@ -61,8 +69,9 @@ export function LimitGauges({
             <View aria-hidden style={{ height: SIZE.limitMark, justifyContent: "center" }}>
               <View style={[bar, { backgroundColor: colors.border }]}>
                 <View style={[bar, fill]} />
+                {fit === "over" && <View style={[bar, allowance, { width: limit }]} />}
               </View>
-              <View style={[mark, { left: share(megabytesToBytes(limits[key])) }]} />
+              <View style={[mark, { left: limit }]} />
             </View>
           </Column>
         );

@@ -66,6 +66,17 @@ export function RadioMark({ isOn }: { isOn: boolean }): ReactNode {
   );
 }
 
+export function Radio({ label, isOn, onChange }: BooleanProps): ReactNode {
+  return (
+    <Tappable role="radio" aria-checked={isOn} onPress={() => onChange(true)}>
+      <Row spreads>
+        <Text variant="label">{label}</Text>
+        <RadioMark isOn={isOn} />
+      </Row>
+    </Tappable>
+  );
+}
+
 interface SegmentsProps<Value> {
   label: string;
   segments: { value: Value; label: string; icon?: IconName }[];
@@ -107,7 +118,7 @@ export function Segments<Value extends string>({
             onPress={() => onSelect(value)}
             style={[
               pill,
-              wraps ? { flexGrow: 1 } : { flex: 1 },
+              wraps ? { flexGrow: 1, minWidth: "48%" } : { flex: 1 },
               { backgroundColor: isOn ? colors.brand : ground },
             ]}
           >

@@ -3,7 +3,7 @@ import { Children, Fragment, type ReactNode } from "react";
 import { StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
 import { RADIUS, SIZE } from "@/theme";
 import { useLook } from "../hooks/useLook";
-import { Row } from "./Flex";
+import { Column, Row } from "./Flex";
 import { Icon, type IconName } from "./Icon";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
@@ -41,6 +41,16 @@ export function useRowShape(): ViewStyle {
     paddingVertical: space.m,
     borderRadius: RADIUS.card,
   };
+}
+
+/** A row that holds fields of its own. */
+export function FormRow({ icon, children }: { icon: IconName; children: ReactNode }): ReactNode {
+  return (
+    <Row gap="m" align="flex-start" style={useRowShape()}>
+      <Icon name={icon} />
+      <Column fills>{children}</Column>
+    </Row>
+  );
 }
 
 interface ActionRowProps {

@@ -21,5 +21,6 @@ interface Props {
 
 /** Always beside words or inside a labelled control, so screen readers skip it. */
 export function Icon({ name, ink = "muted", size = "icon" }: Props): ReactNode {
-  return <Ionicons name={name} size={SIZE[size]} color={useInk(ink)} aria-hidden />;
+  const color = useInk(ink, "fill");
+  return <Ionicons name={name} size={SIZE[size]} color={color} aria-hidden />;
 }

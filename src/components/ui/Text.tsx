@@ -12,11 +12,11 @@ interface Props extends TextProps {
   headingLevel?: 1 | 2;
 }
 
-export function useInk(ink: Ink): string {
+export function useInk(ink: Ink, strength: "ink" | "fill" = "ink"): string {
   const { colors } = useLook();
   return ink === "text" || ink === "muted" || ink === "onBrand"
     ? colors[ink]
-    : colors.tones[ink].ink;
+    : colors.tones[ink][strength];
 }
 
 export function Text({

@@ -33,7 +33,7 @@ export const compress = {
   staysAt: (size: string) => `Stays at ${size}`,
   opinions: {
     milderFits: (choice: string, size: string, limit: string) =>
-      `A gentler choice than the recommended one is enough for your ${limit}: ${choice} (${size}).`,
+      `${choice} (${size}) is gentler than the recommended preset, and already fits your ${limit}.`,
     otherFits: (choice: string, size: string, limit: string) =>
       `The mildest choice that should fit your ${limit} is ${choice} (${size}).`,
     noneFits: (choice: string, size: string, limit: string) =>

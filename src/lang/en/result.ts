@@ -24,7 +24,7 @@ export const result = {
   picturePages: (amount: number, pageCount: number) =>
     `${amount} of ${pageCount} ${pageCount === 1 ? "page" : "pages"} became ${amount === 1 ? "a picture" : "pictures"}.`,
   earlierPictures: "Pages became pictures in an earlier job.",
-  alsoOnPictures: "Also true of pictures, though this file had none to lose:",
+  alsoOnPictures: "These apply too, but seem not to affect this file:",
   blockersTitle: "A portal may still refuse it",
   blockers,
   missing: "This copy is no longer on the device",

@@ -11,6 +11,7 @@ export const shell = {
   units: { kB: "kB", MB: "MB" },
   pages: (amount: number) => count(amount, "page"),
   onPage: (page: string) => `Page ${page}`,
+  notLaunched: "The app could not open its files",
   unsaved: "This change could not be saved, and may be gone when the app is next opened.",
 };
 

@@ -18,7 +18,7 @@ export const result: Messages["result"] = {
       ? `${amount} pages sur ${pageCount} sont devenues des images.`
       : `${amount} page sur ${pageCount} est devenue une image.`,
   earlierPictures: "Des pages sont devenues des images lors d’une tâche précédente.",
-  alsoOnPictures: "Vrai aussi des images, même si ce fichier n’avait rien à y perdre\u00a0:",
+  alsoOnPictures: "Également vrai, mais sans effet apparent sur ce fichier\u00a0:",
   blockersTitle: "Un portail peut encore la refuser",
   blockers: {
     passwordKept:

@@ -11,6 +11,7 @@ export const shell: Messages["shell"] = {
   units: { kB: "ko", MB: "Mo" },
   pages: (amount) => count(amount, "page"),
   onPage: (page) => `Page ${page}`,
+  notLaunched: "L’application n’a pas pu ouvrir ses fichiers",
   unsaved:
     "Ce changement n’a pas pu être enregistré et risque de disparaître à la prochaine ouverture.",
 };

@@ -14,6 +14,7 @@ import { useLook } from "@/components/hooks/useLook";
 import { useAppDispatch, useAppSelector } from "@/store/store";
 import { launch } from "@/store/thunks/launch";
 import { FONTS } from "@/theme";
+import { LaunchFailureScreen } from "../LaunchFailureScreen";
 import { BareStack } from "./BareStack";
 
 void SplashScreen.preventAutoHideAsync();
@@ -29,10 +30,10 @@ const FONT_FILES = {
 export function AppFrame(): ReactNode {
   const dispatch = useAppDispatch();
   const { colors, isDark } = useLook();
-  const isLaunched = useAppSelector((state) => state.activity.isLaunched);
+  const stage = useAppSelector((state) => state.activity.launch);
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   // Without its fonts the app still works, in the system's.
-  const isReady = isLaunched && (hasFonts || fontError !== null);
+  const isReady = stage !== "starting" && (hasFonts || fontError !== null);
 
   useEffect(() => void dispatch(launch()), [dispatch]);
   useEffect(() => void setBackgroundColorAsync(colors.screen), [colors.screen]);
@@ -47,7 +48,7 @@ export function AppFrame(): ReactNode {
       <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.screen } }}>
         <StatusBar style="auto" />
         <NavigationBar style="auto" />
-        <BareStack />
+        {stage === "ready" ? <BareStack /> : <LaunchFailureScreen />}
       </ThemeProvider>
     </GestureHandlerRootView>
   );

@@ -14,22 +14,22 @@ export interface Run extends Progress {
 }
 
 interface Activity {
-  isLaunched: boolean;
+  launch: "starting" | "ready" | "failed";
   /** A step that the user asked for is under way, and a second tap must wait. */
   isBusy: boolean;
   run: Run | null;
   problem: Problem | null;
 }
 
-const initialState: Activity = { isLaunched: false, isBusy: false, run: null, problem: null };
+const initialState: Activity = { launch: "starting", isBusy: false, run: null, problem: null };
 
 /** What the app is doing now. Never stored. */
 export const activitySlice = createSlice({
   name: "activity",
   initialState,
   reducers: {
-    launched(state) {
-      state.isLaunched = true;
+    launchEnded(state, { payload: isReady }: PayloadAction<boolean>) {
+      state.launch = isReady ? "ready" : "failed";
     },
     stepStarted(state) {
       state.isBusy = true;
@@ -55,7 +55,7 @@ export const activitySlice = createSlice({
 });
 
 export const {
-  launched,
+  launchEnded,
   stepStarted,
   stepEnded,
   runStarted,

@@ -1,11 +1,11 @@
 import { PrepError } from "@/types/errors";
-import { launched, problemChanged } from "../slices/activity";
+import { launchEnded, problemChanged } from "../slices/activity";
 import { jobsReplaced, selectJobs } from "../slices/jobs";
 import { preferencesChanged } from "../slices/preferences";
 import { readJobs, readPreferences } from "../storage";
 import type { AppThunk } from "../store";
 import { sweepOrphans } from "./cleanUp";
-import { reported } from "./guards";
+import { reported, step } from "./guards";
 import { recordJob } from "./running";
 
 const failInterruptedJobs: AppThunk = async (dispatch, getState) => {
@@ -20,18 +20,18 @@ const failInterruptedJobs: AppThunk = async (dispatch, getState) => {
   }
 };
 
-/** A failure stops it before the sweep, which must never run on a History that is not loaded. */
-const restore: AppThunk = async (dispatch, getState, { device }) => {
+const restore: AppThunk<true> = async (dispatch, getState, { device }) => {
   await device.prepare();
   dispatch(preferencesChanged(await readPreferences(getState().preferences)));
   dispatch(jobsReplaced(await readJobs()));
   await dispatch(failInterruptedJobs);
-  await dispatch(sweepOrphans());
+  await dispatch(reported(sweepOrphans()));
+  return true;
 };
 
+/** Without its records the app does not open: it would take their files for orphans. */
 export function launch(): AppThunk {
   return async (dispatch) => {
-    await dispatch(reported(restore));
-    dispatch(launched());
+    dispatch(launchEnded((await dispatch(step(restore))) ?? false));
   };
 }
