@@ -4,6 +4,7 @@ import { cbc } from "@noble/ciphers/aes.js";
 import { md5 } from "@noble/hashes/legacy.js";
 import { concatBytes } from "@noble/hashes/utils.js";
 import { type Chunks, inPieces } from "@/engine/pdf/bytes";
+import { CIPHER_CHUNK_BYTES } from "@/engine/pdf/streams";
 import { rc4 } from "./rc4";
 
 export type CipherName = "RC4" | "AES-128" | "AES-256";
@@ -17,8 +18,6 @@ export interface StreamCipher {
 }
 
 const BLOCK = 16;
-/** About 15 ms of AES on a phone, so that the caller can pause between two pieces. */
-const PIECE = 65_536;
 const AES_SALT = Uint8Array.of(0x73, 0x41, 0x6c, 0x54);
 const UNPADDED = { disablePadding: true };
 
@@ -51,14 +50,14 @@ function objectKey(name: CipherName, fileKey: Uint8Array, owner: PDFRef): Uint8A
 
 function* applyRc4(key: Uint8Array, chunks: Chunks): Chunks {
   const apply = rc4(key);
-  for (const piece of inPieces(chunks, PIECE)) yield apply(piece);
+  for (const piece of inPieces(chunks, CIPHER_CHUNK_BYTES)) yield apply(piece);
 }
 
 function* encryptAes(key: Uint8Array, iv: Uint8Array, chunks: Chunks): Chunks {
   let previous = iv.slice();
   let waiting = new Uint8Array(0);
   yield iv;
-  for (const piece of inPieces(chunks, PIECE)) {
+  for (const piece of inPieces(chunks, CIPHER_CHUNK_BYTES)) {
     const plain = concatBytes(waiting, piece);
     const whole = plain.length - (plain.length % BLOCK);
     waiting = plain.subarray(whole);
@@ -75,7 +74,7 @@ function* decryptAes(key: Uint8Array, chunks: Chunks): Chunks {
   // Each round's input opens with the block that it chains from: at first, the IV.
   let waiting = new Uint8Array(0);
   let lastBlock: Uint8Array | undefined;
-  for (const piece of inPieces(chunks, PIECE)) {
+  for (const piece of inPieces(chunks, CIPHER_CHUNK_BYTES)) {
     waiting = concatBytes(waiting, piece);
     const whole = waiting.length - (waiting.length % BLOCK);
     if (whole < 2 * BLOCK) continue;

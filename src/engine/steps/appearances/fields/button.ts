@@ -1,23 +1,11 @@
-/** Check boxes, radio buttons and push buttons (ISO 32000-2, 12.7.5.2). */
+/** Draws check boxes, radio buttons and push buttons (ISO 32000-2, 12.7.5.2). */
 import { type PDFDict, StandardFonts } from "@cantoo/pdf-lib";
-import {
-  asName,
-  asText,
-  dictAt,
-  dictsAt,
-  holderOf,
-  nameAt,
-  textAt,
-  valueAt,
-} from "@/engine/pdf/objects";
-import { statesOf } from "@/engine/steps/appearances/stored";
+import { dictAt, textAt, valueAt } from "@/engine/pdf/objects";
 import { type Appearance, type Studio, UNDRAWABLE } from "@/engine/steps/appearances/studio";
 import { baselineIn, layOut, startOf } from "@/engine/steps/appearances/text/layout";
 import { printable } from "@/engine/steps/appearances/text/plainText";
-import { hasFlag, inherited, styleOf } from "./field";
+import { hasFlag, styleOf } from "./field";
 import { drawFrame } from "./frame";
-
-export const OFF = "Off";
 
 /** The captions that Acrobat offers are codes in ZapfDingbats. */
 const MARKS = new Map(
@@ -36,27 +24,6 @@ const MARKS = new Map(
 );
 const DOT = "●";
 const TICK = "✔";
-
-/**
- * The state to show: AS, unless a program has set the field's value and left the states behind.
- * Undefined when the value belongs to one of several buttons and nothing tells which.
- */
-export function stateOf(widget: PDFDict): string | undefined {
-  const stated = nameAt(widget, "AS");
-  const storedValue = inherited(widget, "V");
-  const value = asName(storedValue) ?? asText(storedValue);
-  if (!value || value === OFF || value === stated) return stated ?? OFF;
-
-  const kids = dictsAt(holderOf(widget, "V"), "Kids");
-  const group = kids.includes(widget) ? kids : [widget];
-  // Buttons may share a state's name, and then only AS tells which of them is on.
-  if (stated && group.some((button) => nameAt(button, "AS") === value)) return OFF;
-  if (statesOf(widget).includes(value)) return value;
-  if (group.some((button) => statesOf(button).includes(value))) return OFF;
-  if (stated) return stated;
-  if (statesOf(widget).length > 0) return OFF;
-  return group.length === 1 ? value : undefined;
-}
 
 export function drawToggle(widget: PDFDict, isOn: boolean, studio: Studio): Appearance {
   const isRadio = hasFlag(widget, "radio");

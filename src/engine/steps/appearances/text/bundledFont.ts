@@ -10,6 +10,7 @@ type Fontkit = Parameters<typeof CustomFontSubsetEmbedder.for>[0];
 const SUBSET_NAME = "PDFPRP+Montserrat-Regular";
 
 export async function openBundledFont(bytes: Uint8Array, pacer: Pacer): Promise<BundledFont> {
+  await pacer.rest();
   const font = await withAsciiDecoder(async () => {
     const fontkit = await import("@cantoo/fontkit");
     return fontkit.create(bytes);
