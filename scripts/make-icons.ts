@@ -2,11 +2,11 @@
 import sharp from "sharp";
 import { PALETTES } from "../src/theme";
 
-const { brand, onBrand, border } = PALETTES.light;
+const { brand, paper, border } = PALETTES.light;
 
 /** Centred on 0,0 in a square of 1,024. */
 const MARK = `
-  <path fill="${onBrand}" d="M-170-300H70L230-140V240a60 60 0 0 1-60 60H-170a60 60 0 0 1-60-60V-240a60 60 0 0 1 60-60Z"/>
+  <path fill="${paper}" d="M-170-300H70L230-140V240a60 60 0 0 1-60 60H-170a60 60 0 0 1-60-60V-240a60 60 0 0 1 60-60Z"/>
   <path fill="${border}" d="M70-300L230-140H120a50 50 0 0 1-50-50Z"/>
   <g fill="none" stroke="${brand}" stroke-linecap="round" stroke-linejoin="round">
     <path stroke-width="30" opacity="0.3" d="M-140-195H-20M-140-120H-20"/>

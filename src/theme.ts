@@ -1,16 +1,8 @@
 /** Every colour, size and radius of the app. Text colours keep a contrast of 4.5 on their grounds. */
 
-export type Tone = "neutral" | "brand" | "good" | "caution" | "bad";
-
-/** `fill` is for icons and bars, `ink` for text, and `wash` for the ground behind both. */
-type Tones = Record<Tone, { fill: string; ink: string; wash: string }>;
-
 const light = {
   brand: "#0069B4",
-  onBrand: "#FFFFFF",
   destructive: "#D92D20",
-  text: "#111827",
-  muted: "#5F6673",
   screen: "#FFFFFF",
   card: "#F7F9FC",
   groupedScreen: "#F2F2F7",
@@ -20,23 +12,44 @@ const light = {
   outline: "#858C99",
   paper: "#FFFFFF",
   scrim: "rgba(0, 0, 0, 0.5)",
+  /** For text. */
+  ink: {
+    text: "#111827",
+    muted: "#5F6673",
+    onBrand: "#FFFFFF",
+    onPaper: "#0069B4",
+    neutral: "#4B5563",
+    brand: "#0069B4",
+    good: "#046C4E",
+    caution: "#8A4B08",
+    bad: "#B91C1C",
+  },
+  /** For bars and borders. */
+  fill: {
+    neutral: "#9CA3AF",
+    brand: "#0069B4",
+    good: "#10B981",
+    caution: "#F59E0B",
+    bad: "#EF4444",
+  },
+  /** For the ground behind a tone's ink. */
+  wash: {
+    neutral: "#EEF1F5",
+    brand: "#E8F2FA",
+    good: "#E3F7EF",
+    caution: "#FEF4E0",
+    bad: "#FDECEC",
+  },
   chart: { pictures: "#0069B4", fonts: "#8B5CF6", content: "#10B981", other: "#9CA3AF" },
-  tones: {
-    neutral: { fill: "#858C99", ink: "#4B5563", wash: "#EEF1F5" },
-    brand: { fill: "#0069B4", ink: "#0069B4", wash: "#E8F2FA" },
-    good: { fill: "#10B981", ink: "#046C4E", wash: "#E3F7EF" },
-    caution: { fill: "#F59E0B", ink: "#8A4B08", wash: "#FEF4E0" },
-    bad: { fill: "#EF4444", ink: "#B91C1C", wash: "#FDECEC" },
-  } satisfies Tones,
 };
 
 export type Palette = typeof light;
+export type Ink = keyof Palette["ink"];
+export type Tone = keyof Palette["wash"];
 
 const dark: Palette = {
   ...light,
   brand: "#2563EB",
-  text: "#F9FAFB",
-  muted: "#9CA3AF",
   screen: "#000000",
   card: "#1C1C1E",
   groupedScreen: "#000000",
@@ -45,14 +58,26 @@ const dark: Palette = {
   border: "#3A3A3C",
   outline: "#7C828D",
   scrim: "rgba(0, 0, 0, 0.7)",
-  chart: { pictures: "#3B82F6", fonts: "#A78BFA", content: "#10B981", other: "#6B7280" },
-  tones: {
-    neutral: { fill: "#7C828D", ink: "#D1D5DB", wash: "#2C2C2E" },
-    brand: { fill: "#3B82F6", ink: "#7CB2FB", wash: "#11233F" },
-    good: { fill: "#10B981", ink: "#4ADEA9", wash: "#0B2E23" },
-    caution: { fill: "#F59E0B", ink: "#FBC55A", wash: "#33250A" },
-    bad: { fill: "#EF4444", ink: "#FCA5A5", wash: "#3A1517" },
+  ink: {
+    text: "#F9FAFB",
+    muted: "#9CA3AF",
+    onBrand: "#FFFFFF",
+    onPaper: "#2563EB",
+    neutral: "#D1D5DB",
+    brand: "#7CB2FB",
+    good: "#4ADEA9",
+    caution: "#FBC55A",
+    bad: "#FCA5A5",
   },
+  fill: { ...light.fill, neutral: "#6B7280", brand: "#3B82F6" },
+  wash: {
+    neutral: "#2C2C2E",
+    brand: "#11233F",
+    good: "#0B2E23",
+    caution: "#33250A",
+    bad: "#3A1517",
+  },
+  chart: { pictures: "#3B82F6", fonts: "#A78BFA", content: "#10B981", other: "#6B7280" },
 };
 
 export const PALETTES = { light, dark };

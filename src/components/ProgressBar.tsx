@@ -21,7 +21,7 @@ export function ProgressBar({ fraction, label }: { fraction: number; label: stri
       style={[bar, { backgroundColor: colors.border }]}
     >
       <Animated.View
-        style={[bar, { minWidth: SIZE.bar, backgroundColor: colors.tones.brand.fill }, growing]}
+        style={[bar, { minWidth: SIZE.bar, backgroundColor: colors.fill.brand }, growing]}
       />
     </View>
   );

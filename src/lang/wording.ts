@@ -9,6 +9,14 @@ const LANGUAGES: Record<string, Messages> = { en, fr };
 /** D:YYYYMMDDHHmm, then seconds and a time zone. It is shown in the time of whoever wrote it. */
 const PDF_DATE = /^D:(\d{4})(\d\d)(\d\d)(\d\d)(\d\d).*$/;
 
+const DATE_AND_TIME = {
+  year: "numeric",
+  month: "short",
+  day: "numeric",
+  hour: "numeric",
+  minute: "2-digit",
+} as const;
+
 interface Locale {
   languageCode: string | null;
   languageTag: string;
@@ -58,10 +66,7 @@ export function wordingFor(locales: readonly Locale[], limits: SizeLimits): Word
       return `${number(value, { minimumFractionDigits: decimals })}\u00a0${units[unit]}`;
     },
     percent: (whole) => number(whole / 100, { style: "percent" }).replace("-", "−"),
-    date: (iso) =>
-      new Intl.DateTimeFormat(tag, { dateStyle: "medium", timeStyle: "short" }).format(
-        new Date(iso),
-      ),
+    date: (iso) => new Intl.DateTimeFormat(tag, DATE_AND_TIME).format(new Date(iso)),
     property(value) {
       const iso = value.replace(PDF_DATE, "$1-$2-$3T$4:$5");
       return iso === value || Number.isNaN(Date.parse(iso)) ? value : format.date(iso);

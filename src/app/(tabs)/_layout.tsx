@@ -12,8 +12,8 @@ export default function PhoneTabs(): ReactNode {
   return (
     <NativeTabs
       backgroundColor={colors.tabBar}
-      tintColor={colors.tones.brand.ink}
-      indicatorColor={colors.tones.brand.wash}
+      tintColor={colors.ink.brand}
+      indicatorColor={colors.wash.brand}
       labelStyle={{ fontFamily: FONTS.semibold }}
       labelVisibilityMode="labeled"
       disableTransparentOnScrollEdge

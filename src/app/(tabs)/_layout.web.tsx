@@ -15,8 +15,8 @@ export default function BrowserTabs(): ReactNode {
       detachInactiveScreens
       screenOptions={{
         headerShown: false,
-        tabBarActiveTintColor: colors.tones.brand.ink,
-        tabBarInactiveTintColor: colors.muted,
+        tabBarActiveTintColor: colors.ink.brand,
+        tabBarInactiveTintColor: colors.ink.muted,
         tabBarLabelStyle: type.tag,
         tabBarStyle: {
           height: SIZE.tabBar,

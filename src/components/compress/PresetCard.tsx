@@ -99,7 +99,7 @@ export function PresetCard({
         padding: space.m,
         borderRadius: RADIUS.card,
         borderWidth: SIZE.strongLine,
-        borderColor: isSelected ? colors.tones.brand.fill : colors.card,
+        borderColor: isSelected ? colors.fill.brand : colors.card,
         backgroundColor: colors.card,
       }}
     >

@@ -3,8 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import Animated, {
   type SharedValue,
+  useAnimatedReaction,
   useAnimatedStyle,
-  useDerivedValue,
   useSharedValue,
 } from "react-native-reanimated";
 import { RADIUS, SIZE } from "@/theme";
@@ -29,7 +29,10 @@ interface RedActionProps {
 /** A keyboard reaches it with Tab, which slides the row open. */
 function RedAction({ label, translation, mirror, row, onDelete }: RedActionProps): ReactNode {
   const { words } = useWording();
-  useDerivedValue(() => mirror.set(translation.get()));
+  useAnimatedReaction(
+    () => translation.get(),
+    (distance) => mirror.set(distance),
+  );
   return (
     <Tappable
       aria-label={label}
@@ -58,20 +61,22 @@ export function SwipeToDelete({ deleteLabel, onOpen, onDelete, children }: Props
   const { width } = useWindowDimensions();
   const offset = useSharedValue(0);
   // In a browser, a mouse drag ends in a click on the row.
-  const wasDragged = useRef(false);
-  const noteDrag = (): void => {
-    wasDragged.current = true;
-  };
+  const isMoving = useRef(false);
   const red = useAnimatedStyle(() => ({ opacity: offset.get() < -SIZE.line ? 1 : 0 }));
 
   return (
     <View style={{ borderRadius: RADIUS.row, overflow: "hidden" }}>
       <Animated.View
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.destructive }, red]}
+        style={[
+          StyleSheet.absoluteFill,
+          { left: RADIUS.row, backgroundColor: colors.destructive },
+          red,
+        ]}
       />
       <Swipeable
-        onSwipeableOpenStartDrag={noteDrag}
-        onSwipeableCloseStartDrag={noteDrag}
+        onSwipeableOpenStartDrag={() => (isMoving.current = true)}
+        onSwipeableOpen={() => (isMoving.current = false)}
+        onSwipeableClose={() => (isMoving.current = false)}
         onSwipeableWillOpen={() => offset.get() < -width * FULL_SWIPE && onDelete()}
         childrenContainerStyle={{ backgroundColor: colors.card }}
         renderRightActions={(_, translation, row) => (
@@ -89,8 +94,7 @@ export function SwipeToDelete({ deleteLabel, onOpen, onDelete, children }: Props
           onAccessibilityAction={({ nativeEvent }) =>
             nativeEvent.actionName === "delete" && onDelete()
           }
-          onPressIn={() => (wasDragged.current = false)}
-          onPress={() => !wasDragged.current && onOpen()}
+          onPress={() => !isMoving.current && offset.get() > -SIZE.line && onOpen()}
           style={{ padding: space.m, borderRadius: RADIUS.row }}
         >
           {children}

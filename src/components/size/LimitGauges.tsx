@@ -43,13 +43,13 @@ export function LimitGauges({
     position: "absolute",
     borderTopRightRadius: 0,
     borderBottomRightRadius: 0,
-    backgroundColor: colors.chart.other,
+    backgroundColor: colors.fill.neutral,
   } as const;
   const mark = {
     position: "absolute",
     width: SIZE.strongLine,
     height: "100%",
-    backgroundColor: colors.text,
+    backgroundColor: colors.ink.text,
   } as const;
 
   return (
@@ -61,7 +61,7 @@ export function LimitGauges({
         const fill = {
           width: share(bytes),
           minWidth: SIZE.bar,
-          backgroundColor: colors.tones[tone].fill,
+          backgroundColor: colors.fill[tone],
         };
         return (
           <Column key={key} gap="xs">

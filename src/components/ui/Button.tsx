@@ -18,13 +18,14 @@ interface Props {
 
 export function Button({ label, kind = "primary", icon, isCompact, ...press }: Props): ReactNode {
   const { colors, space } = useLook();
-  const grounds = {
-    primary: colors.brand,
-    secondary: colors.tones.brand.wash,
-    destructive: colors.destructive,
-    onBrand: colors.screen,
-  };
-  const ink = kind === "primary" || kind === "destructive" ? "onBrand" : "brand";
+  const { ground, ink } = (
+    {
+      primary: { ground: colors.brand, ink: "onBrand" },
+      secondary: { ground: colors.wash.brand, ink: "brand" },
+      destructive: { ground: colors.destructive, ink: "onBrand" },
+      onBrand: { ground: colors.paper, ink: "onPaper" },
+    } as const
+  )[kind];
   return (
     <Tappable
       {...press}
@@ -35,7 +36,7 @@ export function Button({ label, kind = "primary", icon, isCompact, ...press }: P
         paddingHorizontal: space.l,
         paddingVertical: space.s,
         borderRadius: SIZE.button / 2,
-        backgroundColor: grounds[kind],
+        backgroundColor: ground,
       }}
     >
       <Row style={{ justifyContent: "center" }}>

@@ -8,7 +8,7 @@ import { Text } from "./Text";
 
 export function Card({ tone, style, ...rest }: FlexProps & { tone?: Tone }): ReactNode {
   const { colors, space } = useLook();
-  const backgroundColor = tone ? colors.tones[tone].wash : colors.card;
+  const backgroundColor = tone ? colors.wash[tone] : colors.card;
   return (
     <Column
       gap="m"

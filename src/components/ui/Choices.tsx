@@ -40,9 +40,9 @@ export function ToggleRow({
           aria-label={label}
           value={isOn}
           onValueChange={onChange}
-          trackColor={{ true: colors.tones.brand.fill, false: colors.outline }}
-          thumbColor={colors.onBrand}
-          {...thumbWhenOn(colors.onBrand)}
+          trackColor={{ true: colors.fill.brand, false: colors.outline }}
+          thumbColor={colors.ink.onBrand}
+          {...thumbWhenOn(colors.ink.onBrand)}
         />
       </Row>
     </Pressable>
@@ -94,7 +94,7 @@ export function Segments<Value extends string>({
   wraps,
 }: SegmentsProps<Value>): ReactNode {
   const { colors, space } = useLook();
-  const ground = colors.tones.neutral.wash;
+  const ground = colors.wash.neutral;
   const pill: ViewStyle = {
     maxWidth: "100%",
     paddingHorizontal: space.m,

@@ -22,7 +22,7 @@ export function Emblem({ icon, tone = "brand", isLarge }: Props): ReactNode {
         alignItems: "center",
         justifyContent: "center",
         borderRadius: isLarge ? RADIUS.round : RADIUS.row,
-        backgroundColor: colors.tones[tone].wash,
+        backgroundColor: colors.wash[tone],
       }}
     >
       <Icon name={icon} ink={tone} size={isLarge ? "heroIcon" : "icon"} />

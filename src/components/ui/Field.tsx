@@ -35,8 +35,8 @@ export function Field({ label, hint, error, accessory, ...input }: Props): React
             paddingHorizontal: space.m,
             borderRadius: RADIUS.row,
             borderWidth: SIZE.line,
-            borderColor: error ? colors.tones.bad.fill : colors.outline,
-            color: colors.text,
+            borderColor: error ? colors.fill.bad : colors.outline,
+            color: colors.ink.text,
             fontFamily,
             fontSize,
           }}

@@ -1,7 +1,7 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactNode } from "react";
-import { SIZE, type Tone } from "@/theme";
-import { type Ink, useInk } from "./Text";
+import { type Ink, SIZE, type Tone } from "@/theme";
+import { useLook } from "../hooks/useLook";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -21,6 +21,8 @@ interface Props {
 
 /** Always beside words or inside a labelled control, so screen readers skip it. */
 export function Icon({ name, ink = "muted", size = "icon" }: Props): ReactNode {
-  const color = useInk(ink, "fill");
+  const { colors } = useLook();
+  // A status keeps its bright hue, which would be too pale for text.
+  const color = ink === "good" || ink === "caution" ? colors.fill[ink] : colors.ink[ink];
   return <Ionicons name={name} size={SIZE[size]} color={color} aria-hidden />;
 }

@@ -1,12 +1,12 @@
 /** Short messages, from the smallest to the loudest. */
 import type { ReactNode } from "react";
 import { ActivityIndicator, View } from "react-native";
-import { RADIUS, type Tone } from "@/theme";
+import { type Ink, RADIUS, type Tone } from "@/theme";
 import { useLook } from "../hooks/useLook";
 import { Card } from "./Card";
 import { Column, Row } from "./Flex";
 import { Icon, type IconName, TONE_ICONS } from "./Icon";
-import { type Ink, Text } from "./Text";
+import { Text } from "./Text";
 
 interface NoteProps {
   text: string;
@@ -29,7 +29,7 @@ export function Pill({
         paddingHorizontal: isLarge ? space.l : space.s,
         paddingVertical: isLarge ? space.s : space.xs,
         borderRadius: RADIUS.card,
-        backgroundColor: colors.tones[tone].wash,
+        backgroundColor: colors.wash[tone],
       }}
     >
       {icon && <Icon name={icon} ink={tone} size="smallIcon" />}
@@ -62,7 +62,7 @@ export function Waiting({ text }: { text: string }): ReactNode {
   const { colors } = useLook();
   return (
     <Row role="status">
-      <ActivityIndicator color={colors.muted} aria-hidden />
+      <ActivityIndicator color={colors.ink.muted} aria-hidden />
       <Text ink="muted">{text}</Text>
     </Row>
   );

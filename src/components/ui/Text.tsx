@@ -1,22 +1,13 @@
 import type { ReactNode } from "react";
 import { Text as NativeText, type TextProps } from "react-native";
-import type { Tone, TypeRole } from "@/theme";
+import type { Ink, TypeRole } from "@/theme";
 import { useLook } from "../hooks/useLook";
-
-export type Ink = Tone | "text" | "muted" | "onBrand";
 
 interface Props extends TextProps {
   variant?: TypeRole;
   ink?: Ink;
   centred?: boolean;
   headingLevel?: 1 | 2;
-}
-
-export function useInk(ink: Ink, strength: "ink" | "fill" = "ink"): string {
-  const { colors } = useLook();
-  return ink === "text" || ink === "muted" || ink === "onBrand"
-    ? colors[ink]
-    : colors.tones[ink][strength];
 }
 
 export function Text({
@@ -27,8 +18,8 @@ export function Text({
   style,
   ...rest
 }: Props): ReactNode {
-  const { type } = useLook();
-  const color = useInk(ink);
+  const { type, colors } = useLook();
+  const color = colors.ink[ink];
   const textAlign = centred ? "center" : undefined;
   return (
     <NativeText

@@ -5,7 +5,7 @@ const blockers: Record<UploadBlocker, string> = {
   restrictionsKept: "It is still encrypted. Run Signing-Ready with “Remove restrictions” on.",
   fieldsKept: "It still has form fields. Run Flatten on this output.",
   activeContentKept: "It still has scripts or attached files. Run Remove Metadata on this output.",
-  overUploadLimit: "It is over your upload limit. Compress it.",
+  overUploadLimit: "It is over your upload limit. Run Compress on this output.",
 };
 
 export const result = {

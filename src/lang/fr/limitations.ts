@@ -22,6 +22,8 @@ export const limitations: Messages["limitations"] = {
   restrictionsKept: "La copie garde le chiffrement et les restrictions de l’original",
   fieldsKept: "La copie contient encore des champs",
   activeContentKept: "La copie contient encore des scripts ou des pièces jointes",
+  damagedPagesPictured:
+    "Les pages endommagées sont devenues des images de ce qui en restait visible",
   someStayLive:
     "Certains champs ou annotations n’ont pas pu être intégrés à la page et restent tels quels",
   pagesKeptForFonts:

@@ -28,7 +28,8 @@ export const result: Messages["result"] = {
     fieldsKept: "Elle contient encore des champs. Lancez «\u00a0Aplatir\u00a0» sur cette copie.",
     activeContentKept:
       "Elle contient encore des scripts ou des pièces jointes. Lancez «\u00a0Retirer les métadonnées\u00a0».",
-    overUploadLimit: "Elle dépasse votre limite de dépôt. Compressez-la.",
+    overUploadLimit:
+      "Elle dépasse votre limite de dépôt. Lancez «\u00a0Compresser\u00a0» sur cette copie.",
   },
   missing: "Cette copie n’est plus sur l’appareil",
   failed: "Aucune copie n’a été créée",

@@ -1,8 +1,8 @@
 import type { OutputFile } from "@/types/records";
 import type { AppThunk } from "../store";
-import { step } from "./guards";
+import { reported } from "./guards";
 
-/** Gives a copy to the system, to share or to show. */
+/** Gives a copy to the system. Nothing waits for it: a share sheet may never say that it closed. */
 export function handOver(output: OutputFile, purpose: "share" | "preview"): AppThunk {
-  return step((_, __, { device }) => device[purpose](output.path));
+  return reported((_, __, { device }) => device[purpose](output.path));
 }
