@@ -6,6 +6,7 @@ export default defineConfig({
   resolve: { alias: { "@": fileURLToPath(new URL("src", import.meta.url)) } },
   test: {
     include: ["tests/{rules,engine,platform,cli,project,corpus,browser}/**/*.test.ts"],
+    globalSetup: "tests/support/temporaryFolder.ts",
     testTimeout: 180_000,
     hookTimeout: 180_000,
   },

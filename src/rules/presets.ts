@@ -19,3 +19,6 @@ export const PRESET_RULES: Record<Preset, { estimateFactor: number; picture: Pic
 export function estimateBytes(sourceBytes: number, preset: Preset): number {
   return Math.round(sourceBytes * PRESET_RULES[preset].estimateFactor);
 }
+
+/** For a page that Correction Copy cannot copy: Balanced's picture, whatever is on the page. */
+export const DAMAGED_PAGE_RULE: PictureRule = { dpi: 150, quality: 0.75, pages: "all" };

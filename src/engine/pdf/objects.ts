@@ -14,15 +14,16 @@ import {
   PDFStream,
   PDFString,
 } from "@cantoo/pdf-lib";
+import { latin1 } from "./bytes";
 
 type MaybeDict = PDFDict | undefined;
 
 const keys = new Map<string, PDFName>();
 
-/** `PDFName.of` for the keys that our code spells out, without its regular expression. */
+/** `PDFName.of` for a name with no escapes, remembered because that call is slow. */
 export function key(name: string): PDFName {
   let known = keys.get(name);
-  if (!known) keys.set(name, (known = PDFName.of(name)));
+  if (!known) keys.set(name, (known = PDFName.of(name.replaceAll("#", "#23"))));
   return known;
 }
 
@@ -115,4 +116,24 @@ export function holderOf(dict: PDFDict, name: string): MaybeDict {
 /** True when any of the entries was there. */
 export function removeEntries(dict: MaybeDict, ...names: string[]): boolean {
   return names.filter((name) => dict?.delete(key(name))).length > 0;
+}
+
+/** Any bytes as a string, escaped so that every reader gets them back unchanged. */
+export function literalString(bytes: Uint8Array): PDFString {
+  return PDFString.of(
+    latin1(bytes).replace(/[\\()\r]/g, (char) => (char === "\r" ? "\\r" : `\\${char}`)),
+  );
+}
+
+/** The dictionaries of an array entry, each loaded only when its turn comes: it may be long. */
+export function* eachDictAt(dict: MaybeDict, name: string): Iterable<PDFDict> {
+  for (const item of arrayAt(dict, name)?.asArray() ?? []) {
+    const value = dict?.context.lookup(item);
+    if (value instanceof PDFDict) yield value;
+  }
+}
+
+/** The resolved values of a dictionary that maps names to objects. */
+export function valuesOf(dict: MaybeDict): (PDFObject | undefined)[] {
+  return dict?.values().map((value) => dict.context.lookup(value)) ?? [];
 }

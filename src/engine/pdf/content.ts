@@ -1,0 +1,123 @@
+/** Reads the operators of a content stream (ISO 32000-2, 7.8.2), and where inline images lie. */
+import { PDFStream, type PDFDict } from "@cantoo/pdf-lib";
+import { LIMITS } from "@/rules/limits";
+import { PrepError } from "@/types/errors";
+import { inPieces, latin1 } from "./bytes";
+import { decodedChunks, UndecodableStream } from "./filters";
+import { itemsAt } from "./objects";
+import type { Pacer } from "./pacer";
+
+const REGULAR = "[^\\0\\t\\n\\f\\r ()<>[\\]{}/%]";
+/** One match takes all the numbers before a token, so a long path costs few turns of the loop. */
+const TOKEN = `([-+.\\d\\0\\t\\n\\f\\r ]{0,512})(/${REGULAR}*|\\([^()\\\\]{0,512}\\)|<<|<[^<>]*>|%[^\\r\\n]*|${REGULAR}+|[^]|$)`;
+const TEXT_PIECE_BYTES = 65_536;
+
+export interface Content {
+  /** One character for each byte. */
+  text: string;
+  /** False when decoding broke off; `text` is then what a viewer would still draw. */
+  isWhole: boolean;
+}
+
+export function contentStreams(page: PDFDict): PDFStream[] {
+  return itemsAt(page, "Contents").filter((item) => item instanceof PDFStream);
+}
+
+export async function readContent(streams: PDFStream[], pacer: Pacer): Promise<Content> {
+  const content = { text: "", isWhole: true };
+  for (const stream of streams) {
+    try {
+      for (const piece of inPieces(decodedChunks(stream), TEXT_PIECE_BYTES)) {
+        content.text += latin1(piece);
+        if (content.text.length > LIMITS.inflatedStreamBytes) throw new PrepError("StreamTooLarge");
+        if (pacer.isDue) await pacer.rest();
+      }
+    } catch (error) {
+      if (!(error instanceof UndecodableStream)) throw error;
+      content.isWhole = false;
+    }
+    content.text += "\n";
+  }
+  return content;
+}
+
+export function decodeName(token: string): string {
+  return token
+    .slice(1)
+    .replace(/#([\da-f]{2})/gi, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)));
+}
+
+/** Every name that the content may use. Text that only looks like one is counted too: that is safe. */
+export async function namesIn(text: string, pacer: Pacer): Promise<Set<string>> {
+  const tokens = new Set<string>();
+  const pattern = new RegExp(`/${REGULAR}*`, "g");
+  for (let match; (match = pattern.exec(text));) {
+    tokens.add(match[0]);
+    if (pacer.isDue) await pacer.rest();
+  }
+  return new Set([...tokens].map(decodeName));
+}
+
+export interface Operation {
+  /** "BI" stands for a whole inline image. */
+  operator: string;
+  /** The numbers right before the operator, still as text: few of them are ever needed. */
+  numbers: string;
+  /** The first name among the operands. */
+  name: string | undefined;
+  /** How many bytes its strings hold. */
+  stringBytes: number;
+  /** Where the operator starts and ends in the text. */
+  start: number;
+  end: number;
+}
+
+export function* operations(text: string): Iterable<Operation> {
+  const tokens = new RegExp(TOKEN, "y");
+  let name: string | undefined;
+  let stringBytes = 0;
+  for (let match; tokens.lastIndex < text.length && (match = tokens.exec(text));) {
+    const [, numbers = "", token = ""] = match;
+    const first = token.charAt(0);
+    if (first === "/") name ??= decodeName(token);
+    else if (token === "(") stringBytes += skipString(text, tokens);
+    else if (first === "(") stringBytes += token.length - 2;
+    else if (first === "<") stringBytes += Math.max(0, token.replace(/\s/g, "").length - 1) >> 1;
+    else if (first > "@" ? !"[]{}".includes(first) : first === "'" || first === '"') {
+      const start = tokens.lastIndex - token.length;
+      if (token === "BI") tokens.lastIndex = endOfInlineImage(text, tokens.lastIndex);
+      yield { operator: token, numbers, name, stringBytes, start, end: tokens.lastIndex };
+      name = undefined;
+      stringBytes = 0;
+    }
+  }
+}
+
+export function numbersOf({ numbers }: Operation): number[] {
+  return numbers.match(/[-+]?(?:\d+\.?\d*|\.\d+)/g)?.map(Number) ?? [];
+}
+
+/** Moves past a string with escapes or nested parentheses, and returns its length. */
+function skipString(text: string, tokens: RegExp): number {
+  const pieces = /\\(?:[0-7]{1,3}|[^])|[()]|[^()\\]+/y;
+  pieces.lastIndex = tokens.lastIndex;
+  tokens.lastIndex = text.length;
+  let length = 0;
+  for (let depth = 1, match; (match = pieces.exec(text));) {
+    const [piece] = match;
+    if (piece === "(") depth++;
+    if (piece === ")" && --depth === 0) {
+      tokens.lastIndex = pieces.lastIndex;
+      break;
+    }
+    length += piece.startsWith("\\") ? 1 : piece.length;
+  }
+  return length;
+}
+
+/** Image data may hold "EI" by chance; the real one is followed by text. */
+function endOfInlineImage(text: string, from: number): number {
+  const end = /EI(?=$|[\t\n\r ](?:[\t\n\r -~]{8}|[\t\n\r -~]*(?:$|[(\0])))/g;
+  end.lastIndex = from;
+  return end.test(text) ? end.lastIndex : text.length;
+}

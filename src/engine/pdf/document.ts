@@ -1,0 +1,36 @@
+/** An open PDF, as steps edit it and the writer saves it. */
+import type { PDFContext, PDFDict, PDFObject, PDFRef } from "@cantoo/pdf-lib";
+import type { Pacer } from "./pacer";
+import type { Security } from "./security/handler";
+
+export interface Page {
+  /** From 0. */
+  index: number;
+  ref: PDFRef;
+  /** Holds its own boxes, rotation and resources: nothing is left to inherit. */
+  dict: PDFDict;
+}
+
+/** What the writer needs. It saves whatever can be reached from the trailer. */
+export interface Writable {
+  context: PDFContext;
+  pacer: Pacer;
+  /** Root, and Info, ID and Encrypt where there are any. */
+  trailer: PDFDict;
+  /** Set while the copy is to be encrypted with the source's key. */
+  security: Security | undefined;
+  version: string;
+  /** Objects that are gone for good: the writer leaves them out wherever they are still named. */
+  discarded: Set<PDFObject>;
+}
+
+export interface PdfDocument extends Writable {
+  catalog: PDFDict;
+  pages: Page[];
+  sizeBytes: number;
+  hasEarlierRevisions: boolean;
+  /** Every reference to an indirect object leads to its successor from now on. */
+  replace(object: PDFObject, successor: PDFObject): void;
+  /** True for a reference to an object that should be in the file and cannot be read. */
+  isLost(value: PDFObject | undefined): boolean;
+}

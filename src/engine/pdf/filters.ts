@@ -1,0 +1,126 @@
+/** Decodes and deflates streams a chunk at a time (ISO 32000-2, 7.4). Image codecs are left alone. */
+import {
+  decodePDFRawStream,
+  mergeUint8Arrays,
+  type PDFContext,
+  type PDFDict,
+  type PDFStream,
+} from "@cantoo/pdf-lib";
+import { Inflate, Zlib } from "fflate";
+import { LIMITS } from "@/rules/limits";
+import { PrepError } from "@/types/errors";
+import { type Chunks, inPieces } from "./bytes";
+import { asDict, asName, itemsAt, key, removeEntries } from "./objects";
+import { hasPredictor, unpredicted } from "./predictor";
+import { plainChunks } from "./streams";
+
+export interface Filter {
+  name: string;
+  parameters?: PDFDict | undefined;
+}
+
+/** A stream's bytes do not follow its filter. */
+export class UndecodableStream extends Error {}
+
+const FULL_NAMES = new Map([
+  ["AHx", "ASCIIHexDecode"],
+  ["A85", "ASCII85Decode"],
+  ["LZW", "LZWDecode"],
+  ["Fl", "FlateDecode"],
+  ["RL", "RunLengthDecode"],
+  ["CCF", "CCITTFaxDecode"],
+  ["DCT", "DCTDecode"],
+]);
+const ZLIB_HEADER_BYTES = 2;
+/** Each takes some tens of milliseconds at most without a JIT. */
+const INFLATE_PIECE_BYTES = 4096;
+const CODEC_PIECE_BYTES = 16_384;
+
+/** Crypt is left out: it is the security handler's. */
+export function filtersOf(dict: PDFDict): Filter[] {
+  const parameters = itemsAt(dict, "DecodeParms");
+  return itemsAt(dict, "Filter")
+    .map((item, index) => {
+      const name = asName(item) ?? "";
+      return { name: FULL_NAMES.get(name) ?? name, parameters: asDict(parameters[index]) };
+    })
+    .filter(({ name }) => name !== "Crypt");
+}
+
+/** A copy of the dictionary that names these filters. */
+export function withFilters(dict: PDFDict, filters: Filter[]): PDFDict {
+  const copy = dict.clone();
+  removeEntries(copy, "Filter", "DecodeParms", "DL");
+  const names = filters.map(({ name }) => key(name));
+  const parameters = filters.map((filter) => filter.parameters ?? dict.context.obj(null));
+  if (names[0]) copy.set(key("Filter"), names[1] ? dict.context.obj(names) : names[0]);
+  if (parameters[0] && filters.some((filter) => filter.parameters)) {
+    copy.set(key("DecodeParms"), parameters[1] ? dict.context.obj(parameters) : parameters[0]);
+  }
+  return copy;
+}
+
+/** Throws UndecodableStream, or StreamTooLarge, while it is being read. */
+export function decodedChunks(stream: PDFStream, filters = filtersOf(stream.dict)): Chunks {
+  return filters.reduce((chunks, filter) => {
+    const decoded = withoutFilter(chunks, filter, stream.dict.context);
+    if (!hasPredictor(filter.parameters)) return decoded;
+    return unpredicted(inPieces(decoded, CODEC_PIECE_BYTES), filter.parameters);
+  }, plainChunks(stream));
+}
+
+/** Takes one filter off, and leaves its predictor on. */
+export function* withoutFilter(chunks: Chunks, filter: Filter, context: PDFContext): Chunks {
+  let total = 0;
+  try {
+    for (const chunk of filter.name === "FlateDecode"
+      ? inflated(chunks)
+      : decodedByLibrary(chunks, filter, context)) {
+      total += chunk.length;
+      if (total > LIMITS.inflatedStreamBytes) throw new PrepError("StreamTooLarge");
+      yield chunk;
+    }
+  } catch (error) {
+    throw error instanceof PrepError ? error : new UndecodableStream(String(error));
+  }
+}
+
+/** Like viewers, asks for neither the checksum nor the last block, which many writers leave out. */
+function* inflated(chunks: Chunks): Chunks {
+  const ready: Uint8Array[] = [];
+  const inflater = new Inflate((chunk) => ready.push(chunk));
+  let headerLeft = ZLIB_HEADER_BYTES;
+  for (const piece of inPieces(chunks, INFLATE_PIECE_BYTES)) {
+    if (piece.length > headerLeft) inflater.push(piece.subarray(headerLeft));
+    headerLeft = Math.max(0, headerLeft - piece.length);
+    yield* ready.splice(0);
+  }
+}
+
+function* decodedByLibrary(
+  chunks: Chunks,
+  { name, parameters }: Filter,
+  context: PDFContext,
+): Chunks {
+  const encoded = context.stream(mergeUint8Arrays([...chunks]), {
+    Filter: name,
+    DecodeParms: parameters,
+  });
+  const decoder = decodePDFRawStream(encoded);
+  for (let piece; (piece = decoder.getBytes(CODEC_PIECE_BYTES)).length > 0;)
+    yield new Uint8Array(piece);
+}
+
+export function* deflated(chunks: Chunks): Chunks {
+  const ready: Uint8Array[] = [];
+  const deflater = new Zlib({ level: 7, mem: 4 }, (chunk) => ready.push(chunk));
+  let held: Uint8Array = new Uint8Array(0);
+  // One piece is held back, so that a short stream goes in one final call and one block.
+  for (const piece of inPieces(chunks, 2 * CODEC_PIECE_BYTES)) {
+    if (held.length > 0) deflater.push(held);
+    held = piece;
+    yield* ready.splice(0);
+  }
+  deflater.push(held, true);
+  yield* ready;
+}

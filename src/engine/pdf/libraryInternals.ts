@@ -1,0 +1,178 @@
+/** Everything that touches pdf-lib's private or protected members. Check it at each upgrade. */
+import {
+  PDFArray,
+  PDFContext,
+  PDFDict,
+  PDFName,
+  PDFNull,
+  type PDFObject,
+  PDFObjectParser,
+  type PDFRef,
+  PDFString,
+} from "@cantoo/pdf-lib";
+import { LIMITS } from "@/rules/limits";
+import { PrepError } from "@/types/errors";
+import { latin1 } from "./bytes";
+
+/**
+ * A context that calls `load` the first time that an object is looked up, and gives an object's
+ * successor in its place, by whichever reference it is asked for.
+ */
+export function createLazyContext(
+  load: (ref: PDFRef) => PDFObject | undefined,
+  successors: Map<PDFObject, PDFObject>,
+): PDFContext {
+  const objects = new Map<PDFRef, PDFObject | undefined>();
+  const loaded = objects.get.bind(objects);
+  objects.get = (ref) => {
+    if (!objects.has(ref)) {
+      // An object that needs itself in order to load, such as its own Length, finds nothing.
+      objects.set(ref, undefined);
+      objects.set(ref, load(ref));
+    }
+    let object = loaded(ref);
+    for (let next; object && (next = successors.get(object));) object = next;
+    return object;
+  };
+  return Object.assign(PDFContext.create(), { indirectObjects: objects });
+}
+
+const byteSet = (characters: string): boolean[] =>
+  Array.from({ length: 256 }, (_, byte) => characters.includes(String.fromCharCode(byte)));
+const ENDS_TOKEN = byteSet("\0\t\n\f\r ()<>[]{}/%");
+const NUMERIC = byteSet("0123456789+-.");
+const [SLASH, LESS, GREATER, CLOSE_BRACKET, ZERO] = [0x2f, 0x3c, 0x3e, 0x5d, 0x30];
+const ENDS_OBJECT = /^(endobj|stream|endstream)$/;
+
+type ByteCursor = ConstructorParameters<typeof PDFObjectParser>[0];
+
+/** The bytes are not an object, or end in the middle of one. */
+export class BadSyntax extends Error {}
+
+/**
+ * pdf-lib's tokenizer, made as forgiving as viewers are. It stops at a stream's dictionary, bounds
+ * the nesting, and passes each string through `decrypt`.
+ */
+export class ObjectParser extends PDFObjectParser {
+  decrypt: ((bytes: Uint8Array) => PDFString) | undefined;
+  private depth = 0;
+
+  constructor(
+    private readonly source: Uint8Array,
+    context: PDFContext,
+  ) {
+    // The library exports no ByteStream, so one is taken from a parser of its own making.
+    super(
+      (PDFObjectParser.forBytes(source, context) as unknown as { bytes: ByteCursor }).bytes,
+      context,
+    );
+  }
+
+  get offset(): number {
+    return this.bytes.offset();
+  }
+
+  moveTo(offset: number): void {
+    this.bytes.moveTo(offset);
+  }
+
+  /** The next run of regular characters: a keyword or a number. */
+  readWord(): string {
+    this.skipWhitespaceAndComments();
+    return this.readToken();
+  }
+
+  override parseObject(): PDFObject {
+    this.skipWhitespaceAndComments();
+    const byte = this.bytes.peek();
+    if (byte === SLASH) return this.parseName();
+    if (NUMERIC[byte]) return this.parseNumberOrRef();
+    if (ENDS_TOKEN[byte]) return this.parseNested();
+    const word = this.readToken();
+    if (word === "" || ENDS_OBJECT.test(word)) throw new BadSyntax();
+    // Viewers read a stray word, such as the "nan" of a careless writer, as null.
+    return word === "true" || word === "false" ? this.context.obj(word === "true") : PDFNull;
+  }
+
+  protected override parseRawNumber(): number {
+    const start = this.offset;
+    let end = start;
+    let value = 0;
+    for (let digit; (digit = (this.source[end] ?? 0) - ZERO) >= 0 && digit <= 9; end++) {
+      value = value * 10 + digit;
+    }
+    if (NUMERIC[this.source[end] ?? 0]) {
+      while (NUMERIC[this.source[end] ?? 0]) end++;
+      // Some writers double the sign ("--5") or put one in the middle ("0.0-1").
+      value = parseFloat(latin1(this.source.subarray(start, end)).replace(/^-+/, "-")) || 0;
+    }
+    this.moveTo(end);
+    return Math.max(-Number.MAX_SAFE_INTEGER, Math.min(value, Number.MAX_SAFE_INTEGER));
+  }
+
+  protected override parseName(): PDFName {
+    this.bytes.next();
+    // PDFName.of decodes upper-case escapes only, and the library's parser would decode twice.
+    const token = this.readToken();
+    return PDFName.of(
+      token.includes("#") ? token.replace(/#[\da-f]{2}/gi, (hex) => hex.toUpperCase()) : token,
+    );
+  }
+
+  protected override parseString(): PDFString {
+    const text = super.parseString().asString();
+    // The library leaves the LF of a line that is continued with CRLF in the string.
+    const string = PDFString.of(
+      text.replace(/\\(\r\n|[^])/g, (escape) => (escape.length > 2 ? "" : escape)),
+    );
+    return this.decrypt?.(string.asBytes()) ?? string;
+  }
+
+  protected override parseArray(): PDFArray {
+    const array = PDFArray.withContext(this.context);
+    this.bytes.next();
+    while (this.nextByte() !== CLOSE_BRACKET) array.push(this.parseObject());
+    this.bytes.next();
+    return array;
+  }
+
+  protected override parseDictOrStream(): PDFDict {
+    const entries = new Map<PDFName, PDFObject>();
+    this.moveTo(this.offset + 2);
+    while (this.nextByte() !== GREATER) {
+      const name = this.parseObject();
+      // A value without a key, and a last key without a value, are passed over.
+      if (name instanceof PDFName && this.nextByte() !== GREATER)
+        entries.set(name, this.parseObject());
+    }
+    this.moveTo(this.offset + 2);
+    return PDFDict.fromMapWithContext(entries, this.context);
+  }
+
+  private parseNested(): PDFObject {
+    if (this.bytes.peek() === LESS && this.bytes.peekAhead(1) !== LESS) {
+      const hex = this.parseHexString();
+      if (/[^\da-f\0\t\n\f\r ]/i.test(hex.asString())) throw new BadSyntax();
+      return this.decrypt?.(hex.asBytes()) ?? hex;
+    }
+    if (++this.depth > LIMITS.nesting) throw new PrepError("NestedTooDeep");
+    try {
+      return super.parseObject();
+    } finally {
+      this.depth--;
+    }
+  }
+
+  private nextByte(): number {
+    this.skipWhitespaceAndComments();
+    return this.bytes.peek();
+  }
+
+  private readToken(): string {
+    const start = this.offset;
+    let end = start;
+    while (!ENDS_TOKEN[this.source[end] ?? 0]) end++;
+    this.moveTo(end);
+    return latin1(this.source.subarray(start, end));
+  }
+}

@@ -1,0 +1,109 @@
+/** The bytes of a file being written, and its cross-reference stream (ISO 32000-2, 7.5.8). */
+import { typedArrayFor } from "@cantoo/pdf-lib";
+import type { WritableFile } from "@/types/ports";
+import { type Chunks, collect } from "./bytes";
+import { deflated } from "./filters";
+import type { Pacer } from "./pacer";
+
+const [FREE, AT_OFFSET, IN_OBJECT_STREAM] = [0, 1, 2];
+const ROW_WIDTHS = [1, 4, 2];
+const ROW_BYTES = 7;
+const PNG_UP = 2;
+/** A longer run of unused numbers starts a new subsection, in place of free rows. */
+const MAX_FREE_RUN = 10_000;
+
+export class Output {
+  size = 0;
+  private readonly rows = new Map<number, [type: number, place: number, position: number]>();
+
+  /** With no file, the bytes are only counted. */
+  constructor(
+    private readonly file: WritableFile | undefined,
+    private readonly pacer: Pacer,
+  ) {}
+
+  text(text: string): void {
+    this.file?.write(typedArrayFor(text));
+    this.size += text.length;
+  }
+
+  async chunks(chunks: Chunks): Promise<void> {
+    for (const chunk of chunks) {
+      this.file?.write(chunk);
+      this.size += chunk.length;
+      if (this.pacer.isDue) await this.pacer.rest();
+    }
+  }
+
+  /** When only counting, the chunks are not read. */
+  async chunksOfLength(length: number, chunks: Chunks): Promise<void> {
+    if (this.file) await this.chunks(chunks);
+    else this.size += length;
+  }
+
+  beginObject(number: number, generation = 0): void {
+    this.rows.set(number, [AT_OFFSET, this.size, generation]);
+    this.text(`${number} ${generation} obj\n`);
+  }
+
+  notePacked(number: number, container: number, position: number): void {
+    this.rows.set(number, [IN_OBJECT_STREAM, container, position]);
+  }
+
+  /** Ends the file with the index, as object `number`. `trailerEntries` go into its dictionary. */
+  async finish(number: number, trailerEntries: string): Promise<void> {
+    const start = this.size;
+    this.beginObject(number);
+    const runs: [first: number, count: number][] = [];
+    let run: [number, number] = [0, 1];
+    for (const used of Float64Array.from(this.rows.keys()).sort()) {
+      if (used - run[0] - run[1] > MAX_FREE_RUN) {
+        runs.push(run);
+        run = [used, 0];
+      }
+      run[1] = used - run[0] + 1;
+    }
+    runs.push(run);
+
+    const table = await collect(deflated(this.predictedRows(runs)), this.pacer);
+    const subsections = runs.length > 1 ? `/Index[${runs.flat().join(" ")}]` : "";
+    this.text(
+      `<</Type/XRef/Size ${run[0] + run[1]}${subsections}/W[${ROW_WIDTHS.join(" ")}]${trailerEntries}`,
+    );
+    this.text(
+      `/Filter/FlateDecode/DecodeParms<</Predictor 12/Columns ${ROW_BYTES}>>/Length ${table.length}>>stream\n`,
+    );
+    await this.chunks([table]);
+    this.text(`\nendstream\nendobj\nstartxref\n${start}\n%%EOF\n`);
+  }
+
+  /** Each row as its difference from the one above, which deflates to almost nothing. */
+  private *predictedRows(runs: [number, number][]): Chunks {
+    let above: number[] = [];
+    let batch: number[] = [];
+    for (const [first, count] of runs) {
+      for (let number = first; number < first + count; number++) {
+        const [type, place, position] = this.rows.get(number) ?? [
+          FREE,
+          0,
+          number === 0 ? 0xffff : 0,
+        ];
+        const row = [
+          type,
+          place >>> 24,
+          place >>> 16,
+          place >>> 8,
+          place,
+          position >>> 8,
+          position,
+        ];
+        batch.push(PNG_UP, ...row.map((byte, column) => byte - (above[column] ?? 0)));
+        above = row;
+        if (batch.length < 16_384) continue;
+        yield Uint8Array.from(batch);
+        batch = [];
+      }
+    }
+    yield Uint8Array.from(batch);
+  }
+}

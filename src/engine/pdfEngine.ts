@@ -1,0 +1,29 @@
+/** The production PdfEngine. It runs on a phone, in a browser and in Node: only the ports differ. */
+import type { PdfEngine, PdfSource } from "@/types/engine";
+import type { Ports } from "@/types/ports";
+import { analyze } from "./analyze";
+import { forecast } from "./forecast";
+import { runJob } from "./run";
+import { sample } from "./sample";
+import { reportMetadata } from "./steps/metadata/report";
+import { openWorkbench, withScratch, type Workbench } from "./steps/workbench";
+
+export function createPdfEngine(ports: Ports): PdfEngine {
+  function inspect<Result>(
+    source: PdfSource,
+    signal: AbortSignal | undefined,
+    work: (bench: Workbench) => Promise<Result>,
+  ): Promise<Result> {
+    return withScratch(ports, signal, async (scratch) =>
+      work(await openWorkbench(ports, scratch, source)),
+    );
+  }
+  return {
+    analyze: (path, password) => inspect({ path, password }, undefined, ({ pdf }) => analyze(pdf)),
+    run: (job, onProgress, signal) => runJob(ports, job, onProgress, signal),
+    forecast: (source, signal) => inspect(source, signal, forecast),
+    sample: (source, subject, signal) =>
+      inspect(source, signal, (bench) => sample(bench, source, subject)),
+    findMetadata: (source, signal) => inspect(source, signal, ({ pdf }) => reportMetadata(pdf)),
+  };
+}

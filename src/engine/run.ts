@@ -1,0 +1,157 @@
+/** Runs a workflow. The copy is written aside, reopened and checked, and only then given its name. */
+import { type ProtectionFate, refusal } from "@/rules/beforeRun";
+import { isNoGain } from "@/rules/forecastAdvice";
+import type { EngineJob, Progress, RunOutcome, WrittenCopy } from "@/types/engine";
+import { PrepError } from "@/types/errors";
+import type { Ports, WritableFile } from "@/types/ports";
+import { type Limitation, LIMITATIONS } from "@/types/vocabulary";
+import { allFields, shellOf, signatureOf } from "./pdf/fields";
+import { rangeChunks } from "./pdf/streams";
+import { writeDocument } from "./pdf/writer";
+import { stageReporters } from "./progress";
+import { NoGain } from "./steps/rasterize/rasterize";
+import type { Scratch } from "./steps/scratch";
+import { openWorkbench, withScratch, type Workbench } from "./steps/workbench";
+import { fateOf, recipeFor } from "./workflows";
+
+const WEIGHTS = { step: 1, slowStep: 100, writing: 4 };
+
+export async function runJob(
+  ports: Ports,
+  job: EngineJob,
+  onProgress: (progress: Progress) => void,
+  signal: AbortSignal,
+): Promise<RunOutcome> {
+  try {
+    const copy = await withScratch(ports, signal, (scratch) =>
+      writeCopy(ports, scratch, job, onProgress),
+    );
+    await withScratch(ports, signal, (scratch) => checkCopy(ports, scratch, job, copy));
+    if (signal.aborted) throw new PrepError("Cancelled");
+    await ports.files.move(job.partialPath, job.outputPath);
+    return { state: "succeeded", copy };
+  } catch (thrown) {
+    await ports.files.remove(job.partialPath);
+    const error = PrepError.from(thrown);
+    if (error.name === "Cancelled") return { state: "cancelled" };
+    throw error;
+  }
+}
+
+async function writeCopy(
+  ports: Ports,
+  scratch: Scratch,
+  job: EngineJob,
+  onProgress: (progress: Progress) => void,
+): Promise<WrittenCopy> {
+  const bench = await openWorkbench(ports, scratch, job.source);
+  const { pdf } = bench;
+  const refused = refusal(
+    { hasSignature: (await allFields(pdf)).some(signatureOf), shell: shellOf(pdf) },
+    job,
+  );
+  if (refused) throw new PrepError(refused);
+  const fate = fateOf(pdf, job);
+  const pageCount = pdf.pages.length;
+
+  try {
+    const sizeBytes = await rewrite(bench, job, onProgress);
+    const { pageCount: picturePageCount, samplePage } = bench.pictures;
+    const limitations = listed(fate, bench.limitations);
+    return {
+      sizeBytes,
+      pageCount,
+      rasterized: picturePageCount > 0,
+      limitations,
+      picturePageCount,
+      samplePage,
+    };
+  } catch (error) {
+    if (!(error instanceof NoGain)) throw error;
+    await ports.files.remove(job.partialPath);
+    const source = { file: await scratch.open(job.source.path), offset: 0, length: pdf.sizeBytes };
+    const sizeBytes = await scratch.write(job.partialPath, (file) =>
+      scratch.pour(rangeChunks(source), file),
+    );
+    onProgress({ fraction: 1, page: pageCount, pageCount });
+    return {
+      sizeBytes,
+      pageCount,
+      rasterized: false,
+      limitations: listed(fate),
+      picturePageCount: 0,
+      samplePage: null,
+    };
+  }
+}
+
+async function rewrite(
+  bench: Workbench,
+  job: EngineJob,
+  onProgress: (progress: Progress) => void,
+): Promise<number> {
+  const { pdf, scratch } = bench;
+  const { steps, slowStep } = recipeFor(pdf, job);
+  const weights = [
+    ...steps.map((step) => (step === slowStep ? WEIGHTS.slowStep : WEIGHTS.step)),
+    WEIGHTS.writing,
+  ];
+  const reporters = stageReporters(
+    weights,
+    { pageCount: pdf.pages.length, namesPages: !!slowStep },
+    onProgress,
+  );
+  function nextStage(): Workbench["report"] {
+    bench.report = reporters.shift() ?? bench.report;
+    bench.report(0);
+    return bench.report;
+  }
+  for (const step of steps) {
+    nextStage();
+    await step(bench);
+    await pdf.pacer.rest();
+  }
+  const report = nextStage();
+  const size = await scratch.write(job.partialPath, (file) =>
+    writeDocument(
+      pdf,
+      job.workflow === "compress" ? smallerThan(pdf.sizeBytes, file) : file,
+      report,
+    ),
+  );
+  report(1);
+  return size;
+}
+
+/** Compress never hands back a larger file, and stops as soon as that is certain. */
+function smallerThan(sourceBytes: number, file: WritableFile): WritableFile {
+  let written = 0;
+  return {
+    close: file.close,
+    write(bytes) {
+      written += bytes.length;
+      if (isNoGain(sourceBytes, written)) throw new NoGain();
+      file.write(bytes);
+    },
+  };
+}
+
+function listed(fate: ProtectionFate, noted?: Set<Limitation>): Limitation[] {
+  return LIMITATIONS.filter((limitation) => limitation === fate || noted?.has(limitation));
+}
+
+async function checkCopy(
+  ports: Ports,
+  scratch: Scratch,
+  job: EngineJob,
+  copy: WrittenCopy,
+): Promise<void> {
+  const { pdf } = await openWorkbench(ports, scratch, {
+    ...job.source,
+    path: job.partialPath,
+  }).catch((error: unknown) => {
+    throw new PrepError("OutputInvalid", PrepError.from(error).message);
+  });
+  if (pdf.pages.length !== copy.pageCount || pdf.sizeBytes !== copy.sizeBytes)
+    throw new PrepError("OutputInvalid");
+}

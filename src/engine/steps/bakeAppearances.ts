@@ -1,0 +1,147 @@
+/** Turns how fields and markups look into a form that is drawn over the page (ISO 32000-2, 12.5.5). */
+import { type PDFDict, type PDFRef, PDFStream } from "@cantoo/pdf-lib";
+import { annotationsOf } from "@/engine/pdf/annotations";
+import { collect } from "@/engine/pdf/bytes";
+import type { Page, PdfDocument } from "@/engine/pdf/document";
+import { acroFormOf } from "@/engine/pdf/fields";
+import { decodedChunks, UndecodableStream } from "@/engine/pdf/filters";
+import {
+  boxAt,
+  concatenate,
+  fit,
+  isEmpty,
+  type Matrix,
+  multiply,
+  pageBox,
+  quarterTurns,
+  toMatrix,
+  transformBox,
+  turnClockwise,
+} from "@/engine/pdf/geometry";
+import { dictAt, key, nameAt, numberAt, numbersAt } from "@/engine/pdf/objects";
+import {
+  type Appearance,
+  type AppearancePainter,
+  createAppearancePainter,
+} from "./appearances/painter";
+import type { Workbench } from "./workbench";
+
+const [HIDDEN, NO_ROTATE, NO_VIEW] = [1 << 1, 1 << 4, 1 << 5];
+/** A picture of one of these would lose what it holds, or pass for a redaction that was never made. */
+const MORE_THAN_A_LOOK = [
+  "FileAttachment",
+  "Sound",
+  "Movie",
+  "Screen",
+  "RichMedia",
+  "3D",
+  "Redact",
+];
+
+/** A plan: the page is not changed until the overlay is applied, or rendered with it. */
+export interface Overlay {
+  /** None when nothing shows. */
+  form: PDFRef | undefined;
+  /** The annotations that it replaces, hidden and blank ones included. */
+  baked: PDFDict[];
+  /** Those that cannot be drawn, and must stay on the page. */
+  live: PDFDict[];
+}
+
+export async function planOverlays(
+  { pdf, ports }: Workbench,
+  pages: Page[],
+  isWanted: (annotation: PDFDict) => boolean,
+): Promise<Map<Page, Overlay>> {
+  const painter = createAppearancePainter({
+    context: pdf.context,
+    acroForm: acroFormOf(pdf),
+    pacer: pdf.pacer,
+    loadFont: () => ports.loadFont(),
+    readStream: (stream) => collect(decodedChunks(stream), pdf.pacer),
+  });
+  const overlays = new Map<Page, Overlay>();
+  for (const page of pages) overlays.set(page, await planOverlay(pdf, page, painter, isWanted));
+  await painter.finish();
+  return overlays;
+}
+
+async function planOverlay(
+  pdf: PdfDocument,
+  page: Page,
+  painter: AppearancePainter,
+  isWanted: (annotation: PDFDict) => boolean,
+): Promise<Overlay> {
+  const { context } = pdf;
+  const overlay: Overlay = { form: undefined, baked: [], live: [] };
+  const [forms, layers] = [context.obj({}), context.obj({})];
+  const lines: string[] = [];
+  for (const annotation of annotationsOf(pdf, page)) {
+    if (pdf.pacer.isDue) await pdf.pacer.rest();
+    if (!isWanted(annotation)) continue;
+    const appearance = await appearanceOf(annotation, painter);
+    (appearance.kind === "undrawable" ? overlay.live : overlay.baked).push(annotation);
+    if (!("form" in appearance)) continue;
+    const { dict } = context.lookup(appearance.form, PDFStream);
+    const matrix = placement(annotation, dict, page);
+    if (!matrix) continue;
+
+    completeForm(dict, dictAt(acroFormOf(pdf), "DR"));
+    const name = key(`A${lines.length}`);
+    forms.set(name, appearance.form);
+    const drawing = `q ${concatenate(matrix)} ${name} Do Q`;
+    const layer = annotation.get(key("OC"));
+    if (layer) layers.set(name, layer);
+    lines.push(layer ? `/OC ${name} BDC ${drawing} EMC` : drawing);
+  }
+  if (lines.length === 0) return overlay;
+  const Resources = { XObject: forms, Properties: layers };
+  const form = context.stream(lines.join("\n"), {
+    Subtype: "Form",
+    BBox: pageBox(page.dict, "MediaBox"),
+    Resources,
+  });
+  return { ...overlay, form: context.register(form) };
+}
+
+async function appearanceOf(annotation: PDFDict, painter: AppearancePainter): Promise<Appearance> {
+  if (MORE_THAN_A_LOOK.includes(nameAt(annotation, "Subtype") ?? "")) return { kind: "undrawable" };
+  if ((numberAt(annotation, "F") ?? 0) & (HIDDEN | NO_VIEW)) return { kind: "blank" };
+  try {
+    return await painter.appearanceOf(annotation);
+  } catch (error) {
+    if (error instanceof UndecodableStream) return { kind: "undrawable" };
+    throw error;
+  }
+}
+
+/**
+ * A viewer transforms the appearance's BBox by its Matrix, and stretches the upright box around the
+ * result onto the annotation's Rect. "Do" applies the Matrix itself, so only the stretch is left.
+ * An annotation that does not turn with its page is turned back about its top left corner.
+ */
+function placement(annotation: PDFDict, form: PDFDict, page: Page): Matrix | undefined {
+  const [rect, bounds] = [boxAt(annotation, "Rect"), boxAt(form, "BBox")];
+  const drawn = bounds && transformBox(bounds, toMatrix(numbersAt(form, "Matrix")));
+  if (!rect || !drawn || isEmpty(rect) || isEmpty(drawn)) return undefined;
+  const staysUpright =
+    (numberAt(annotation, "F") ?? 0) & NO_ROTATE || nameAt(annotation, "Subtype") === "Text";
+  if (!staysUpright) return fit(drawn, rect);
+  const [left, , , top] = rect;
+  const turnBack: Matrix[] = [
+    [1, 0, 0, 1, -left, -top],
+    turnClockwise(-quarterTurns(page.dict)),
+    [1, 0, 0, 1, left, top],
+  ];
+  return turnBack.reduce(multiply, fit(drawn, rect));
+}
+
+/** Viewers forgive in an appearance what they do not in page content: no subtype, or no fonts. */
+function completeForm(form: PDFDict, formDefaults: PDFDict | undefined): void {
+  form.set(key("Subtype"), key("Form"));
+  const defaultFonts = formDefaults?.get(key("Font"));
+  const resources = dictAt(form, "Resources");
+  if (!resources && formDefaults) form.set(key("Resources"), formDefaults);
+  else if (resources && defaultFonts && !dictAt(resources, "Font"))
+    resources.set(key("Font"), defaultFonts);
+}

@@ -1,0 +1,57 @@
+/** Clears the document's properties and every hiding place. Earlier revisions go with any rewrite. */
+import { PDFHexString, PDFString } from "@cantoo/pdf-lib";
+import type { PdfDocument } from "@/engine/pdf/document";
+import { filtersOf, withFilters } from "@/engine/pdf/filters";
+import { dictAt, itemsAt, key, numberAt, removeEntries } from "@/engine/pdf/objects";
+import { FileStream } from "@/engine/pdf/streams";
+import { removeAnnotations, removeXfa } from "@/engine/steps/removeAnnotations";
+import type { Workbench } from "@/engine/steps/workbench";
+import { findHidingPlaces } from "./hidingPlaces";
+import { withoutPhotoData } from "./photoData";
+
+const FIRST_REVISION_WITHOUT_ID = 5;
+
+export async function stripMetadata(bench: Workbench): Promise<void> {
+  const { pdf, scratch, limitations } = bench;
+  const { findings, streams } = await findHidingPlaces(pdf);
+  const attachmentIcons = findings.filter(({ kind, entry }) => kind === "attachments" && !entry);
+  if (attachmentIcons.length > 0)
+    await removeAnnotations(
+      bench,
+      attachmentIcons.map(({ dict }) => dict),
+    );
+  for (const { kind, dict, entry } of findings) {
+    if (entry) removeEntries(dict, entry);
+    else pdf.discarded.add(dict);
+    if (kind === "scripts") limitations.add("scriptsRemoved");
+    if (kind === "attachments") limitations.add("attachmentsRemoved");
+    if (pdf.pacer.isDue) await pdf.pacer.rest();
+  }
+  removeXfa(bench);
+  pdf.trailer.set(key("Info"), pdf.context.obj({ Producer: PDFString.of("") }));
+  await forgetFileId(bench);
+  limitations.add("notRedaction");
+
+  await scratch.spool(async (append) => {
+    for (const [done, stream] of streams.entries()) {
+      const clean = await withoutPhotoData(stream, pdf.pacer);
+      const dict = clean && withFilters(stream.dict, filtersOf(stream.dict).slice(-1));
+      if (clean && dict) pdf.replace(stream, new FileStream(dict, await append(clean)));
+      bench.report(done / streams.length);
+      if (pdf.pacer.isDue) await pdf.pacer.rest();
+    }
+  });
+}
+
+/** An encrypted file must have an ID, and before AES-256 its first half is part of the key. */
+export async function forgetFileId({ pdf, ports }: Workbench): Promise<void> {
+  const [first] = itemsAt(pdf.trailer, "ID");
+  removeEntries(pdf.trailer, "ID");
+  if (!pdf.security) return;
+  const id = keyNeedsId(pdf) ? first : PDFHexString.fromBytes(ports.randomBytes(16));
+  if (id) pdf.trailer.set(key("ID"), pdf.context.obj([id, id]));
+}
+
+function keyNeedsId({ trailer }: PdfDocument): boolean {
+  return (numberAt(dictAt(trailer, "Encrypt"), "R") ?? 0) < FIRST_REVISION_WITHOUT_ID;
+}

@@ -1,0 +1,171 @@
+/**
+ * Drops the resources that no content names: pages often share one Resources dictionary, which
+ * would keep every image alive. Reading all content also shows which pages are damaged.
+ */
+import { PDFDict, type PDFName, PDFNull, type PDFObject, PDFStream } from "@cantoo/pdf-lib";
+import { annotationsOf, appearancesOf } from "@/engine/pdf/annotations";
+import { contentStreams, namesIn, readContent } from "@/engine/pdf/content";
+import type { Page, PdfDocument } from "@/engine/pdf/document";
+import { acroFormOf } from "@/engine/pdf/fields";
+import { dictOf } from "@/engine/pdf/graph";
+import {
+  arrayAt,
+  asName,
+  dictAt,
+  key,
+  nameAt,
+  removeEntries,
+  streamAt,
+  valuesOf,
+} from "@/engine/pdf/objects";
+import { PrepError } from "@/types/errors";
+import type { Workbench } from "./workbench";
+
+/** ColorSpace is spared: images and defaults use it without any content naming it. */
+const CATEGORIES = ["XObject", "Font", "Pattern", "Shading", "ExtGState", "Properties"];
+
+interface Usage {
+  /** Names that its own resources do not define, which viewers look for in its user's. */
+  borrowed: Set<string>;
+  isDamaged: boolean;
+}
+
+export async function pruneResources(bench: Workbench): Promise<void> {
+  const { pdf } = bench;
+  const pruner = new Pruner(pdf);
+  for (const page of pdf.pages) {
+    if (await pruner.prunePage(page)) bench.damagedPages.push(page);
+    bench.report((page.index + 1) / pdf.pages.length);
+    if (pdf.pacer.isDue) await pdf.pacer.rest();
+  }
+  pruner.pruneFormDefaults();
+}
+
+export async function refuseDamagedPages({ damagedPages: [page] }: Workbench): Promise<void> {
+  if (page) throw new PrepError("PageDamaged", String(page.index + 1));
+}
+
+class Pruner {
+  private readonly usages = new Map<PDFDict, Usage>();
+  private readonly namesByCategory = new WeakMap<PDFDict, Map<string, PDFName>>();
+  private readonly borrowedByAppearances = new Set<string>();
+
+  constructor(private readonly pdf: PdfDocument) {}
+
+  /** True when the page is damaged. */
+  async prunePage(page: Page): Promise<boolean> {
+    const { context, pacer } = this.pdf;
+    const lent = new Set<string>();
+    for (const annotation of annotationsOf(this.pdf, page)) {
+      for (const appearance of appearancesOf(annotation)) {
+        const resources = dictAt(appearance.dict, "Resources");
+        if (resources && !dictAt(resources, "XObject")) continue;
+        for (const name of (await this.usageOf(appearance.dict, [appearance])).borrowed) {
+          lent.add(name);
+          this.borrowedByAppearances.add(name);
+        }
+      }
+      if (pacer.isDue) await pacer.rest();
+    }
+    const parts = arrayAt(page.dict, "Contents")?.asArray() ?? [page.dict.get(key("Contents"))];
+    const lacksContent = parts.some((part) => {
+      const value = context.lookup(part) ?? PDFNull;
+      return this.pdf.isLost(part) || !(value instanceof PDFStream || value === PDFNull);
+    });
+    return (await this.prune(page.dict, contentStreams(page.dict), lent)).isDamaged || lacksContent;
+  }
+
+  /** Some writers hand the form the same dictionary as the pages, images and all. */
+  pruneFormDefaults(): void {
+    const form = acroFormOf(this.pdf);
+    const defaults = dictAt(form, "DR")?.clone();
+    const objects = dictAt(defaults, "XObject");
+    if (!defaults || !objects) return;
+    if ([...this.namesOf(objects).keys()].some((name) => this.borrowedByAppearances.has(name)))
+      return;
+    removeEntries(defaults, "XObject");
+    form?.set(key("DR"), defaults);
+  }
+
+  private async usageOf(holder: PDFDict, streams: PDFStream[]): Promise<Usage> {
+    let usage = this.usages.get(holder);
+    if (!usage) {
+      // A form that draws itself meets this entry, and stops.
+      this.usages.set(holder, { borrowed: new Set(), isDamaged: false });
+      this.usages.set(holder, (usage = await this.prune(holder, streams, [])));
+    }
+    return usage;
+  }
+
+  private async prune(
+    holder: PDFDict,
+    streams: PDFStream[],
+    lent: Iterable<string>,
+  ): Promise<Usage> {
+    const { context, pacer, isLost } = this.pdf;
+    const { text, isWhole } = await readContent(streams, pacer);
+    const names = new Set([...(await namesIn(text, pacer)), ...lent]);
+    const resources = dictAt(holder, "Resources");
+    const isCutOff = isLost(holder.get(key("Resources"))) || isLost(resources?.get(key("XObject")));
+    const usage: Usage = {
+      borrowed: new Set(),
+      isDamaged: !isWhole || (isCutOff && names.size > 0),
+    };
+    const categories = CATEGORIES.flatMap((category) => {
+      const all = dictAt(resources, category);
+      return all
+        ? [{ category, all, known: this.namesOf(all), kept: new Map<PDFName, PDFObject>() }]
+        : [];
+    });
+
+    for (const name of names) {
+      usage.borrowed.add(name);
+      for (const { category, all, known, kept } of categories) {
+        const entry = known.get(name);
+        const value = entry && all.get(entry);
+        if (!entry || !value) continue;
+        kept.set(entry, value);
+        usage.borrowed.delete(name);
+        const nested = await this.nestedUsage(context.lookup(value));
+        for (const borrowed of nested?.borrowed ?? []) names.add(borrowed);
+        if (category === "XObject" && (nested?.isDamaged || isLost(value))) usage.isDamaged = true;
+      }
+      if (pacer.isDue) await pacer.rest();
+    }
+
+    const oversupplied = categories.filter(({ known, kept }) => kept.size < known.size);
+    if (!resources || !isWhole || oversupplied.length === 0) return usage;
+    const pruned = resources.clone();
+    removeEntries(pruned, "ProcSet");
+    for (const { category, kept } of oversupplied) {
+      if (kept.size > 0) pruned.set(key(category), PDFDict.fromMapWithContext(kept, context));
+      else removeEntries(pruned, category);
+    }
+    holder.set(key("Resources"), pruned);
+    return usage;
+  }
+
+  /** Forms, tiling patterns, soft masks and Type 3 fonts have content of their own. */
+  private async nestedUsage(object: PDFObject | undefined): Promise<Usage | undefined> {
+    const dict = dictOf(object);
+    const subtype = nameAt(dict, "Subtype");
+    if (!dict || subtype === "Image") return undefined;
+    if (subtype === "Type3" && !this.usages.has(dict)) {
+      return this.usageOf(
+        dict,
+        valuesOf(dictAt(dict, "CharProcs")).filter((glyph) => glyph instanceof PDFStream),
+      );
+    }
+    const isDrawn = object instanceof PDFStream && !dict.has(key("ShadingType"));
+    const form = isDrawn ? object : streamAt(dictAt(dict, "SMask"), "G");
+    return form ? this.usageOf(form.dict, [form]) : this.usages.get(dict);
+  }
+
+  private namesOf(category: PDFDict): Map<string, PDFName> {
+    const names =
+      this.namesByCategory.get(category) ??
+      new Map(category.keys().map((name) => [asName(name) ?? "", name]));
+    this.namesByCategory.set(category, names);
+    return names;
+  }
+}

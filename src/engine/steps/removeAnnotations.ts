@@ -1,0 +1,59 @@
+/** Takes annotations and fields out of the document, with all that hangs on them. */
+import type { PDFDict } from "@cantoo/pdf-lib";
+import { allAnnotations, annotationsOf, kindOf } from "@/engine/pdf/annotations";
+import { acroFormOf, allFields, type Field } from "@/engine/pdf/fields";
+import { dictAt, nameAt, removeEntries, textAt } from "@/engine/pdf/objects";
+import type { Workbench } from "./workbench";
+
+/** A field goes with its last widget, and so does any for which `alsoGoes` holds. */
+export async function removeAnnotations(
+  bench: Workbench,
+  annotations: PDFDict[],
+  alsoGoes: (field: Field) => boolean = () => false,
+): Promise<void> {
+  const { pdf } = bench;
+  const { discarded, pacer } = pdf;
+  const fields = await allFields(pdf);
+  for (const annotation of annotations) discarded.add(annotation);
+
+  const stillNeeded = new Set<PDFDict>();
+  const touched: PDFDict[] = [];
+  for (const field of fields) {
+    const nodes = [field.dict, ...field.ancestors];
+    if (alsoGoes(field)) for (const widget of field.widgets) discarded.add(widget);
+    if (field.widgets.some((widget) => discarded.has(widget))) touched.push(...nodes);
+    if (field.widgets.some((widget) => !discarded.has(widget)))
+      for (const node of nodes) stillNeeded.add(node);
+    if (pacer.isDue) await pacer.rest();
+  }
+  for (const node of touched) if (!stillNeeded.has(node)) discarded.add(node);
+  if (touched.length > 0) removeXfa(bench);
+  if (touched.length > 0 && stillNeeded.size === 0) removeEntries(pdf.catalog, "AcroForm");
+
+  for (const annotation of await allAnnotations(pdf)) {
+    const parent = kindOf(annotation) === "popup" && dictAt(annotation, "Parent");
+    if (parent && discarded.has(parent)) discarded.add(annotation);
+    if (pacer.isDue) await pacer.rest();
+  }
+  for (const annotation of annotations) {
+    const popup = dictAt(annotation, "Popup");
+    if (popup) discarded.add(popup);
+    if (pacer.isDue) await pacer.rest();
+  }
+  for (const page of pdf.pages) {
+    const [remaining] = annotationsOf(pdf, page);
+    if (!remaining) removeEntries(page.dict, "Annots");
+    if (pacer.isDue) await pacer.rest();
+  }
+}
+
+/** A static XFA form holds a second copy of the values, properties, scripts and signatures. */
+export function removeXfa({ pdf, limitations }: Workbench): void {
+  if (removeEntries(acroFormOf(pdf), "XFA")) limitations.add("xfaRemoved");
+}
+
+/** Words that open from a markup. Free text shows its own, so they survive as page content. */
+export function holdsComment(annotation: PDFDict): boolean {
+  const isHidden = kindOf(annotation) === "markup" && nameAt(annotation, "Subtype") !== "FreeText";
+  return isHidden && !!textAt(annotation, "Contents")?.trim();
+}

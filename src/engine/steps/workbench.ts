@@ -1,0 +1,61 @@
+/** What a step works on. */
+import type { Page, PdfDocument } from "@/engine/pdf/document";
+import { Pacer } from "@/engine/pdf/pacer";
+import { readDocument } from "@/engine/pdf/reader";
+import type { PdfSource } from "@/types/engine";
+import { PrepError } from "@/types/errors";
+import type { Ports } from "@/types/ports";
+import type { Limitation } from "@/types/vocabulary";
+import { Scratch } from "./scratch";
+
+export interface Workbench {
+  pdf: PdfDocument;
+  ports: Ports;
+  scratch: Scratch;
+  /** What the steps really did, for Result to say. */
+  limitations: Set<Limitation>;
+  /** Found by `pruneResources`. */
+  damagedPages: Page[];
+  pictures: { pageCount: number; samplePage: number | null };
+  /** How far the current step is, from 0 to 1, and on which page if it goes page by page. */
+  report(fraction: number, page?: Page): void;
+}
+
+export type Step = (bench: Workbench) => Promise<void>;
+
+/** Runs `work` with files that are cleared afterwards, and gives any failure a name. */
+export async function withScratch<Result>(
+  ports: Ports,
+  signal: AbortSignal | undefined,
+  work: (scratch: Scratch) => Promise<Result>,
+): Promise<Result> {
+  const scratch = new Scratch(ports, new Pacer(signal));
+  try {
+    return await work(scratch);
+  } catch (error) {
+    throw signal?.aborted ? new PrepError("Cancelled") : PrepError.from(error);
+  } finally {
+    await scratch.clear();
+  }
+}
+
+export async function openWorkbench(
+  ports: Ports,
+  scratch: Scratch,
+  { path, password }: PdfSource,
+): Promise<Workbench> {
+  const opening = {
+    password,
+    randomBytes: (length: number) => ports.randomBytes(length),
+    pacer: scratch.pacer,
+  };
+  return {
+    pdf: await readDocument(await scratch.open(path), opening),
+    ports,
+    scratch,
+    limitations: new Set(),
+    damagedPages: [],
+    pictures: { pageCount: 0, samplePage: null },
+    report() {},
+  };
+}
