@@ -5,7 +5,7 @@ import { join } from "node:path";
 import { buildSync } from "esbuild";
 import { chromium } from "playwright-core";
 import { serveFolder } from "../../../scripts/serveFolder";
-import { findChromium } from "../../../scripts/setup/programs.mjs";
+import { findProgram } from "../../../scripts/setup/programs.mjs";
 import type { Trials } from "./trials";
 
 declare const trials: Trials;
@@ -27,7 +27,7 @@ export async function browserTrials(): Promise<Trials & { dispose(): Promise<voi
   );
 
   const server = await serveFolder(site);
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch({ executablePath: findProgram("chromium") });
   const page = await browser.newPage();
   await page.goto(server.url);
   await page.evaluate(() => trials.files(0));

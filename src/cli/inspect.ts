@@ -1,0 +1,26 @@
+/** The two verbs that write nothing. */
+import { basename } from "node:path";
+import { describeSource } from "@/rules/analysis";
+import { DEFAULT_SETTINGS } from "@/rules/defaults";
+import { PrepError } from "@/types/errors";
+import type { Answer, Session } from "./session";
+import { analysisLines, forecastLines } from "./text";
+
+export async function analyze({ engine, source, signal }: Session): Promise<Answer> {
+  const inspection = await engine.analyze(source.path, source.password);
+  if (signal.aborted) throw new PrepError("Cancelled");
+  const identity = {
+    id: crypto.randomUUID(),
+    originalName: basename(source.path),
+    sandboxPath: source.path,
+    importedAt: new Date().toISOString(),
+  };
+  const described = describeSource(identity, inspection, DEFAULT_SETTINGS);
+  return { json: described, lines: () => analysisLines(described) };
+}
+
+export async function forecast({ engine, source, sizeBytes, signal }: Session): Promise<Answer> {
+  const measured = await engine.forecast(source, signal);
+  const outlook = { sourceBytes: sizeBytes, forecast: measured, limits: DEFAULT_SETTINGS };
+  return { json: { forecast: measured }, lines: () => forecastLines(outlook) };
+}

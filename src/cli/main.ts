@@ -1,0 +1,89 @@
+#!/usr/bin/env node
+/** The pdfprep command: its verbs and flags. docs/command.md is its manual. */
+import { Command, CommanderError, Option } from "commander";
+import { DEFAULT_SETTINGS, defaultOptions } from "@/rules/defaults";
+import type { JobOptions } from "@/types/records";
+import { PRESETS, type Workflow } from "@/types/vocabulary";
+import { version } from "../../package.json";
+import { analyze, forecast } from "./inspect";
+import { runWorkflow } from "./runWorkflow";
+import { perform } from "./session";
+
+const EXIT_USAGE = 2;
+
+interface WorkflowFlags extends Partial<JobOptions> {
+  json?: boolean;
+  outDir?: string;
+  annotations?: boolean;
+  acceptSignatureWarning?: boolean;
+}
+
+const program = new Command("pdfprep")
+  .description("Gets a PDF ready to sign, e-mail or upload. The original is never changed.")
+  .version(version)
+  .addHelpText("after", "\nThe open password comes from PDFPREP_PASSWORD, or is asked for.")
+  .exitOverride();
+
+function verb(name: string, description: string): Command {
+  return program
+    .command(name)
+    .description(description)
+    .argument("<file>", "the PDF")
+    .option("--json", "print one JSON object");
+}
+
+function workflowVerb(workflow: Workflow, description: string): Command {
+  return verb(workflow, description)
+    .option("--out-dir <dir>", "where the copy goes (default: beside the source)")
+    .option("--accept-signature-warning", "accept that signatures are not valid in a copy")
+    .action((file: string, flags: WorkflowFlags) => {
+      const { json, outDir, annotations = true, acceptSignatureWarning = false, ...named } = flags;
+      const options: JobOptions = {
+        ...defaultOptions(workflow, DEFAULT_SETTINGS),
+        ...named,
+        includeAnnotations: annotations,
+        signatureWarningAccepted: acceptSignatureWarning,
+      };
+      return perform(file, json, (session) => runWorkflow(session, { workflow, options }, outDir));
+    });
+}
+
+verb("analyze", "say what a PDF is, and which preset suits it").action(
+  (file: string, { json }: { json?: boolean }) => perform(file, json, analyze),
+);
+verb("forecast", "measure the size that each preset would give").action(
+  (file: string, { json }: { json?: boolean }) => perform(file, json, forecast),
+);
+workflowVerb("compress", "make a smaller copy")
+  .addOption(
+    new Option("--preset <preset>", "how hard to compress")
+      .choices(PRESETS)
+      .default(DEFAULT_SETTINGS.defaultPreset),
+  )
+  .option("--keep-smaller-pages", "leave a page as it is where its picture would be larger");
+workflowVerb("flatten", "make form values and markups part of the page").option(
+  "--no-annotations",
+  "leave markups as they are",
+);
+workflowVerb("metadata", "remove properties and hidden identifying information");
+workflowVerb("signingReady", "make a copy that signing services accept")
+  .option("--no-flatten", "keep form fields and markups")
+  .option("--no-strip-metadata", "keep properties, scripts and attachments")
+  .option("--no-remove-restrictions", "keep the encryption and its restrictions");
+workflowVerb("correction", "make an unsigned, unrestricted copy to correct and sign again").option(
+  "--allow-rasterize",
+  "keep a damaged page as a picture",
+);
+
+try {
+  await program.parseAsync();
+} catch (thrown) {
+  if (!(thrown instanceof CommanderError)) throw thrown;
+  // Commander has printed the help, the version or what was wrong.
+  if (thrown.exitCode !== 0) {
+    process.exitCode = EXIT_USAGE;
+    if (process.argv.includes("--json")) {
+      console.log(JSON.stringify({ error: "Usage", message: thrown.message }));
+    }
+  }
+}
