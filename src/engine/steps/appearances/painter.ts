@@ -1,7 +1,6 @@
 /** Finds what an annotation looks like, and draws it where the file does not say (ISO 32000-2, 12.5.5). */
 import type { PDFDict } from "@cantoo/pdf-lib";
 import { nameAt } from "@/engine/pdf/objects";
-import { PrepError } from "@/types/errors";
 import { widgetAppearance } from "./fields/widget";
 import { markupAppearance } from "./markups/markup";
 import type { Appearance, Studio } from "./studio";
@@ -20,11 +19,7 @@ type Materials = Omit<Studio, "typefaces"> & { loadFont(): Promise<Uint8Array> }
 
 export function createAppearancePainter(materials: Materials): AppearancePainter {
   const { context, loadFont, pacer } = materials;
-  const studio: Studio = {
-    ...materials,
-    typefaces: new Typefaces(context, loadFont, pacer),
-    readStream: (stream) => materials.readStream(stream).catch(nothingIfDamaged),
-  };
+  const studio: Studio = { ...materials, typefaces: new Typefaces(context, loadFont, pacer) };
   return {
     async appearanceOf(annotation) {
       await pacer.rest();
@@ -33,10 +28,4 @@ export function createAppearancePainter(materials: Materials): AppearancePainter
     },
     finish: () => studio.typefaces.finish(),
   };
-}
-
-/** A stream that cannot be decoded, such as an empty one that names a filter, shows nothing. */
-function nothingIfDamaged(thrown: unknown): Uint8Array {
-  if (thrown instanceof PrepError) throw thrown;
-  return new Uint8Array(0);
 }

@@ -50,7 +50,7 @@ export async function layOut(
   return setCells(letters, flow.cells, box, style, typeface, 0.5);
 }
 
-export function isLegible(size: number, style: TextStyle): boolean {
+function isLegible(size: number, style: TextStyle): boolean {
   return size >= Math.min(SMALLEST_SIZE, style.size || SMALLEST_SIZE);
 }
 
