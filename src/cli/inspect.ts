@@ -1,4 +1,5 @@
 /** The two verbs that write nothing. */
+import { once } from "node:events";
 import { basename } from "node:path";
 import { describeSource } from "@/rules/analysis";
 import { DEFAULT_SETTINGS } from "@/rules/defaults";
@@ -7,8 +8,9 @@ import type { Answer, Session } from "./session";
 import { analysisLines, forecastLines } from "./text";
 
 export async function analyze({ engine, source, signal }: Session): Promise<Answer> {
-  const inspection = await engine.analyze(source.path, source.password);
-  if (signal.aborted) throw new PrepError("Cancelled");
+  // The engine's analysis takes no signal. It writes nothing, so it can be left behind.
+  const cancelled = once(signal, "abort").then(() => Promise.reject(new PrepError("Cancelled")));
+  const inspection = await Promise.race([engine.analyze(source.path, source.password), cancelled]);
   const identity = {
     id: crypto.randomUUID(),
     originalName: basename(source.path),

@@ -89,6 +89,8 @@ export async function perform(file: string, asJson = false, verb: Verb): Promise
     const error = PrepError.from(thrown);
     if (asJson) console.log(JSON.stringify({ error: error.name, message: errorText(error) }));
     else console.error(errorText(error));
-    process.exitCode = stop.signal.aborted ? stop.signal.reason : EXIT_REFUSED;
+    // The files are gone by now, and work that cannot be stopped is not waited for.
+    if (stop.signal.aborted) process.exit(stop.signal.reason);
+    process.exitCode = EXIT_REFUSED;
   }
 }

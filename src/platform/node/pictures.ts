@@ -14,8 +14,7 @@ function encode(image: Sharp, quality: number): Promise<Uint8Array> {
 }
 
 async function scaleJpeg({ path, width, height, quality }: PictureRequest): Promise<Uint8Array> {
-  // Scanners write small faults that every viewer passes over.
-  const image = sharp(path, { failOn: "none" });
+  const image = sharp(path);
   const { channels } = await image.metadata();
   image
     .resize(width, height, { fit: "fill", kernel: "cubic" })

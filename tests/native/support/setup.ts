@@ -8,7 +8,7 @@ import { nativeImageManipulator, nativePageRenderer } from "./nativePictures";
 const FONT = "@expo-google-fonts/montserrat/400Regular/Montserrat_400Regular.ttf";
 
 function standIn(library: string, file: string, native: object): void {
-  const path = join(dirname(require.resolve(`${library}/package.json`)), "src", file);
+  const path = join(dirname(require.resolve(library)), file);
   jest.doMock(path, () => ({ __esModule: true, default: native }));
 }
 
@@ -16,6 +16,9 @@ export const picker = { getDocumentAsync: jest.fn() };
 export const sharing = { shareAsync: jest.fn(async () => {}) };
 export const haptics = { impactAsync: jest.fn(), performHapticsAsync: jest.fn() };
 export const build = { hasPageRenderer: true };
+
+// Made-up PDFs are saved where the end of the test removes them.
+process.env.PDFPREP_TEST_FOLDER = container;
 
 standIn("expo-file-system", "ExpoFileSystem", nativeFileSystem);
 standIn("expo-image-manipulator", "NativeImageManipulatorModule", nativeImageManipulator);
