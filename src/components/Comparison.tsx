@@ -2,12 +2,12 @@ import { fromByteArray } from "base64-js";
 import { type ReactNode, useMemo } from "react";
 import { Image, View } from "react-native";
 import type { Reply } from "@/store/useAnswer";
-import { RADIUS, SIZE } from "@/theme";
+import { RADIUS, SAMPLE_ASPECT, SIZE } from "@/theme";
 import type { Sample } from "@/types/engine";
 import { Failure } from "./Failure";
 import { useLook } from "./hooks/useLook";
 import { useWording } from "./hooks/useWording";
-import { Column } from "./ui/Flex";
+import { Column, Row } from "./ui/Flex";
 import { Point, Waiting } from "./ui/Notes";
 import { Text } from "./ui/Text";
 
@@ -19,7 +19,7 @@ function Piece({ sample, side }: { sample: Sample; side: "before" | "after" }): 
     [sample, side],
   );
   return (
-    <Column gap="xs">
+    <Column gap="xs" style={{ flexGrow: 1, flexShrink: 1, flexBasis: SIZE.sample }}>
       <Text variant="tag">{text[side]}</Text>
       <View accessible role="img" aria-label={`${text[side]}: ${text.caption(sample.pageNumber)}`}>
         <Image
@@ -27,10 +27,10 @@ function Piece({ sample, side }: { sample: Sample; side: "before" | "after" }): 
           source={{ uri }}
           style={{
             width: "100%",
-            aspectRatio: sample.width / sample.height,
+            aspectRatio: Math.max(sample.width / sample.height, SAMPLE_ASPECT),
             borderRadius: RADIUS.row,
             borderWidth: SIZE.line,
-            borderColor: colors.border,
+            borderColor: colors.fill.neutral,
             backgroundColor: colors.paper,
           }}
         />
@@ -51,8 +51,10 @@ export function Comparison({ reply }: { reply: Reply<Sample | null> }): ReactNod
   if (!sample) return <Point tone="good" text={text.unchanged} />;
   return (
     <>
-      <Piece sample={sample} side="before" />
-      <Piece sample={sample} side="after" />
+      <Row gap="m" wraps>
+        <Piece sample={sample} side="before" />
+        <Piece sample={sample} side="after" />
+      </Row>
       <Text variant="caption" ink="muted">
         {text.caption(sample.pageNumber)}
       </Text>

@@ -15,7 +15,7 @@ export function Failure({ error, instead }: { error: PrepError; instead?: string
   const detail = format.detail(error);
   useAnnouncement(message);
   return (
-    <Column role="alert" gap="xxs" style={{ flexGrow: 1, flexShrink: 1 }}>
+    <Column role="alert" gap="xxs">
       <Text variant="strong">{message}</Text>
       {detail && (
         <Text variant="caption" ink="neutral" numberOfLines={DETAIL_LINES} selectable>

@@ -20,7 +20,7 @@ export function FileLine({ name, source }: Props): ReactNode {
         <Text variant="value">{name}</Text>
         <Text ink="muted">
           {source
-            ? `${format.size(source.sizeBytes)} · ${words.shell.pages(source.pageCount)}`
+            ? `${format.size(source.sizeBytes)} · ${words.shell.pages(format.number(source.pageCount), source.pageCount)}`
             : words.errors.PasswordRequired}
         </Text>
       </Column>

@@ -16,7 +16,9 @@ import {
   forecastFit,
   isNoGain,
   type Outlook,
+  secondOpinion,
 } from "./forecastAdvice";
+import { recommendedPreset } from "./sizeAdvisor";
 import { exceeds, percentChange, type SizeLimits } from "./sizes";
 
 /** Whatever fits this limit fits both. */
@@ -37,6 +39,21 @@ export function choiceVerdict(outlook: Outlook, choice: Choice): ChoiceVerdict {
     return forecastFit(outlook, choice, limits[tighterLimit(limits)]);
   }
   return percentChange(sourceBytes, bytes) > 0 ? "larger" : "noSmaller";
+}
+
+/** The mildest choice that is forecast to fit, when the one that was tried came out too large. */
+export function choiceThatFits(outlook: Outlook, tried: Choice, copyBytes: number): Choice | null {
+  const { sourceBytes, limits } = outlook;
+  if (!exceeds(copyBytes, limits[tighterLimit(limits)])) return null;
+  const opinion = secondOpinion(outlook);
+  if (opinion?.kind === "noneFits") return null;
+  const choice = opinion?.choice ?? {
+    preset: recommendedPreset(sourceBytes, limits),
+    keepSmallerPages: false,
+  };
+  const wasTried =
+    choice.preset === tried.preset && choice.keepSmallerPages === tried.keepSmallerPages;
+  return wasTried ? null : choice;
 }
 
 /** Null for the options of any workflow but compress. */

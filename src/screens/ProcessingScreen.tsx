@@ -58,7 +58,9 @@ function RunningJob({ record: { job, source }, run }: { record: JobRecord; run: 
         </Hero>
         <Card>
           <Row wraps spreads align="baseline">
-            <Text variant="value">{text.page(run.page, run.pageCount)}</Text>
+            <Text variant="value">
+              {text.page(format.number(run.page), format.number(run.pageCount))}
+            </Text>
             <Text variant="figure">{format.percent(percent)}</Text>
           </Row>
           <ProgressBar fraction={run.fraction} label={text.title} />

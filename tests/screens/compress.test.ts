@@ -63,7 +63,12 @@ test("a text file is warned off pictures, and offered to keep its smaller pages"
 test("Result gives both sizes, the change, the six losses and a comparison", async () => {
   await runWorkflow("Compress", scanPdf(), /^Smallest File/);
   expectShown("35.0 MB", "1.4 MB", "−96%", "Fits both limits", "lease-ready-compress.pdf");
-  expectShown("33 of 33 pages became pictures.", /no longer selectable/, /^Links/, /^Form fields/);
+  expectShown(
+    "Pages that became pictures: 33 of 33",
+    /no longer selectable/,
+    /^Links/,
+    /^Form fields/,
+  );
   expectShown(/^Annotations/, /^Accessibility/, /^Digital signatures/);
   expectAbsent("Compress this output");
   await press("Before and after", "radio");
@@ -95,6 +100,14 @@ test("no gain says so plainly when no preset helps", async () => {
   const shares = { best: 1, balanced: 1, smallLegible: 4, smallest: 2 };
   await runWorkflow("Compress", { ...textPdf(), shares });
   expectShown(/^The stronger presets would not help\. To go smaller, split/);
+});
+
+test("a copy that is still too large is offered the mildest choice that fits", async () => {
+  await runWorkflow("Compress", scanPdf(), /^Best Quality/);
+  expectShown("Exceeds 10 MB e-mail limit", /^It is still too large/);
+  await press("Run Balanced");
+  expectShown("Fits both limits");
+  expectAbsent(/^It is still too large/);
 });
 
 test("Result tells when Best Quality would have been smaller", async () => {

@@ -27,13 +27,11 @@ interface Subject {
 function Sizes({ analysed, choice, outlook }: Subject): ReactNode {
   const wording = useWording();
   const { words, format } = wording;
-  const estimate = words.compress.estimate(
-    format.size(estimateBytes(analysed.source.sizeBytes, choice.preset)),
-  );
+  const estimate = format.size(estimateBytes(analysed.source.sizeBytes, choice.preset));
   if (!outlook)
     return (
       <Text variant="heading" ink="muted">
-        {estimate}
+        {words.compress.estimate(estimate)}
       </Text>
     );
 
@@ -56,7 +54,8 @@ function Sizes({ analysed, choice, outlook }: Subject): ReactNode {
 /** What the preset gives up for this very file. */
 function Cost({ analysed, choice, outlook }: Subject): ReactNode {
   const text = useWording().words.compress;
-  if (!PRESET_RULES[choice.preset].picture) return null;
+  const { picture } = PRESET_RULES[choice.preset];
+  if (!picture) return null;
   if (outlook?.forecast[choice.preset].picturePageCount === 0) {
     return (
       <Text variant="caption" ink="muted">
@@ -64,12 +63,14 @@ function Cost({ analysed, choice, outlook }: Subject): ReactNode {
       </Text>
     );
   }
+  const givesUp =
+    picture.pages === "all" && !choice.keepSmallerPages ? text.givesUp : text.picturePagesGiveUp;
   const losses = lossesThatMatter(inspectionOf(analysed)).map((loss) => text.losses[loss]);
   return (
     <>
       {losses.length > 0 && (
         <Text variant="caption" ink="caution">
-          {text.givesUp(losses.join(", "))}
+          {givesUp(losses.join(", "))}
         </Text>
       )}
       {outlook && bestIsSmaller(outlook, choice) && (

@@ -52,6 +52,7 @@ export function WorkflowOptions({
       return (
         <>
           <OptionToggles names={["includeAnnotations"]} options={options} />
+          <Point text={words.options.flatten} />
           <FlatteningCost {...analysed} />
         </>
       );

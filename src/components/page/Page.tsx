@@ -3,7 +3,7 @@ import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAppSelector } from "@/store/store";
-import { SIZE } from "@/theme";
+import { PINNED, SIZE } from "@/theme";
 import { useLook } from "../hooks/useLook";
 import { useWording } from "../hooks/useWording";
 import { nameDocument } from "../ui/browser";
@@ -43,7 +43,7 @@ export function Page({
     if (isFocused) nameDocument(title, language);
   }, [isFocused, title, language]);
 
-  const header = { ...margins, paddingVertical: space.s, minHeight: SIZE.tabBar };
+  const header = { ...margins, paddingVertical: space.s, minHeight: SIZE.header };
   const overlay = {
     position: "absolute",
     top: 0,
@@ -77,7 +77,7 @@ export function Page({
                   onPress={router.back}
                 />
               )}
-              <Text variant="title" headingLevel={1}>
+              <Text variant="title" headingLevel={1} maxFontSizeMultiplier={PINNED.typeScale}>
                 {title}
               </Text>
             </Row>

@@ -1,6 +1,6 @@
 import { type ReactNode, useMemo } from "react";
 import { bestIsSmaller, type Choice, noGainAdvice } from "@/rules/forecastAdvice";
-import { gainedNothing } from "@/rules/verdicts";
+import { choiceThatFits, gainedNothing, sizeFit, tighterLimit } from "@/rules/verdicts";
 import { selectSettings } from "@/store/slices/preferences";
 import type { FinishedRecord } from "@/store/storage";
 import { useAppSelector } from "@/store/store";
@@ -17,7 +17,7 @@ import { useFollowUp } from "./useFollowUp";
 
 const LOSSLESS: Choice = { preset: "best", keepSmallerPages: false };
 
-/** After no gain, what would help. After pictures, whether the lossless preset does better. */
+/** A better choice, one tap away: after no gain, a copy that is still too large, or needless pictures. */
 export function CompressAdvice({
   record,
   tried,
@@ -33,7 +33,8 @@ export function CompressAdvice({
   const { job, source, output, forecast } = record;
   const isNoGain = gainedNothing(job.workflow, source.sizeBytes, output.sizeBytes);
   // Run may have been tapped before the forecast arrived.
-  const needsForecast = !forecast && (isNoGain || output.picturePageCount > 0);
+  const isOver = sizeFit(output.sizeBytes, limits[tighterLimit(limits)]) === "over";
+  const needsForecast = !forecast && (isNoGain || isOver || output.picturePageCount > 0);
   const measuring = useAnswer(
     useMemo(
       () => (needsForecast ? forecastOf(source.id, job.id) : null),
@@ -67,8 +68,11 @@ export function CompressAdvice({
       />
     </Callout>
   );
-  if (!isNoGain)
+  if (!isNoGain) {
+    const fitting = choiceThatFits(outlook, tried, output.sizeBytes);
+    if (fitting) return suggest(words.result.stillOver, fitting);
     return bestIsSmaller(outlook, tried) && suggest(words.compress.bestIsSmaller, LOSSLESS);
+  }
 
   const { stronger, choice } = noGainAdvice(outlook, tried);
   return choice ? (

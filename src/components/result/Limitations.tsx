@@ -13,7 +13,7 @@ import { Text } from "../ui/Text";
 
 /** Those that touch this file come first, and the rest in grey. */
 export function Limitations(record: FinishedRecord): ReactNode {
-  const { words } = useWording();
+  const { words, format } = useWording();
   const text = words.result;
   const { job, source, output, inherited } = record;
   const harmless = harmlessLosses(inspectionOf(record), inherited?.limitations ?? []);
@@ -31,7 +31,10 @@ export function Limitations(record: FinishedRecord): ReactNode {
         {output.rasterized && (
           <Text variant="strong">
             {output.picturePageCount > 0
-              ? text.picturePages(output.picturePageCount, output.pageCount)
+              ? text.picturePages(
+                  format.number(output.picturePageCount),
+                  format.number(output.pageCount),
+                )
               : text.earlierPictures}
           </Text>
         )}
@@ -39,7 +42,7 @@ export function Limitations(record: FinishedRecord): ReactNode {
           <Point
             key={limitation}
             tone="caution"
-            icon="alert-circle-outline"
+            icon="alert-circle"
             text={words.limitations[limitation]}
           />
         ))}

@@ -24,7 +24,11 @@ export function Text({
   return (
     <NativeText
       {...(headingLevel && { role: "heading", "aria-level": headingLevel })}
-      style={[type[variant], { color, textAlign, flexShrink: 1, maxWidth: "100%" }, style]}
+      style={[
+        type[variant],
+        { color, textAlign, flexShrink: 1, minWidth: 0, maxWidth: "100%" },
+        style,
+      ]}
       {...rest}
     />
   );

@@ -68,6 +68,7 @@ export const options = {
   },
   correction:
     "The copy has no signatures, signature boxes or restrictions. Other fields stay fillable, with their values.",
+  flatten: "Form values become part of the page. Text stays selectable, and links keep working.",
   nothingToFlatten: "This PDF has no form fields or annotations, so the copy will look the same.",
   emptyFields: (amount: number) =>
     `${amount} empty ${amount === 1 ? "field" : "fields"} will no longer be fillable.`,

@@ -21,12 +21,13 @@ export const result = {
   madeWith: "Made with",
   limitations: "Limitations",
   noLimitations: "Nothing was lost.",
-  picturePages: (amount: number, pageCount: number) =>
-    `${amount} of ${pageCount} ${pageCount === 1 ? "page" : "pages"} became ${amount === 1 ? "a picture" : "pictures"}.`,
+  picturePages: (count: string, pageCount: string) =>
+    `Pages that became pictures: ${count} of ${pageCount}`,
   earlierPictures: "Pages became pictures in an earlier job.",
   alsoOnPictures: "These apply too, but seem not to affect this file:",
   blockersTitle: "A portal may still refuse it",
   blockers,
+  stillOver: "It is still too large, but another choice should fit.",
   missing: "This copy is no longer on the device",
   failed: "No copy was made",
   tryAgain: "Try again",

@@ -9,7 +9,7 @@ export const shell = {
   dismiss: "Dismiss",
   stop: "Cancel",
   units: { kB: "kB", MB: "MB" },
-  pages: (amount: number) => count(amount, "page"),
+  pages: (figure: string, amount: number) => `${figure} ${amount === 1 ? "page" : "pages"}`,
   onPage: (page: string) => `Page ${page}`,
   notLaunched: "The app could not open its files",
   unsaved: "This change could not be saved, and may be gone when the app is next opened.",
@@ -25,7 +25,7 @@ export const home = {
 
 export const processing = {
   title: "Processing",
-  page: (page: number, pageCount: number) => `Page ${page} of ${pageCount}`,
+  page: (page: string, pageCount: string) => `Page ${page} of ${pageCount}`,
   timeLeft: {
     seconds: (amount: number) => `About ${count(amount, "second")} left`,
     minutes: (amount: number) => `About ${count(amount, "minute")} left`,

@@ -4,7 +4,7 @@ export const compress: Messages["compress"] = {
   presets: "Niveaux de compression",
   recommended: "Recommandé",
   estimate: (size) => `${size} (estimation)`,
-  measured: (estimate) => `Mesuré, au lieu de ${estimate}`,
+  measured: (estimate) => `Mesuré. Estimation brute\u00a0: ${estimate}`,
   measuring: "Mesure sur vos pages…",
   notMeasured:
     "Les tailles n’ont pas pu être mesurées\u00a0: seules des estimations sont affichées.",
@@ -25,6 +25,7 @@ export const compress: Messages["compress"] = {
     signaturesLost: "signatures",
   },
   givesUp: (list) => `Vous perdez\u00a0: ${list}.`,
+  picturePagesGiveUp: (list) => `Les pages en image perdent\u00a0: ${list}.`,
   noPictures: "Aucune page de ce fichier ne devient une image.",
   bestIsSmaller: "Qualité maximale pèse moins et ne perd rien.",
   keepingPages: (preset) => `${preset}, en gardant les pages légères`,

@@ -6,7 +6,7 @@ export const errors: Messages["errors"] = {
     "Ce fichier n’a pas pu être lu comme un PDF\u00a0: sa fin est manquante. Téléchargez-le à nouveau ou demandez un autre exemplaire.",
   NoPages: "Ce fichier n’a pas pu être lu comme un PDF\u00a0: il n’a aucune page.",
   PageDamaged:
-    "Ce fichier n’a pas pu être lu comme un PDF\u00a0: une page est endommagée et une copie la perdrait. Demandez un autre exemplaire.",
+    "Ce fichier n’a pas pu être lu comme un PDF\u00a0: une page est endommagée ou manquante. Demandez un autre exemplaire, ou voyez ce que «\u00a0Copie à corriger\u00a0» peut en sauver.",
   PasswordRequired: "Ce PDF demande son mot de passe pour s’ouvrir.",
   PasswordIncorrect: "Mot de passe incorrect",
   CertificateProtected:

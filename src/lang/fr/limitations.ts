@@ -23,7 +23,7 @@ export const limitations: Messages["limitations"] = {
   fieldsKept: "La copie contient encore des champs",
   activeContentKept: "La copie contient encore des scripts ou des pièces jointes",
   damagedPagesPictured:
-    "Les pages endommagées sont devenues des images de ce qui en restait visible",
+    "Les pages endommagées sont devenues des images de ce qui en restait visible, peut-être rien\u00a0: vérifiez-les",
   someStayLive:
     "Certains champs ou annotations n’ont pas pu être intégrés à la page et restent tels quels",
   pagesKeptForFonts:

@@ -48,6 +48,8 @@ export const options: Messages["options"] = {
   },
   correction:
     "La copie n’a ni signature, ni zone de signature, ni restriction. Les autres champs restent modifiables, avec leurs valeurs.",
+  flatten:
+    "Les valeurs des champs sont intégrées à la page. Le texte reste sélectionnable et les liens fonctionnent.",
   nothingToFlatten: "Ce PDF n’a ni champ ni annotation\u00a0: la copie aura le même aspect.",
   emptyFields: (amount) =>
     amount > 1

@@ -13,10 +13,7 @@ export const result: Messages["result"] = {
   madeWith: "Traitement",
   limitations: "Limitations",
   noLimitations: "Rien n’a été perdu.",
-  picturePages: (amount, pageCount) =>
-    amount > 1
-      ? `${amount} pages sur ${pageCount} sont devenues des images.`
-      : `${amount} page sur ${pageCount} est devenue une image.`,
+  picturePages: (count, pageCount) => `Pages devenues des images\u00a0: ${count} sur ${pageCount}`,
   earlierPictures: "Des pages sont devenues des images lors d’une tâche précédente.",
   alsoOnPictures: "Également vrai, mais sans effet apparent sur ce fichier\u00a0:",
   blockersTitle: "Un portail peut encore la refuser",
@@ -31,6 +28,7 @@ export const result: Messages["result"] = {
     overUploadLimit:
       "Elle dépasse votre limite de dépôt. Lancez «\u00a0Compresser\u00a0» sur cette copie.",
   },
+  stillOver: "Elle est encore trop lourde, mais un autre choix devrait passer.",
   missing: "Cette copie n’est plus sur l’appareil",
   failed: "Aucune copie n’a été créée",
   tryAgain: "Réessayer",
@@ -51,7 +49,7 @@ export const result: Messages["result"] = {
   },
   next: {
     title: "Et ensuite",
-    shareOrSave: "Partager/Enregistrer",
+    shareOrSave: "Exporter",
     preview: "Ouvrir l’aperçu",
     compress: "Compresser cette copie",
     otherPreset: "Essayer un autre niveau",

@@ -9,7 +9,7 @@ export const shell: Messages["shell"] = {
   dismiss: "Masquer",
   stop: "Annuler",
   units: { kB: "ko", MB: "Mo" },
-  pages: (amount) => count(amount, "page"),
+  pages: (figure, amount) => `${figure} ${amount > 1 ? "pages" : "page"}`,
   onPage: (page) => `Page ${page}`,
   notLaunched: "L’application n’a pas pu ouvrir ses fichiers",
   unsaved:
@@ -25,7 +25,7 @@ export const home: Messages["home"] = {
 };
 
 export const processing: Messages["processing"] = {
-  title: "Traitement en cours",
+  title: "Traitement",
   page: (page, pageCount) => `Page ${page} sur ${pageCount}`,
   timeLeft: {
     seconds: (amount) => `Encore ${count(amount, "seconde")} environ`,
