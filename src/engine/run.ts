@@ -6,6 +6,7 @@ import { PrepError } from "@/types/errors";
 import type { Ports, WritableFile } from "@/types/ports";
 import { type Limitation, LIMITATIONS } from "@/types/vocabulary";
 import { allFields, shellOf, signatureOf } from "./pdf/fields";
+import { readDocument } from "./pdf/reader";
 import { rangeChunks } from "./pdf/streams";
 import { writeDocument } from "./pdf/writer";
 import { stageReporters } from "./progress";
@@ -146,12 +147,15 @@ async function checkCopy(
   job: EngineJob,
   copy: WrittenCopy,
 ): Promise<void> {
-  const { pdf } = await openWorkbench(ports, scratch, {
-    ...job.source,
-    path: job.partialPath,
-  }).catch((error: unknown) => {
+  const file = await scratch.open(job.partialPath);
+  const opening = {
+    password: job.source.password,
+    randomBytes: ports.randomBytes,
+    pacer: scratch.pacer,
+  };
+  const { pages } = await readDocument(file, opening).catch((error: unknown) => {
     throw new PrepError("OutputInvalid", PrepError.from(error).message);
   });
-  if (pdf.pages.length !== copy.pageCount || pdf.sizeBytes !== copy.sizeBytes)
+  if (pages.length !== copy.pageCount || file.size !== copy.sizeBytes)
     throw new PrepError("OutputInvalid");
 }

@@ -86,7 +86,9 @@ async function planOverlay(
     const matrix = placement(annotation, dict, page);
     if (!matrix) continue;
 
-    completeForm(dict, dictAt(acroFormOf(pdf), "DR"));
+    // Viewers lend the form's resources to an appearance that has none, but not to page content.
+    const defaults = acroFormOf(pdf)?.get(key("DR"));
+    if (defaults && !dictAt(dict, "Resources")) dict.set(key("Resources"), defaults);
     const name = key(`A${lines.length}`);
     forms.set(name, appearance.form);
     const drawing = `q ${concatenate(matrix)} ${name} Do Q`;
@@ -134,14 +136,4 @@ function placement(annotation: PDFDict, form: PDFDict, page: Page): Matrix | und
     [1, 0, 0, 1, left, top],
   ];
   return turnBack.reduce(multiply, fit(drawn, rect));
-}
-
-/** Viewers forgive in an appearance what they do not in page content: no subtype, or no fonts. */
-function completeForm(form: PDFDict, formDefaults: PDFDict | undefined): void {
-  form.set(key("Subtype"), key("Form"));
-  const defaultFonts = formDefaults?.get(key("Font"));
-  const resources = dictAt(form, "Resources");
-  if (!resources && formDefaults) form.set(key("Resources"), formDefaults);
-  else if (resources && defaultFonts && !dictAt(resources, "Font"))
-    resources.set(key("Font"), defaultFonts);
 }

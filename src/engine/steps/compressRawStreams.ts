@@ -52,11 +52,8 @@ export async function compressRawStreams({ pdf, scratch, report }: Workbench): P
 
 function recodingOf(pdf: PdfDocument, stream: PDFStream): Recoding | undefined {
   const isExternal = stream.dict.has(key("F"));
-  // Metadata is left in clear so that indexers can read it, which deflating would undo.
-  const isClearText =
-    pdf.security &&
-    nameAt(stream.dict, "Type") === "Metadata" &&
-    !(stream as FileStream).encryption;
+  // An encrypted file may leave its metadata in clear for indexers, which deflating would undo.
+  const isClearText = pdf.security && nameAt(stream.dict, "Type") === "Metadata";
   if (isExternal || isClearText || stream.getContentsSize() <= 2 * FILTER_ENTRY_BYTES)
     return undefined;
 

@@ -44,11 +44,7 @@ export async function openWorkbench(
   scratch: Scratch,
   { path, password }: PdfSource,
 ): Promise<Workbench> {
-  const opening = {
-    password,
-    randomBytes: (length: number) => ports.randomBytes(length),
-    pacer: scratch.pacer,
-  };
+  const opening = { password, randomBytes: ports.randomBytes, pacer: scratch.pacer };
   return {
     pdf: await readDocument(await scratch.open(path), opening),
     ports,

@@ -40,7 +40,7 @@ async function plainFile(): Promise<Uint8Array> {
   document.setTitle(TITLE);
   await document.attach(new TextEncoder().encode(ATTACHMENT), "note.txt");
   const xmp = (text: string) =>
-    context.register(context.stream(text, { Type: "Metadata", Subtype: "XML" }));
+    context.register(context.stream(text + " ".repeat(2000), { Type: "Metadata", Subtype: "XML" }));
   document.catalog.set(PDFName.of("Metadata"), xmp(DOCUMENT_XMP));
   page.node.set(PDFName.of("Metadata"), xmp(PAGE_XMP));
   // An orphan that does not compress, so that Best has a gain and really rewrites the file.

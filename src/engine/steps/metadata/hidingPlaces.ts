@@ -15,6 +15,7 @@ import {
   valuesOf,
 } from "@/engine/pdf/objects";
 import type { HiddenKind } from "@/types/engine";
+import type { FoundStream } from "./cleanStream";
 
 /** An entry of a dictionary, or, with no `entry`, the dictionary itself. */
 export interface Finding {
@@ -25,8 +26,8 @@ export interface Finding {
 
 export interface HidingPlaces {
   findings: Finding[];
-  /** Every stream, for `photoData` to look into. */
-  streams: PDFStream[];
+  /** Every stream, to be searched for photo data. */
+  streams: FoundStream[];
 }
 
 /** Illustrator's copy of the artwork, pdfTeX's source paths, Preview's copy of each markup. */
@@ -34,15 +35,20 @@ const EDITOR_KEYS = /^(PieceInfo|SpiderInfo|CreatorInfo|PTEX\..+|AAPL:.+)$/;
 
 export async function findHidingPlaces(pdf: PdfDocument): Promise<HidingPlaces> {
   const findings: Finding[] = [];
-  const streams: PDFStream[] = [];
+  const streams: FoundStream[] = [];
   function note(kind: Finding["kind"], dict: PDFDict | undefined, ...entries: string[]): void {
     for (const entry of entries)
       if (dict && valueAt(dict, entry)) findings.push({ kind, dict, entry });
   }
 
   await walk(pdf, [pdf.catalog], {
-    enter({ object }) {
-      if (object instanceof PDFStream) streams.push(object);
+    enter({ object, via }) {
+      if (object instanceof PDFStream) {
+        streams.push({
+          stream: object,
+          isContent: via === "Contents" || object.dict.has(key("BBox")),
+        });
+      }
       const dict = dictOf(object);
       if (dict && isScript(dict)) findings.push({ kind: "scripts", dict });
       for (const name of dict?.keys() ?? []) {

@@ -1,6 +1,6 @@
 /** EXIF, GPS and the like inside images. They are cut out; the picture's own bytes are not touched. */
 import type { PDFStream } from "@cantoo/pdf-lib";
-import { type Chunks, collect, head, latin1 } from "@/engine/pdf/bytes";
+import { collect, head, latin1 } from "@/engine/pdf/bytes";
 import { decodedChunks, filtersOf, UndecodableStream } from "@/engine/pdf/filters";
 import { endsWithImage, frameOf, isMetadata, isScan, segments } from "@/engine/pdf/jpeg";
 import type { Pacer } from "@/engine/pdf/pacer";
@@ -12,10 +12,10 @@ const TAIL_BYTES = 8;
 const METADATA_BOXES = ["xml ", "uuid", "uinf", "jp2i"];
 
 /** The image file without its metadata, or undefined when the stream is no image that has any. */
-export async function withoutPhotoData(
+export async function cleanImageFile(
   stream: PDFStream,
   pacer: Pacer,
-): Promise<Chunks | undefined> {
+): Promise<Uint8Array[] | undefined> {
   const filters = filtersOf(stream.dict);
   const codec = filters.pop()?.name;
   if (codec !== "DCTDecode" && codec !== "JPXDecode") return undefined;
@@ -40,7 +40,7 @@ function isPlainlyClean(stream: PDFStream): boolean {
   return isOneCleanScan && endsWithImage(file.read(offset + length - TAIL_BYTES, TAIL_BYTES));
 }
 
-export async function cleanJpeg(jpeg: Uint8Array, pacer: Pacer): Promise<Uint8Array[] | undefined> {
+async function cleanJpeg(jpeg: Uint8Array, pacer: Pacer): Promise<Uint8Array[] | undefined> {
   const kept: Uint8Array[] = [];
   let hasScan = false;
   let hasMetadata = false;

@@ -1,11 +1,11 @@
 /** Lists what `stripMetadata` would clear. */
-import type { PDFDict, PDFStream } from "@cantoo/pdf-lib";
+import type { PDFDict } from "@cantoo/pdf-lib";
 import type { PdfDocument } from "@/engine/pdf/document";
 import { acroFormOf } from "@/engine/pdf/fields";
 import { asName, dictAt, nameAt, textAt, valueAt } from "@/engine/pdf/objects";
 import type { HiddenKind, MetadataReport } from "@/types/engine";
+import { type FoundStream, withoutPhotoData } from "./cleanStream";
 import { findHidingPlaces } from "./hidingPlaces";
-import { withoutPhotoData } from "./photoData";
 
 export async function reportMetadata(pdf: PdfDocument): Promise<MetadataReport> {
   const { findings, streams } = await findHidingPlaces(pdf);
@@ -38,7 +38,7 @@ function propertiesOf(info: PDFDict | undefined): MetadataReport["properties"] {
   });
 }
 
-async function anyHasPhotoData({ pacer }: PdfDocument, streams: PDFStream[]): Promise<boolean> {
+async function anyHasPhotoData({ pacer }: PdfDocument, streams: FoundStream[]): Promise<boolean> {
   for (const stream of streams) {
     if (await withoutPhotoData(stream, pacer)) return true;
     if (pacer.isDue) await pacer.rest();

@@ -1,13 +1,12 @@
 /** Clears the document's properties and every hiding place. Earlier revisions go with any rewrite. */
 import { PDFHexString, PDFString } from "@cantoo/pdf-lib";
 import type { PdfDocument } from "@/engine/pdf/document";
-import { filtersOf, withFilters } from "@/engine/pdf/filters";
 import { dictAt, itemsAt, key, numberAt, removeEntries } from "@/engine/pdf/objects";
 import { FileStream } from "@/engine/pdf/streams";
 import { removeAnnotations, removeXfa } from "@/engine/steps/removeAnnotations";
 import type { Workbench } from "@/engine/steps/workbench";
+import { withoutPhotoData } from "./cleanStream";
 import { findHidingPlaces } from "./hidingPlaces";
-import { withoutPhotoData } from "./photoData";
 
 const FIRST_REVISION_WITHOUT_ID = 5;
 
@@ -33,10 +32,9 @@ export async function stripMetadata(bench: Workbench): Promise<void> {
   limitations.add("notRedaction");
 
   await scratch.spool(async (append) => {
-    for (const [done, stream] of streams.entries()) {
-      const clean = await withoutPhotoData(stream, pdf.pacer);
-      const dict = clean && withFilters(stream.dict, filtersOf(stream.dict).slice(-1));
-      if (clean && dict) pdf.replace(stream, new FileStream(dict, await append(clean)));
+    for (const [done, found] of streams.entries()) {
+      const clean = await withoutPhotoData(found, pdf.pacer);
+      if (clean) pdf.replace(found.stream, new FileStream(clean.dict, await append(clean.chunks)));
       bench.report(done / streams.length);
       if (pdf.pacer.isDue) await pdf.pacer.rest();
     }

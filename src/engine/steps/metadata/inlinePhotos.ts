@@ -1,0 +1,53 @@
+/** JPEGs written straight into page content (ISO 32000-2, 8.9.7) carry their EXIF with them too. */
+import { PDFDict, type PDFStream, typedArrayFor } from "@cantoo/pdf-lib";
+import { bytesToHex } from "@noble/hashes/utils.js";
+import { type Chunks, textChunks } from "@/engine/pdf/bytes";
+import { operations, readContent } from "@/engine/pdf/content";
+import { deflated } from "@/engine/pdf/filters";
+import { parseOrUndefined } from "@/engine/pdf/indirectObject";
+import { ObjectParser } from "@/engine/pdf/libraryInternals";
+import { key, removeEntries, valueAt } from "@/engine/pdf/objects";
+import type { Pacer } from "@/engine/pdf/pacer";
+import { identitySpelling, serialize } from "@/engine/pdf/serializer";
+import { cleanImageFile } from "./photoData";
+
+/** The deflated content with clean JPEGs, or undefined when it has none to clean. */
+export async function cleanInlinePhotos(
+  content: PDFStream,
+  pacer: Pacer,
+): Promise<Chunks | undefined> {
+  const { text, isWhole } = await readContent([content], pacer);
+  if (!isWhole || !text.includes("/DCT")) return undefined;
+  let [cleaned, copiedTo] = ["", 0];
+  for (const { operator, start, end } of operations(text)) {
+    const image =
+      operator === "BI" && (await cleanInlinePhoto(text.slice(start, end), content, pacer));
+    if (pacer.isDue) await pacer.rest();
+    if (!image) continue;
+    cleaned += text.slice(copiedTo, start) + image;
+    copiedTo = end;
+  }
+  return copiedTo > 0 ? deflated(textChunks(cleaned + text.slice(copiedTo))) : undefined;
+}
+
+async function cleanInlinePhoto(
+  image: string,
+  { dict: { context } }: PDFStream,
+  pacer: Pacer,
+): Promise<string | undefined> {
+  const [opening, entries] = /^BI([^]*?)\bID\s/.exec(image) ?? [];
+  const dict =
+    opening && parseOrUndefined(new ObjectParser(typedArrayFor(`<<${entries}>>`), context));
+  if (!opening || !(dict instanceof PDFDict)) return undefined;
+  const Filter = valueAt(dict, "F") ?? valueAt(dict, "Filter");
+  const jpeg = await cleanImageFile(
+    context.stream(image.slice(opening.length, -"EI".length), { Filter }),
+    pacer,
+  );
+  if (!jpeg) return undefined;
+  removeEntries(dict, "Filter", "L", "Length", "DP", "DecodeParms");
+  // Hexadecimal data cannot hold an "EI" that would end the image early.
+  dict.set(key("F"), context.obj(["AHx", "DCT"]));
+  const spelt = serialize(dict, identitySpelling({ context, discarded: new Set() })).slice(2, -2);
+  return `BI ${spelt} ID ${jpeg.map(bytesToHex).join("")}> EI`;
+}

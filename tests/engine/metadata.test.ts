@@ -1,0 +1,157 @@
+import { deflateSync } from "node:zlib";
+import { expect, test } from "vitest";
+import { engine, NEVER, run } from "../support/engine";
+import { encrypt, save, scanImage } from "../support/fixtures";
+import { edited, form, jpegImage, onePage, onePageBytes, revised, stream } from "../support/rawPdf";
+import {
+  fieldsOf,
+  infoOf,
+  laidBare,
+  qpdfSeverity,
+  textOf,
+  worstDifference,
+} from "../support/readers";
+
+const jpeg = await scanImage(1, 60, 60).jpeg().toBuffer();
+const progressive = await scanImage(2, 60, 60).jpeg({ progressive: true }).toBuffer();
+
+function withSegment(file: Buffer, marker: number, text: string, at = 2): Buffer {
+  const header = Buffer.from([0xff, marker, 0, text.length + 2]);
+  return Buffer.concat([file.subarray(0, at), header, Buffer.from(text), file.subarray(at)]);
+}
+const withExif = (place: string) => withSegment(jpeg, 0xe1, `Exif\0\0MARK-${place}`);
+const xmp = (place: string) => stream(`<x>MARK-${place}</x>`, "/Type/Metadata/Subtype/XML");
+const script = (place: string) => `<</S/JavaScript/JS(MARK-${place})>>`;
+const box = (type: string, body: string) =>
+  `\0\0\0${String.fromCharCode(body.length + 8)}${type}${body}`;
+const inline = `BI /W 60/H 60/BPC 8/CS/RGB/F/DCT ID ${withExif("inline").toString("latin1")} EI`;
+
+/** A marker in every hiding place. */
+const planted = revised(
+  onePageBytes({
+    content: `BT /F 20 Tf 20 250 Td (Hello) Tj ET 30 0 0 30 0 0 cm ${["/A", "/B", "/C", "/D"].map((name) => `${name} Do 1 0 0 1 1 0 cm`).join(" ")} /X Do ${inline}`,
+    resources: "/XObject<</A 20 0 R/B 21 0 R/C 22 0 R/D 23 0 R/X 24 0 R>>",
+    trailer: `/Info 6 0 R/ID[(MARK-id)(MARK-id)]`,
+    catalog: `/Metadata 10 0 R/OpenAction${script("open")}/AA<</WC${script("close")}>>/AF[14 0 R]/AcroForm<</Fields[17 0 R]/XFA 19 0 R>>
+      /Names<</JavaScript<</Names[(s)${script("document")}]>>/EmbeddedFiles<</Names[(MARK-key)14 0 R]>>>>
+      /PieceInfo<</App<</Private(MARK-piece)>>>>/Threads[<</I<</Author(MARK-thread)>>>>]`,
+    page: `/Metadata 11 0 R/Thumb 13 0 R/PieceInfo<</App<</Private(MARK-pagePiece)>>>>/AA<</O${script("page")}>>
+      /Annots[16 0 R 17 0 R 18 0 R<</Subtype/Link/Rect[0 0 1 1]/Border[0 0 0]/A<</S/Launch/F(MARK-launch)>>>>
+      <</Subtype/Link/Rect[0 0 1 1]/Border[0 0 0]/A<</S/URI/URI(https://example.com/kept)/Next[${script("next")}]>>>>]`,
+    objects: {
+      6: "<</Author(MARK-earlierRevision)>>",
+      10: xmp("xmp"),
+      11: xmp("pageXmp"),
+      12: xmp("imageXmp"),
+      13: stream("MARK-thumb", "/Width 10/Height 1/BitsPerComponent 8/ColorSpace/DeviceGray"),
+      14: "<</Type/Filespec/F(MARK-name.txt)/EF<</F 15 0 R>>>>",
+      15: stream("MARK-attachment"),
+      16: "<</Subtype/FileAttachment/F 2/Rect[0 0 9 9]/FS<</F(MARK-pinned.txt)/EF<</F 15 0 R>>>>>>",
+      17: `<</Subtype/Widget/FT/Btn/T(country)/V/AF/AS/AF/Rect[99 99 120 120]/AP<</N<</AF 25 0 R/AA 25 0 R>>>>/AA<</K${script("field")}>>>>`,
+      18: "<</Subtype/Square/Rect[50 150 90 190]/C[1 0 0]/T(MARK-markupAuthor)/M(MARK-date)/AAPL:AKExtras<</A(MARK-preview)>>>>",
+      19: stream("MARK-xfa"),
+      20: jpegImage(withExif("exif"), 60, 60, "/ColorSpace/DeviceRGB/Metadata 12 0 R"),
+      21: jpegImage(Buffer.concat([jpeg, Buffer.from("MARK-afterTheImage")]), 60, 60),
+      22: jpegImage(
+        withSegment(
+          progressive,
+          0xfe,
+          "MARK-betweenScans",
+          progressive.lastIndexOf("\xff\xda", -1, "latin1"),
+        ),
+        60,
+        60,
+      ),
+      23: jpegImage(deflateSync(withExif("wrapped")), 60, 60).replace(
+        "/DCTDecode",
+        "[/FlateDecode/DCTDecode]",
+      ),
+      24: form("", "0 0 1 1", "/PTEX.FileName(MARK-path)"),
+      25: form("0 0 1 1 re f", "0 0 1 1"),
+    },
+  }),
+  {
+    6: "<</Title(MARK-title)/Author(MARK-author)/Producer(MARK-producer)/CreationDate(D:2020)/Client(MARK-custom)>>",
+  },
+);
+const markersIn = (path: string, password?: string) => [
+  ...new Set(laidBare(path, password).match(/MARK-\w+/g)),
+];
+
+test.each(["metadata", "signingReady"])(
+  "%s leaves no marker, and the page as it was",
+  async (workflow) => {
+    const source = save(planted);
+    expect(markersIn(source).length).toBeGreaterThan(25);
+    const copy = await run(source, workflow, { includeAnnotations: false });
+    expect(markersIn(copy.path)).toEqual([]);
+    expect(laidBare(copy.path)).not.toMatch(/JavaScript|Launch|CreationDate/);
+    expect(laidBare(copy.path)).toContain("example.com/kept");
+    expect(laidBare(copy.path)).toContain("/Producer ()");
+    expect(worstDifference(source, copy.path)).toBe(0);
+    expect(qpdfSeverity(copy.path)).toBe(0);
+    expect(copy.limitations).toEqual(
+      expect.arrayContaining([
+        "xfaRemoved",
+        "attachmentsRemoved",
+        "scriptsRemoved",
+        "notRedaction",
+      ]),
+    );
+  },
+);
+
+test("a JPEG is cut, not encoded again, and fields stay", async () => {
+  const copy = await run(save(planted), "metadata");
+  expect(laidBare(copy.path)).toContain(jpeg.toString("latin1"));
+  expect(fieldsOf(copy.path)).toMatchObject([{ fullname: "country", value: "/AF" }]);
+});
+
+test("a JPEG 2000 loses its XML and keeps its picture", async () => {
+  const file = box("jP  ", "\r\n\x87\n") + box("xml ", "MARK-box") + box("jp2c", "the picture");
+  const copy = await run(
+    onePage({
+      content: "/I Do",
+      resources: "/XObject<</I 10 0 R>>",
+      objects: { 10: stream(file, "/Subtype/Image/Filter/JPXDecode") },
+    }),
+    "metadata",
+  );
+  expect(markersIn(copy.path)).toEqual([]);
+  expect(laidBare(copy.path)).toContain("jp2cthe picture");
+});
+
+test("the file's ID goes, unless the key is made from it", async () => {
+  const idOf = (path: string) => /\/ID \[<(\w+)>/.exec(laidBare(path))?.[1];
+  const id = Buffer.from("MARK-id").toString("hex");
+  expect(idOf(save(planted))).toBe(id);
+  for (const [source, isKept] of [
+    [planted, false],
+    [encrypt(planted), false],
+    [encrypt(planted, { bits: 128 }), true],
+  ]) {
+    const copy = await run(save(source), "metadata");
+    expect(idOf(copy.path) === id).toBe(isKept);
+    expect(markersIn(copy.path)).toEqual([]);
+    expect(textOf(copy.path)).toContain("Hello");
+    expect(infoOf(copy.path).Author).toBeUndefined();
+  }
+});
+
+test("the report lists what is there, and nothing once it is cleared", async () => {
+  const source = save(edited(planted, "MARK-author", "\xef\xbb\xbfZo\xc3\xab Roe"));
+  const report = await engine.findMetadata({ path: source }, NEVER);
+  expect(report.properties).toEqual(
+    expect.arrayContaining([
+      { key: "Author", value: "Zoë Roe" },
+      { key: "Client", value: "MARK-custom" },
+    ]),
+  );
+  expect(report.attachments.toSorted()).toEqual(["MARK-name.txt", "MARK-pinned.txt"]);
+  expect(report.markupAuthors).toEqual(["MARK-markupAuthor"]);
+  expect(Object.values(report.found)).not.toContain(false);
+
+  const cleared = await engine.findMetadata({ path: (await run(source, "metadata")).path }, NEVER);
+  expect(cleared).toMatchObject({ properties: [], attachments: [], markupAuthors: [] });
+  expect(Object.values(cleared.found)).not.toContain(true);
+});

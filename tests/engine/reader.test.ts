@@ -1,0 +1,218 @@
+import { truncateSync } from "node:fs";
+import { deflateSync } from "node:zlib";
+import { describe, expect, test } from "vitest";
+import { LIMITS } from "@/rules/limits";
+import { engine, run } from "../support/engine";
+import { encrypt, formPdf, save, textPdf, throughQpdf } from "../support/fixtures";
+import { edited, onePage, onePageBytes, rawPdf, revised, stream } from "../support/rawPdf";
+import { infoOf, laidBare, qpdfSeverity, textOf } from "../support/readers";
+
+const text = Buffer.from(await textPdf());
+const packed = Buffer.from(throughQpdf(text, "--object-streams=generate"));
+const noIndex = (file: Uint8Array) => edited(file, /startxref\s+\d+/g, "startxref\n7");
+const failure = (bytes: Uint8Array | string) =>
+  run(save(bytes), "flatten").then(
+    () => "none",
+    (error) => error.message,
+  );
+
+describe("a flawed file gives the same copy as a clean one", () => {
+  test.each([
+    ["a wrong startxref", noIndex(text)],
+    ["shifted offsets", edited(text, "\n", "\n% pushed along\n")],
+    ["junk before the header", Buffer.concat([Buffer.from("\ufeffHTTP/1.1 200 OK\r\n\r\n"), text])],
+    ["padding after the end", Buffer.concat([text, Buffer.alloc(9000)])],
+    ["no index or trailer at all", text.subarray(0, text.indexOf("\nxref"))],
+    ["wrong stream lengths", edited(text, /\/Length \d/g, "/Length 1")],
+    ["object streams and a wrong startxref", noIndex(packed)],
+    ["encrypted object streams and a wrong startxref", noIndex(encrypt(packed))],
+    ["a last line that was cut off", packed.subarray(0, -8)],
+    ["a linearized layout", throughQpdf(text, "--linearize")],
+  ])("%s", async (_, bytes) => {
+    const copy = await run(save(bytes), "flatten");
+    expect(qpdfSeverity(copy.path)).toBe(0);
+    expect(textOf(copy.path)).toBe(textOf(save(text)));
+  });
+
+  test.each([
+    [
+      "a lower-case escape in a name",
+      {
+        content: "BT /F#e9 20 Tf 20 250 Td (Hello) Tj ET",
+        resources: "/Font<</F#e9 5 0 R/Unused 5 0 R>>",
+      },
+    ],
+    [
+      "a name that holds an escaped #",
+      {
+        content: "BT /A#2341 20 Tf 20 250 Td (Hello) Tj ET",
+        resources: "/Font<</A#2341 5 0 R/AA 9 0 R>>",
+      },
+    ],
+    ["a doubled sign, a stray word and a key with no value", { page: "/A --5/B nan/C/D/E" }],
+    ["an empty name before the end of a dictionary", { page: "/Odd<</A/>>" }],
+    [
+      "a length that is its own stream",
+      { objects: { 4: "<</Length 4 0 R>>\nstream\nBT /F 9 Tf 9 9 Td (Hello) Tj ET\nendstream" } },
+    ],
+    [
+      "references that go round in a circle",
+      { page: "/Odd 10 0 R", objects: { 10: "11 0 R", 11: "10 0 R" } },
+    ],
+    [
+      "a page tree that lists itself",
+      { objects: { 2: "<</Type/Pages/Count 1/Kids[3 0 R 2 0 R]>>" } },
+    ],
+    [
+      "fields that are their own kids",
+      {
+        catalog: "/AcroForm<</Fields[10 0 R]>>",
+        objects: { 10: "<</T(a)/Parent 10 0 R/Kids[10 0 R]>>" },
+      },
+    ],
+    [
+      "a form that draws itself",
+      {
+        content: "/X Do",
+        resources: "/XObject<</X 10 0 R>>",
+        objects: {
+          10: stream("/X Do BT /F 9 Tf 9 9 Td (Hello) Tj ET", "/Subtype/Form/BBox[0 0 99 99]"),
+        },
+      },
+    ],
+    [
+      "deflated content with no checksum",
+      {
+        objects: {
+          4: stream(
+            deflateSync("BT /F 9 Tf 9 9 Td (Hello) Tj ET").subarray(0, -4),
+            "/Filter/FlateDecode",
+          ),
+        },
+      },
+    ],
+  ])("%s", async (_, parts) => {
+    const source = onePage(parts);
+    expect((await engine.analyze(source)).textCharsPerPage).toBe(5);
+    const copy = await run(source, "flatten");
+    expect(infoOf(copy.path).Pages).toBe("1");
+    expect(textOf(copy.path)).toContain("Hello");
+  });
+
+  test("an index that leads back to itself", async () => {
+    const file = onePageBytes();
+    const looped = edited(file, "/Root", `/Prev ${file.indexOf("xref")}/Root`);
+    expect(textOf((await run(save(looped), "flatten")).path)).toContain("Hello");
+  });
+
+  test("a page that is listed twice stays two pages", async () => {
+    const copy = await run(
+      onePage({ objects: { 2: "<</Type/Pages/Count 2/Kids[3 0 R 3 0 R]>>" } }),
+      "flatten",
+    );
+    expect(textOf(copy.path).match(/Hello/g)).toHaveLength(2);
+    expect(qpdfSeverity(copy.path)).toBe(0);
+  });
+
+  test("a string continued over a CRLF loses the line break", async () => {
+    const copy = await run(onePage({ trailer: "/Info<</Title(one \\\r\nline)>>" }), "flatten");
+    expect(infoOf(copy.path).Title).toBe("one line");
+  });
+});
+
+describe("revisions", () => {
+  const twice = revised(onePageBytes(), { 4: stream("BT /F 20 Tf 20 250 Td (Revised) Tj ET") });
+
+  test.each([
+    ["sound", twice],
+    ["broken", noIndex(twice)],
+  ])("the last one wins with a %s index", async (_, bytes) => {
+    const bare = laidBare((await run(save(bytes), "flatten")).path);
+    expect(bare).toContain("Revised");
+    expect(bare).not.toContain("Hello");
+  });
+
+  test("one that was cut short is not passed over for the one before", async () => {
+    expect(await failure(twice.subarray(0, twice.indexOf("Revised")))).toBe("Incomplete");
+    expect(await failure(twice.subarray(0, twice.lastIndexOf("\nxref")))).toBe("Incomplete");
+  });
+});
+
+describe("a file that cannot be copied whole is refused by name", async () => {
+  const locked = Buffer.from(encrypt(await formPdf()));
+  const certificate = "/Encrypt<</Filter/Adobe.PubSec/SubFilter/adbe.pkcs7.s5/V 4>>";
+  test.each([
+    ["an empty file", "", "NotAPdf"],
+    ["a text file", "Dear landlord,\n", "NotAPdf"],
+    ["a header and nothing else", "%PDF-1.7\n", "NotAPdf"],
+    ["no pages", onePageBytes({ objects: { 2: "<</Type/Pages/Count 0/Kids[]>>" } }), "NoPages"],
+    ["half a download", text.subarray(0, text.length / 2), "Incomplete"],
+    [
+      "an encrypted file without its trailer",
+      locked.subarray(0, locked.lastIndexOf("\nxref")),
+      "Incomplete",
+    ],
+    [
+      "a missing page",
+      onePageBytes({ objects: { 2: "<</Type/Pages/Count 2/Kids[3 0 R 77 0 R]>>" } }),
+      "PageDamaged: 2",
+    ],
+    ["missing content", edited(onePageBytes(), "/Contents 4", "/Contents 7"), "PageDamaged: 1"],
+    [
+      "content that does not inflate",
+      onePageBytes({ objects: { 4: stream("xx\xff\xff\xff\xff", "/Filter/FlateDecode") } }),
+      "PageDamaged: 1",
+    ],
+    [
+      "a missing image",
+      onePageBytes({ content: "/I Do", resources: "/XObject<</I 77 0 R>>" }),
+      "PageDamaged: 1",
+    ],
+    [
+      "certificate encryption",
+      onePageBytes({ trailer: certificate }),
+      "CertificateProtected: Adobe.PubSec",
+    ],
+  ])("%s", async (_, bytes, message) => {
+    expect(await failure(bytes)).toBe(message);
+  });
+});
+
+describe("past a limit", () => {
+  test("of size", async () => {
+    const path = onePage();
+    truncateSync(path, LIMITS.sourceBytes + 1);
+    await expect(engine.analyze(path)).rejects.toThrow("FileTooLarge");
+  });
+
+  test("of pages, but not at it", async () => {
+    const withPages = (count: number) =>
+      onePage({ objects: { 2: `<</Type/Pages/Count ${count}/Kids[${"3 0 R ".repeat(count)}]>>` } });
+    expect((await engine.analyze(withPages(LIMITS.pages))).pageCount).toBe(LIMITS.pages);
+    await expect(engine.analyze(withPages(LIMITS.pages + 1))).rejects.toThrow("TooManyPages");
+  });
+
+  test("of objects, with or without an index", async () => {
+    const many = rawPdf(
+      Object.fromEntries(
+        Array.from({ length: LIMITS.objects + 1 }, (_, index) => [index + 1, "0"]),
+      ),
+    );
+    expect(await failure(many)).toBe("TooManyObjects");
+    expect(await failure(noIndex(many))).toBe("TooManyObjects");
+  });
+
+  test("of nesting, but not at it", async () => {
+    const nested = (depth: number) =>
+      onePageBytes({ page: "/Odd 10 0 R", objects: { 10: "[".repeat(depth) + "]".repeat(depth) } });
+    expect(await failure(nested(LIMITS.nesting))).toBe("none");
+    expect(await failure(nested(100_000))).toBe("NestedTooDeep");
+  });
+
+  test("of what a stream inflates to", async () => {
+    const bomb = deflateSync(Buffer.alloc(LIMITS.inflatedStreamBytes + 1, " "));
+    expect(
+      await failure(onePageBytes({ objects: { 4: stream(bomb, "/Filter/FlateDecode") } })),
+    ).toBe("StreamTooLarge");
+  });
+});
