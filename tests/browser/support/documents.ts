@@ -9,11 +9,11 @@ function document(name: string, make: () => Promise<Uint8Array>): () => Promise<
 }
 
 /** About 2 MB. */
-export const textReport = document("report.pdf", () => textPdf({ pages: 1500 }));
+export const textReport = document("report.pdf", () => textPdf({ pages: 1620 }));
 /** About 35 MB. */
-export const heavyScan = document("scan.pdf", () => scanPdf({ pages: 35 }));
+export const heavyScan = document("scan.pdf", () => scanPdf({ pages: 37 }));
 /** About 15 MB. */
-export const heavyForm = document("form.pdf", () => formPdf({ photos: 15 }));
+export const heavyForm = document("form.pdf", () => formPdf({ photos: 16 }));
 export const lightForm = document("form.pdf", () => formPdf({ photos: 2 }));
 export const letter = document("letter.pdf", () => textPdf({ pages: 30 }));
 export const signedLetter = document("signed.pdf", () => signedPdf());
