@@ -1,10 +1,14 @@
 /** Files in the browser's private file system. Its synchronous calls exist only in a worker. */
+import { closeOnce } from "@/platform/closeOnce";
 import { namingFailures } from "@/platform/failures";
 import { type ErrorName, PrepError } from "@/types/errors";
 import type { Files } from "@/types/ports";
+import { borrow, evict } from "./readHandles";
 
 const NAMES_BY_EXCEPTION: Record<string, ErrorName> = {
   NotFoundError: "FileMissing",
+  // A read after the file's removal.
+  InvalidStateError: "FileMissing",
   QuotaExceededError: "NotEnoughStorage",
 };
 const COPY_CHUNK_BYTES = 4 << 20;
@@ -66,17 +70,22 @@ export async function saveBlob(blob: Blob, path: string): Promise<void> {
 }
 
 export const webFiles: Files = {
-  // An access handle would lock the file against a second reader, and against its removal.
-  async openRead(path) {
-    const blob = await blobAt(path);
-    const reader = new FileReaderSync();
-    return {
-      size: blob.size,
-      read: (offset, length) =>
-        now(() => new Uint8Array(reader.readAsArrayBuffer(blob.slice(offset, offset + length)))),
-      close() {},
-    };
-  },
+  openRead: (path) =>
+    later(async () => {
+      const { access, release } = await borrow(path, async () =>
+        (await handleAt(path)).createSyncAccessHandle(),
+      );
+      const size = access.getSize();
+      return {
+        size,
+        read: (offset, length) =>
+          now(() => {
+            const bytes = new Uint8Array(Math.max(0, Math.min(length, size - offset)));
+            return bytes.subarray(0, access.read(bytes, { at: offset }));
+          }),
+        close: closeOnce(release),
+      };
+    }),
 
   openWrite: (path) =>
     later(async () => {
@@ -97,7 +106,8 @@ export const webFiles: Files = {
 
   remove: (path) =>
     later(() =>
-      locate(path)
+      evict(path)
+        .then(() => locate(path))
         .then(([folder, name]) => folder.removeEntry(name, { recursive: true }))
         .catch(whenMissing(undefined)),
     ),

@@ -1,10 +1,13 @@
 /** What TypeScript's DOM library leaves out: a worker's file APIs, and Expo's worker bundling. */
-declare class FileReaderSync {
-  readAsArrayBuffer(blob: Blob): ArrayBuffer;
+interface FileSystemSyncAccessHandle {
+  getSize(): number;
+  read(into: Uint8Array, options: { at: number }): number;
+  write(bytes: Uint8Array): number;
+  close(): void;
 }
 
 interface FileSystemFileHandle {
-  createSyncAccessHandle(): Promise<{ write(bytes: Uint8Array): number; close(): void }>;
+  createSyncAccessHandle(): Promise<FileSystemSyncAccessHandle>;
   move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
 }
 

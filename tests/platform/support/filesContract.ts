@@ -109,6 +109,21 @@ export const FILES_CONTRACT: Case[] = [
     expected: ["kept"],
   },
   {
+    name: "removes a file that is being read, and reads its successor afresh",
+    async observe(files, folder) {
+      await save(files, `${folder}/tree/file`, [1]);
+      const reader = await files.openRead(`${folder}/tree/file`);
+      await files.remove(`${folder}/tree`);
+      await save(files, `${folder}/tree/file`, [2]);
+      const successor = await files.openRead(`${folder}/tree/file`);
+      reader.close();
+      const seen = [[...successor.read(0, 1)], await contents(files, `${folder}/tree/file`)];
+      successor.close();
+      return seen;
+    },
+    expected: [[2], [2]],
+  },
+  {
     name: "tells what is missing",
     observe: async (files, folder) => [
       await failureOf(files.openRead(`${folder}/no/file`)),
