@@ -1,6 +1,7 @@
 /** What to say of a finished copy, and what can be done with it next. */
 import type { WrittenCopy } from "@/types/engine";
-import { type Limitation, LIMITATIONS, REMOVALS } from "@/types/vocabulary";
+import { type Limitation, LIMITATIONS, REMOVALS, type Workflow } from "@/types/vocabulary";
+import { isNoGain } from "./forecastAdvice";
 import { exceeds, type SizeLimits } from "./sizes";
 
 /** A copy of a copy lacks whatever its parent lost. */
@@ -21,9 +22,18 @@ export function offersCompression(copy: WrittenCopy, limits: SizeLimits): boolea
   return exceeds(copy.sizeBytes, limits.emailLimitMB);
 }
 
-/** No picture of a picture: after a job that rasterized, compress starts from that job's source. */
-export function compressesFromSource(copy: WrittenCopy): boolean {
-  return copy.picturePageCount > 0;
+/**
+ * No picture of a picture: after a compress job that rasterized, or gained nothing, compress starts
+ * from that job's own source. Any other workflow's copy is the point of its job, and is kept.
+ */
+export function compressesFromSource(
+  workflow: Workflow,
+  sourceBytes: number,
+  copy: WrittenCopy,
+): boolean {
+  return (
+    workflow === "compress" && (copy.picturePageCount > 0 || isNoGain(sourceBytes, copy.sizeBytes))
+  );
 }
 
 const BLOCKING = ["passwordKept", "restrictionsKept", "fieldsKept", "activeContentKept"] as const;

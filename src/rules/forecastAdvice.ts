@@ -2,7 +2,7 @@
 import type { Forecast } from "@/types/records";
 import { type Preset, PRESETS } from "@/types/vocabulary";
 import { recommendedPreset } from "./sizeAdvisor";
-import { exceeds, type SizeLimits } from "./sizes";
+import { exceeds, type SizeLimits, tighterLimit } from "./sizes";
 
 /** A sampled forecast this close to a limit could fall on either side of it. */
 const SAMPLING_MARGIN = 0.1;
@@ -90,7 +90,7 @@ export interface SecondOpinion {
 /** Null when the forecast agrees with the recommended preset. */
 export function secondOpinion(outlook: Outlook): SecondOpinion | null {
   const { limits } = outlook;
-  const limit = limits.uploadLimitMB < limits.emailLimitMB ? "uploadLimitMB" : "emailLimitMB";
+  const limit = tighterLimit(limits);
   const all = choices(outlook);
   const mildestThat = (fit: Fit): Choice | undefined =>
     all.find((choice) => forecastFit(outlook, choice, limits[limit]) === fit);

@@ -15,6 +15,11 @@ export function exceeds(bytes: number, limitMB: number): boolean {
   return bytes > megabytesToBytes(limitMB);
 }
 
+/** Whatever fits this limit fits both. */
+export function tighterLimit(limits: SizeLimits): keyof SizeLimits {
+  return limits.uploadLimitMB < limits.emailLimitMB ? "uploadLimitMB" : "emailLimitMB";
+}
+
 export interface RoundedSize {
   value: number;
   decimals: number;

@@ -19,12 +19,7 @@ import {
   secondOpinion,
 } from "./forecastAdvice";
 import { recommendedPreset } from "./sizeAdvisor";
-import { exceeds, percentChange, type SizeLimits } from "./sizes";
-
-/** Whatever fits this limit fits both. */
-export function tighterLimit(limits: SizeLimits): keyof SizeLimits {
-  return limits.uploadLimitMB < limits.emailLimitMB ? "uploadLimitMB" : "emailLimitMB";
-}
+import { exceeds, percentChange, tighterLimit } from "./sizes";
 
 export function sizeFit(bytes: number, limitMB: number): Fit {
   return exceeds(bytes, limitMB) ? "over" : "fits";

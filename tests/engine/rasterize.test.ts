@@ -20,10 +20,8 @@ const FINE = { size: 1800, tile: 90 };
 afterEach(() => vi.restoreAllMocks());
 
 describe("a picture looks as its page did", () => {
-  const tile = stream(
-    "0 0.6 0 rg 0 0 30 30 re f",
-    "/PatternType 1/PaintType 1/TilingType 1/BBox[0 0 60 60]/XStep 60/YStep 60/Resources<<>>",
-  );
+  const gradient = `<</PatternType 2/Shading<</ShadingType 2/ColorSpace/DeviceRGB/Coords[50 0 150 0]
+    /Extend[true true]/Function<</FunctionType 2/Domain[0 1]/N 1/C0[0 1 0]/C1[0 0 1]>>>>>>`;
   const stamp = (entries: string) => ({
     10: `<</Subtype/Stamp/Rect[60 120 140 160]/AP<</N 11 0 R>>${entries}>>`,
     11: form("0 1 0 rg 0 0 10 20 re f", "0 0 20 20", "/Matrix[0 1 -1 0 5 5]"),
@@ -43,7 +41,7 @@ describe("a picture looks as its page did", () => {
       {
         content: "/Pattern cs/P scn 0 0 200 300 re f",
         resources: "/Pattern<</P 10 0 R>>",
-        objects: { 10: tile },
+        objects: { 10: gradient },
       },
     ],
     [

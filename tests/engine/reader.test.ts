@@ -168,6 +168,12 @@ describe("a file that cannot be copied whole is refused by name", async () => {
       onePageBytes({ content: "/I Do", resources: "/XObject<</I 77 0 R>>" }),
       "PageDamaged: 1",
     ],
+    ["a missing font", edited(onePageBytes(), "/F 5 0 R", "/F 7 0 R"), "PageDamaged: 1"],
+    [
+      "content that lost its filter",
+      onePageBytes({ objects: { 4: stream(deflateSync("BT /F 20 Tf 20 250 Td (Hello) Tj ET")) } }),
+      "PageDamaged: 1",
+    ],
     [
       "certificate encryption",
       onePageBytes({ trailer: certificate }),

@@ -62,6 +62,11 @@ describe("Flatten", () => {
     "0.1 0 0 0.1 0 0 cm q q",
     "Q 0.1 0 0 0.1 0 0 cm",
     "q 0 0 1 1 re W n q BT",
+    "(never closed",
+    "[ 1 2",
+    "<0a",
+    "1 r%g\n1 rg",
+    "BI /W 1/H 1/BPC 8/CS/G ID x",
   ])("places a markup rightly after content that ends in %j", async (content) => {
     expect(colourAt(render((await run(marked(content), "flatten")).path)[0], 0.5, 0.66)).toEqual([
       255, 0, 0,

@@ -1,5 +1,10 @@
 import { expect, test } from "vitest";
-import { offersCompression, uploadBlockers, withInheritedLosses } from "@/rules/afterRun";
+import {
+  compressesFromSource,
+  offersCompression,
+  uploadBlockers,
+  withInheritedLosses,
+} from "@/rules/afterRun";
 import { mayRasterize, protectionFate, refusal } from "@/rules/beforeRun";
 import { DEFAULT_SETTINGS, defaultOptions } from "@/rules/defaults";
 
@@ -68,4 +73,12 @@ test("next steps follow the size and what is still in the copy", () => {
   expect(offersCompression(copy({ sizeBytes: 10_000_001 }), DEFAULT_SETTINGS)).toBe(true);
   const blocked = copy({ sizeBytes: 21e6, limitations: ["notRedaction", "passwordKept"] });
   expect(uploadBlockers(blocked, DEFAULT_SETTINGS)).toEqual(["passwordKept", "overUploadLimit"]);
+});
+
+test("a second compress starts from the source, unless another workflow made the copy", () => {
+  const pictures = copy({ picturePageCount: 1 });
+  expect(compressesFromSource("compress", 9, pictures)).toBe(true);
+  expect(compressesFromSource("compress", 1, copy({}))).toBe(true);
+  expect(compressesFromSource("compress", 9, copy({}))).toBe(false);
+  expect(compressesFromSource("correction", 9, pictures)).toBe(false);
 });

@@ -1,6 +1,7 @@
 import { type ReactNode, useMemo } from "react";
 import { bestIsSmaller, type Choice, noGainAdvice } from "@/rules/forecastAdvice";
-import { choiceThatFits, gainedNothing, sizeFit, tighterLimit } from "@/rules/verdicts";
+import { tighterLimit } from "@/rules/sizes";
+import { choiceThatFits, gainedNothing, sizeFit } from "@/rules/verdicts";
 import { selectSettings } from "@/store/slices/preferences";
 import type { FinishedRecord } from "@/store/storage";
 import { useAppSelector } from "@/store/store";

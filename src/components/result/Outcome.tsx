@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { percentChange } from "@/rules/sizes";
-import { gainedNothing, sizeFit, tighterLimit } from "@/rules/verdicts";
+import { percentChange, tighterLimit } from "@/rules/sizes";
+import { gainedNothing, sizeFit } from "@/rules/verdicts";
 import { selectSettings } from "@/store/slices/preferences";
 import type { FinishedRecord } from "@/store/storage";
 import { useAppSelector } from "@/store/store";

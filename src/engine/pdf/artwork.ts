@@ -1,6 +1,14 @@
 /** The objects that pages are drawn from: content, fonts, images and the like. */
-import { PDFArray, type PDFDict, type PDFObject, type PDFRef } from "@cantoo/pdf-lib";
+import {
+  PDFArray,
+  type PDFDict,
+  type PDFObject,
+  type PDFRef,
+  type PDFStream,
+} from "@cantoo/pdf-lib";
+import { collect, textChunks } from "./bytes";
 import type { Page } from "./document";
+import { pageBox } from "./geometry";
 import { dictOf, type Graph, type Reached, walk } from "./graph";
 import { dictAt, key, nameAt } from "./objects";
 
@@ -26,20 +34,34 @@ export function walkArtwork(
   });
 }
 
-/** A copy of the page's resources that also holds `object`, and the name that it got there. */
-export function resourcesWith(
-  resources: PDFDict,
-  object: PDFRef,
-): { resources: PDFDict; name: string } {
-  const objects = dictAt(resources, "XObject")?.clone() ?? resources.context.obj({});
-  let number = 0;
-  while (objects.has(key(`Layer${number}`))) number++;
-  objects.set(key(`Layer${number}`), object);
-  const copy = resources.clone();
-  copy.set(key("XObject"), objects);
-  return { resources: copy, name: `/Layer${number}` };
-}
-
 export function resourcesOf({ dict }: Page): PDFDict {
   return dictAt(dict, "Resources") ?? dict.context.obj({});
+}
+
+/** A form that draws what the page does. Nothing that its content leaves undone can reach outside it. */
+export async function pageAsForm(
+  { context, pacer }: Graph,
+  page: Page,
+  content: string,
+): Promise<PDFStream> {
+  const dict = {
+    Subtype: "Form",
+    BBox: pageBox(page.dict, "MediaBox"),
+    Resources: resourcesOf(page),
+  };
+  return context.stream(await collect(textChunks(content), pacer), dict);
+}
+
+/** The operators that draw these forms in order, and `base` with the forms added to it. */
+export function layered(base: PDFDict, forms: PDFRef[]): { resources: PDFDict; drawing: string } {
+  const objects = dictAt(base, "XObject")?.clone() ?? base.context.obj({});
+  let number = 0;
+  const draws = forms.map((form) => {
+    while (objects.has(key(`Layer${number}`))) number++;
+    objects.set(key(`Layer${number}`), form);
+    return `q /Layer${number} Do Q`;
+  });
+  const resources = base.clone();
+  resources.set(key("XObject"), objects);
+  return { resources, drawing: draws.join(" ") };
 }

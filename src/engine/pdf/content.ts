@@ -9,8 +9,16 @@ import type { Pacer } from "./pacer";
 
 const REGULAR = "[^\\0\\t\\n\\f\\r ()<>[\\]{}/%]";
 /** One match takes all the numbers before a token, so a long path costs few turns of the loop. */
-const TOKEN = `([-+.\\d\\0\\t\\n\\f\\r ]{0,512})(/${REGULAR}*|\\([^()\\\\]{0,512}\\)|<<|<[^<>]*>|%[^\\r\\n]*|${REGULAR}+|[^]|$)`;
+const TOKEN = `([-+.\\d\\0\\t\\n\\f\\r ]{0,512})(/${REGULAR}*|\\([^()\\\\]{0,512}\\)|<<|>>|<[^<>]*>|%[^\\r\\n]*|${REGULAR}+|[^]|$)`;
+const IS_NO_OPERATOR = /^([-+.\d\0\s%]|true$|false$|null$|$)/;
+const OPERATORS = new Set(
+  `b B b* B* BDC BI BMC BT BX c cm CS cs d d0 d1 Do DP EMC ET EX f F f* G g gs h i j J K k l m M MP n
+  q Q re RG rg ri s S SC sc SCN scn sh T* Tc Td TD Tf Tj TJ TL Tm Tr Ts Tw Tz v w W W* y ' "`.split(
+    /\s+/,
+  ),
+);
 const TEXT_PIECE_BYTES = 65_536;
+const NOISE_SAMPLE_BYTES = 96;
 
 export interface Content {
   /** One character for each byte. */
@@ -61,6 +69,8 @@ export async function namesIn(text: string, pacer: Pacer): Promise<Set<string>> 
 export interface Operation {
   /** "BI" stands for a whole inline image. */
   operator: string;
+  /** False for a word that is no operator, or one inside an array that was never closed. */
+  isSound: boolean;
   /** The numbers right before the operator, still as text: few of them are ever needed. */
   numbers: string;
   /** The first name among the operands. */
@@ -75,22 +85,33 @@ export interface Operation {
 export function* operations(text: string): Iterable<Operation> {
   const tokens = new RegExp(TOKEN, "y");
   let name: string | undefined;
-  let stringBytes = 0;
+  let [stringBytes, openBrackets] = [0, 0];
   for (let match; tokens.lastIndex < text.length && (match = tokens.exec(text));) {
     const [, numbers = "", token = ""] = match;
     const first = token.charAt(0);
     if (first === "/") name ??= decodeName(token);
     else if (token === "(") stringBytes += skipString(text, tokens);
     else if (first === "(") stringBytes += token.length - 2;
-    else if (first === "<") stringBytes += Math.max(0, token.replace(/\s/g, "").length - 1) >> 1;
-    else if (first > "@" ? !"[]{}".includes(first) : first === "'" || first === '"') {
+    else if (token === "[" || token === "<<") openBrackets++;
+    else if (token === "]" || token === ">>") openBrackets--;
+    else if (first === "<" && token !== "<")
+      stringBytes += (token.replace(/\s/g, "").length - 1) >> 1;
+    else if (!IS_NO_OPERATOR.test(token)) {
       const start = tokens.lastIndex - token.length;
       if (token === "BI") tokens.lastIndex = endOfInlineImage(text, tokens.lastIndex);
-      yield { operator: token, numbers, name, stringBytes, start, end: tokens.lastIndex };
+      const isSound = openBrackets === 0 && OPERATORS.has(token);
+      yield { operator: token, isSound, numbers, name, stringBytes, start, end: tokens.lastIndex };
       name = undefined;
-      stringBytes = 0;
+      stringBytes = openBrackets = 0;
     }
   }
+}
+
+/** Bytes that are no drawing at all, as when a stream has lost its Filter. */
+export function isNoise(text: string): boolean {
+  const opening = [...operations(text.slice(0, NOISE_SAMPLE_BYTES))];
+  const strays = opening.filter(({ isSound }) => !isSound).length;
+  return strays > opening.length / 2 && /[\x80-\xff]/.test(text.slice(0, NOISE_SAMPLE_BYTES));
 }
 
 export function numbersOf({ numbers }: Operation): number[] {

@@ -32,6 +32,7 @@ const FULL_NAMES = new Map([
   ["DCT", "DCTDecode"],
 ]);
 const ZLIB_HEADER_BYTES = 2;
+const DEFLATE_METHOD = 8;
 /** Each takes some tens of milliseconds at most without a JIT. */
 const INFLATE_PIECE_BYTES = 4096;
 const CODEC_PIECE_BYTES = 16_384;
@@ -91,6 +92,8 @@ function* inflated(chunks: Chunks): Chunks {
   const inflater = new Inflate((chunk) => ready.push(chunk));
   let headerLeft = ZLIB_HEADER_BYTES;
   for (const piece of inPieces(chunks, INFLATE_PIECE_BYTES)) {
+    const isHeader = headerLeft === ZLIB_HEADER_BYTES;
+    if (isHeader && ((piece[0] ?? 0) & 0x0f) !== DEFLATE_METHOD) throw new Error("No zlib header");
     if (piece.length > headerLeft) inflater.push(piece.subarray(headerLeft));
     headerLeft = Math.max(0, headerLeft - piece.length);
     yield* ready.splice(0);

@@ -47,7 +47,7 @@ const ENDS_OBJECT = /^(endobj|stream|endstream)$/;
 type ByteCursor = ConstructorParameters<typeof PDFObjectParser>[0];
 
 /** The bytes are not an object, or end in the middle of one. */
-export class BadSyntax extends Error {}
+class BadSyntax extends Error {}
 
 /**
  * pdf-lib's tokenizer, made as forgiving as viewers are. It stops at a stream's dictionary, bounds
@@ -145,6 +145,7 @@ export class ObjectParser extends PDFObjectParser {
       if (name instanceof PDFName && this.nextByte() !== GREATER)
         entries.set(name, this.parseObject());
     }
+    if (this.bytes.peekAhead(1) !== GREATER) throw new BadSyntax();
     this.moveTo(this.offset + 2);
     return PDFDict.fromMapWithContext(entries, this.context);
   }

@@ -1,48 +1,53 @@
 /** Adds a form to a page's content, above all that is there. */
 import { PDFArray, type PDFRef } from "@cantoo/pdf-lib";
-import { resourcesOf, resourcesWith } from "@/engine/pdf/artwork";
-import { collect, textChunks } from "@/engine/pdf/bytes";
+import { layered, pageAsForm, resourcesOf } from "@/engine/pdf/artwork";
 import { contentStreams, operations, readContent } from "@/engine/pdf/content";
 import type { Page, PdfDocument } from "@/engine/pdf/document";
 import { key } from "@/engine/pdf/objects";
+import type { Pacer } from "@/engine/pdf/pacer";
+
+/** Text objects and marked content. */
+const OPENS = new Set(["BT", "BMC", "BDC"]);
+const CLOSES = new Set(["ET", "EMC"]);
 
 /**
- * The page's content is put between "q" and "Q" so that its last state does not move the form.
- * Real pages leave a "q" open, or restore once too often, and either would undo that.
+ * The page's content goes between "q" and "Q", so that its last state does not move the form.
+ * Flawed content could still swallow what follows it, so it is shut into a form of its own.
  */
-export async function drawOverPage(
-  { context, pacer }: PdfDocument,
-  page: Page,
-  form: PDFRef,
-): Promise<void> {
-  const { text, isWhole } = await readContent(contentStreams(page.dict), pacer);
-  const pieces: string[] = [];
-  let [depth, copiedTo, isInText] = [0, 0, false];
-  for (const { operator, start, end } of operations(text)) {
-    if (operator === "q") depth++;
-    else if (operator === "Q" && depth > 0) depth--;
-    else if (operator === "Q") {
-      pieces.push(text.slice(copiedTo, start));
-      copiedTo = end;
-    } else if (operator === "BT" || operator === "ET") isInText = operator === "BT";
-    if (pacer.isDue) await pacer.rest();
-  }
+export async function drawOverPage(pdf: PdfDocument, page: Page, form: PDFRef): Promise<void> {
+  const { context, pacer } = pdf;
+  const streamOf = (operators: string): PDFRef => context.register(context.stream(operators));
+  const { text } = await readContent(contentStreams(page.dict), pacer);
+  const openSaves = await countOpenSaves(text, pacer);
+  const isFlawed = openSaves === undefined;
+  const forms = isFlawed ? [context.register(await pageAsForm(pdf, page, text)), form] : [form];
+  const { resources, drawing } = layered(resourcesOf(page), forms);
 
   const stored = page.dict.get(key("Contents"));
   const listed = context.lookup(stored);
-  let parts = listed instanceof PDFArray ? listed.asArray() : stored ? [stored] : [];
-  if (pieces.length > 0 && isWhole) {
-    const balanced = await collect(textChunks([...pieces, text.slice(copiedTo)].join(" ")), pacer);
-    parts = [context.register(context.stream(balanced))];
-  }
-  const { resources, name } = resourcesWith(resourcesOf(page), form);
-  const closing = `\n${isInText ? "ET " : ""}${"Q ".repeat(depth + 1)}q ${name} Do Q\n`;
-  const [before, after] = ["q\n", closing].map((operators) =>
-    context.register(context.stream(operators)),
+  const parts = (listed instanceof PDFArray ? listed.asArray() : [stored]).filter((part) =>
+    context.lookup(part),
   );
+  const contents = isFlawed
+    ? [streamOf(drawing)]
+    : [streamOf("q\n"), ...parts, streamOf(`\n${"Q ".repeat(openSaves + 1)}${drawing}\n`)];
   page.dict.set(key("Resources"), resources);
-  page.dict.set(
-    key("Contents"),
-    context.obj([before, ...parts.filter((part) => context.lookup(part)), after]),
-  );
+  page.dict.set(key("Contents"), context.obj(contents));
+}
+
+/** How many "q" the content leaves open, or undefined when it is flawed in any other way. */
+async function countOpenSaves(content: string, pacer: Pacer): Promise<number | undefined> {
+  // An open string or image would swallow this last operator.
+  const text = `${content} n`;
+  let [saves, blocks, reachesEnd] = [0, 0, false];
+  for (const { operator, isSound, start } of operations(text)) {
+    if (operator === "q") saves++;
+    else if (operator === "Q") saves--;
+    else if (OPENS.has(operator)) blocks++;
+    else if (CLOSES.has(operator)) blocks--;
+    if (!isSound || saves < 0) return undefined;
+    reachesEnd = start === text.length - 1;
+    if (pacer.isDue) await pacer.rest();
+  }
+  return reachesEnd && blocks === 0 ? saves : undefined;
 }

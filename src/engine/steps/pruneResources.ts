@@ -4,7 +4,7 @@
  */
 import { PDFDict, type PDFName, PDFNull, type PDFObject, PDFStream } from "@cantoo/pdf-lib";
 import { annotationsOf, appearancesOf } from "@/engine/pdf/annotations";
-import { contentStreams, namesIn, readContent } from "@/engine/pdf/content";
+import { contentStreams, isNoise, namesIn, readContent } from "@/engine/pdf/content";
 import type { Page, PdfDocument } from "@/engine/pdf/document";
 import { acroFormOf } from "@/engine/pdf/fields";
 import { dictOf } from "@/engine/pdf/graph";
@@ -23,6 +23,8 @@ import type { Workbench } from "./workbench";
 
 /** ColorSpace is spared: images and defaults use it without any content naming it. */
 const CATEGORIES = ["XObject", "Font", "Pattern", "Shading", "ExtGState", "Properties"];
+/** A page that has lost one of these shows without its pictures or its words. */
+const VITAL = ["XObject", "Font"];
 
 interface Usage {
   /** Names that its own resources do not define, which viewers look for in its user's. */
@@ -106,11 +108,12 @@ class Pruner {
     const { text, isWhole } = await readContent(streams, pacer);
     const names = new Set([...(await namesIn(text, pacer)), ...lent]);
     const resources = dictAt(holder, "Resources");
-    const isCutOff = isLost(holder.get(key("Resources"))) || isLost(resources?.get(key("XObject")));
-    const usage: Usage = {
-      borrowed: new Set(),
-      isDamaged: !isWhole || (isCutOff && names.size > 0),
-    };
+    const lookups = [
+      holder.get(key("Resources")),
+      ...VITAL.map((name) => resources?.get(key(name))),
+    ];
+    const isDamaged = !isWhole || isNoise(text) || (names.size > 0 && lookups.some(isLost));
+    const usage: Usage = { borrowed: new Set(), isDamaged };
     const categories = CATEGORIES.flatMap((category) => {
       const all = dictAt(resources, category);
       return all
@@ -128,7 +131,8 @@ class Pruner {
         usage.borrowed.delete(name);
         const nested = await this.nestedUsage(context.lookup(value));
         for (const borrowed of nested?.borrowed ?? []) names.add(borrowed);
-        if (category === "XObject" && (nested?.isDamaged || isLost(value))) usage.isDamaged = true;
+        const isFlawed = isLost(value) || (category === "XObject" && nested?.isDamaged);
+        if (isFlawed && VITAL.includes(category)) usage.isDamaged = true;
       }
       if (pacer.isDue) await pacer.rest();
     }

@@ -1,6 +1,6 @@
 /** What Result can do with a job. Each resolves to the draft that it opened. */
 import { compressesFromSource } from "@/rules/afterRun";
-import { gainedNothing, presetAfter } from "@/rules/verdicts";
+import { presetAfter } from "@/rules/verdicts";
 import type { JobOptions } from "@/types/records";
 import type { Draft } from "../slices/draft";
 import { selectSettings } from "../slices/preferences";
@@ -44,9 +44,7 @@ export function compressOutput(record: FinishedRecord): AppThunk<Draft | undefin
   return step((dispatch, getState) => {
     const preset = presetAfter(job, selectSettings(getState()).defaultPreset);
     const plan: Plan = { workflow: "compress", options: { preset } };
-    const usesSource =
-      compressesFromSource(output) ||
-      gainedNothing(job.workflow, source.sizeBytes, output.sizeBytes);
+    const usesSource = compressesFromSource(job.workflow, source.sizeBytes, output);
     return dispatch(usesSource ? fromSource(record, job.id, plan) : fromOutput(record, plan));
   });
 }

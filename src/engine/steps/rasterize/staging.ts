@@ -3,11 +3,10 @@
  * baked in and its geometry made simple, as platform renderers skip fields and refuse passwords.
  */
 import type { PDFObject, PDFRef } from "@cantoo/pdf-lib";
-import { resourcesOf, resourcesWith } from "@/engine/pdf/artwork";
-import { collect, textChunks } from "@/engine/pdf/bytes";
+import { layered, pageAsForm, resourcesOf } from "@/engine/pdf/artwork";
 import { contentStreams, readContent } from "@/engine/pdf/content";
 import type { Page } from "@/engine/pdf/document";
-import { concatenate, type Matrix, pageBox } from "@/engine/pdf/geometry";
+import { concatenate, type Matrix } from "@/engine/pdf/geometry";
 import { key } from "@/engine/pdf/objects";
 import { writeDocument } from "@/engine/pdf/writer";
 import type { Workbench } from "@/engine/steps/workbench";
@@ -51,25 +50,15 @@ async function writeStagingFile(
 
   // The content becomes a form, because patterns follow a form's matrix and ignore a page's "cm".
   const { text } = await readContent(contentStreams(page.dict), pacer);
-  const form = { Subtype: "Form", BBox: pageBox(page.dict), Resources: resourcesOf(page) };
-  let resources = form.Resources;
-  let drawing = concatenate(view.matrix);
-  for (const layer of [
-    register(context.stream(await collect(textChunks(text), pacer), form)),
-    overlay,
-  ]) {
-    if (!layer) continue;
-    const added = resourcesWith(resources, layer);
-    resources = added.resources;
-    drawing += ` ${added.name} Do`;
-  }
+  const own = register(await pageAsForm(pdf, page, text));
+  const { resources, drawing } = layered(resourcesOf(page), overlay ? [own, overlay] : [own]);
 
   const staged = context.obj({
     Type: "Page",
     MediaBox: [0, 0, view.width, view.height],
     Group: page.dict.get(key("Group")),
     Resources: resources,
-    Contents: register(context.stream(drawing)),
+    Contents: register(context.stream(`${concatenate(view.matrix)} ${drawing}`)),
   });
   const Pages = register(context.obj({ Type: "Pages", Count: 1, Kids: [register(staged)] }));
   staged.set(key("Parent"), Pages);
