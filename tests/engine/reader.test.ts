@@ -168,6 +168,11 @@ describe("a file that cannot be copied whole is refused by name", async () => {
       onePageBytes({ content: "/I Do", resources: "/XObject<</I 77 0 R>>" }),
       "PageDamaged: 1",
     ],
+    [
+      "a page that ends before its content",
+      edited(onePageBytes(), "/Contents", ">>/Contents"),
+      "PageDamaged: 1",
+    ],
     ["a missing font", edited(onePageBytes(), "/F 5 0 R", "/F 7 0 R"), "PageDamaged: 1"],
     [
       "content that lost its filter",

@@ -65,6 +65,7 @@ describe("Flatten", () => {
     "(never closed",
     "[ 1 2",
     "<0a",
+    "<not (hex>",
     "1 r%g\n1 rg",
     "BI /W 1/H 1/BPC 8/CS/G ID x",
   ])("places a markup rightly after content that ends in %j", async (content) => {

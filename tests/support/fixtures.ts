@@ -27,7 +27,7 @@ export function checksum(path: string): string {
   return createHash("sha256").update(readFileSync(path)).digest("hex");
 }
 
-export function seededRandom(seed: number): () => number {
+function seededRandom(seed: number): () => number {
   let state = seed * 7919 + 1;
   return () => (state = (Math.imul(state, 1664525) + 1013904223) >>> 0) / 2 ** 32;
 }

@@ -12,10 +12,10 @@ const WRITE_BUFFER_BYTES = 262_144;
 
 /** One character for each byte, so that regular expressions can do the searching. */
 export function latin1(bytes: Uint8Array): string {
+  if (bytes.length <= MAX_CALL_ARGUMENTS) return Reflect.apply(String.fromCharCode, null, bytes);
   let text = "";
   for (let start = 0; start < bytes.length; start += MAX_CALL_ARGUMENTS) {
-    const piece = bytes.subarray(start, start + MAX_CALL_ARGUMENTS);
-    text += Reflect.apply(String.fromCharCode, null, piece);
+    text += latin1(bytes.subarray(start, start + MAX_CALL_ARGUMENTS));
   }
   return text;
 }

@@ -4,12 +4,12 @@ import { LIMITS } from "@/rules/limits";
 import { PrepError } from "@/types/errors";
 import { inPieces, latin1 } from "./bytes";
 import { decodedChunks, UndecodableStream } from "./filters";
-import { itemsAt } from "./objects";
+import { decodeNameEscapes, itemsAt } from "./objects";
 import type { Pacer } from "./pacer";
 
 const REGULAR = "[^\\0\\t\\n\\f\\r ()<>[\\]{}/%]";
 /** One match takes all the numbers before a token, so a long path costs few turns of the loop. */
-const TOKEN = `([-+.\\d\\0\\t\\n\\f\\r ]{0,512})(/${REGULAR}*|\\([^()\\\\]{0,512}\\)|<<|>>|<[^<>]*>|%[^\\r\\n]*|${REGULAR}+|[^]|$)`;
+const TOKEN = `([-+.\\d\\0\\t\\n\\f\\r ]{0,512})(/${REGULAR}*|\\([^()\\\\]{0,512}\\)|<<|>>|<[\\da-fA-F\\0\\s]*>|%[^\\r\\n]*|${REGULAR}+|[^]|$)`;
 const IS_NO_OPERATOR = /^([-+.\d\0\s%]|true$|false$|null$|$)/;
 const OPERATORS = new Set(
   `b B b* B* BDC BI BMC BT BX c cm CS cs d d0 d1 Do DP EMC ET EX f F f* G g gs h i j J K k l m M MP n
@@ -49,11 +49,7 @@ export async function readContent(streams: PDFStream[], pacer: Pacer): Promise<C
   return content;
 }
 
-export function decodeName(token: string): string {
-  return token
-    .slice(1)
-    .replace(/#([\da-f]{2})/gi, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)));
-}
+const decodeName = (token: string): string => decodeNameEscapes(token.slice(1));
 
 /** Every name that the content may use. Text that only looks like one is counted too: that is safe. */
 export async function namesIn(text: string, pacer: Pacer): Promise<Set<string>> {

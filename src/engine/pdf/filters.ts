@@ -116,10 +116,10 @@ function* decodedByLibrary(
 
 export function* deflated(chunks: Chunks): Chunks {
   const ready: Uint8Array[] = [];
-  const deflater = new Zlib({ level: 7, mem: 4 }, (chunk) => ready.push(chunk));
+  const deflater = new Zlib({ level: 6, mem: 4 }, (chunk) => ready.push(chunk));
   let held: Uint8Array = new Uint8Array(0);
   // One piece is held back, so that a short stream goes in one final call and one block.
-  for (const piece of inPieces(chunks, 2 * CODEC_PIECE_BYTES)) {
+  for (const piece of inPieces(chunks, CODEC_PIECE_BYTES)) {
     if (held.length > 0) deflater.push(held);
     held = piece;
     yield* ready.splice(0);

@@ -11,7 +11,7 @@ import { PrepError } from "@/types/errors";
 import type { ReadableFile } from "@/types/ports";
 import { latin1 } from "./bytes";
 import { ObjectParser } from "./libraryInternals";
-import { literalString, numberAt } from "./objects";
+import { key, literalString, nameAt, numberAt } from "./objects";
 import type { Security } from "./security/handler";
 import { FileStream } from "./streams";
 
@@ -96,7 +96,7 @@ export function readIndirectObject(
   const { value, end } = body;
   const keyword =
     value instanceof PDFDict && matchAt(file, end, /^[\0\s]*stream(?: *(?:\r\n|\n|\r))?/);
-  if (!keyword) return { ref, value, end };
+  if (!keyword) return isPageCutOff(value, file, end) ? undefined : { ref, value, end };
   const start = end + keyword.length;
   const length = streamLength({ file, offset: start, limit }, numberAt(value, "Length"));
   if (length === undefined) return undefined;
@@ -107,6 +107,13 @@ export function readIndirectObject(
     cipher ? { cipher, owner: ref } : undefined,
   );
   return { ref, value: stream, end: start + length };
+}
+
+/** A stray ">>" ends a page's dictionary before its content, which would leave the page blank. */
+function isPageCutOff(value: PDFObject, file: ReadableFile, end: number): boolean {
+  const isBare =
+    value instanceof PDFDict && !value.has(key("Contents")) && nameAt(value, "Type") === "Page";
+  return isBare && !matchAt(file, end, /^[\0\s>]*(endobj|%|\d+\s+\d+\s+obj)/);
 }
 
 function matchAt(file: ReadableFile, offset: number, pattern: RegExp): string | undefined {

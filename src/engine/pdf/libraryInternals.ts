@@ -3,16 +3,19 @@ import {
   PDFArray,
   PDFContext,
   PDFDict,
+  type PDFHexString,
   PDFName,
   PDFNull,
+  PDFNumber,
   type PDFObject,
   PDFObjectParser,
-  type PDFRef,
+  PDFRef,
   PDFString,
 } from "@cantoo/pdf-lib";
 import { LIMITS } from "@/rules/limits";
 import { PrepError } from "@/types/errors";
 import { latin1 } from "./bytes";
+import { decodeNameEscapes, key } from "./objects";
 
 /**
  * A context that calls `load` the first time that an object is looked up, and gives an object's
@@ -39,10 +42,16 @@ export function createLazyContext(
 
 const byteSet = (characters: string): boolean[] =>
   Array.from({ length: 256 }, (_, byte) => characters.includes(String.fromCharCode(byte)));
+const WHITE_SPACE = byteSet("\0\t\n\f\r ");
 const ENDS_TOKEN = byteSet("\0\t\n\f\r ()<>[]{}/%");
 const NUMERIC = byteSet("0123456789+-.");
-const [SLASH, LESS, GREATER, CLOSE_BRACKET, ZERO] = [0x2f, 0x3c, 0x3e, 0x5d, 0x30];
+const [PERCENT, OPEN_STRING, CLOSE_STRING, SLASH, ZERO] = [0x25, 0x28, 0x29, 0x2f, 0x30];
+const [LESS, GREATER, OPEN_ARRAY, CLOSE_ARRAY, REFERENCE] = [0x3c, 0x3e, 0x5b, 0x5d, 0x52];
+const END = -1;
 const ENDS_OBJECT = /^(endobj|stream|endstream)$/;
+/** Numbers cannot change, so the commonest are shared: a large file holds millions. */
+const SHARED_NUMBERS = 4096;
+const sharedNumbers = new Map<number, PDFNumber>();
 
 type ByteCursor = ConstructorParameters<typeof PDFObjectParser>[0];
 
@@ -83,15 +92,42 @@ export class ObjectParser extends PDFObjectParser {
   }
 
   override parseObject(): PDFObject {
-    this.skipWhitespaceAndComments();
-    const byte = this.bytes.peek();
+    const byte = this.nextByte();
     if (byte === SLASH) return this.parseName();
     if (NUMERIC[byte]) return this.parseNumberOrRef();
-    if (ENDS_TOKEN[byte]) return this.parseNested();
+    if (byte === OPEN_STRING) return this.decrypted(this.parseString());
+    if (byte === OPEN_ARRAY || (byte === LESS && this.bytes.peekAhead(1) === LESS)) {
+      if (++this.depth > LIMITS.nesting) throw new PrepError("NestedTooDeep");
+      const container = byte === OPEN_ARRAY ? this.parseArray() : this.parseDict();
+      this.depth--;
+      return container;
+    }
+    if (byte === LESS) {
+      const hex = this.parseHexString();
+      if (/[^\da-f\0\t\n\f\r ]/i.test(hex.asString())) throw new BadSyntax();
+      return this.decrypted(hex);
+    }
     const word = this.readToken();
     if (word === "" || ENDS_OBJECT.test(word)) throw new BadSyntax();
     // Viewers read a stray word, such as the "nan" of a careless writer, as null.
     return word === "true" || word === "false" ? this.context.obj(word === "true") : PDFNull;
+  }
+
+  protected override parseNumberOrRef(): PDFNumber | PDFRef {
+    const value = this.parseRawNumber();
+    const afterValue = this.offset;
+    if (NUMERIC[this.nextByte()]) {
+      const generation = this.parseRawNumber();
+      if (this.nextByte() === REFERENCE) {
+        this.bytes.next();
+        return PDFRef.of(value, generation);
+      }
+    }
+    this.moveTo(afterValue);
+    const number = sharedNumbers.get(value) ?? PDFNumber.of(value);
+    if (Number.isInteger(value) && Math.abs(value) < SHARED_NUMBERS)
+      sharedNumbers.set(value, number);
+    return number;
   }
 
   protected override parseRawNumber(): number {
@@ -112,31 +148,35 @@ export class ObjectParser extends PDFObjectParser {
 
   protected override parseName(): PDFName {
     this.bytes.next();
-    // PDFName.of decodes upper-case escapes only, and the library's parser would decode twice.
-    const token = this.readToken();
-    return PDFName.of(
-      token.includes("#") ? token.replace(/#[\da-f]{2}/gi, (hex) => hex.toUpperCase()) : token,
-    );
+    // The library decodes escapes twice, so that "#2341" would become "A".
+    return key(decodeNameEscapes(this.readToken()));
   }
 
   protected override parseString(): PDFString {
-    const text = super.parseString().asString();
+    const start = this.offset + 1;
+    const end = this.source.indexOf(CLOSE_STRING, start);
+    const simple = end < 0 ? undefined : latin1(this.source.subarray(start, end));
+    if (simple !== undefined && !/[(\\]/.test(simple)) {
+      this.moveTo(end + 1);
+      return PDFString.of(simple);
+    }
     // The library leaves the LF of a line that is continued with CRLF in the string.
-    const string = PDFString.of(
+    const text = super.parseString().asString();
+    return PDFString.of(
       text.replace(/\\(\r\n|[^])/g, (escape) => (escape.length > 2 ? "" : escape)),
     );
-    return this.decrypt?.(string.asBytes()) ?? string;
   }
 
   protected override parseArray(): PDFArray {
-    const array = PDFArray.withContext(this.context);
+    const items: PDFObject[] = [];
     this.bytes.next();
-    while (this.nextByte() !== CLOSE_BRACKET) array.push(this.parseObject());
+    while (this.nextByte() !== CLOSE_ARRAY) items.push(this.parseObject());
     this.bytes.next();
-    return array;
+    // A copy has no spare capacity, which is most of a short array's memory.
+    return Object.assign(PDFArray.withContext(this.context), { array: items.slice() } as object);
   }
 
-  protected override parseDictOrStream(): PDFDict {
+  protected override parseDict(): PDFDict {
     const entries = new Map<PDFName, PDFObject>();
     this.moveTo(this.offset + 2);
     while (this.nextByte() !== GREATER) {
@@ -150,23 +190,18 @@ export class ObjectParser extends PDFObjectParser {
     return PDFDict.fromMapWithContext(entries, this.context);
   }
 
-  private parseNested(): PDFObject {
-    if (this.bytes.peek() === LESS && this.bytes.peekAhead(1) !== LESS) {
-      const hex = this.parseHexString();
-      if (/[^\da-f\0\t\n\f\r ]/i.test(hex.asString())) throw new BadSyntax();
-      return this.decrypt?.(hex.asBytes()) ?? hex;
-    }
-    if (++this.depth > LIMITS.nesting) throw new PrepError("NestedTooDeep");
-    try {
-      return super.parseObject();
-    } finally {
-      this.depth--;
-    }
+  private decrypted(string: PDFString | PDFHexString): PDFObject {
+    return this.decrypt?.(string.asBytes()) ?? string;
   }
 
+  /** Moves past white space and comments. */
   private nextByte(): number {
-    this.skipWhitespaceAndComments();
-    return this.bytes.peek();
+    const { source, bytes } = this;
+    let at = bytes.offset();
+    while (WHITE_SPACE[source[at] ?? END]) at++;
+    bytes.moveTo(at);
+    if (source[at] === PERCENT) this.skipWhitespaceAndComments();
+    return bytes.peek() ?? END;
   }
 
   private readToken(): string {

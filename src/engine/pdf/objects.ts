@@ -27,6 +27,13 @@ export function key(name: string): PDFName {
   return known;
 }
 
+export function decodeNameEscapes(spelt: string): string {
+  if (!spelt.includes("#")) return spelt;
+  return spelt.replace(/#([\da-f]{2})/gi, (_, hex: string) =>
+    String.fromCharCode(parseInt(hex, 16)),
+  );
+}
+
 export function valueAt(dict: MaybeDict, name: string): PDFObject | undefined {
   const value = dict?.context.lookup(dict.get(key(name)));
   return value === PDFNull ? undefined : value;

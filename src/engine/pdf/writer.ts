@@ -2,9 +2,9 @@
  * Writes the reachable objects as one fresh revision: streams first, copied in chunks, then all
  * else packed into object streams (ISO 32000-2, 7.5.7).
  */
-import { type PDFObject, PDFRef, PDFStream, typedArrayFor } from "@cantoo/pdf-lib";
+import { type PDFObject, PDFRef, PDFStream } from "@cantoo/pdf-lib";
 import type { WritableFile } from "@/types/ports";
-import { collect, inPieces } from "./bytes";
+import { collect, inPieces, textChunks } from "./bytes";
 import type { Writable } from "./document";
 import { deflated, filtersOf, withFilters } from "./filters";
 import { walk } from "./graph";
@@ -180,7 +180,7 @@ class Writer {
         body += `${serialize(object, this.spelling)}\n`;
         if (pacer.isDue) await pacer.rest();
       }
-      const bytes = await collect(deflated([typedArrayFor(header), typedArrayFor(body)]), pacer);
+      const bytes = await collect(deflated(textChunks(header + body)), pacer);
       const dict = { Type: "ObjStm", N: count, First: header.length, Filter: "FlateDecode" };
       await this.writeStream(context.stream(bytes, dict), container);
     }

@@ -18,7 +18,7 @@ import type { HiddenKind } from "@/types/engine";
 import type { FoundStream } from "./cleanStream";
 
 /** An entry of a dictionary, or, with no `entry`, the dictionary itself. */
-export interface Finding {
+interface Finding {
   kind: HiddenKind | "attachments" | "markupAuthors" | "traces";
   dict: PDFDict;
   entry?: string;
