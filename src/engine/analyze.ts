@@ -103,12 +103,15 @@ function isCameraShot(survey: Survey): boolean {
 
 async function weigh(pdf: PdfDocument): Promise<Traits["bytes"]> {
   const bytes = { pictures: 0, fonts: 0, content: 0 };
-  await walkArtwork(pdf, pdf.pages.flatMap(artworkRoots), ({ object, via }) => {
-    if (!(object instanceof PDFStream)) return;
-    if (nameAt(object.dict, "Subtype") === "Image") bytes.pictures += object.getContentsSize();
-    else if (FONT_FILE_KEYS.includes(via) || via === "ToUnicode")
-      bytes.fonts += object.getContentsSize();
-    else if (via === "" || object.dict.has(key("BBox"))) bytes.content += object.getContentsSize();
+  await walkArtwork(pdf, pdf.pages.flatMap(artworkRoots), {
+    visit({ object, via }) {
+      if (!(object instanceof PDFStream)) return;
+      if (nameAt(object.dict, "Subtype") === "Image") bytes.pictures += object.getContentsSize();
+      else if (FONT_FILE_KEYS.includes(via) || via === "ToUnicode")
+        bytes.fonts += object.getContentsSize();
+      else if (via === "" || object.dict.has(key("BBox")))
+        bytes.content += object.getContentsSize();
+    },
   });
   return {
     ...bytes,

@@ -9,7 +9,7 @@ import {
 import { collect, textChunks } from "./bytes";
 import type { Page } from "./document";
 import { pageBox } from "./geometry";
-import { dictOf, type Graph, type Reached, walk } from "./graph";
+import { dictOf, type Graph, type Reached, type Visitor, walk } from "./graph";
 import { dictAt, key, nameAt } from "./objects";
 
 /** These have an identity of their own, and lead on to the rest of the document. */
@@ -22,9 +22,10 @@ export function artworkRoots({ dict }: Page): (PDFObject | undefined)[] {
 export function walkArtwork(
   graph: Graph,
   roots: (PDFObject | undefined)[],
-  visit?: (reached: Reached) => void,
-): Promise<Set<PDFObject>> {
+  { visit, leave }: { visit?(reached: Reached): void; leave?: Visitor["leave"] },
+): Promise<void> {
   return walk(graph, roots, {
+    leave,
     enter(reached) {
       if (NOT_ARTWORK.has(nameAt(dictOf(reached.object), "Type") ?? "")) return false;
       visit?.(reached);

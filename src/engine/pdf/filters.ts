@@ -6,7 +6,7 @@ import {
   type PDFDict,
   type PDFStream,
 } from "@cantoo/pdf-lib";
-import { Inflate, Zlib } from "fflate";
+import { Inflate, Zlib, zlibSync } from "fflate";
 import { LIMITS } from "@/rules/limits";
 import { PrepError } from "@/types/errors";
 import { type Chunks, inPieces } from "./bytes";
@@ -33,8 +33,10 @@ const FULL_NAMES = new Map([
 ]);
 const ZLIB_HEADER_BYTES = 2;
 const DEFLATE_METHOD = 8;
+const DEFLATE_LEVEL = 5;
 /** Each takes some tens of milliseconds at most without a JIT. */
 const INFLATE_PIECE_BYTES = 4096;
+const DEFLATE_PIECE_BYTES = 8192;
 const CODEC_PIECE_BYTES = 16_384;
 
 /** Crypt is left out: it is the security handler's. */
@@ -116,14 +118,17 @@ function* decodedByLibrary(
 
 export function* deflated(chunks: Chunks): Chunks {
   const ready: Uint8Array[] = [];
-  const deflater = new Zlib({ level: 6, mem: 4 }, (chunk) => ready.push(chunk));
+  let deflater: Zlib | undefined;
   let held: Uint8Array = new Uint8Array(0);
-  // One piece is held back, so that a short stream goes in one final call and one block.
-  for (const piece of inPieces(chunks, CODEC_PIECE_BYTES)) {
-    if (held.length > 0) deflater.push(held);
+  // One piece is held back, so that a short stream is spared a streaming deflater's large buffers.
+  for (const piece of inPieces(chunks, DEFLATE_PIECE_BYTES)) {
+    if (held.length > 0) {
+      deflater ??= new Zlib({ level: DEFLATE_LEVEL, mem: 4 }, (chunk) => ready.push(chunk));
+      deflater.push(held);
+    }
     held = piece;
     yield* ready.splice(0);
   }
-  deflater.push(held, true);
-  yield* ready;
+  deflater?.push(held, true);
+  yield* deflater ? ready : [zlibSync(held, { level: DEFLATE_LEVEL })];
 }

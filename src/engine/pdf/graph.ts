@@ -1,5 +1,13 @@
 /** Walks the objects that can be reached from some roots, without recursion and yielding as it goes. */
-import { PDFArray, PDFDict, type PDFObject, PDFRef, PDFStream } from "@cantoo/pdf-lib";
+import {
+  PDFArray,
+  PDFDict,
+  PDFName,
+  PDFNumber,
+  type PDFObject,
+  PDFRef,
+  PDFStream,
+} from "@cantoo/pdf-lib";
 import type { Writable } from "./document";
 import { asName, isString } from "./objects";
 
@@ -14,6 +22,8 @@ export interface Reached {
 export interface Visitor {
   /** Called once for each dictionary, array, stream and indirect string. False stays out of it. */
   enter?(reached: Reached): boolean;
+  /** Called for each indirect object after those that it names, cycles aside. */
+  leave?(object: PDFObject): void;
   onMissing?(ref: PDFRef): void;
 }
 
@@ -34,47 +44,44 @@ export function dictOf(object: PDFObject | undefined): PDFDict | undefined {
   return object instanceof PDFDict ? object : undefined;
 }
 
-/** Depth first. Returns the indirect objects, each after those that it names, cycles aside. */
+interface Frame {
+  /** Set when the object is indirect. */
+  object?: PDFObject | undefined;
+  children: (PDFObject | undefined)[];
+  /** A dictionary's keys, in the order of its values. */
+  keys?: PDFName[] | undefined;
+  via: string;
+  next: number;
+}
+
+/** Depth first, in the order of the roots. */
 export async function walk(
   { context, pacer, discarded }: Graph,
   roots: (PDFObject | undefined)[],
-  { enter, onMissing }: Visitor = {},
-): Promise<Set<PDFObject>> {
-  const finished = new Set<PDFObject>();
+  { enter, leave, onMissing }: Visitor,
+): Promise<void> {
   const entered = new Set<PDFObject>();
-  const stack: { value: PDFObject; via: string; finishes?: true }[] = [];
-  function push(value: PDFObject | undefined, via: string): void {
-    if (
-      value instanceof PDFRef ||
-      value instanceof PDFDict ||
-      value instanceof PDFArray ||
-      value instanceof PDFStream
-    ) {
-      stack.push({ value, via });
-    }
-  }
-  for (const root of [...roots].reverse()) push(root, "");
-
-  for (let next; (next = stack.pop());) {
-    if (pacer.isDue) await pacer.rest();
-    const { value, via, finishes } = next;
-    if (finishes) {
-      finished.add(value);
+  const stack: Frame[] = [{ children: roots, via: "", next: 0 }];
+  for (let frame; (frame = stack.at(-1));) {
+    if (frame.next === frame.children.length) {
+      stack.pop();
+      if (frame.object) leave?.(frame.object);
       continue;
     }
+    const value = frame.children[frame.next++];
+    if (value instanceof PDFNumber || value instanceof PDFName) continue;
+    if (pacer.isDue) await pacer.rest();
     const ref = value instanceof PDFRef ? value : undefined;
     const object = ref ? context.lookup(ref) : value;
     if (ref && !object) onMissing?.(ref);
-    if (!object || discarded.has(object) || (ref && (entered.has(object) || !hasIdentity(object))))
-      continue;
+    if (!object || !hasIdentity(object) || (!ref && isString(object))) continue;
+    if (discarded.has(object) || entered.has(object)) continue;
     if (ref) entered.add(object);
-    if (enter && !enter({ object, ref, via })) continue;
-    if (ref) stack.push({ value: object, via, finishes: true });
 
-    if (object instanceof PDFArray)
-      for (let at = object.size() - 1; at >= 0; at--) push(object.get(at), via);
-    for (const [name, child] of dictOf(object)?.entries().reverse() ?? [])
-      push(child, asName(name) ?? "");
+    const via = asName(frame.keys?.[frame.next - 1]) ?? frame.via;
+    if (enter && !enter({ object, ref, via })) continue;
+    const dict = dictOf(object);
+    const children = dict?.values() ?? (object instanceof PDFArray ? object.asArray() : []);
+    stack.push({ object: ref && object, children, keys: dict?.keys(), via, next: 0 });
   }
-  return finished;
 }

@@ -8,13 +8,19 @@ import type { Pacer } from "./pacer";
 const [FREE, AT_OFFSET, IN_OBJECT_STREAM] = [0, 1, 2];
 const ROW_WIDTHS = [1, 4, 2];
 const ROW_BYTES = 7;
+const BYTE_UNITS = Array.from({ length: ROW_BYTES }, (_, byte) => 256 ** (ROW_BYTES - 1 - byte));
+const BATCH_BYTES = 8192;
 const PNG_UP = 2;
 /** A longer run of unused numbers starts a new subsection, in place of free rows. */
 const MAX_FREE_RUN = 10_000;
 
+const toRow = (type: number, place: number, position: number): number =>
+  (type * 2 ** 32 + place) * 2 ** 16 + position;
+
 export class Output {
   size = 0;
-  private readonly rows = new Map<number, [type: number, place: number, position: number]>();
+  /** Each row of the index as the one number that its bytes spell. */
+  private readonly rows = new Map<number, number>();
 
   /** With no file, the bytes are only counted. */
   constructor(
@@ -42,12 +48,12 @@ export class Output {
   }
 
   beginObject(number: number, generation = 0): void {
-    this.rows.set(number, [AT_OFFSET, this.size, generation]);
+    this.rows.set(number, toRow(AT_OFFSET, this.size, generation));
     this.text(`${number} ${generation} obj\n`);
   }
 
   notePacked(number: number, container: number, position: number): void {
-    this.rows.set(number, [IN_OBJECT_STREAM, container, position]);
+    this.rows.set(number, toRow(IN_OBJECT_STREAM, container, position));
   }
 
   /** Ends the file with the index, as object `number`. `trailerEntries` go into its dictionary. */
@@ -79,27 +85,16 @@ export class Output {
 
   /** Each row as its difference from the one above, which deflates to almost nothing. */
   private *predictedRows(runs: [number, number][]): Chunks {
-    let above: number[] = [];
+    let above = 0;
     let batch: number[] = [];
     for (const [first, count] of runs) {
       for (let number = first; number < first + count; number++) {
-        const [type, place, position] = this.rows.get(number) ?? [
-          FREE,
-          0,
-          number === 0 ? 0xffff : 0,
-        ];
-        const row = [
-          type,
-          place >>> 24,
-          place >>> 16,
-          place >>> 8,
-          place,
-          position >>> 8,
-          position,
-        ];
-        batch.push(PNG_UP, ...row.map((byte, column) => byte - (above[column] ?? 0)));
+        const row = this.rows.get(number) ?? toRow(FREE, 0, number === 0 ? 0xffff : 0);
+        batch.push(PNG_UP);
+        for (const unit of BYTE_UNITS)
+          batch.push(Math.floor(row / unit) - Math.floor(above / unit));
         above = row;
-        if (batch.length < 16_384) continue;
+        if (batch.length < BATCH_BYTES) continue;
         yield Uint8Array.from(batch);
         batch = [];
       }

@@ -1,7 +1,7 @@
 /** Lets long work share one thread with the screen, and stops it on Cancel. */
 import { PrepError } from "@/types/errors";
 
-const SLICE_MS = 30;
+const SLICE_MS = 20;
 
 export class Pacer {
   private sliceEnd = Date.now() + SLICE_MS;

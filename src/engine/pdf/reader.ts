@@ -113,7 +113,7 @@ async function unlock(store: ObjectStore, trailer: PDFDict, opening: Opening): P
   if (!encrypt) throw new PrepError("NotAPdf");
   const [id] = itemsAt(trailer, "ID");
   // Its strings, and the ID's, are not encrypted, so all of them are loaded before the key is known.
-  await walk({ context: store.context, pacer: opening.pacer, discarded: new Set() }, [encrypt]);
+  await walk({ context: store.context, pacer: opening.pacer, discarded: new Set() }, [encrypt], {});
   store.security = await openSecurity({
     ...opening,
     encrypt,

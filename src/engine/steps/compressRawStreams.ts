@@ -18,6 +18,7 @@ import type { Workbench } from "./workbench";
 
 const WEAK_FILTERS = ["ASCIIHexDecode", "ASCII85Decode", "RunLengthDecode", "LZWDecode"];
 const FILTER_ENTRY_BYTES = "/Filter/FlateDecode".length;
+const WORTH_DEFLATING_BYTES = 100;
 
 interface Recoding {
   /** The filters to take off, the outermost first. */
@@ -54,7 +55,7 @@ function recodingOf(pdf: PdfDocument, stream: PDFStream): Recoding | undefined {
   const isExternal = stream.dict.has(key("F"));
   // An encrypted file may leave its metadata in clear for indexers, which deflating would undo.
   const isClearText = pdf.security && nameAt(stream.dict, "Type") === "Metadata";
-  if (isExternal || isClearText || stream.getContentsSize() <= 2 * FILTER_ENTRY_BYTES)
+  if (isExternal || isClearText || stream.getContentsSize() < WORTH_DEFLATING_BYTES)
     return undefined;
 
   const filters = filtersOf(stream.dict);

@@ -21,13 +21,18 @@ const COMPARED_BYTES = 16_384;
 const MAX_RIVALS = 16;
 
 export async function deduplicate({ pdf }: Workbench): Promise<void> {
-  const layers = await walk(pdf, [pdf.catalog.get(key("OCProperties"))]);
+  const layers = new Set<PDFObject>();
+  await walk(pdf, [pdf.catalog.get(key("OCProperties"))], {
+    leave: (object) => layers.add(object),
+  });
+  const artwork: PDFObject[] = [];
+  await walkArtwork(pdf, await roots(pdf), { leave: (object) => artwork.push(object) });
   const spelling = identitySpelling(pdf);
   const firstOfShape = new Map<string, PDFObject>();
   const rivals = new StreamRivals(pdf.pacer);
 
   // An object comes after those that it names, so merging fonts' files lets the fonts merge too.
-  for (const object of await walkArtwork(pdf, await roots(pdf))) {
+  for (const object of artwork) {
     if (pdf.pacer.isDue) await pdf.pacer.rest();
     if (layers.has(object)) continue;
     const shape = object instanceof PDFStream ? streamShape(object) : serialize(object, spelling);

@@ -115,10 +115,12 @@ function isBaked(annotation: PDFDict): boolean {
 
 async function takeInventory(pdf: PdfDocument, page: Page): Promise<Inventory> {
   const inventory: Inventory = { streams: [], mayNeedSystemFont: false };
-  await walkArtwork(pdf, artworkRoots(page), ({ object }) => {
-    if (object instanceof PDFStream) inventory.streams.push(object);
-    const dict = asDict(object);
-    if (dict?.has(key("BaseFont"))) inventory.mayNeedSystemFont ||= dependsOnSystemFont(dict);
+  await walkArtwork(pdf, artworkRoots(page), {
+    visit({ object }) {
+      if (object instanceof PDFStream) inventory.streams.push(object);
+      const dict = asDict(object);
+      if (dict?.has(key("BaseFont"))) inventory.mayNeedSystemFont ||= dependsOnSystemFont(dict);
+    },
   });
   return inventory;
 }
