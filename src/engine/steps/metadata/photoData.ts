@@ -7,7 +7,10 @@ import type { Pacer } from "@/engine/pdf/pacer";
 import { FileStream } from "@/engine/pdf/streams";
 
 const HEADER_BYTES = 16_384;
-const TAIL_BYTES = 8;
+/** Three AES blocks. */
+const TAIL_BYTES = 48;
+/** Writers leave a line break after the image, which is not worth a new stream. */
+const HARMLESS_EXTRA_BYTES = 2;
 /** The JPEG 2000 boxes that hold XML, EXIF, XMP and rights (ISO 15444-1, annex I). */
 const METADATA_BOXES = ["xml ", "uuid", "uinf", "jp2i"];
 
@@ -31,13 +34,18 @@ export async function cleanImageFile(
 
 /** Spares reading a scanner's JPEGs whole: one scan, a clean header, and nothing after the image. */
 function isPlainlyClean(stream: PDFStream): boolean {
-  if (!(stream instanceof FileStream) || stream.encryption) return false;
-  const { file, offset, length } = stream.range;
+  if (!(stream instanceof FileStream)) return false;
   const start = head(decodedChunks(stream, []), HEADER_BYTES);
   const header = [...segments(start, true)];
   const isOneCleanScan =
     header.some(isScan) && !header.some(isMetadata) && !frameOf(start)?.isProgressive;
-  return isOneCleanScan && endsWithImage(file.read(offset + length - TAIL_BYTES, TAIL_BYTES));
+  return isOneCleanScan && endsWithImage(lastBytes(stream));
+}
+
+/** AES decrypts from any block. RC4 gives noise here, and its JPEG is then read whole. */
+function lastBytes({ range: { file, offset, length }, encryption }: FileStream): Uint8Array {
+  const stored = [file.read(offset + length - TAIL_BYTES, TAIL_BYTES)];
+  return head(encryption?.cipher.decrypt(stored) ?? stored, TAIL_BYTES);
 }
 
 async function cleanJpeg(jpeg: Uint8Array, pacer: Pacer): Promise<Uint8Array[] | undefined> {
@@ -51,7 +59,7 @@ async function cleanJpeg(jpeg: Uint8Array, pacer: Pacer): Promise<Uint8Array[] |
     if (pacer.isDue) await pacer.rest();
   }
   const droppedBytes = kept.reduce((left, bytes) => left - bytes.length, jpeg.length);
-  return hasScan && (hasMetadata || droppedBytes > TAIL_BYTES) ? kept : undefined;
+  return hasScan && (hasMetadata || droppedBytes > HARMLESS_EXTRA_BYTES) ? kept : undefined;
 }
 
 function cleanJpeg2000(file: Uint8Array): Uint8Array[] | undefined {
