@@ -7,8 +7,8 @@ import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { createPdfEngine } from "@/engine/pdfEngine";
 import { type Device, type PickedFile, SCRATCH_FOLDER } from "@/types/device";
-import { namingFailures } from "./failures";
 import { PrepError } from "@/types/errors";
+import { namingFailures } from "./failures";
 import { existingFile, phoneFiles, receive, removeUri, uriOf } from "./phone/files";
 import { phoneRasterizer } from "./phone/rasterizer";
 import { system } from "./phone/system";
@@ -47,8 +47,15 @@ async function pickPdf(): Promise<PickedFile | null> {
   };
 }
 
+/** Android rejects a second tap that comes while its share sheet opens, and that is no failure. */
+function unlessAlreadySharing(thrown: { code?: string }): void {
+  if (thrown.code !== "ERR_SHARING_IN_PROGRESS") throw thrown;
+}
+
 function share(path: string): Promise<void> {
-  return later(() => shareAsync(existingFile(path).uri, { mimeType: "application/pdf" }));
+  return later(() =>
+    shareAsync(existingFile(path).uri, { mimeType: "application/pdf" }).catch(unlessAlreadySharing),
+  );
 }
 
 export const device: Device = {

@@ -105,6 +105,16 @@ it.each(["share", "preview"] as const)(
   },
 );
 
+it("takes a second tap on Share for no failure, and reports any other", async () => {
+  plant(`${APP}/outputs/copy.pdf`);
+  const failWith = (code: string): unknown =>
+    sharing.shareAsync.mockRejectedValueOnce(Object.assign(new Error("Rejected"), { code }));
+  failWith("ERR_SHARING_IN_PROGRESS");
+  await expect(device.share("outputs/copy.pdf")).resolves.toBeUndefined();
+  failWith("ERR_SHARING_FAILED");
+  expect(await failureOf(device.share("outputs/copy.pdf"))).toBe("FileAccessFailed");
+});
+
 it("taps without Android's vibrator, which needs a permission", async () => {
   await device.tap();
   expect([haptics.performHapticsAsync.mock.calls, haptics.impactAsync.mock.calls]).toEqual(
