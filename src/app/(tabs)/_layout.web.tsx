@@ -1,6 +1,7 @@
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { useLook } from "@/components/hooks/useLook";
+import { useTabListeners } from "@/components/hooks/useTabListeners";
 import { useWording } from "@/components/hooks/useWording";
 import { TABS } from "@/components/symbols";
 import { Icon } from "@/components/ui/Icon";
@@ -10,9 +11,11 @@ import { SIZE } from "@/theme";
 export default function BrowserTabs(): ReactNode {
   const { colors, type } = useLook();
   const { words } = useWording();
+  const listeners = useTabListeners();
   return (
     <Tabs
       detachInactiveScreens
+      screenListeners={listeners}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.ink.brand,

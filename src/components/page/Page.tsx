@@ -54,15 +54,15 @@ export function Page({
   } as const;
   const rule = { borderTopWidth: footer ? SIZE.line : 0, borderColor: colors.border };
   return (
-    <KeyboardRoom>
-      <View
-        style={{
-          flex: 1,
-          paddingTop: insets.top,
-          paddingBottom: insets.bottom,
-          backgroundColor: colors[ground],
-        }}
-      >
+    <View
+      style={{
+        flex: 1,
+        paddingTop: insets.top,
+        paddingBottom: insets.bottom,
+        backgroundColor: colors[ground],
+      }}
+    >
+      <KeyboardRoom>
         <View style={{ flex: 1 }}>
           {floating ? (
             <Row spreads style={[header, overlay]}>
@@ -84,13 +84,13 @@ export function Page({
           )}
           {children}
         </View>
-        {(problem || footer) && (
-          <Column style={[margins, rule, { paddingVertical: space.m }]}>
-            {problem && <ProblemBar problem={problem} />}
-            {footer}
-          </Column>
-        )}
-      </View>
-    </KeyboardRoom>
+      </KeyboardRoom>
+      {(problem || footer) && (
+        <Column style={[margins, rule, { paddingVertical: space.m }]}>
+          {problem && <ProblemBar problem={problem} />}
+          {footer}
+        </Column>
+      )}
+    </View>
   );
 }

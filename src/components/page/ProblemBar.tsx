@@ -12,7 +12,7 @@ import { Card } from "../ui/Card";
 import { Row } from "../ui/Flex";
 import { Icon, TONE_ICONS } from "../ui/Icon";
 
-/** The last failure. It stays until it is dismissed or the next step starts. */
+/** The last failure. It stays until it is dismissed, a tab is tapped or the next step starts. */
 export function ProblemBar({ problem }: { problem: Problem }): ReactNode {
   const dispatch = useAppDispatch();
   const { space } = useLook();

@@ -50,6 +50,10 @@ export const activitySlice = createSlice({
     problemChanged(state, { payload }: PayloadAction<Problem | null>) {
       state.problem = payload;
     },
+    /** A failure stays with the tab that met it. A setting is saved on the way out, so that one follows. */
+    tabPressed(state) {
+      if (!state.problem?.isUnsaved) state.problem = null;
+    },
   },
   selectors: { selectIsOccupied: (state) => state.isBusy || state.run !== null },
 });
@@ -62,5 +66,6 @@ export const {
   runChanged,
   runEnded,
   problemChanged,
+  tabPressed,
 } = activitySlice.actions;
 export const { selectIsOccupied } = activitySlice.selectors;
