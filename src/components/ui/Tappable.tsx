@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
 import { OPACITY, SIZE } from "@/theme";
-import { pressOnSpace } from "./browser";
+import { isRepeatedClick, pressOnSpace } from "./browser";
 
 interface Props extends Omit<PressableProps, "style" | "onPress"> {
   onPress(): void;
@@ -15,12 +15,14 @@ const TARGET: ViewStyle = {
 };
 
 /** Large enough for a thumb, and dimmed while pressed. A button unless `role` says otherwise. */
-export function Tappable({ style, disabled, onPress, ...rest }: Props): ReactNode {
+export function Tappable({ role = "button", style, disabled, onPress, ...rest }: Props): ReactNode {
   return (
     <Pressable
-      role="button"
+      role={role}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={(event) => {
+        if (role !== "button" || !isRepeatedClick(event)) onPress();
+      }}
       style={({ pressed }) => [
         TARGET,
         style,

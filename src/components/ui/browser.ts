@@ -2,5 +2,6 @@
 import type * as Web from "./browser.web";
 
 export const pressOnSpace: typeof Web.pressOnSpace = () => ({});
+export const isRepeatedClick: typeof Web.isRepeatedClick = () => false;
 export const thumbWhenOn: typeof Web.thumbWhenOn = () => ({});
 export const nameDocument: typeof Web.nameDocument = () => undefined;

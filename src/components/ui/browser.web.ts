@@ -1,5 +1,6 @@
 /** What react-native-web leaves to the app. */
 import type { KeyboardEvent } from "react";
+import type { GestureResponderEvent } from "react-native";
 
 /** Space presses only buttons there, though people expect it of radios and checkboxes too. */
 export function pressOnSpace(press: () => void): object {
@@ -10,6 +11,11 @@ export function pressOnSpace(press: () => void): object {
       press();
     },
   };
+}
+
+/** Screens change at once there, so a double click on Run would go on to press Cancel. */
+export function isRepeatedClick({ nativeEvent }: GestureResponderEvent): boolean {
+  return nativeEvent instanceof MouseEvent && nativeEvent.detail > 1;
 }
 
 /** A switch that is on ignores `thumbColor` there. */
