@@ -76,6 +76,8 @@ export function wordingFor(locales: readonly Locale[], limits: SizeLimits): Word
       return keepSmallerPages ? words.compress.keepingPages(name) : name;
     },
     detail({ name, detail }) {
+      // Its detail is a path inside the app, which the user has never seen.
+      if (name === "FileMissing") return undefined;
       const isPage = name === "PageDamaged" || name === "RasterizeNotAllowed";
       return detail && isPage ? onPage(detail) : detail;
     },

@@ -19,7 +19,7 @@ export function JobHistoryScreen(): ReactNode {
   const unreadable = useAppSelector((state) => state.jobs.unreadable.length);
 
   const empty = (
-    <Column fills style={{ justifyContent: "center" }}>
+    <Column fills style={{ justifyContent: "center", paddingHorizontal: space.xl }}>
       <Text variant="value" ink="muted" centred>
         {text.empty}
       </Text>

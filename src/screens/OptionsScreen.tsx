@@ -3,16 +3,16 @@ import type { ReactNode } from "react";
 import { Keyboard } from "react-native";
 import { FileLine } from "@/components/FileLine";
 import { useWording } from "@/components/hooks/useWording";
-import { SignatureWarning } from "@/components/options/Warnings";
+import { RunNotice } from "@/components/options/RunNotice";
+import { SignatureWarning } from "@/components/options/SignatureWarning";
 import { WorkflowOptions } from "@/components/options/WorkflowOptions";
 import { Exit } from "@/components/page/Exit";
 import { Page } from "@/components/page/Page";
 import { Scroller } from "@/components/page/Scroller";
 import { Button } from "@/components/ui/Button";
 import { Column } from "@/components/ui/Flex";
-import { Callout, Point } from "@/components/ui/Notes";
-import { Text } from "@/components/ui/Text";
-import { protectionFate, refusal } from "@/rules/beforeRun";
+import { Point } from "@/components/ui/Notes";
+import { mayRasterize, protectionFate, refusal } from "@/rules/beforeRun";
 import { selectAnalysedDraft, selectDraft } from "@/store/slices/draft";
 import { selectJob } from "@/store/slices/jobs";
 import { useAppDispatch, useAppSelector } from "@/store/store";
@@ -32,7 +32,8 @@ export function OptionsScreen(): ReactNode {
   const { source, analysis } = analysed;
   const plan = { workflow: draft.workflow, options: draft.options };
   const refused = refusal({ ...source, ...analysis.traits }, plan);
-  const awaitsConsent = refused === "SignatureWarningRequired";
+  const measured = plan.options.preset && draft.forecast?.[plan.options.preset];
+  const makesPictures = mayRasterize(plan) && measured?.picturePageCount !== 0;
   const fate = protectionFate(source, plan);
   const lineage = parent?.sourceId === source.id ? text.fromSource : text.fromOutput;
 
@@ -42,11 +43,7 @@ export function OptionsScreen(): ReactNode {
   };
   const footer = (
     <>
-      {awaitsConsent && (
-        <Text variant="caption" ink="muted" centred>
-          {text.acceptFirst}
-        </Text>
-      )}
+      <RunNotice refused={refused} makesPictures={makesPictures} />
       <Button label={text.run} disabled={refused !== null || isRunning} onPress={run} />
     </>
   );
@@ -63,7 +60,6 @@ export function OptionsScreen(): ReactNode {
               text={lineage(words.workflows[parent.workflow].name)}
             />
           )}
-          {refused && !awaitsConsent && <Callout tone="bad" text={words.errors[refused]} />}
           {source.hasSignature && (
             <SignatureWarning isAccepted={plan.options.signatureWarningAccepted} />
           )}

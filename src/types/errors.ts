@@ -20,6 +20,7 @@ const ERROR_NAMES = [
   "NotEnoughStorage",
   "FileMissing",
   "FileAccessFailed",
+  "OpenInAnotherTab",
   "RasterizerFailed",
   "OutputInvalid",
   "Interrupted",

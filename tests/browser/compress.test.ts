@@ -29,6 +29,17 @@ test("the forecast and the sample tell the result beforehand", async () => {
   await eventually(widths).toEqual([true, true]);
 });
 
+test("on a small phone, the warning about pictures is in view together with Run", async () => {
+  const viewport = { width: 320, height: 568 };
+  const user = await visit({ viewport });
+  await user.openOptions("Compress", await heavyScan());
+  await user.sees("Will it fit?");
+  for (const part of [user.text("Pages may become pictures"), user.control("Run")]) {
+    const { y, height } = (await part.boundingBox())!;
+    expect(y + height).toBeLessThan(viewport.height);
+  }
+});
+
 test("leaving Options while it measures leaves no file", async () => {
   const user = await visit();
   await user.openOptions("Compress", await heavyScan());

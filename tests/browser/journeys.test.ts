@@ -1,7 +1,16 @@
 import { expect, test } from "vitest";
+import { en } from "@/lang/en/messages";
 import { infoOf } from "../support/readers";
-import { midJob, storedFiles, storedJobs } from "./support/backstage";
-import { heavyScan, lockedLetter, PASSWORD, signedLetter, letter } from "./support/documents";
+import { holdNextJob, midJob, storedFiles, storedJobs } from "./support/backstage";
+import {
+  heavyScan,
+  lockedLetter,
+  PASSWORD,
+  renamedText,
+  signedLetter,
+  letter,
+} from "./support/documents";
+import { Visitor } from "./support/visitor";
 import { eventually, visits } from "./support/visits";
 
 const visit = visits();
@@ -79,4 +88,54 @@ test("a keyboard can choose, accept, toggle, run and delete", async () => {
   await user.control(/^signed\.pdf/).press("Shift+Tab");
   await user.page.keyboard.press("Enter");
   await user.sees("No prepared PDFs yet. Choose a PDF on Home.");
+});
+
+test("the preview opens the copy as a PDF in a new tab", async () => {
+  const user = await visit();
+  await user.openOptions("Flatten", await letter());
+  await user.run();
+  const [tab] = await Promise.all([
+    user.page.context().waitForEvent("page"),
+    user.tap("Open preview"),
+  ]);
+  await tab.waitForURL(/^blob:/, { waitUntil: "commit" });
+  const shown = await user.page.evaluate(async (address) => {
+    const { type, size } = await (await fetch(address)).blob();
+    return { type, size };
+  }, tab.url());
+  const [record] = await storedJobs(user.page);
+  expect(shown).toEqual({ type: "application/pdf", size: record?.output?.sizeBytes });
+  await user.sees("Flattened copy made");
+});
+
+test("a second tab is refused until the first is closed", async () => {
+  const first = await visit();
+  const second = new Visitor(await first.page.context().newPage(), first.origin);
+  await second.open("");
+  await second.sees(en.errors.OpenInAnotherTab);
+  await first.page.close();
+  await second.tap("Try again");
+  await second.sees("Choose PDF");
+});
+
+test("a failure does not follow the user to another tab", async () => {
+  const user = await visit();
+  await user.pick("Choose PDF", await renamedText());
+  await user.sees(en.errors.NotAPdf);
+  await user.tap("History", "tab");
+  await user.sees(en.history.empty);
+  expect(await user.text(en.errors.NotAPdf).count()).toBe(0);
+});
+
+test("the second half of a double click does not press the next screen's button", async () => {
+  const user = await visit();
+  await user.openOptions("Flatten", await letter());
+  const release = await holdNextJob(user.page);
+  await user.tap("Run");
+  await user.control("Cancel").hover();
+  await user.page.mouse.down({ clickCount: 2 });
+  await user.page.mouse.up({ clickCount: 2 });
+  expect(await user.control("Cancel").isEnabled()).toBe(true);
+  await release();
+  await user.sees("Flattened copy made");
 });

@@ -42,8 +42,22 @@ test("the forecast leads each card, and a milder choice is a tap away", async ()
   expectShown("An enlarged piece of page 3", "Pages may become pictures");
   await press(/^Best Quality/, "radio");
   expectAbsent("Pages may become pictures");
-  await press("Use Balanced");
+  await press(/Use this choice/);
   expect(screen.getByRole("radio", { name: /^Balanced/ })).toBeChecked();
+  expectShown("Selected");
+});
+
+test("a dynamic XFA form is promised a size by Best Quality alone", async () => {
+  await openOptions("Compress", textPdf({}, { shell: "dynamicXfa" }));
+  expect(screen.getAllByText("Not possible for this file.")).toHaveLength(3);
+  expectAbsent("Will it fit?");
+  await press(/^Best Quality/, "radio");
+  expect(screen.getByRole("button", { name: "Run" })).toBeEnabled();
+});
+
+test("Result confines the losses to the pages that became pictures", async () => {
+  await runWorkflow("Compress", textPdf({ imagePageRatio: 0.25 }));
+  expectShown("Pages that became pictures: 10 of 40", "On those pages:");
 });
 
 test("a text file is warned off pictures, and offered to keep its smaller pages", async () => {

@@ -44,7 +44,7 @@ test("a double tap on Run starts one job", async () => {
 test("Run needs three times the source's size", async () => {
   phone.freeBytes = 6 * MB - 1;
   await runWorkflow("Flatten", textPdf());
-  expectShown("Not enough storage");
+  expectShown("Not enough storage", /Delete old jobs from History/);
   expect(await states()).toEqual([]);
   phone.freeBytes = 6 * MB;
   await press("Run");
@@ -90,6 +90,7 @@ test("a source deleted from under a draft fails its job by name", async () => {
   phone.files.clear();
   await press("Run");
   expectShown(/^The file is no longer there/);
+  expectAbsent(/sources\//);
   expect(await states()).toEqual(["failed"]);
 });
 

@@ -1,6 +1,6 @@
 import { type ReactNode, useMemo } from "react";
 import type { AnalysedSource } from "@/rules/analysis";
-import { mayRasterize, type Plan } from "@/rules/beforeRun";
+import { type Plan, refusal } from "@/rules/beforeRun";
 import {
   type Choice,
   forecastBytes,
@@ -13,12 +13,11 @@ import { selectSettings } from "@/store/slices/preferences";
 import { useAppDispatch, useAppSelector } from "@/store/store";
 import { forecastOf, sampleOf } from "@/store/thunks/questions";
 import { useAnswer } from "@/store/useAnswer";
-import { PRESETS } from "@/types/vocabulary";
+import { type Preset, PRESETS } from "@/types/vocabulary";
 import { Comparison } from "../Comparison";
 import { Failure } from "../Failure";
 import { useWording } from "../hooks/useWording";
 import { OptionToggles } from "../options/OptionToggles";
-import { RasterizeWarning } from "../options/Warnings";
 import { FoldedLimitFields } from "../settings/LimitFields";
 import { LimitGauges } from "../size/LimitGauges";
 import { Card, Fact, Topic } from "../ui/Card";
@@ -87,11 +86,26 @@ export function CompressOptions({
   const choice = { preset: plan.options.preset ?? limits.defaultPreset, keepSmallerPages };
   const offersKeeping =
     keepSmallerPages || (outlook && keepingSmallerPagesHelps(outlook, choice.preset));
-  const makesPictures = mayRasterize(plan) && forecast?.[choice.preset].picturePageCount !== 0;
+  // Whether it would run once its signature warning, if any, is accepted.
+  const isPossible = (preset: Preset): boolean =>
+    !refusal(
+      { ...analysed.source, ...analysed.analysis.traits },
+      { ...plan, options: { ...plan.options, preset, signatureWarningAccepted: true } },
+    );
+  const canRun = isPossible(choice.preset);
 
   return (
     <>
       <Column>
+        {!outlook && measuring.state === "waiting" && <Waiting text={text.measuring} />}
+        {measuring.state === "failed" && (
+          <Card tone="caution">
+            <Failure error={measuring.error} instead={text.notMeasured} />
+          </Card>
+        )}
+        {outlook && PRESETS.every(isPossible) && (
+          <SecondOpinion outlook={outlook} selected={choice} />
+        )}
         <Column role="radiogroup" aria-label={text.presets}>
           {PRESETS.map((preset) => (
             <PresetCard
@@ -99,23 +113,18 @@ export function CompressOptions({
               analysed={analysed}
               choice={{ preset, keepSmallerPages }}
               outlook={outlook}
+              isPossible={isPossible(preset)}
               isSelected={preset === choice.preset}
               onSelect={() => dispatch(optionsChanged({ preset }))}
             />
           ))}
         </Column>
-        {!outlook && measuring.state === "waiting" && <Waiting text={text.measuring} />}
-        {measuring.state === "failed" && (
-          <Card tone="caution">
-            <Failure error={measuring.error} instead={text.notMeasured} />
-          </Card>
+        {canRun && offersKeeping && (
+          <OptionToggles names={["keepSmallerPages"]} options={plan.options} />
         )}
-        {outlook && <SecondOpinion outlook={outlook} selected={choice} />}
-        {offersKeeping && <OptionToggles names={["keepSmallerPages"]} options={plan.options} />}
-        {makesPictures && <RasterizeWarning />}
       </Column>
-      {outlook && <CanItBeRead sourceId={sourceId} {...choice} />}
-      {outlook && <WillItFit outlook={outlook} choice={choice} />}
+      {canRun && outlook && <CanItBeRead sourceId={sourceId} {...choice} />}
+      {canRun && outlook && <WillItFit outlook={outlook} choice={choice} />}
     </>
   );
 }

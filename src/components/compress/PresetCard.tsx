@@ -83,11 +83,14 @@ function Cost({ analysed, choice, outlook }: Subject): ReactNode {
   );
 }
 
-export function PresetCard({
-  isSelected,
-  onSelect,
-  ...subject
-}: Subject & { isSelected: boolean; onSelect(): void }): ReactNode {
+interface Props extends Subject {
+  /** False where the run would be refused: the card then promises no size. */
+  isPossible: boolean;
+  isSelected: boolean;
+  onSelect(): void;
+}
+
+export function PresetCard({ isPossible, isSelected, onSelect, ...subject }: Props): ReactNode {
   const { colors, space } = useLook();
   const { words } = useWording();
   const { preset } = subject.choice;
@@ -110,15 +113,23 @@ export function PresetCard({
         <Column gap="xs" fills>
           <Row wraps spreads>
             <Text variant="value">{words.presets[preset].name}</Text>
-            {preset === subject.analysed.analysis.recommendedPreset && (
+            {isPossible && preset === subject.analysed.analysis.recommendedPreset && (
               <Pill tone="brand" text={words.compress.recommended} />
             )}
           </Row>
           <Text variant="caption" ink="muted">
             {words.presets[preset].effect}
           </Text>
-          <Cost {...subject} />
-          <Sizes {...subject} />
+          {isPossible ? (
+            <>
+              <Cost {...subject} />
+              <Sizes {...subject} />
+            </>
+          ) : (
+            <Text variant="tag" ink="bad">
+              {words.compress.impossible}
+            </Text>
+          )}
         </Column>
       </Row>
     </Tappable>

@@ -16,8 +16,11 @@ const shortened = (value: string): string =>
 function Findings({ properties, attachments, markupAuthors, found }: MetadataReport): ReactNode {
   const { words, format } = useWording();
   const text = words.options.metadata;
+  // The title and the author first, as people know them. A program's own keys come last.
+  const order = [...Object.keys(text.propertyNames), ...properties.map(({ key }) => key)];
+  const sorted = [...properties].sort((a, b) => order.indexOf(a.key) - order.indexOf(b.key));
   const facts = [
-    ...properties.map(({ key, value }) => ({
+    ...sorted.map(({ key, value }) => ({
       label: text.propertyNames[key] ?? key,
       value: shortened(format.property(value)),
     })),

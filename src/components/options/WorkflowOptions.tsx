@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
 import type { AnalysedSource } from "@/rules/analysis";
-import { mayRasterize, type Plan } from "@/rules/beforeRun";
+import type { Plan } from "@/rules/beforeRun";
 import { CompressOptions } from "../compress/CompressOptions";
 import { useWording } from "../hooks/useWording";
 import { Point } from "../ui/Notes";
 import { MetadataList } from "./MetadataList";
 import { OptionToggles } from "./OptionToggles";
-import { RasterizeWarning } from "./Warnings";
 
 function FlatteningCost({ source, analysis }: AnalysedSource): ReactNode {
   const text = useWording().words.options;
@@ -60,7 +59,6 @@ export function WorkflowOptions({
       return (
         <>
           <OptionToggles names={["allowRasterize"]} options={options} />
-          {mayRasterize(plan) && <RasterizeWarning />}
           <Point text={words.options.correction} />
         </>
       );

@@ -5,22 +5,67 @@ import { gainedNothing, harmlessLosses } from "@/rules/verdicts";
 import { selectSettings } from "@/store/slices/preferences";
 import type { FinishedRecord } from "@/store/storage";
 import { useAppSelector } from "@/store/store";
+import { type Limitation, PICTURE_LOSSES } from "@/types/vocabulary";
 import { useWording } from "../hooks/useWording";
 import { Card, Topic } from "../ui/Card";
 import { Column } from "../ui/Flex";
 import { Point } from "../ui/Notes";
 import { Text } from "../ui/Text";
 
-/** Those that touch this file come first, and the rest in grey. */
-export function Limitations(record: FinishedRecord): ReactNode {
+const isPictureLoss = (limitation: Limitation): boolean =>
+  PICTURE_LOSSES.some((loss) => loss === limitation);
+
+function Losses({ list, isFelt }: { list: Limitation[]; isFelt?: boolean }): ReactNode {
+  const { limitations } = useWording().words;
+  const look = isFelt
+    ? ({ tone: "caution", icon: "alert-circle" } as const)
+    : ({ ink: "muted", icon: "remove-outline" } as const);
+  return list.map((limitation) => (
+    <Point key={limitation} text={limitations[limitation]} {...look} />
+  ));
+}
+
+/** The losses that touch this file come first, and the rest in grey. */
+function PictureLosses(record: FinishedRecord): ReactNode {
   const { words, format } = useWording();
   const text = words.result;
-  const { job, source, output, inherited } = record;
+  const { output, inherited } = record;
   const harmless = harmlessLosses(inspectionOf(record), inherited?.limitations ?? []);
-  const felt = output.limitations.filter((limitation) => !harmless.includes(limitation));
-  const unfelt = output.limitations.filter((limitation) => harmless.includes(limitation));
-  const isNoGain = gainedNothing(job.workflow, source.sizeBytes, output.sizeBytes);
+  const losses = output.limitations.filter(isPictureLoss);
+  const felt = losses.filter((loss) => !harmless.includes(loss));
+  const unfelt = losses.filter((loss) => harmless.includes(loss));
+  const sparesPages = output.picturePageCount < output.pageCount && !inherited?.rasterized;
 
+  return (
+    <Column>
+      <Text variant="strong">
+        {output.picturePageCount > 0
+          ? text.picturePages(
+              format.number(output.picturePageCount),
+              format.number(output.pageCount),
+            )
+          : text.earlierPictures}
+      </Text>
+      {sparesPages && felt.length > 0 && (
+        <Text variant="caption" ink="muted">
+          {text.onThosePages}
+        </Text>
+      )}
+      <Losses list={felt} isFelt />
+      {unfelt.length > 0 && (
+        <Text variant="caption" ink="muted">
+          {text.alsoOnPictures}
+        </Text>
+      )}
+      <Losses list={unfelt} />
+    </Column>
+  );
+}
+
+export function Limitations(record: FinishedRecord): ReactNode {
+  const text = useWording().words.result;
+  const { job, source, output } = record;
+  const isNoGain = gainedNothing(job.workflow, source.sizeBytes, output.sizeBytes);
   return (
     <Topic icon="information-circle-outline" title={text.limitations}>
       <Card>
@@ -28,39 +73,8 @@ export function Limitations(record: FinishedRecord): ReactNode {
         {!isNoGain && output.limitations.length === 0 && (
           <Point tone="good" text={text.noLimitations} />
         )}
-        {output.rasterized && (
-          <Text variant="strong">
-            {output.picturePageCount > 0
-              ? text.picturePages(
-                  format.number(output.picturePageCount),
-                  format.number(output.pageCount),
-                )
-              : text.earlierPictures}
-          </Text>
-        )}
-        {felt.map((limitation) => (
-          <Point
-            key={limitation}
-            tone="caution"
-            icon="alert-circle"
-            text={words.limitations[limitation]}
-          />
-        ))}
-        {unfelt.length > 0 && (
-          <Column>
-            <Text variant="caption" ink="muted">
-              {text.alsoOnPictures}
-            </Text>
-            {unfelt.map((limitation) => (
-              <Point
-                key={limitation}
-                icon="remove-outline"
-                ink="muted"
-                text={words.limitations[limitation]}
-              />
-            ))}
-          </Column>
-        )}
+        <Losses list={output.limitations.filter((kind) => !isPictureLoss(kind))} isFelt />
+        {output.rasterized && <PictureLosses {...record} />}
       </Card>
     </Topic>
   );

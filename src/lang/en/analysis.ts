@@ -22,7 +22,7 @@ const portraits: Record<Portrait, string> = {
     "A black-and-white scan, which is already very compact. Stronger presets seldom make it smaller.",
   phonePhotos:
     "Camera photos, with far more detail than a page needs. They shrink a great deal and stay readable.",
-  form: "A form with fields. Flatten fixes the values in place. Strong compression keeps them visible, but no longer fillable.",
+  form: "It has form fields or signature boxes. Flatten fixes their values in place. Strong compression keeps them visible, but no longer fillable.",
   annotated:
     "It has highlights, notes or drawings. They stay visible in a compressed copy, but cannot be edited on pages that become pictures.",
   mixed:

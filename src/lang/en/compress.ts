@@ -27,6 +27,7 @@ export const compress = {
   losses,
   givesUp: (list: string) => `Gives up ${list}.`,
   picturePagesGiveUp: (list: string) => `Picture pages give up ${list}.`,
+  impossible: "Not possible for this file.",
   noPictures: "No page of this file becomes a picture.",
   bestIsSmaller: "Best Quality is smaller and loses nothing.",
   keepingPages: (preset: string) => `${preset}, keeping smaller pages`,
@@ -40,7 +41,8 @@ export const compress = {
     noneFits: (choice: string, size: string, limit: string) =>
       `No preset fits your ${limit}. The closest is ${choice} (${size}). Beyond that, split the document.`,
   },
-  choose: (choice: string) => `Use ${choice}`,
+  choose: "Use this choice",
+  chosen: "Selected",
   sample: {
     title: "Can it still be read?",
     drawing: "Drawing a sample…",

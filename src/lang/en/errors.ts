@@ -32,9 +32,17 @@ export const errors: Record<ErrorName, string> = {
   NotEnoughStorage: "Not enough storage",
   FileMissing: "The file is no longer there. Choose it again.",
   FileAccessFailed: "The file could not be read or written.",
+  OpenInAnotherTab: "PDF Prep is open in another tab. Close that tab, then try again.",
   RasterizerFailed: "A page could not be turned into a picture. Best Quality needs no pictures.",
   OutputInvalid: "The copy failed its final check and was deleted. Your original is unchanged.",
   Interrupted: "The app was closed before this job finished. Your original is unchanged.",
   Cancelled: "Cancelled. No file was made.",
   Unexpected: "Something went wrong. Your original is unchanged.",
+};
+
+/** What to do, for the errors whose own sentence does not say. It takes the detail's place. */
+export const remedies: Partial<Record<ErrorName, string>> = {
+  NotAPdf: "Choose another, or ask for a new copy.",
+  NotEnoughStorage:
+    "A job needs room for three times the file’s size. Delete old jobs from History, or free some space.",
 };

@@ -1,6 +1,6 @@
 import { analysis, size } from "./analysis";
 import { compress } from "./compress";
-import { errors } from "./errors";
+import { errors, remedies } from "./errors";
 import { limitations } from "./limitations";
 import { options } from "./options";
 import { result } from "./result";
@@ -23,6 +23,7 @@ export const en = {
   workflows,
   presets,
   errors,
+  remedies,
   limitations,
 };
 

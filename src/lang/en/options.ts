@@ -24,6 +24,7 @@ const hiddenKinds: Record<HiddenKind, string> = {
 export const options = {
   run: "Run",
   acceptFirst: "Accept the signature warning to run.",
+  refused: "This copy cannot be made",
   fromOutput: (workflow: string) => `Continues from your ${workflow} job.`,
   fromSource: (workflow: string) =>
     `Continues from your ${workflow} job, starting again from its original so that no quality is lost twice.`,
@@ -36,7 +37,7 @@ export const options = {
   rasterize: {
     title: "Pages may become pictures",
     warning:
-      "A rasterized page loses selectable text, links, forms, annotations, accessibility data and signature validity.",
+      "They lose selectable text, links, forms, annotations, accessibility and valid signatures.",
   },
   protection: {
     passwordKept: "The copy will open with the same password. Correction Copy removes it.",

@@ -24,7 +24,8 @@ export const result = {
   picturePages: (count: string, pageCount: string) =>
     `Pages that became pictures: ${count} of ${pageCount}`,
   earlierPictures: "Pages became pictures in an earlier job.",
-  alsoOnPictures: "These apply too, but seem not to affect this file:",
+  onThosePages: "On those pages:",
+  alsoOnPictures: "These seem not to affect this file:",
   blockersTitle: "A portal may still refuse it",
   blockers,
   stillOver: "It is still too large, but another choice should fit.",

@@ -29,7 +29,7 @@ export const workflows: Record<Workflow, { name: string; purpose: string; done: 
 };
 
 export const presets: Record<Preset, { name: string; effect: string }> = {
-  best: { name: "Best Quality", effect: "Tidies the file, and loses nothing." },
+  best: { name: "Best Quality", effect: "Tidies the file. Pages stay as they are." },
   balanced: { name: "Balanced", effect: "Shrinks picture pages. Text pages stay." },
   smallLegible: {
     name: "Small but Legible",

@@ -3,7 +3,7 @@ import type { Messages } from "../en/messages";
 export const analysis: Messages["analysis"] = {
   title: "Analyse du document",
   goal: "Traitement",
-  chooseGoal: "Choisissez que faire de ce PDF.",
+  chooseGoal: "Choisissez quoi faire de ce PDF.",
   proceed: "Continuer",
   password: {
     label: "Mot de passe",
@@ -34,7 +34,7 @@ export const analysis: Messages["analysis"] = {
         "Un scan en noir et blanc, déjà très compact. Les niveaux plus forts le réduisent rarement.",
       phonePhotos:
         "Des photos bien plus détaillées qu’une page ne l’exige. Elles se réduisent beaucoup et restent lisibles.",
-      form: "Un formulaire à champs. Aplatir fige les valeurs. Une forte compression les laisse visibles, mais plus modifiables.",
+      form: "Il contient des champs ou des zones de signature. Aplatir fige leurs valeurs. Une forte compression les laisse visibles, mais plus modifiables.",
       annotated:
         "Il contient des surlignages, des notes ou des dessins. Ils restent visibles après compression, mais ne sont plus modifiables sur les pages devenues des images.",
       mixed:

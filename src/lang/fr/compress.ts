@@ -26,6 +26,7 @@ export const compress: Messages["compress"] = {
   },
   givesUp: (list) => `Vous perdez\u00a0: ${list}.`,
   picturePagesGiveUp: (list) => `Les pages en image perdent\u00a0: ${list}.`,
+  impossible: "Impossible pour ce fichier.",
   noPictures: "Aucune page de ce fichier ne devient une image.",
   bestIsSmaller: "Qualité maximale pèse moins et ne perd rien.",
   keepingPages: (preset) => `${preset}, en gardant les pages légères`,
@@ -39,7 +40,8 @@ export const compress: Messages["compress"] = {
     noneFits: (choice, size, limit) =>
       `Aucun niveau ne respecte votre ${limit}. Le plus proche est ${choice} (${size}). Au-delà, scindez le document.`,
   },
-  choose: (choice) => `Choisir ${choice}`,
+  choose: "Suivre ce conseil",
+  chosen: "Sélectionné",
   sample: {
     title: "Restera-t-il lisible\u00a0?",
     drawing: "Préparation d’un extrait…",

@@ -34,6 +34,7 @@ export const errors: Messages["errors"] = {
   NotEnoughStorage: "Espace de stockage insuffisant",
   FileMissing: "Le fichier n’est plus là. Choisissez-le à nouveau.",
   FileAccessFailed: "Le fichier n’a pas pu être lu ou écrit.",
+  OpenInAnotherTab: "PDF Prep est ouvert dans un autre onglet. Fermez-le, puis réessayez.",
   RasterizerFailed:
     "Une page n’a pas pu être convertie en image. Qualité maximale n’en a pas besoin.",
   OutputInvalid:
@@ -41,4 +42,10 @@ export const errors: Messages["errors"] = {
   Interrupted: "L’application a été fermée avant la fin de cette tâche. L’original est intact.",
   Cancelled: "Annulé. Aucun fichier n’a été créé.",
   Unexpected: "Une erreur est survenue. L’original est intact.",
+};
+
+export const remedies: Messages["remedies"] = {
+  NotAPdf: "Choisissez un autre fichier, ou redemandez celui-ci.",
+  NotEnoughStorage:
+    "Une tâche demande trois fois la taille du fichier. Supprimez d’anciennes tâches de l’historique, ou libérez de l’espace.",
 };

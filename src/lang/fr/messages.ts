@@ -1,7 +1,7 @@
 import type { Messages } from "../en/messages";
 import { analysis, size } from "./analysis";
 import { compress } from "./compress";
-import { errors } from "./errors";
+import { errors, remedies } from "./errors";
 import { limitations } from "./limitations";
 import { options } from "./options";
 import { result } from "./result";
@@ -24,5 +24,6 @@ export const fr: Messages = {
   workflows,
   presets,
   errors,
+  remedies,
   limitations,
 };

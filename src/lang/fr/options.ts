@@ -3,6 +3,7 @@ import type { Messages } from "../en/messages";
 export const options: Messages["options"] = {
   run: "Lancer",
   acceptFirst: "Acceptez l’avertissement sur la signature pour lancer.",
+  refused: "Cette copie ne peut pas être créée",
   fromOutput: (workflow) => `Fait suite à votre tâche «\u00a0${workflow}\u00a0».`,
   fromSource: (workflow) =>
     `Fait suite à votre tâche «\u00a0${workflow}\u00a0», en repartant de son original pour ne pas perdre deux fois en qualité.`,
@@ -15,7 +16,7 @@ export const options: Messages["options"] = {
   rasterize: {
     title: "Des pages peuvent devenir des images",
     warning:
-      "Une page convertie en image perd le texte sélectionnable, les liens, les formulaires, les annotations, les données d’accessibilité et la validité des signatures.",
+      "Elles perdent texte sélectionnable, liens, formulaires, annotations, accessibilité et signatures valides.",
   },
   protection: {
     passwordKept:

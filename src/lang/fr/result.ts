@@ -15,7 +15,8 @@ export const result: Messages["result"] = {
   noLimitations: "Rien n’a été perdu.",
   picturePages: (count, pageCount) => `Pages devenues des images\u00a0: ${count} sur ${pageCount}`,
   earlierPictures: "Des pages sont devenues des images lors d’une tâche précédente.",
-  alsoOnPictures: "Également vrai, mais sans effet apparent sur ce fichier\u00a0:",
+  onThosePages: "Sur ces pages\u00a0:",
+  alsoOnPictures: "Sans effet apparent sur ce fichier\u00a0:",
   blockersTitle: "Un portail peut encore la refuser",
   blockers: {
     passwordKept:

@@ -29,7 +29,7 @@ export const workflows: Messages["workflows"] = {
 };
 
 export const presets: Messages["presets"] = {
-  best: { name: "Qualité maximale", effect: "Range le fichier. Les pages restent intactes." },
+  best: { name: "Qualité maximale", effect: "Optimise le fichier. Les pages restent intactes." },
   balanced: {
     name: "Équilibré",
     effect: "Allège les scans et les photos. Les pages de texte restent du texte.",

@@ -27,7 +27,7 @@ function claimFiles(): Promise<void> {
         claimed();
         return new Promise(() => {});
       })
-      .catch(() => refused(new PrepError("FileAccessFailed", "PDF Prep is open in another tab.")));
+      .catch(() => refused(new PrepError("OpenInAnotherTab")));
   });
 }
 

@@ -18,7 +18,8 @@ export async function openSite(): Promise<Site> {
   const browser = await chromium.launch({ executablePath: findProgram("chromium"), args: QUIET });
   return {
     async visit(options) {
-      const visitor = new Visitor(await browser.newPage({ ...PHONE, ...options }), server.url);
+      const profile = await browser.newContext({ ...PHONE, ...options });
+      const visitor = new Visitor(await profile.newPage(), server.url);
       await visitor.open("");
       return visitor;
     },

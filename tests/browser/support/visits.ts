@@ -3,6 +3,9 @@ import { afterAll, beforeAll, expect, onTestFinished } from "vitest";
 import { openSite, type Site } from "./site";
 import { PATIENCE_MS, type Visitor } from "./visitor";
 
+/** Chromium's built-in viewer loads its own parts from these. */
+const PDF_VIEWER = ["chrome-extension://", "chrome://"];
+
 export const eventually = <Value>(read: () => Promise<Value>) =>
   expect.poll(read, { timeout: PATIENCE_MS });
 
@@ -16,9 +19,9 @@ export function visits(): (options?: BrowserContextOptions) => Promise<Visitor> 
 
   return async (options) => {
     const visitor = await site.visit(options);
-    const own = [visitor.origin, `blob:${visitor.origin}`, "data:"];
+    const own = [visitor.origin, `blob:${visitor.origin}`, "data:", ...PDF_VIEWER];
     onTestFinished(async () => {
-      await visitor.page.close();
+      await visitor.page.context().close();
       expect(visitor.crashes).toEqual([]);
       expect(visitor.requests.filter((url) => !own.some((start) => url.startsWith(start)))).toEqual(
         [],

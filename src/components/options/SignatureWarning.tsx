@@ -20,8 +20,3 @@ export function SignatureWarning({ isAccepted }: { isAccepted: boolean }): React
     </Callout>
   );
 }
-
-export function RasterizeWarning(): ReactNode {
-  const { title, warning } = useWording().words.options.rasterize;
-  return <Callout tone="caution" title={title} text={warning} />;
-}
