@@ -118,7 +118,7 @@ test("no gain says so plainly when no preset helps", async () => {
 
 test("a copy that is still too large is offered the mildest choice that fits", async () => {
   await runWorkflow("Compress", scanPdf(), /^Best Quality/);
-  expectShown("Exceeds 10 MB e-mail limit", /^It is still too large/);
+  expectShown("Exceeds 10 MB e-mail limit", /^It is still too large/, /^Pages may become pictures/);
   await press("Run Balanced");
   expectShown("Fits both limits");
   expectAbsent(/^It is still too large/);

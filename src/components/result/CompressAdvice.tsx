@@ -14,6 +14,7 @@ import { useWording } from "../hooks/useWording";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Callout, Waiting } from "../ui/Notes";
+import { Text } from "../ui/Text";
 import { useFollowUp } from "./useFollowUp";
 
 const LOSSLESS: Choice = { preset: "best", keepSmallerPages: false };
@@ -29,6 +30,7 @@ export function CompressAdvice({
   const wording = useWording();
   const { words, format } = wording;
   const text = words.result.noGain;
+  const { rasterize } = words.options;
   const followUp = useFollowUp();
   const limits = useAppSelector(selectSettings);
   const { job, source, output, forecast } = record;
@@ -62,6 +64,10 @@ export function CompressAdvice({
       tone="brand"
       text={`${reason} ${text.suggestion(format.choice(choice), forecastText(wording, forecast, choice))}`}
     >
+      {/* This run skips Options, so its warning comes here. */}
+      {forecast[choice.preset].picturePageCount > 0 && (
+        <Text variant="caption">{`${rasterize.title}. ${rasterize.warning}`}</Text>
+      )}
       <Button
         isCompact
         label={text.runChoice(format.choice(choice))}
