@@ -1,5 +1,8 @@
 const { getDefaultConfig } = require("expo/metro-config");
 
+// The tabs use Ionicons, so the router need not bundle Material Symbols.
+process.env.EXPO_ROUTER_DISABLE_NATIVE_TABS_MD = "1";
+
 const config = getDefaultConfig(__dirname);
 // The web build serves PDFium itself.
 config.resolver.assetExts.push("wasm");

@@ -3,7 +3,7 @@ import { PDFStream } from "@cantoo/pdf-lib";
 import type { Inspection } from "@/types/engine";
 import type { Traits } from "@/types/records";
 import { allAnnotations, kindOf } from "./pdf/annotations";
-import { artworkRoots, walkArtwork } from "./pdf/artwork";
+import { appearanceRoots, artworkRoots, walkArtwork } from "./pdf/artwork";
 import type { PdfDocument } from "./pdf/document";
 import {
   allFields,
@@ -103,7 +103,7 @@ function isCameraShot(survey: Survey): boolean {
 
 async function weigh(pdf: PdfDocument): Promise<Traits["bytes"]> {
   const bytes = { pictures: 0, fonts: 0, content: 0 };
-  await walkArtwork(pdf, pdf.pages.flatMap(artworkRoots), {
+  await walkArtwork(pdf, [...pdf.pages.flatMap(artworkRoots), ...(await appearanceRoots(pdf))], {
     visit({ object, via }) {
       if (!(object instanceof PDFStream)) return;
       if (nameAt(object.dict, "Subtype") === "Image") bytes.pictures += object.getContentsSize();

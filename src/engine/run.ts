@@ -12,7 +12,7 @@ import { writeDocument } from "./pdf/writer";
 import { stageReporters } from "./progress";
 import { NoGain } from "./steps/rasterize/rasterize";
 import type { Scratch } from "./steps/scratch";
-import { openWorkbench, withScratch, type Workbench } from "./steps/workbench";
+import { limitationsOf, openWorkbench, withScratch, type Workbench } from "./steps/workbench";
 import { fateOf, recipeFor } from "./workflows";
 
 const WEIGHTS = { step: 1, slowStep: 100, writing: 4 };
@@ -58,7 +58,7 @@ async function writeCopy(
   try {
     const sizeBytes = await rewrite(bench, job, onProgress);
     const { pageCount: picturePageCount, samplePage } = bench.pictures;
-    const limitations = listed(fate, bench.limitations);
+    const limitations = listed(fate, limitationsOf(bench));
     return {
       sizeBytes,
       pageCount,

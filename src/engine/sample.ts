@@ -3,8 +3,12 @@ import { PRESET_RULES } from "@/rules/presets";
 import type { PdfSource, Sample, SampleSubject } from "@/types/engine";
 import type { Page } from "./pdf/document";
 import {
+  type Box,
   fit,
   heightOf,
+  intersect,
+  isEmpty,
+  type Matrix,
   multiply,
   pageBox,
   quarterTurns,
@@ -12,6 +16,7 @@ import {
   turnClockwise,
   widthOf,
 } from "./pdf/geometry";
+import { surveyPage } from "./pdf/survey";
 import { deduplicate } from "./steps/deduplicate";
 import { pruneResources } from "./steps/pruneResources";
 import { type Candidate, findCandidates, mostTelling } from "./steps/rasterize/candidates";
@@ -25,7 +30,7 @@ const SIZE = { width: 600, height: 400, quality: 0.92 };
 const PIECE_WIDTH = 0.19;
 /** Where print usually is, as shares of the displayed page from its top left. */
 const SPOTS = [
-  [0.25, 0.15],
+  [0.2, 0.1],
   [0.3, 0.33],
   [0.7, 0.25],
   [0.5, 0.5],
@@ -46,10 +51,9 @@ export async function sample(
   if (!after) return null;
 
   const { page, overlay } = after.candidate;
-  const before = await busiestPiece(
-    bench,
-    SPOTS.map((spot) => ({ page, overlay: overlay.form, ...SIZE, matrix: zoomOn(page, spot) })),
-  );
+  const pieces = await piecesWithPrint(bench, page);
+  const views = pieces.map((matrix) => ({ page, overlay: overlay.form, ...SIZE, matrix }));
+  const before = await busiestPiece(bench, views);
   const pictured = await after.pictured();
   if (!before || !pictured) return null;
   const view = { ...before.view, page: pictured.page, overlay: undefined };
@@ -102,7 +106,18 @@ async function fromOutput(
   return candidate && page && { candidate, pictured: async () => ({ bench: output, page }) };
 }
 
-function zoomOn(page: Page, [across, down]: readonly [number, number]): View["matrix"] {
+/** A photo would win for detail, so on a page with words of its own the photos are passed over. */
+async function piecesWithPrint({ pdf }: Workbench, page: Page): Promise<Matrix[]> {
+  const { images, characters, invisibleCharacters } = await surveyPage(pdf, page);
+  const pieces = SPOTS.map((spot) => zoomOn(page, spot));
+  const frame: Box = [0, 0, SIZE.width, SIZE.height];
+  const clear = pieces.filter((matrix) =>
+    images.every(({ box }) => isEmpty(intersect(transformBox(box, matrix), frame))),
+  );
+  return characters > invisibleCharacters && clear.length > 0 ? clear : pieces;
+}
+
+function zoomOn(page: Page, [across, down]: readonly [number, number]): Matrix {
   const turn = turnClockwise(quarterTurns(page.dict));
   const shown = transformBox(pageBox(page.dict), turn);
   const halfWidth = (Math.min(widthOf(shown), heightOf(shown)) * PIECE_WIDTH) / 2;

@@ -7,15 +7,17 @@ import { allFields } from "./pdf/fields";
 import { compressRawStreams } from "./steps/compressRawStreams";
 import { deduplicate } from "./steps/deduplicate";
 import { flatten } from "./steps/flatten";
+import { forgetFileId } from "./steps/forgetFileId";
+import { keepArchivalLayout } from "./steps/keepArchivalLayout";
 import { findHidingPlaces } from "./steps/metadata/hidingPlaces";
-import { forgetFileId, stripMetadata } from "./steps/metadata/stripMetadata";
+import { stripMetadata } from "./steps/metadata/stripMetadata";
 import { pruneResources, refuseDamagedPages } from "./steps/pruneResources";
 import { rasterize, rasterizeDamagedPages } from "./steps/rasterize/rasterize";
 import { removeProtection } from "./steps/removeProtection";
 import { removeSignatureFields, removeSignatures } from "./steps/removeSignatures";
 import type { Step, Workbench } from "./steps/workbench";
 
-const OPEN = [pruneResources, refuseDamagedPages, removeSignatures];
+const OPEN = [keepArchivalLayout, pruneResources, refuseDamagedPages, removeSignatures];
 
 /** Best Quality, which every other preset includes. */
 export const LOSSLESS = [...OPEN, deduplicate, compressRawStreams];
@@ -46,6 +48,7 @@ export function recipeFor(pdf: PdfDocument, plan: Plan): Recipe {
     case "correction":
       return {
         steps: [
+          keepArchivalLayout,
           pruneResources,
           ...unprotect,
           removeSignatureFields,

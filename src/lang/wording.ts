@@ -78,7 +78,7 @@ export function wordingFor(locales: readonly Locale[], limits: SizeLimits): Word
     detail({ name, detail }) {
       // Its detail is a path inside the app, which the user has never seen.
       if (name === "FileMissing") return undefined;
-      const isPage = name === "PageDamaged" || name === "RasterizeNotAllowed";
+      const isPage = ["PageMissing", "PageDamaged", "RasterizeNotAllowed"].includes(name);
       return detail && isPage ? onPage(detail) : detail;
     },
   };

@@ -98,7 +98,10 @@ export function secondOpinion(outlook: Outlook): SecondOpinion | null {
   if (!choice) return { kind: "noneFits", choice: smallest(outlook.forecast, all), limit };
 
   const recommended = recommendedPreset(outlook.sourceBytes, limits);
-  if (choice.preset === recommended && !choice.keepSmallerPages) return null;
+  // A preset that makes no picture of this file is Best under another name.
+  const isBestToo =
+    choice.preset === "best" && outlook.forecast[recommended].picturePageCount === 0;
+  if (isBestToo || (choice.preset === recommended && !choice.keepSmallerPages)) return null;
   const isMilder = PRESETS.indexOf(choice.preset) < PRESETS.indexOf(recommended);
   return { kind: isMilder ? "milderFits" : "otherFits", choice, limit };
 }

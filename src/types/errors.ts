@@ -3,6 +3,7 @@ const ERROR_NAMES = [
   "NotAPdf",
   "Incomplete",
   "NoPages",
+  "PageMissing",
   "PageDamaged",
   "PasswordRequired",
   "PasswordIncorrect",

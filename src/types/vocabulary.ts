@@ -39,6 +39,7 @@ export const REMOVALS = [
   "fieldsFlattened",
   "markupsFlattened",
   "commentsLost",
+  "layersLost",
   "xfaRemoved",
   "attachmentsRemoved",
   "scriptsRemoved",

@@ -52,6 +52,11 @@ describe.skipIf(isAbsent)("the corpus", () => {
         if (strips)
           expect(info).toMatchObject({ Producer: "", JavaScript: "no", "Metadata Stream": "no" });
 
+        if (strips)
+          expect(laidBare(copy.path, kept)).not.toMatch(
+            /^ *\/(Author|Creator|ModDate) [(<]|[A-Z]:\\\\Users/m,
+          );
+
         const losesSealOrIcon =
           (workflow === "correction" && signed === "1") ||
           (strips && file.includes("attachment-annotation"));

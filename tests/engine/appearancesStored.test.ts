@@ -12,7 +12,8 @@ const showing = (operand: string, font = "Helv") =>
 
 describe("text fields", () => {
   test.each([
-    ["another value", showing("(old)"), "/V(new)", "stored"],
+    ["another value", showing("(old)"), "/V(new)", "drawn"],
+    ["the start of its value", showing("(new)"), "/V(new and more)", "stored"],
     ["nothing", EMPTY, "/V(new)", "drawn"],
     ["nothing, for Chinese", EMPTY, `/V${unicode("上海")}`, "undrawable"],
     ["nothing, for a zero that a script hides", EMPTY, `/V(0)${FORMATTED}`, "stored"],

@@ -1,4 +1,5 @@
 import { deflateSync } from "node:zlib";
+import sharp from "sharp";
 import { describe, expect, test, vi } from "vitest";
 import { PICTURE_LOSSES, PRESETS } from "@/types/vocabulary";
 import { engine, jobFor, NEVER, ports, run } from "../support/engine";
@@ -149,6 +150,16 @@ describe("the presets that make pictures", () => {
     expect(copy.sizeBytes).toBeLessThan(500_000);
   });
 
+  test("Balanced takes a page whose heavy photo is a stamp", async () => {
+    const stamp = form("/I Do", "0 0 1 1", "/Resources<</XObject<</I 11 0 R>>>>");
+    const source = onePage({
+      page: "/Annots[<</Subtype/Stamp/Rect[0 0 99 99]/AP<</N 10 0 R>>>>]",
+      objects: { 10: stamp, 11: await photo(1) },
+    });
+    expect((await engine.analyze(source)).traits.bytes.pictures).toBeGreaterThan(500_000);
+    expect((await run(source, "compress")).sizeBytes).toBeLessThan(50_000);
+  });
+
   test("Balanced on plain text says that it rasterized nothing", async () => {
     expect(await run(save(await textPdf()), "compress")).toMatchObject({
       rasterized: false,
@@ -249,6 +260,18 @@ describe("the sample", () => {
     expect(promised.pageNumber).toBeGreaterThan(2);
     expect(promised.after).not.toEqual(promised.before);
     expect(real).toEqual(promised);
+  });
+
+  test("shows the words of a page, not its photo", async () => {
+    const content = "q 595 0 0 600 0 0 cm /A Do Q BT /F 9 Tf 80 755 Td (Small print) Tj ET";
+    const { before } = await engine.sample(
+      { path: sharingResources([content], await photo(1), await photo(2)) },
+      { preset: "balanced", keepSmallerPages: false },
+      NEVER,
+    );
+    const [red] = (await sharp(before).stats()).channels;
+    expect(red.mean).toBeGreaterThan(240);
+    expect(red.min).toBeLessThan(60);
   });
 
   test("is absent where no page changes", async () => {

@@ -86,13 +86,33 @@ describe("what a picture would spoil is spared", () => {
   const cyrillic =
     "<</Type/Font/Subtype/Type1/BaseFont/Arial/Encoding<</Differences[1/afii10017]>>>>";
 
-  test.each([composite, cyrillic])(
-    "visible text in a font that the file lacks (%#)",
-    async (font) => {
-      const copy = await picture(onePage({ objects: { 5: font } }));
-      expect(copy).toMatchObject({ picturePageCount: 0, limitations: ["pagesKeptForFonts"] });
-    },
-  );
+  test.each([
+    composite,
+    cyrillic,
+    cyrillic.replace("afii10017", "eogonek"),
+    "<</Subtype/TrueType/BaseFont/Wingdings>>",
+  ])("visible text in a font that the file lacks (%#)", async (font) => {
+    const copy = await picture(onePage({ objects: { 5: font } }));
+    expect(copy).toMatchObject({ picturePageCount: 0, limitations: ["pagesKeptForFonts"] });
+  });
+
+  test("but not Western letters in one", async () => {
+    const source = onePage({ objects: { 5: cyrillic.replace("afii10017", "eacute/Lslash") } });
+    expect((await picture(source)).picturePageCount).toBe(1);
+  });
+
+  test("and the loss of layers is told", async () => {
+    const parts = {
+      content: "/OC/L BDC 0 0 9 9 re f EMC",
+      resources: "/Properties<</L 10 0 R>>",
+      objects: { 10: "<</Type/OCG/Name(L)>>" },
+    };
+    const copy = await picture(
+      onePage({ ...parts, catalog: "/OCProperties<</OCGs[10 0 R]/D<<>>>>" }),
+    );
+    expect(copy.limitations).toContain("layersLost");
+    expect(laidBare(copy.path)).not.toContain("OCG");
+  });
 
   test("but not invisible text in one", async () => {
     const source = onePage({ content: "BT 3 Tr /F 9 Tf <0001> Tj ET", objects: { 5: composite } });

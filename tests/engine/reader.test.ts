@@ -59,6 +59,14 @@ describe("a flawed file gives the same copy as a clean one", () => {
       "references that go round in a circle",
       { page: "/Odd 10 0 R", objects: { 10: "11 0 R", 11: "10 0 R" } },
     ],
+    ["a page count that is too high", { objects: { 2: "<</Type/Pages/Count 4/Kids[3 0 R]>>" } }],
+    ["a page among the fields", { catalog: "/AcroForm<</Fields[3 0 R]>>" }],
+    [
+      "binary text in its first operator",
+      {
+        content: `/Span<</ActualText(\xfe\xff${"a".repeat(70)})>>BDC EMC BT /F 9 Tf 9 9 Td (Hello) Tj ET`,
+      },
+    ],
     [
       "a page tree that lists itself",
       { objects: { 2: "<</Type/Pages/Count 1/Kids[3 0 R 2 0 R]>>" } },
@@ -155,7 +163,7 @@ describe("a file that cannot be copied whole is refused by name", async () => {
     [
       "a missing page",
       onePageBytes({ objects: { 2: "<</Type/Pages/Count 2/Kids[3 0 R 77 0 R]>>" } }),
-      "PageDamaged: 2",
+      "PageMissing: 2",
     ],
     ["missing content", edited(onePageBytes(), "/Contents 4", "/Contents 7"), "PageDamaged: 1"],
     [
@@ -171,8 +179,9 @@ describe("a file that cannot be copied whole is refused by name", async () => {
     [
       "a page that ends before its content",
       edited(onePageBytes(), "/Contents", ">>/Contents"),
-      "PageDamaged: 1",
+      "PageMissing: 1",
     ],
+    ["content that is a stray word", onePageBytes({ objects: { 4: "junk" } }), "PageDamaged: 1"],
     ["a missing font", edited(onePageBytes(), "/F 5 0 R", "/F 7 0 R"), "PageDamaged: 1"],
     [
       "content that lost its filter",

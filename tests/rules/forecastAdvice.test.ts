@@ -50,6 +50,12 @@ describe("the second opinion", () => {
     expect(secondOpinion(outlook(15, [15, 3, 2, 1]))).toBeNull();
   });
 
+  test("is silent when the recommended preset does just what Best does", () => {
+    const text = outlook(11, [9, 9, 190, 80]);
+    Object.assign(text.forecast.balanced, { picturePageCount: 0, isExact: true });
+    expect(secondOpinion(text)).toBeNull();
+  });
+
   test("names a milder preset that is enough", () => {
     expect(secondOpinion(outlook(35, [35, 7, 4, 1.5]))).toMatchObject({
       kind: "milderFits",

@@ -1,6 +1,6 @@
 import { writeDocument } from "@/engine/pdf/writer";
 import { rasterize } from "@/engine/steps/rasterize/rasterize";
-import { openWorkbench, withScratch } from "@/engine/steps/workbench";
+import { limitationsOf, openWorkbench, withScratch } from "@/engine/steps/workbench";
 import { LOSSLESS } from "@/engine/workflows";
 import { PRESET_RULES } from "@/rules/presets";
 import type { PdfSource } from "@/types/engine";
@@ -25,7 +25,7 @@ export function pictured(
     return {
       path,
       sizeBytes,
-      limitations: [...bench.limitations],
+      limitations: [...limitationsOf(bench)],
       picturePageCount: bench.pictures.pageCount,
     };
   });

@@ -2,10 +2,11 @@
 import { PDFDict, PDFStream } from "@cantoo/pdf-lib";
 import type { Page, PdfDocument } from "./document";
 import { dictAt, eachDictAt, key, nameAt, valuesOf } from "./objects";
+import { isPageNode } from "./pageTree";
 
 export function* annotationsOf(pdf: PdfDocument, page: Page): Iterable<PDFDict> {
   for (const annotation of eachDictAt(page.dict, "Annots")) {
-    if (!pdf.discarded.has(annotation)) yield annotation;
+    if (!pdf.discarded.has(annotation) && !isPageNode(annotation)) yield annotation;
   }
 }
 

@@ -6,8 +6,9 @@ import {
   type PDFRef,
   type PDFStream,
 } from "@cantoo/pdf-lib";
+import { allAnnotations } from "./annotations";
 import { collect, textChunks } from "./bytes";
-import type { Page } from "./document";
+import type { Page, PdfDocument } from "./document";
 import { pageBox } from "./geometry";
 import { dictOf, type Graph, type Reached, type Visitor, walk } from "./graph";
 import { dictAt, key, nameAt } from "./objects";
@@ -17,6 +18,13 @@ const NOT_ARTWORK = new Set(["Page", "Pages", "Catalog", "Annot", "StructElem", 
 
 export function artworkRoots({ dict }: Page): (PDFObject | undefined)[] {
   return [dict.get(key("Contents")), dict.get(key("Resources"))];
+}
+
+export async function appearanceRoots(
+  pdf: PdfDocument,
+  pages = pdf.pages,
+): Promise<(PDFObject | undefined)[]> {
+  return (await allAnnotations(pdf, pages)).map((annotation) => annotation.get(key("AP")));
 }
 
 export function walkArtwork(

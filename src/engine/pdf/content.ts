@@ -1,22 +1,18 @@
-/** Reads the operators of a content stream (ISO 32000-2, 7.8.2), and where inline images lie. */
+/** Reads the operators of a content stream (ISO 32000-2, 7.8.2). */
 import { PDFStream, type PDFDict } from "@cantoo/pdf-lib";
 import { LIMITS } from "@/rules/limits";
 import { PrepError } from "@/types/errors";
 import { inPieces, latin1 } from "./bytes";
 import { decodedChunks, UndecodableStream } from "./filters";
+import { inlineImageAt } from "./inlineImage";
 import { decodeNameEscapes, itemsAt } from "./objects";
+import { NUMBER_COUNTS } from "./operators";
 import type { Pacer } from "./pacer";
 
 const REGULAR = "[^\\0\\t\\n\\f\\r ()<>[\\]{}/%]";
 /** One match takes all the numbers before a token, so a long path costs few turns of the loop. */
 const TOKEN = `([-+.\\d\\0\\t\\n\\f\\r ]{0,512})(/${REGULAR}*|\\([^()\\\\]{0,512}\\)|<<|>>|<[\\da-fA-F\\0\\s]*>|%[^\\r\\n]*|${REGULAR}+|[^]|$)`;
 const IS_NO_OPERATOR = /^([-+.\d\0\s%]|true$|false$|null$|$)/;
-const OPERATORS = new Set(
-  `b B b* B* BDC BI BMC BT BX c cm CS cs d d0 d1 Do DP EMC ET EX f F f* G g gs h i j J K k l m M MP n
-  q Q re RG rg ri s S SC sc SCN scn sh T* Tc Td TD Tf Tj TJ TL Tm Tr Ts Tw Tz v w W W* y ' "`.split(
-    /\s+/,
-  ),
-);
 const TEXT_PIECE_BYTES = 65_536;
 const NOISE_SAMPLE_BYTES = 96;
 
@@ -94,8 +90,8 @@ export function* operations(text: string): Iterable<Operation> {
       stringBytes += (token.replace(/\s/g, "").length - 1) >> 1;
     else if (!IS_NO_OPERATOR.test(token)) {
       const start = tokens.lastIndex - token.length;
-      if (token === "BI") tokens.lastIndex = endOfInlineImage(text, tokens.lastIndex);
-      const isSound = openBrackets === 0 && OPERATORS.has(token);
+      if (token === "BI") tokens.lastIndex = inlineImageAt(text, start).end;
+      const isSound = openBrackets === 0 && NUMBER_COUNTS.has(token);
       yield { operator: token, isSound, numbers, name, stringBytes, start, end: tokens.lastIndex };
       name = undefined;
       stringBytes = openBrackets = 0;
@@ -105,9 +101,11 @@ export function* operations(text: string): Iterable<Operation> {
 
 /** Bytes that are no drawing at all, as when a stream has lost its Filter. */
 export function isNoise(text: string): boolean {
-  const opening = [...operations(text.slice(0, NOISE_SAMPLE_BYTES))];
+  const sample = text.slice(0, NOISE_SAMPLE_BYTES);
+  // The last word may have been cut in two.
+  const opening = [...operations(sample)].filter(({ end }) => end < NOISE_SAMPLE_BYTES);
   const strays = opening.filter(({ isSound }) => !isSound).length;
-  return strays > opening.length / 2 && /[\x80-\xff]/.test(text.slice(0, NOISE_SAMPLE_BYTES));
+  return strays > opening.length / 2 && /[\x80-\xff]/.test(sample);
 }
 
 export function numbersOf({ numbers }: Operation): number[] {
@@ -130,11 +128,4 @@ function skipString(text: string, tokens: RegExp): number {
     length += piece.startsWith("\\") ? 1 : piece.length;
   }
   return length;
-}
-
-/** Image data may hold "EI" by chance; the real one is followed by text. */
-function endOfInlineImage(text: string, from: number): number {
-  const end = /EI(?=$|[\t\n\r ](?:[\t\n\r -~]{8}|[\t\n\r -~]*(?:$|[(\0])))/g;
-  end.lastIndex = from;
-  return end.test(text) ? end.lastIndex : text.length;
 }

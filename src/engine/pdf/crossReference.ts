@@ -9,7 +9,8 @@ import { readHeader, readIndirectObject, readValue } from "./indirectObject";
 import { nameAt, numberAt, numbersAt } from "./objects";
 import type { Pacer } from "./pacer";
 
-const TAIL_BYTES = 2048;
+/** Transfers and mail programs may pad a file after its end. */
+const TAIL_SIZES = [2048, 262_144];
 const TABLE_ROW = /^[\0\s]*(?:(\d+) +(\d+)(?: +([nf]))?|trailer)/;
 const ROW_BYTES = 64;
 
@@ -42,13 +43,11 @@ export interface IndexSource {
 /** Undefined when the index is broken, or any entry does not lead to its object. */
 export async function readIndex(source: IndexSource): Promise<FileIndex | undefined> {
   const { file, headerOffset, pacer } = source;
-  const tail = latin1(file.read(Math.max(0, file.size - TAIL_BYTES), TAIL_BYTES));
-  // Objects after the last "startxref" are a revision that was cut short.
-  const start = /startxref\s*(\d+)(?![^]*(?:startxref|\d\s*obj))/.exec(tail);
-  if (!start) return undefined;
+  const start = lastStartXref(file);
+  if (start === undefined) return undefined;
 
   const index = new FileIndex();
-  const sections = new Set([Number(start[1])]);
+  const sections = new Set([start]);
   for (const offset of sections) {
     const trailer = await readSection(source, headerOffset + offset, index);
     if (!trailer) return undefined;
@@ -62,6 +61,18 @@ export async function readIndex(source: IndexSource): Promise<FileIndex | undefi
     if (pacer.isDue) await pacer.rest();
   }
   return index;
+}
+
+function lastStartXref(file: ReadableFile): number | undefined {
+  for (const size of TAIL_SIZES) {
+    const tail = latin1(file.read(Math.max(0, file.size - size), size));
+    const at = tail.lastIndexOf("startxref");
+    if (at < 0) continue;
+    // Objects after it are a revision that was cut short.
+    const offset = /^startxref\s*(\d+)(?![^]*\d\s*obj)/.exec(tail.slice(at))?.[1];
+    return offset === undefined ? undefined : Number(offset);
+  }
+  return undefined;
 }
 
 async function readSection(

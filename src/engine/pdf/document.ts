@@ -20,6 +20,8 @@ export interface Writable {
   /** Set while the copy is to be encrypted with the source's key. */
   security: Security | undefined;
   version: string;
+  /** Written as before PDF 1.5: no object streams, and a table for an index. */
+  isClassic: boolean;
   /** Objects that are gone for good: the writer leaves them out wherever they are still named. */
   discarded: Set<PDFObject>;
 }

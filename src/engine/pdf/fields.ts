@@ -19,6 +19,7 @@ import {
   textAt,
   valueAt,
 } from "./objects";
+import { isPageNode } from "./pageTree";
 
 const PUSH_BUTTON = 1 << 16;
 
@@ -40,7 +41,7 @@ export async function listedFields(pdf: PdfDocument): Promise<Field[]> {
   const fields: Field[] = [];
   const seen = new Set<PDFDict>();
   async function visit(dict: PDFDict, ancestors: PDFDict[]): Promise<void> {
-    if (seen.has(dict) || pdf.discarded.has(dict)) return;
+    if (seen.has(dict) || pdf.discarded.has(dict) || isPageNode(dict)) return;
     if (ancestors.length >= LIMITS.nesting) throw new PrepError("NestedTooDeep");
     seen.add(dict);
     const widgets: PDFDict[] = [];
@@ -49,7 +50,7 @@ export async function listedFields(pdf: PdfDocument): Promise<Field[]> {
       if (kid.has(key("T")) || kid.has(key("Kids"))) {
         hasSubfields = true;
         await visit(kid, [dict, ...ancestors]);
-      } else widgets.push(kid);
+      } else if (!isPageNode(kid)) widgets.push(kid);
     }
     if (widgets.length > 0 || !hasSubfields) {
       fields.push({ dict, widgets: widgets.length > 0 ? widgets : [dict], ancestors });

@@ -1,12 +1,18 @@
 /** What can be told of a font from its dictionary (ISO 32000-2, 9.6–9.9). */
-import type { PDFDict } from "@cantoo/pdf-lib";
-import { asName, dictAt, dictsAt, itemsAt, nameAt, streamAt } from "./objects";
+import { type PDFDict, StandardFontEmbedder } from "@cantoo/pdf-lib";
+import { asName, dictAt, dictsAt, itemsAt, nameAt, numberAt, streamAt, valueAt } from "./objects";
 
 export const FONT_FILE_KEYS = ["FontFile", "FontFile2", "FontFile3"];
-/** Cyrillic, Hebrew, Arabic and whatever else lies beyond the Latin of a renderer's own fonts. */
-const NON_LATIN_GLYPH = /^(afii(?!61352|61289)|uni(?!0[01]|2[01]|FB0))|cyrillic$/;
+const SYMBOLIC = 1 << 2;
+/** The standard fonts, which every renderer brings. */
+const BUILT_IN_SYMBOLS = /^(Symbol|ZapfDingbats)/;
+const BUILT_IN_LETTERS = /^(Arial|Helvetica|Times|Courier)/;
+/** What the Standard and PDFDoc encodings have beyond WinAnsi. */
+const MORE_LATIN_GLYPHS =
+  ".notdef breve caron dotaccent dotlessi fi fl fraction hungarumlaut Lslash lslash minus nbspace ogonek ring sfthyphen";
 
 const verdicts = new WeakMap<PDFDict, boolean>();
+let latinGlyphs: Set<string> | undefined;
 
 export function bytesPerCharacter(font: PDFDict | undefined): number {
   return nameAt(font, "Subtype") === "Type0" ? 2 : 1;
@@ -22,9 +28,31 @@ export function dependsOnSystemFont(font: PDFDict | undefined): boolean {
 
 function judge(font: PDFDict): boolean {
   const subtype = nameAt(font, "Subtype");
+  const name = nameAt(font, "BaseFont") ?? "";
   const descriptor = dictAt(dictsAt(font, "DescendantFonts")[0] ?? font, "FontDescriptor");
-  if (subtype === "Type3" || FONT_FILE_KEYS.some((name) => streamAt(descriptor, name)))
+  if (subtype === "Type3" || FONT_FILE_KEYS.some((file) => streamAt(descriptor, file)))
     return false;
-  const glyphs = itemsAt(dictAt(font, "Encoding"), "Differences");
-  return subtype === "Type0" || glyphs.some((glyph) => NON_LATIN_GLYPH.test(asName(glyph) ?? ""));
+  if (subtype === "Type0") return true;
+  if (BUILT_IN_SYMBOLS.test(name)) return false;
+  const hasOwnSymbols =
+    ((numberAt(descriptor, "Flags") ?? 0) & SYMBOLIC) !== 0 && !valueAt(font, "Encoding");
+  if (/dings/i.test(name) || (hasOwnSymbols && !BUILT_IN_LETTERS.test(name))) return true;
+  const glyphs = itemsAt(dictAt(font, "Encoding"), "Differences").flatMap(
+    (item) => asName(item) ?? [],
+  );
+  return !glyphs.every(isWestern);
+}
+
+/** A renderer's own fonts stop at Western Europe: they have no "ę", "ő" or "ş". */
+function isWestern(glyph: string): boolean {
+  if (!latinGlyphs) {
+    const { encoding } = StandardFontEmbedder.for(
+      "Helvetica" as Parameters<typeof StandardFontEmbedder.for>[0],
+    );
+    const names = encoding.supportedCodePoints.map(
+      (code) => encoding.encodeUnicodeCodePoint(code).name,
+    );
+    latinGlyphs = new Set([...names, ...MORE_LATIN_GLYPHS.split(" ")]);
+  }
+  return latinGlyphs.has(glyph) || /^uni00[\dA-F]{2}$/.test(glyph);
 }

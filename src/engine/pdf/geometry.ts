@@ -67,7 +67,7 @@ export function toMatrix(numbers: number[]): Matrix {
 /** A box may be given by any two opposite corners. */
 export function boxAt(dict: PDFDict, name: string): Box | undefined {
   const numbers = numbersAt(dict, name);
-  return numbers.length >= 4 ? transformBox(numbers.slice(0, 4) as Box, IDENTITY) : undefined;
+  return numbers.length === 4 ? transformBox(numbers as Box, IDENTITY) : undefined;
 }
 
 export function pageBox(page: PDFDict, name: "MediaBox" | "CropBox" = "CropBox"): Box {

@@ -128,21 +128,27 @@ function streamLength(
   const isPossible = declared !== undefined && Number.isInteger(declared) && declared >= 0;
   if (isPossible && matchAt(file, offset + declared, /^[\0\s]*end(stream|obj)/)) return declared;
 
+  // An attached PDF has streams of its own, so only the word after its "%%EOF" ends it.
+  const ending = matchAt(file, offset, /^%PDF-/) ? /%%EOF[\0\s]*?(\r?\n?)$/ : /(\r?\n?)$/;
+  for (const end of occurrences({ file, offset, limit }, END_OF_STREAM)) {
+    const from = Math.max(offset, end - LOOKAHEAD_BYTES);
+    const lineBreak = ending.exec(latin1(file.read(from, end - from)))?.[1];
+    if (lineBreak !== undefined) return end - lineBreak.length - offset;
+  }
+  return undefined;
+}
+
+function* occurrences({ file, offset, limit }: Place, word: string): Iterable<number> {
+  const [first, second] = [word.charCodeAt(0), word.charCodeAt(1)];
   for (
     let from = offset, size = FIRST_WINDOW_BYTES;
     from < limit;
     from += size, size = SEARCH_BYTES
   ) {
-    const bytes = file.read(from, Math.min(size + END_OF_STREAM.length, limit - from));
-    for (let at = bytes.indexOf(0x65); at >= 0; at = bytes.indexOf(0x65, at + 1)) {
-      if (
-        bytes[at + 1] !== 0x6e ||
-        latin1(bytes.subarray(at, at + END_OF_STREAM.length)) !== END_OF_STREAM
-      )
-        continue;
-      const lineBreak = /\r?\n?$/.exec(latin1(file.read(from + at - 2, 2)))?.[0] ?? "";
-      return Math.max(0, from + at - lineBreak.length - offset);
+    const bytes = file.read(from, Math.min(size + word.length, limit - from));
+    for (let at = bytes.indexOf(first); at >= 0; at = bytes.indexOf(first, at + 1)) {
+      if (bytes[at + 1] === second && latin1(bytes.subarray(at, at + word.length)) === word)
+        yield from + at;
     }
   }
-  return undefined;
 }

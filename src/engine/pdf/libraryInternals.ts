@@ -108,9 +108,11 @@ export class ObjectParser extends PDFObjectParser {
       return this.decrypted(hex);
     }
     const word = this.readToken();
-    if (word === "" || ENDS_OBJECT.test(word)) throw new BadSyntax();
-    // Viewers read a stray word, such as the "nan" of a careless writer, as null.
-    return word === "true" || word === "false" ? this.context.obj(word === "true") : PDFNull;
+    if (word === "true" || word === "false") return this.context.obj(word === "true");
+    // Inside an object, viewers read a stray word, such as a careless writer's "nan", as null.
+    const isStray = this.depth > 0 && word !== "" && !ENDS_OBJECT.test(word);
+    if (word !== "null" && !isStray) throw new BadSyntax();
+    return PDFNull;
   }
 
   protected override parseNumberOrRef(): PDFNumber | PDFRef {

@@ -1,5 +1,5 @@
 /** Loads each object from the file, or from its object stream, when it is first looked up. */
-import { type PDFContext, type PDFObject, PDFRef, PDFStream } from "@cantoo/pdf-lib";
+import { type PDFContext, PDFNull, type PDFObject, PDFRef, PDFStream } from "@cantoo/pdf-lib";
 import { LIMITS } from "@/rules/limits";
 import { PrepError } from "@/types/errors";
 import type { ReadableFile } from "@/types/ports";
@@ -8,7 +8,7 @@ import type { FileIndex } from "./crossReference";
 import { decodedChunks, UndecodableStream } from "./filters";
 import { parseOrUndefined, readIndirectObject } from "./indirectObject";
 import { createLazyContext, ObjectParser } from "./libraryInternals";
-import { numberAt } from "./objects";
+import { asDict, nameAt, numberAt } from "./objects";
 import type { Pacer } from "./pacer";
 import type { Security } from "./security/handler";
 
@@ -23,6 +23,11 @@ export class ObjectStore {
   readonly context: PDFContext = createLazyContext((ref) => this.load(ref), this.successors);
   /** Set before any object but the Encrypt dictionary is looked up. */
   security: Security | undefined;
+  /**
+   * Set once the page tree is loaded. A page that turns up later was deleted from it, and only some
+   * link or bookmark still names it: it reads as null, so that no copy carries it along.
+   */
+  hasAllPages = false;
   private readonly objectStreams = new Map<number, ObjectStream>();
   private readonly sortedOffsets: Uint32Array;
   private unpackedBytes = 0;
@@ -72,6 +77,7 @@ export class ObjectStore {
     if (++this.depth > LIMITS.nesting) throw new PrepError("NestedTooDeep");
     try {
       const value = this.read(ref);
+      if (this.hasAllPages && nameAt(asDict(value), "Type") === "Page") return PDFNull;
       return value instanceof PDFRef ? this.context.lookup(value) : value;
     } finally {
       this.depth--;

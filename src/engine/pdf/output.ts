@@ -1,4 +1,4 @@
-/** The bytes of a file being written, and its cross-reference stream (ISO 32000-2, 7.5.8). */
+/** The bytes of a file being written, and its index (ISO 32000-2, 7.5.4 and 7.5.8). */
 import { typedArrayFor } from "@cantoo/pdf-lib";
 import type { WritableFile } from "@/types/ports";
 import { type Chunks, collect } from "./bytes";
@@ -56,8 +56,26 @@ export class Output {
     this.rows.set(number, toRow(IN_OBJECT_STREAM, container, position));
   }
 
+  /** Ends a file that has no object streams. */
+  async finishWithTable(trailerEntries: string): Promise<void> {
+    const start = this.size;
+    const last = Float64Array.from(this.rows.keys()).sort().at(-1) ?? 0;
+    this.text(`xref\n0 ${last + 1}\n`);
+    for (let number = 0; number <= last; number++) {
+      const row = this.rows.get(number);
+      const [place, generation] = row
+        ? [Math.floor(row / 2 ** 16) % 2 ** 32, row % 2 ** 16]
+        : [0, 0xffff];
+      this.text(
+        `${String(place).padStart(10, "0")} ${String(generation).padStart(5, "0")} ${row ? "n" : "f"} \n`,
+      );
+      if (this.pacer.isDue) await this.pacer.rest();
+    }
+    this.text(`trailer\n<</Size ${last + 1}${trailerEntries}>>\nstartxref\n${start}\n%%EOF\n`);
+  }
+
   /** Ends the file with the index, as object `number`. `trailerEntries` go into its dictionary. */
-  async finish(number: number, trailerEntries: string): Promise<void> {
+  async finishWithStream(number: number, trailerEntries: string): Promise<void> {
     const start = this.size;
     this.beginObject(number);
     const runs: [first: number, count: number][] = [];

@@ -15,7 +15,11 @@ interface Branch {
   above: PDFDict[];
 }
 
-export async function readPages(catalog: PDFDict, pacer: Pacer): Promise<Page[]> {
+export async function readPages(
+  catalog: PDFDict,
+  pacer: Pacer,
+  wasRebuilt: boolean,
+): Promise<Page[]> {
   const { context } = catalog;
   const pages: Page[] = [];
   const seen = new Set<PDFDict>();
@@ -51,10 +55,11 @@ export async function readPages(catalog: PDFDict, pacer: Pacer): Promise<Page[]>
 
   // A bad branch is harmless only when the tree's own count says that no page was on it.
   const expected = numberAt(dictAt(catalog, "Pages"), "Count");
-  if (firstGap && expected !== pages.length) throw new PrepError("PageDamaged", String(firstGap));
+  if (firstGap && expected !== pages.length) throw new PrepError("PageMissing", String(firstGap));
   if (pages.length === 0) throw new PrepError("NoPages");
-  if (expected !== undefined && expected > pages.length && expected <= LIMITS.pages) {
-    throw new PrepError("PageDamaged", String(pages.length + 1));
+  // In a sound file a count that is too high is only a slip; in a damaged one, pages are gone.
+  if (wasRebuilt && (expected ?? 0) > pages.length) {
+    throw new PrepError("PageMissing", String(pages.length + 1));
   }
 
   for (const { value } of nodes) if (value instanceof PDFRef) context.assign(value, PDFNull);
@@ -65,6 +70,11 @@ export async function readPages(catalog: PDFDict, pacer: Pacer): Promise<Page[]>
   catalog.set(key("Type"), key("Catalog"));
   catalog.set(key("Pages"), root);
   return pages;
+}
+
+/** A damaged file may list a page among its fields or annotations, where removing it would be fatal. */
+export function isPageNode(dict: PDFDict): boolean {
+  return ["Page", "Pages", "Catalog"].includes(nameAt(dict, "Type") ?? "");
 }
 
 function looksLikePage(dict: PDFDict): boolean {

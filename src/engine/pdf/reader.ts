@@ -16,7 +16,7 @@ import { openSecurity } from "./security/handler";
 
 const HEADER_SEARCH_BYTES = 16_384;
 /** What a wrong index can cause, and a rebuilt one may cure. */
-const STRUCTURE_ERRORS = ["NotAPdf", "NoPages", "PageDamaged"];
+const STRUCTURE_ERRORS = ["NotAPdf", "NoPages", "PageMissing"];
 
 interface Opening {
   password: string | undefined;
@@ -35,12 +35,7 @@ export async function readDocument(source: ReadableFile, opening: Opening): Prom
   const index = await readIndex(indexSource);
   if (index) {
     try {
-      return await assemble(
-        file,
-        { index, objectStreams: [], endIsMissing: false },
-        version,
-        opening,
-      );
+      return await assemble(file, { index }, version, opening);
     } catch (error) {
       if (!isStructureError(error)) throw error;
     }
@@ -61,7 +56,7 @@ function isStructureError(error: unknown): boolean {
 
 async function assemble(
   file: ReadableFile,
-  { index, objectStreams }: RebuiltIndex,
+  { index, objectStreams }: Partial<RebuiltIndex> & { index: FileIndex },
   version: string,
   opening: Opening,
 ): Promise<PdfDocument> {
@@ -69,14 +64,17 @@ async function assemble(
   const store = new ObjectStore(file, index);
   const { context } = store;
   const trailer = context.obj({});
-  for (const name of ["Root", "Info", "ID", "Encrypt"].map(key)) {
-    const value = index.trailers.find((candidate) => candidate.has(name))?.get(name);
-    if (value) trailer.set(name, value);
+  const mainTrailers = index.trailers.filter((section) => section.has(key("Root")));
+  for (const name of ["Root", "Info", "ID", "Encrypt"]) {
+    // Properties that the last revision dropped must not come back from an earlier one.
+    const sections = name === "Info" ? mainTrailers.slice(0, 1) : index.trailers;
+    const value = sections.find((section) => section.has(key(name)))?.get(key(name));
+    if (value) trailer.set(key(name), value);
   }
   await unlock(store, trailer, opening);
 
   for (const container of new Set(index.containers.values())) await store.unpack(container, pacer);
-  for (const container of objectStreams)
+  for (const container of objectStreams ?? [])
     listMembers(index, container, await store.unpack(container, pacer));
   for (const numbers of [index.offsets.keys(), index.containers.keys()]) {
     for (const number of numbers)
@@ -88,7 +86,14 @@ async function assemble(
   if (!dictAt(dictAt(trailer, "Root"), "Pages"))
     trailer.set(key("Root"), await findCatalog(store, index, pacer));
   const catalog = dictAt(trailer, "Root") ?? context.obj({});
-  const revisions = index.trailers.filter((section) => section.has(key("Root"))).length;
+  const pages = await readPages(catalog, pacer, objectStreams !== undefined);
+  // A form's templates are pages outside the tree by design.
+  await walk(
+    { context, pacer, discarded: new Set() },
+    [dictAt(catalog, "Names")?.get(key("Templates"))],
+    {},
+  );
+  store.hasAllPages = true;
   const isLinearized = latin1(file.read(0, 1024)).includes("/Linearized");
   return {
     context,
@@ -98,10 +103,11 @@ async function assemble(
     version,
     security: store.security,
     discarded: new Set(),
-    pages: await readPages(catalog, pacer),
+    pages,
+    isClassic: false,
     sizeBytes: file.size,
     hasEarlierRevisions:
-      revisions > (isLinearized || numberAt(index.trailers[0], "XRefStm") ? 2 : 1),
+      mainTrailers.length > (isLinearized || numberAt(index.trailers[0], "XRefStm") ? 2 : 1),
     replace: (object, successor) => void store.successors.set(object, successor),
     isLost: (value) => store.isLost(value),
   };

@@ -16,19 +16,22 @@ import {
   transformBox,
   UNIT_SQUARE,
 } from "./geometry";
-import { asDict, boolAt, dictAt, key, nameAt, numberAt, numbersAt, valueAt } from "./objects";
+import { isNeutralState, type Scopes, resourceNamed } from "./resources";
+import { inlineImageAt, isBilevel } from "./inlineImage";
+import { asDict, boolAt, dictAt, key, nameAt, numberAt, numbersAt } from "./objects";
+import { PAINTS_PATH, SHOWS_TEXT } from "./operators";
 
-const PAINTS = new Set(["S", "s", "f", "F", "f*", "B", "B*", "b", "b*", "sh"]);
 const CURVES = new Set(["m", "l", "c", "v", "y"]);
-const SHOWS_TEXT = new Set(["Tj", "TJ", "'", '"']);
 const INVISIBLE_TEXT = 3;
+const EVERYWHERE: Box = [-1e9, -1e9, 1e9, 1e9];
 /** Forms that draw each other can multiply without end; a real page needs far fewer. */
-const MAX_FORM_DRAWS = 5000;
-const MAX_FORM_DEPTH = 32;
+const MAX_FORMS = 5000;
+const MAX_IMAGES = 50_000;
 
 export interface PlacedImage {
   /** None for an inline image. */
   stream: PDFStream | undefined;
+  inlineBytes: number;
   matrix: Matrix;
   /** The part of the page that it shows on. */
   box: Box;
@@ -52,149 +55,151 @@ interface State {
   textMode: number;
 }
 
+const blankSurvey = (): Survey => ({
+  images: [],
+  characters: 0,
+  invisibleCharacters: 0,
+  needsSystemFont: false,
+  isOnlyImages: true,
+});
+
+/** A letterhead is drawn on every page, so each form is surveyed once, in its own space. */
+const formSurveys = new WeakMap<PDFStream, { inherited: unknown[]; survey: Survey }>();
+
 /** Surveys the page's own content, or `overlay`, a form that is drawn over it. */
 export async function surveyPage(
   pdf: PdfDocument,
   page: Page,
   overlay?: PDFStream,
 ): Promise<Survey> {
-  const surveyor = new Surveyor(pdf);
   const state: State = { matrix: IDENTITY, clip: pageBox(page.dict), font: undefined, textMode: 0 };
-  const { text } = await readContent(overlay ? [overlay] : contentStreams(page.dict), pdf.pacer);
-  await surveyor.follow(text, [dictAt((overlay ?? page).dict, "Resources")], state);
-  return surveyor.survey;
+  const streams = overlay ? [overlay] : contentStreams(page.dict);
+  return new Surveyor(pdf).follow(streams, [dictAt((overlay ?? page).dict, "Resources")], state);
 }
 
 class Surveyor {
-  readonly survey: Survey = {
-    images: [],
-    characters: 0,
-    invisibleCharacters: 0,
-    needsSystemFont: false,
-    isOnlyImages: true,
-  };
   private readonly openForms = new Set<PDFStream>();
-  private readonly formTexts = new Map<PDFStream, string>();
-  private formDraws = 0;
+  private formCount = 0;
 
   constructor(private readonly pdf: PdfDocument) {}
 
-  /** `scopes` are the resources in force, the nearest first. */
-  async follow(text: string, scopes: (PDFDict | undefined)[], initial: State): Promise<void> {
-    const { survey } = this;
+  async follow(streams: PDFStream[], scopes: Scopes, initial: State): Promise<Survey> {
+    const { pacer } = this.pdf;
+    const { text } = await readContent(streams, pacer);
+    const survey = blankSurvey();
     const saved: State[] = [];
     let state = { ...initial };
     let path: Operation | "none" | "complex" = "none";
     for (const operation of operations(text)) {
-      if (this.pdf.pacer.isDue) await this.pdf.pacer.rest();
+      if (pacer.isDue) await pacer.rest();
       const { operator, name } = operation;
       if (CURVES.has(operator)) path = "complex";
-      else if (SHOWS_TEXT.has(operator)) this.showText(operation.stringBytes, state);
+      else if (SHOWS_TEXT.has(operator)) showText(survey, operation.stringBytes, state);
       else if (operator === "re") path = path === "none" ? operation : "complex";
-      else if (operator === "n" || PAINTS.has(operator)) {
+      else if (operator === "n" || operator === "sh" || PAINTS_PATH.has(operator)) {
         survey.isOnlyImages &&= operator === "n";
         path = "none";
       } else if (operator === "q") saved.push({ ...state });
       else if (operator === "Q") state = saved.pop() ?? state;
       else if (operator === "cm")
         state.matrix = multiply(toMatrix(numbersOf(operation)), state.matrix);
-      else if (operator === "Tf") state.font = asDict(resource(scopes, "Font", name));
+      else if (operator === "Tf") state.font = asDict(resourceNamed(scopes, "Font", name));
       else if (operator === "Tr") state.textMode = numbersOf(operation)[0] ?? 0;
       else if (operator === "gs")
-        survey.isOnlyImages &&= isNeutral(asDict(resource(scopes, "ExtGState", name)));
+        survey.isOnlyImages &&= isNeutralState(resourceNamed(scopes, "ExtGState", name));
       else if (operator === "BDC") survey.isOnlyImages &&= name !== "OC";
-      else if (operator === "W" || operator === "W*") this.clip(path, state);
+      else if (operator === "W" || operator === "W*") clip(survey, path, state);
+      else if (operator === "Do")
+        await this.draw(survey, resourceNamed(scopes, "XObject", name), scopes, state);
       else if (operator === "BI") {
-        const dictionary = text.slice(operation.start, operation.start + 200);
-        this.place(
-          undefined,
-          /\/(IM|ImageMask)\s*true|\/(BPC|BitsPerComponent)\s*1\b/.test(dictionary),
-          state,
-        );
-      } else if (operator === "Do")
-        await this.draw(resource(scopes, "XObject", name), scopes, state);
+        const image = inlineImageAt(text, operation.start);
+        place(survey, unitImage(undefined, isBilevel(image), image.end - image.dataStart), state);
+      }
     }
-  }
-
-  private async drawForm(
-    form: PDFStream,
-    scopes: (PDFDict | undefined)[],
-    state: State,
-  ): Promise<void> {
-    const isTooMuch = this.openForms.size >= MAX_FORM_DEPTH || ++this.formDraws > MAX_FORM_DRAWS;
-    this.survey.isOnlyImages &&= !isTooMuch && !form.dict.has(key("OC"));
-    if (isTooMuch || this.openForms.has(form)) return;
-    const matrix = multiply(toMatrix(numbersAt(form.dict, "Matrix")), state.matrix);
-    const bounds = boxAt(form.dict, "BBox");
-    const clip = bounds ? intersect(state.clip, transformBox(bounds, matrix)) : state.clip;
-    const text = this.formTexts.get(form) ?? (await readContent([form], this.pdf.pacer)).text;
-    this.formTexts.set(form, text);
-    this.openForms.add(form);
-    await this.follow(text, [dictAt(form.dict, "Resources"), ...scopes], {
-      ...state,
-      matrix,
-      clip,
-    });
-    this.openForms.delete(form);
+    return survey;
   }
 
   private async draw(
+    survey: Survey,
     object: PDFObject | undefined,
-    scopes: (PDFDict | undefined)[],
+    scopes: Scopes,
     state: State,
   ): Promise<void> {
     if (!(object instanceof PDFStream)) return;
-    if (nameAt(object.dict, "Subtype") !== "Image") return this.drawForm(object, scopes, state);
-    this.place(
-      object,
-      boolAt(object.dict, "ImageMask") || numberAt(object.dict, "BitsPerComponent") === 1,
-      state,
-    );
-  }
-
-  private place(stream: PDFStream | undefined, isBilevel: boolean, { matrix, clip }: State): void {
-    const box = intersect(transformBox(UNIT_SQUARE, matrix), clip);
-    if (!isEmpty(box)) this.survey.images.push({ stream, matrix, box, isBilevel });
-  }
-
-  private clip(path: Operation | string, state: State): void {
-    const isUpright = state.matrix[1] === 0 && state.matrix[2] === 0;
-    this.survey.isOnlyImages &&= typeof path !== "string" && isUpright;
-    if (typeof path === "string") return;
-    const [x = 0, y = 0, width = 0, height = 0] = numbersOf(path);
-    state.clip = intersect(state.clip, transformBox([x, y, x + width, y + height], state.matrix));
-  }
-
-  private showText(stringBytes: number, { font, textMode }: State): void {
-    const { survey } = this;
-    const characters = stringBytes / bytesPerCharacter(font);
-    survey.characters += characters;
-    if (textMode === INVISIBLE_TEXT) survey.invisibleCharacters += characters;
-    else if (characters > 0) {
-      survey.isOnlyImages = false;
-      survey.needsSystemFont ||= dependsOnSystemFont(font);
+    const { dict } = object;
+    if (nameAt(dict, "Subtype") === "Image") {
+      return place(
+        survey,
+        unitImage(object, boolAt(dict, "ImageMask") || numberAt(dict, "BitsPerComponent") === 1),
+        state,
+      );
     }
+    const inner = await this.surveyForm(object, scopes, state);
+    survey.characters += inner.characters;
+    survey.invisibleCharacters += inner.invisibleCharacters;
+    survey.needsSystemFont ||= inner.needsSystemFont;
+    survey.isOnlyImages &&= inner.isOnlyImages && !dict.has(key("OC"));
+    const matrix = multiply(toMatrix(numbersAt(dict, "Matrix")), state.matrix);
+    for (const image of inner.images) place(survey, image, { ...state, matrix });
+  }
+
+  private async surveyForm(
+    form: PDFStream,
+    scopes: Scopes,
+    { font, textMode }: State,
+  ): Promise<Survey> {
+    const own = dictAt(form.dict, "Resources");
+    const inherited = [dependsOnSystemFont(font), textMode, own ?? scopes[0]];
+    const known = formSurveys.get(form);
+    // Lines and fills look the same whatever the form inherits.
+    const isPlain = known?.survey.images.length === 0 && known.survey.characters === 0;
+    if (known && (isPlain || known.inherited.every((value, index) => value === inherited[index])))
+      return known.survey;
+    if (this.openForms.has(form) || ++this.formCount > MAX_FORMS)
+      return { ...blankSurvey(), isOnlyImages: false };
+
+    this.openForms.add(form);
+    const state = {
+      matrix: IDENTITY,
+      clip: boxAt(form.dict, "BBox") ?? EVERYWHERE,
+      font,
+      textMode,
+    };
+    const survey = await this.follow([form], own ? [own, ...scopes] : scopes, state);
+    this.openForms.delete(form);
+    formSurveys.set(form, { inherited, survey });
+    return survey;
   }
 }
 
-function resource(
-  scopes: (PDFDict | undefined)[],
-  category: string,
-  name: string | undefined,
-): PDFObject | undefined {
-  if (name === undefined) return undefined;
-  return scopes.map((scope) => valueAt(dictAt(scope, category), name)).find(Boolean);
+function unitImage(
+  stream: PDFStream | undefined,
+  isBilevel: boolean,
+  inlineBytes = 0,
+): PlacedImage {
+  return { stream, inlineBytes, isBilevel, matrix: IDENTITY, box: UNIT_SQUARE };
 }
 
-/** A graphics state with no transparency, blending or transfer function. */
-function isNeutral(state: PDFDict | undefined): boolean {
-  const isDefault = (name: string, ...defaults: string[]): boolean =>
-    !valueAt(state, name) || defaults.includes(nameAt(state, name) ?? "");
-  const hasNoTransfer = isDefault("TR", "Identity") && isDefault("TR2", "Identity", "Default");
-  return (
-    (numberAt(state, "ca") ?? 1) === 1 &&
-    isDefault("SMask", "None") &&
-    isDefault("BM", "Normal") &&
-    hasNoTransfer
-  );
+function place(survey: Survey, image: PlacedImage, { matrix, clip }: State): void {
+  const box = intersect(transformBox(image.box, matrix), clip);
+  if (isEmpty(box) || survey.images.length >= MAX_IMAGES) return;
+  survey.images.push({ ...image, matrix: multiply(image.matrix, matrix), box });
+}
+
+function clip(survey: Survey, path: Operation | string, state: State): void {
+  const isUpright = state.matrix[1] === 0 && state.matrix[2] === 0;
+  survey.isOnlyImages &&= typeof path !== "string" && isUpright;
+  if (typeof path === "string") return;
+  const [x = 0, y = 0, width = 0, height = 0] = numbersOf(path);
+  state.clip = intersect(state.clip, transformBox([x, y, x + width, y + height], state.matrix));
+}
+
+function showText(survey: Survey, stringBytes: number, { font, textMode }: State): void {
+  const characters = stringBytes / bytesPerCharacter(font);
+  survey.characters += characters;
+  if (textMode === INVISIBLE_TEXT) survey.invisibleCharacters += characters;
+  else if (characters > 0) {
+    survey.isOnlyImages = false;
+    survey.needsSystemFont ||= dependsOnSystemFont(font);
+  }
 }

@@ -52,7 +52,8 @@ class Writer {
     const { pdf, output } = this;
     const { streams, others } = await this.numberObjects();
     const total = streams.reduce((sum, stream) => sum + stream.getContentsSize(), 1);
-    const version = pdf.version < OBJECT_STREAMS_VERSION ? OBJECT_STREAMS_VERSION : pdf.version;
+    const version =
+      !pdf.isClassic && pdf.version < OBJECT_STREAMS_VERSION ? OBJECT_STREAMS_VERSION : pdf.version;
     output.text(`%PDF-${version}\n%\xe2\xe3\xcf\xd3\n`);
     for (const stream of streams) {
       await this.writeStream(stream, this.refOf(stream));
@@ -61,13 +62,18 @@ class Writer {
     }
 
     // Adobe Reader cannot open an encrypted file whose catalog is in an object stream.
-    const loose = pdf.security && valueAt(pdf.trailer, "Root");
-    if (loose)
-      this.writeObject(this.refOf(loose), serialize(loose, this.encrypting(this.refOf(loose))));
-    await this.pack(others.filter((object) => object !== loose));
+    const catalog = pdf.security && valueAt(pdf.trailer, "Root");
+    for (const object of others.filter((other) => pdf.isClassic || other === catalog)) {
+      const ref = this.refOf(object);
+      this.writeObject(ref, serialize(object, this.encrypting(ref)));
+      if (pdf.pacer.isDue) await pdf.pacer.rest();
+    }
+    if (!pdf.isClassic) await this.pack(others.filter((other) => other !== catalog));
 
     const entries = this.trailerEntries();
-    await output.finish(this.nextNumber(), entries);
+    await (pdf.isClassic
+      ? output.finishWithTable(entries)
+      : output.finishWithStream(this.nextNumber(), entries));
     return output.size;
   }
 

@@ -24,9 +24,10 @@ import {
   type AppearancePainter,
   createAppearancePainter,
 } from "./appearances/painter";
+import { addPrintLayer } from "./printLayer";
 import type { Workbench } from "./workbench";
 
-const [HIDDEN, NO_ROTATE, NO_VIEW] = [1 << 1, 1 << 4, 1 << 5];
+const [HIDDEN, PRINT, NO_ROTATE, NO_VIEW] = [1 << 1, 1 << 2, 1 << 4, 1 << 5];
 /** A picture of one of these would lose what it holds, or pass for a redaction that was never made. */
 const MORE_THAN_A_LOOK = [
   "FileAttachment",
@@ -38,7 +39,7 @@ const MORE_THAN_A_LOOK = [
   "Redact",
 ];
 
-/** A plan: the page is not changed until the overlay is applied, or rendered with it. */
+/** A plan: the page looks the same until the overlay is drawn over it, or rendered with it. */
 export interface Overlay {
   /** None when nothing shows. */
   form: PDFRef | undefined;
@@ -48,11 +49,19 @@ export interface Overlay {
   live: PDFDict[];
 }
 
+interface Baking {
+  isWanted(annotation: PDFDict): boolean;
+  /** Bakes what prints but does not show into a layer that does the same. A picture cannot. */
+  keepsPrintOnly: boolean;
+}
+
 export async function planOverlays(
   { pdf, ports }: Workbench,
   pages: Page[],
-  isWanted: (annotation: PDFDict) => boolean,
+  baking: Baking,
 ): Promise<Map<Page, Overlay>> {
+  let layer: PDFRef | undefined;
+  const printLayer = baking.keepsPrintOnly ? () => (layer ??= addPrintLayer(pdf)) : undefined;
   const painter = createAppearancePainter({
     context: pdf.context,
     acroForm: acroFormOf(pdf),
@@ -61,7 +70,8 @@ export async function planOverlays(
     readStream: (stream) => collect(decodedChunks(stream), pdf.pacer),
   });
   const overlays = new Map<Page, Overlay>();
-  for (const page of pages) overlays.set(page, await planOverlay(pdf, page, painter, isWanted));
+  for (const page of pages)
+    overlays.set(page, await planOverlay(pdf, page, { painter, printLayer, ...baking }));
   await painter.finish();
   return overlays;
 }
@@ -69,8 +79,11 @@ export async function planOverlays(
 async function planOverlay(
   pdf: PdfDocument,
   page: Page,
-  painter: AppearancePainter,
-  isWanted: (annotation: PDFDict) => boolean,
+  {
+    painter,
+    printLayer,
+    isWanted,
+  }: Baking & { painter: AppearancePainter; printLayer?: () => PDFRef },
 ): Promise<Overlay> {
   const { context } = pdf;
   const overlay: Overlay = { form: undefined, baked: [], live: [] };
@@ -79,7 +92,10 @@ async function planOverlay(
   for (const annotation of annotationsOf(pdf, page)) {
     if (pdf.pacer.isDue) await pdf.pacer.rest();
     if (!isWanted(annotation)) continue;
-    const appearance = await appearanceOf(annotation, painter);
+    const flags = numberAt(annotation, "F") ?? 0;
+    const isPrintOnly = (flags & (HIDDEN | PRINT | NO_VIEW)) === (PRINT | NO_VIEW) && printLayer;
+    const isHidden = !isPrintOnly && (flags & (HIDDEN | NO_VIEW)) !== 0;
+    const appearance = await appearanceOf(annotation, isHidden, painter);
     (appearance.kind === "undrawable" ? overlay.live : overlay.baked).push(annotation);
     if (!("form" in appearance)) continue;
     const { dict } = context.lookup(appearance.form, PDFStream);
@@ -92,7 +108,7 @@ async function planOverlay(
     const name = key(`A${lines.length}`);
     forms.set(name, appearance.form);
     const drawing = `q ${concatenate(matrix)} ${name} Do Q`;
-    const layer = annotation.get(key("OC"));
+    const layer = isPrintOnly ? printLayer() : annotation.get(key("OC"));
     if (layer) layers.set(name, layer);
     lines.push(layer ? `/OC ${name} BDC ${drawing} EMC` : drawing);
   }
@@ -106,9 +122,13 @@ async function planOverlay(
   return { ...overlay, form: context.register(form) };
 }
 
-async function appearanceOf(annotation: PDFDict, painter: AppearancePainter): Promise<Appearance> {
+async function appearanceOf(
+  annotation: PDFDict,
+  isHidden: boolean,
+  painter: AppearancePainter,
+): Promise<Appearance> {
   if (MORE_THAN_A_LOOK.includes(nameAt(annotation, "Subtype") ?? "")) return { kind: "undrawable" };
-  if ((numberAt(annotation, "F") ?? 0) & (HIDDEN | NO_VIEW)) return { kind: "blank" };
+  if (isHidden) return { kind: "blank" };
   try {
     return await painter.appearanceOf(annotation);
   } catch (error) {

@@ -53,8 +53,8 @@ export async function compressRawStreams({ pdf, scratch, report }: Workbench): P
 
 function recodingOf(pdf: PdfDocument, stream: PDFStream): Recoding | undefined {
   const isExternal = stream.dict.has(key("F"));
-  // An encrypted file may leave its metadata in clear for indexers, which deflating would undo.
-  const isClearText = pdf.security && nameAt(stream.dict, "Type") === "Metadata";
+  // Encrypted and archival files may keep their metadata readable, which deflating would undo.
+  const isClearText = (pdf.security ?? pdf.isClassic) && nameAt(stream.dict, "Type") === "Metadata";
   if (isExternal || isClearText || stream.getContentsSize() < WORTH_DEFLATING_BYTES)
     return undefined;
 

@@ -1,9 +1,10 @@
 /** Adds a form to a page's content, above all that is there. */
 import { PDFArray, type PDFRef } from "@cantoo/pdf-lib";
 import { layered, pageAsForm, resourcesOf } from "@/engine/pdf/artwork";
-import { contentStreams, operations, readContent } from "@/engine/pdf/content";
+import { contentStreams, numbersOf, operations, readContent } from "@/engine/pdf/content";
 import type { Page, PdfDocument } from "@/engine/pdf/document";
 import { key } from "@/engine/pdf/objects";
+import { NUMBER_COUNTS } from "@/engine/pdf/operators";
 import type { Pacer } from "@/engine/pdf/pacer";
 
 /** Text objects and marked content. */
@@ -40,12 +41,16 @@ async function countOpenSaves(content: string, pacer: Pacer): Promise<number | u
   // An open string or image would swallow this last operator.
   const text = `${content} n`;
   let [saves, blocks, reachesEnd] = [0, 0, false];
-  for (const { operator, isSound, start } of operations(text)) {
+  for (const operation of operations(text)) {
+    const { operator, isSound, start } = operation;
     if (operator === "q") saves++;
     else if (operator === "Q") saves--;
     else if (OPENS.has(operator)) blocks++;
     else if (CLOSES.has(operator)) blocks--;
-    if (!isSound || saves < 0) return undefined;
+    const lacksOperands =
+      numbersOf(operation).length < (NUMBER_COUNTS.get(operator) ?? 0) ||
+      (operator === "Tf" && !operation.name);
+    if (!isSound || lacksOperands || saves < 0) return undefined;
     reachesEnd = start === text.length - 1;
     if (pacer.isDue) await pacer.rest();
   }

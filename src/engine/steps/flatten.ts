@@ -1,12 +1,11 @@
 /** Makes field values, and markups if asked, part of the page. Text stays text, and links stay. */
-import type { PDFDict } from "@cantoo/pdf-lib";
 import { kindOf } from "@/engine/pdf/annotations";
-import { allFields } from "@/engine/pdf/fields";
+import { allFields, type Field } from "@/engine/pdf/fields";
 import { removeEntries } from "@/engine/pdf/objects";
-import { planOverlays } from "./bakeAppearances";
-import { drawOverPage } from "./drawOverPage";
-import { holdsComment, removeAnnotations, removeXfa } from "./removeAnnotations";
-import type { Step, Workbench } from "./workbench";
+import { bakeIntoPages } from "./bakeIntoPages";
+import { holdsComment, removeAnnotations } from "./removeAnnotations";
+import { removeXfa } from "./removeXfa";
+import type { Step } from "./workbench";
 
 export function flatten({ includeAnnotations }: { includeAnnotations: boolean }): Step {
   return async (bench) => {
@@ -17,7 +16,7 @@ export function flatten({ includeAnnotations }: { includeAnnotations: boolean })
     });
     const fields = await allFields(pdf);
     const staying = new Set(live);
-    const staysLive = ({ widgets }: { widgets: PDFDict[] }): boolean =>
+    const staysLive = ({ widgets }: Field): boolean =>
       widgets.some((widget) => staying.has(widget));
     await removeAnnotations(bench, baked, (field) => !staysLive(field));
     removeXfa(bench);
@@ -27,21 +26,6 @@ export function flatten({ includeAnnotations }: { includeAnnotations: boolean })
     if (baked.some((annotation) => kindOf(annotation) === "markup"))
       limitations.add("markupsFlattened");
     if (baked.some(holdsComment)) limitations.add("commentsLost");
-    if (live.length > 0) limitations.add("someStayLive");
+    for (const annotation of live) bench.leftLive.add(annotation);
   };
-}
-
-/** The annotations themselves are left for the caller to remove. */
-export async function bakeIntoPages(
-  bench: Workbench,
-  isWanted: (annotation: PDFDict) => boolean,
-): Promise<{ baked: PDFDict[]; live: PDFDict[] }> {
-  const { pdf } = bench;
-  const overlays = await planOverlays(bench, pdf.pages, isWanted);
-  for (const [page, { form }] of overlays) {
-    if (form) await drawOverPage(pdf, page, form);
-    bench.report((page.index + 1) / pdf.pages.length);
-  }
-  const all = [...overlays.values()];
-  return { baked: all.flatMap(({ baked }) => baked), live: all.flatMap(({ live }) => live) };
 }

@@ -12,6 +12,7 @@ import {
   arrayAt,
   asName,
   dictAt,
+  itemsAt,
   key,
   nameAt,
   removeEntries,
@@ -21,8 +22,19 @@ import {
 import { PrepError } from "@/types/errors";
 import type { Workbench } from "./workbench";
 
-/** ColorSpace is spared: images and defaults use it without any content naming it. */
-const CATEGORIES = ["XObject", "Font", "Pattern", "Shading", "ExtGState", "Properties"];
+const CATEGORIES = [
+  "XObject",
+  "Font",
+  "Pattern",
+  "Shading",
+  "ExtGState",
+  "Properties",
+  "ColorSpace",
+];
+/** These take effect without being named. */
+const DEFAULT_SPACES = ["DefaultGray", "DefaultRGB", "DefaultCMYK"];
+/** A direct dictionary with more entries is not copied into each page that shares it. */
+const SMALL_CATEGORY = 16;
 /** A page that has lost one of these shows without its pictures or its words. */
 const VITAL = ["XObject", "Font"];
 
@@ -71,8 +83,8 @@ class Pruner {
     }
     const parts = arrayAt(page.dict, "Contents")?.asArray() ?? [page.dict.get(key("Contents"))];
     const lacksContent = parts.some((part) => {
-      const value = context.lookup(part) ?? PDFNull;
-      return this.pdf.isLost(part) || !(value instanceof PDFStream || value === PDFNull);
+      const value = context.lookup(part);
+      return this.pdf.isLost(part) || !(!value || value === PDFNull || value instanceof PDFStream);
     });
     return (await this.prune(page.dict, contentStreams(page.dict), lent)).isDamaged || lacksContent;
   }
@@ -121,6 +133,7 @@ class Pruner {
         : [];
     });
 
+    for (const name of DEFAULT_SPACES) names.add(name);
     for (const name of names) {
       usage.borrowed.add(name);
       for (const { category, all, known, kept } of categories) {
@@ -139,6 +152,10 @@ class Pruner {
 
     const oversupplied = categories.filter(({ known, kept }) => kept.size < known.size);
     if (!resources || !isWhole || oversupplied.length === 0) return usage;
+    for (const { category, all, known } of categories) {
+      if (known.size > SMALL_CATEGORY && resources.get(key(category)) === all)
+        resources.set(key(category), context.register(all));
+    }
     const pruned = resources.clone();
     removeEntries(pruned, "ProcSet");
     for (const { category, kept } of oversupplied) {
@@ -153,15 +170,21 @@ class Pruner {
   private async nestedUsage(object: PDFObject | undefined): Promise<Usage | undefined> {
     const dict = dictOf(object);
     const subtype = nameAt(dict, "Subtype");
-    if (!dict || subtype === "Image") return undefined;
+    if (!dict) return undefined;
+    if (subtype === "Image" || dict.has(key("ShadingType"))) {
+      // Against the standard, some writers let these name a colour space of the page's.
+      return {
+        borrowed: new Set(itemsAt(dict, "ColorSpace").flatMap((item) => asName(item) ?? [])),
+        isDamaged: false,
+      };
+    }
     if (subtype === "Type3" && !this.usages.has(dict)) {
       return this.usageOf(
         dict,
         valuesOf(dictAt(dict, "CharProcs")).filter((glyph) => glyph instanceof PDFStream),
       );
     }
-    const isDrawn = object instanceof PDFStream && !dict.has(key("ShadingType"));
-    const form = isDrawn ? object : streamAt(dictAt(dict, "SMask"), "G");
+    const form = object instanceof PDFStream ? object : streamAt(dictAt(dict, "SMask"), "G");
     return form ? this.usageOf(form.dict, [form]) : this.usages.get(dict);
   }
 

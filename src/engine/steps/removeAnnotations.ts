@@ -1,8 +1,11 @@
 /** Takes annotations and fields out of the document, with all that hangs on them. */
 import type { PDFDict } from "@cantoo/pdf-lib";
 import { allAnnotations, annotationsOf, kindOf } from "@/engine/pdf/annotations";
-import { acroFormOf, allFields, type Field } from "@/engine/pdf/fields";
-import { dictAt, nameAt, removeEntries, textAt } from "@/engine/pdf/objects";
+import type { PdfDocument } from "@/engine/pdf/document";
+import { allFields, type Field } from "@/engine/pdf/fields";
+import { walk } from "@/engine/pdf/graph";
+import { asDict, dictAt, key, nameAt, removeEntries, streamAt, textAt } from "@/engine/pdf/objects";
+import { removeXfa } from "./removeXfa";
 import type { Workbench } from "./workbench";
 
 /** A field goes with its last widget, and so does any for which `alsoGoes` holds. */
@@ -40,6 +43,7 @@ export async function removeAnnotations(
     if (popup) discarded.add(popup);
     if (pacer.isDue) await pacer.rest();
   }
+  await removeTheirTags(pdf);
   for (const page of pdf.pages) {
     const [remaining] = annotationsOf(pdf, page);
     if (!remaining) removeEntries(page.dict, "Annots");
@@ -47,13 +51,21 @@ export async function removeAnnotations(
   }
 }
 
-/** A static XFA form holds a second copy of the values, properties, scripts and signatures. */
-export function removeXfa({ pdf, limitations }: Workbench): void {
-  if (removeEntries(acroFormOf(pdf), "XFA")) limitations.add("xfaRemoved");
+/** A tag that points at an annotation is invalid without it (ISO 32000-2, 14.7.5.3). */
+async function removeTheirTags(pdf: PdfDocument): Promise<void> {
+  await walk(pdf, [dictAt(pdf.catalog, "StructTreeRoot")?.get(key("K"))], {
+    enter({ object, via }) {
+      const target = dictAt(asDict(object), "Obj");
+      if (target && pdf.discarded.has(target)) pdf.discarded.add(object);
+      return via === "" || via === "K";
+    },
+  });
 }
 
 /** Words that open from a markup. Free text shows its own, so they survive as page content. */
 export function holdsComment(annotation: PDFDict): boolean {
   const isHidden = kindOf(annotation) === "markup" && nameAt(annotation, "Subtype") !== "FreeText";
-  return isHidden && !!textAt(annotation, "Contents")?.trim();
+  const richText = textAt(annotation, "RC")?.replace(/<[^>]*>/g, "");
+  const hasWords = [textAt(annotation, "Contents"), richText].some((text) => text?.trim());
+  return isHidden && (hasWords || !!streamAt(annotation, "RC"));
 }

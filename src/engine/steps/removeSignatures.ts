@@ -8,7 +8,9 @@ import {
   isSignatureField,
   signatureOf,
 } from "@/engine/pdf/fields";
+import { walk } from "@/engine/pdf/graph";
 import {
+  asDict,
   asText,
   dictAt,
   dictsAt,
@@ -20,8 +22,9 @@ import {
   removeEntries,
   valueAt,
 } from "@/engine/pdf/objects";
-import { bakeIntoPages } from "./flatten";
-import { removeAnnotations, removeXfa } from "./removeAnnotations";
+import { bakeIntoPages } from "./bakeIntoPages";
+import { removeAnnotations } from "./removeAnnotations";
+import { removeXfa } from "./removeXfa";
 import type { Workbench } from "./workbench";
 
 const READ_ONLY = 1;
@@ -43,6 +46,13 @@ export async function removeSignatureFields(bench: Workbench): Promise<void> {
   for (const lock of signatureFields.flatMap(locksOf)) unlock(fields, lock);
   removeEntries(acroFormOf(bench.pdf), "SigFlags");
   await removeWithTraces(bench, signatureFields);
+  // A field of a deleted page is in no list, but a tag or an action may still name it.
+  await walk(bench.pdf, [bench.pdf.catalog], {
+    enter({ object }) {
+      if (nameAt(asDict(object), "FT") === "Sig") bench.pdf.discarded.add(object);
+      return true;
+    },
+  });
   removeXfa(bench);
 }
 
@@ -77,10 +87,11 @@ function locksOf(field: Field): PDFDict[] {
 }
 
 function unlock(fields: Field[], lock: PDFDict): void {
-  const named = new Set(itemsAt(lock, "Fields").map(asText));
+  const named = itemsAt(lock, "Fields").map((name) => `${asText(name)}.`);
   const action = nameAt(lock, "Action");
   for (const field of fields) {
-    if (action !== "All" && named.has(fullName(field)) !== (action === "Include")) continue;
+    const isNamed = named.some((name) => `${fullName(field)}.`.startsWith(name));
+    if (action !== "All" && isNamed !== (action === "Include")) continue;
     const flags = numberAt(holderOf(field.dict, "Ff"), "Ff") ?? 0;
     if (flags & READ_ONLY) field.dict.set(key("Ff"), lock.context.obj(flags & ~READ_ONLY));
   }

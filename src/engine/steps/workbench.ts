@@ -1,4 +1,5 @@
 /** What a step works on. */
+import type { PDFDict } from "@cantoo/pdf-lib";
 import type { Page, PdfDocument } from "@/engine/pdf/document";
 import { Pacer } from "@/engine/pdf/pacer";
 import { readDocument } from "@/engine/pdf/reader";
@@ -14,6 +15,8 @@ export interface Workbench {
   scratch: Scratch;
   /** What the steps really did, for Result to say. */
   limitations: Set<Limitation>;
+  /** Annotations that could not be baked. A later step may yet remove them. */
+  leftLive: Set<PDFDict>;
   /** Found by `pruneResources`. */
   damagedPages: Page[];
   pictures: { pageCount: number; samplePage: number | null };
@@ -50,8 +53,15 @@ export async function openWorkbench(
     ports,
     scratch,
     limitations: new Set(),
+    leftLive: new Set(),
     damagedPages: [],
     pictures: { pageCount: 0, samplePage: null },
     report() {},
   };
+}
+
+/** What Result must say of the steps so far. */
+export function limitationsOf({ pdf, limitations, leftLive }: Workbench): Set<Limitation> {
+  const someStayLive = [...leftLive].some((annotation) => !pdf.discarded.has(annotation));
+  return new Set(someStayLive ? [...limitations, "someStayLive"] : limitations);
 }

@@ -6,8 +6,10 @@ export const errors: Record<ErrorName, string> = {
   Incomplete:
     "This file could not be read as a PDF: its end is missing. Download it again, or ask for a new copy.",
   NoPages: "This file could not be read as a PDF: it has no pages.",
+  PageMissing:
+    "This file could not be read as a PDF: a page is missing from it. Ask for a new copy.",
   PageDamaged:
-    "This file could not be read as a PDF: a page is damaged or missing. Ask for a new copy, or see what Correction Copy can save of it.",
+    "This file could not be read as a PDF: a page is damaged. Ask for a new copy, or see what Correction Copy can save of it.",
   PasswordRequired: "This PDF needs its password to open.",
   PasswordIncorrect: "Password incorrect",
   CertificateProtected:
@@ -17,7 +19,7 @@ export const errors: Record<ErrorName, string> = {
   FileTooLarge: "This file is over the 300 MB limit. Split it into smaller files first.",
   TooManyPages: "This PDF is over the limit of 10,000 pages. Split it into smaller files first.",
   TooManyObjects:
-    "This PDF is over the limit of 250,000 internal objects. Split it, or print it to a new PDF first.",
+    "This PDF is over the limit of 205,000 internal objects. Split it, or print it to a new PDF first.",
   NestedTooDeep: "This PDF is over the limit of 256 nested levels. Print it to a new PDF first.",
   StreamTooLarge:
     "A part of this PDF unpacks to more than the 256 MB limit. Print it to a new PDF first.",

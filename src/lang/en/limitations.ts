@@ -13,6 +13,7 @@ export const limitations: Record<Limitation, string> = {
   fieldsFlattened: "Form fields are now part of the page and cannot be filled in",
   markupsFlattened: "Markups are now part of the page and cannot be edited",
   commentsLost: "Comments inside notes and markups are lost",
+  layersLost: "Layers can no longer be switched, and what was switched off is gone",
   xfaRemoved: "The form’s hidden XFA copy was removed",
   attachmentsRemoved: "Attached files were removed",
   scriptsRemoved: "Scripts and launch actions were removed",

@@ -5,8 +5,10 @@ export const errors: Messages["errors"] = {
   Incomplete:
     "Ce fichier n’a pas pu être lu comme un PDF\u00a0: sa fin est manquante. Téléchargez-le à nouveau ou demandez un autre exemplaire.",
   NoPages: "Ce fichier n’a pas pu être lu comme un PDF\u00a0: il n’a aucune page.",
+  PageMissing:
+    "Ce fichier n’a pas pu être lu comme un PDF\u00a0: il lui manque une page. Demandez un autre exemplaire.",
   PageDamaged:
-    "Ce fichier n’a pas pu être lu comme un PDF\u00a0: une page est endommagée ou manquante. Demandez un autre exemplaire, ou voyez ce que «\u00a0Copie à corriger\u00a0» peut en sauver.",
+    "Ce fichier n’a pas pu être lu comme un PDF\u00a0: une page est endommagée. Demandez un autre exemplaire, ou voyez ce que «\u00a0Copie à corriger\u00a0» peut en sauver.",
   PasswordRequired: "Ce PDF demande son mot de passe pour s’ouvrir.",
   PasswordIncorrect: "Mot de passe incorrect",
   CertificateProtected:
@@ -18,7 +20,7 @@ export const errors: Messages["errors"] = {
   TooManyPages:
     "Ce PDF dépasse la limite de 10\u00a0000 pages. Scindez-le d’abord en fichiers plus petits.",
   TooManyObjects:
-    "Ce PDF dépasse la limite de 250\u00a0000 objets internes. Scindez-le ou imprimez-le d’abord dans un nouveau PDF.",
+    "Ce PDF dépasse la limite de 205\u00a0000 objets internes. Scindez-le ou imprimez-le d’abord dans un nouveau PDF.",
   NestedTooDeep:
     "Ce PDF dépasse la limite de 256 niveaux d’imbrication. Imprimez-le d’abord dans un nouveau PDF.",
   StreamTooLarge:

@@ -14,6 +14,7 @@ export const limitations: Messages["limitations"] = {
   fieldsFlattened: "Les champs font partie de la page et ne peuvent plus être remplis",
   markupsFlattened: "Les annotations font partie de la page et ne peuvent plus être modifiées",
   commentsLost: "Les commentaires des notes et des annotations sont perdus",
+  layersLost: "Les calques ne se commutent plus, et ce qui était masqué a disparu",
   xfaRemoved: "La copie XFA cachée du formulaire a été retirée",
   attachmentsRemoved: "Les pièces jointes ont été retirées",
   scriptsRemoved: "Les scripts et les actions de lancement ont été retirés",

@@ -1,6 +1,6 @@
 /** Finds what an annotation looks like, and draws it where the file does not say (ISO 32000-2, 12.5.5). */
 import type { PDFDict } from "@cantoo/pdf-lib";
-import { nameAt } from "@/engine/pdf/objects";
+import { kindOf } from "@/engine/pdf/annotations";
 import { widgetAppearance } from "./fields/widget";
 import { markupAppearance } from "./markups/markup";
 import type { Appearance, Studio } from "./studio";
@@ -23,7 +23,7 @@ export function createAppearancePainter(materials: Materials): AppearancePainter
   return {
     async appearanceOf(annotation) {
       await pacer.rest();
-      const isWidget = nameAt(annotation, "Subtype") === "Widget";
+      const isWidget = kindOf(annotation) === "widget";
       return (isWidget ? widgetAppearance : markupAppearance)(annotation, studio);
     },
     finish: () => studio.typefaces.finish(),

@@ -1,6 +1,6 @@
 /** Every place where a PDF keeps what is not on its pages. Options lists these; the step clears them. */
 import { PDFDict, type PDFObject, PDFStream } from "@cantoo/pdf-lib";
-import { allAnnotations, kindOf } from "@/engine/pdf/annotations";
+import { kindOf } from "@/engine/pdf/annotations";
 import type { PdfDocument } from "@/engine/pdf/document";
 import { dictOf, walk } from "@/engine/pdf/graph";
 import {
@@ -30,8 +30,14 @@ export interface HidingPlaces {
   streams: FoundStream[];
 }
 
-/** Illustrator's copy of the artwork, pdfTeX's source paths, Preview's copy of each markup. */
-const EDITOR_KEYS = /^(PieceInfo|SpiderInfo|CreatorInfo|PTEX\..+|AAPL:.+)$/;
+/** Illustrator's copy of the artwork, print job tickets, source paths, Preview's copy of a markup. */
+const EDITOR_KEYS = /^(PieceInfo|SpiderInfo|CreatorInfo|JT|OPI|PTEX\..+|AAPL:.+)$/;
+const MAKER_KEYS = ["Author", "Creator", "Producer"];
+const OTHER_PROPERTY_KEYS = ["Title", "Subject", "Keywords", "CreationDate", "ModDate"];
+/** The keys of these are names that a writer chose, and may be anything. */
+const NAME_LISTS = ["Font", "XObject", "ExtGState", "ColorSpace", "CharProcs", "Dests"];
+/** Office programs describe a picture by the path that it was inserted from. */
+const FILE_PATH = /\b[a-z]:\\|^\\\\|\bfile:\/|(^|[\s:])\/?(Users|home)[/:]\S/i;
 
 export async function findHidingPlaces(pdf: PdfDocument): Promise<HidingPlaces> {
   const findings: Finding[] = [];
@@ -50,36 +56,40 @@ export async function findHidingPlaces(pdf: PdfDocument): Promise<HidingPlaces> 
         });
       }
       const dict = dictOf(object);
-      if (dict && isScript(dict)) findings.push({ kind: "scripts", dict });
-      for (const name of dict?.keys() ?? []) {
+      if (!dict) return true;
+      if (isScript(dict)) findings.push({ kind: "scripts", dict });
+      for (const name of dict.keys()) {
         const entry = asName(name) ?? "";
-        const kind = dict && kindOfEntry(dict, entry);
+        const kind = kindOfEntry(dict, entry, via);
         if (kind) note(kind, dict, entry);
       }
+      // Merged documents, placed artwork, articles and layers each bring properties of their own.
+      if (MAKER_KEYS.some((name) => textAt(dict, name) !== undefined))
+        note("editorData", dict, ...MAKER_KEYS, ...OTHER_PROPERTY_KEYS);
+      // Annotations are found by their shape: one that is on no page may still be named by a reply.
+      if (via !== "Annots" && !(dict.has(key("Rect")) && nameAt(dict, "Subtype"))) return true;
+      if (nameAt(dict, "Subtype") === "FileAttachment")
+        findings.push({ kind: "attachments", dict });
+      // In a widget, T is the field's name.
+      if (kindOf(dict) !== "widget") note("markupAuthors", dict, "T");
+      note("traces", dict, "M", "ModDate", "CreationDate");
+      // A review state reads "Accepted set by" and a name.
+      if (dict.has(key("StateModel"))) note("traces", dict, "Contents", "RC");
       return true;
     },
   });
 
   const names = dictAt(pdf.catalog, "Names");
-  note("traces", names, "JavaScript", "EmbeddedFiles");
-  note("traces", pdf.catalog, "Metadata", "Info");
+  note("traces", names, "JavaScript", "EmbeddedFiles", "Templates", "URLS", "IDS");
+  note("traces", pdf.catalog, "Metadata");
   if (nameAt(pdf.catalog, "PageMode") === "UseAttachments") note("traces", pdf.catalog, "PageMode");
   for (const thread of dictsAt(pdf.catalog, "Threads")) note("editorData", thread, "I");
-  note("traces", dictAt(dictAt(pdf.catalog, "OCProperties"), "D"), "Creator");
   for (const { dict } of pdf.pages) note("thumbnails", dict, "Thumb");
-  for (const annotation of await allAnnotations(pdf)) {
-    if (nameAt(annotation, "Subtype") === "FileAttachment")
-      findings.push({ kind: "attachments", dict: annotation });
-    // In a widget, T is the field's name.
-    if (kindOf(annotation) !== "widget") note("markupAuthors", annotation, "T");
-    note("traces", annotation, "M", "CreationDate");
-    if (pdf.pacer.isDue) await pdf.pacer.rest();
-  }
   return { findings, streams };
 }
 
 /** A font, a glyph or a radio button's state may bear any name, so the value is checked too. */
-function kindOfEntry(dict: PDFDict, entry: string): Finding["kind"] | undefined {
+function kindOfEntry(dict: PDFDict, entry: string, via: string): Finding["kind"] | undefined {
   switch (entry) {
     case "Metadata": {
       const xmp = streamAt(dict, entry)?.dict;
@@ -94,10 +104,16 @@ function kindOfEntry(dict: PDFDict, entry: string): Finding["kind"] | undefined 
       const actions = valuesOf(dictAt(dict, entry));
       return actions.length > 0 && actions.every(isScript) ? "scripts" : undefined;
     }
+    case "Info":
+      return dictAt(dict, entry) && !NAME_LISTS.includes(via) ? "editorData" : undefined;
+    case "Alt":
+      return FILE_PATH.test(textAt(dict, entry) ?? "") ? "editorData" : undefined;
+    case "User":
+      return via === "Usage" ? "editorData" : undefined;
     case "LastModified":
       return "traces";
     default:
-      return EDITOR_KEYS.test(entry) ? "editorData" : undefined;
+      return EDITOR_KEYS.test(entry) && !NAME_LISTS.includes(via) ? "editorData" : undefined;
   }
 }
 
@@ -107,7 +123,8 @@ function isEmbeddedFile(dict: PDFDict): boolean {
 }
 
 function isScript(action: PDFObject | undefined): boolean {
-  if (!(action instanceof PDFDict)) return false;
+  // A tag has an S too, which is the name of a style. Its P is its parent.
+  if (!(action instanceof PDFDict) || dictAt(action, "P")) return false;
   const type = nameAt(action, "S");
   if (type === "URI") return /^\s*javascript:/i.test(textAt(action, "URI") ?? "");
   return (

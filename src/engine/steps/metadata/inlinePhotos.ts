@@ -1,10 +1,12 @@
 /** JPEGs written straight into page content (ISO 32000-2, 8.9.7) carry their EXIF with them too. */
 import { PDFDict, type PDFStream, typedArrayFor } from "@cantoo/pdf-lib";
 import { bytesToHex } from "@noble/hashes/utils.js";
-import { type Chunks, textChunks } from "@/engine/pdf/bytes";
+import { type Chunks, collect, textChunks } from "@/engine/pdf/bytes";
 import { operations, readContent } from "@/engine/pdf/content";
 import { deflated } from "@/engine/pdf/filters";
 import { parseOrUndefined } from "@/engine/pdf/indirectObject";
+import { type InlineImage, inlineImageAt } from "@/engine/pdf/inlineImage";
+import { endsWithImage } from "@/engine/pdf/jpeg";
 import { ObjectParser } from "@/engine/pdf/libraryInternals";
 import { key, removeEntries, valueAt } from "@/engine/pdf/objects";
 import type { Pacer } from "@/engine/pdf/pacer";
@@ -21,7 +23,8 @@ export async function cleanInlinePhotos(
   let [cleaned, copiedTo] = ["", 0];
   for (const { operator, start, end } of operations(text)) {
     const image =
-      operator === "BI" && (await cleanInlinePhoto(text.slice(start, end), content, pacer));
+      operator === "BI" &&
+      (await cleanInlinePhoto(text, inlineImageAt(text, start), content, pacer));
     if (pacer.isDue) await pacer.rest();
     if (!image) continue;
     cleaned += text.slice(copiedTo, start) + image;
@@ -31,20 +34,18 @@ export async function cleanInlinePhotos(
 }
 
 async function cleanInlinePhoto(
-  image: string,
+  text: string,
+  { entries, dataStart, end }: InlineImage,
   { dict: { context } }: PDFStream,
   pacer: Pacer,
 ): Promise<string | undefined> {
-  const [opening, entries] = /^BI([^]*?)\bID\s/.exec(image) ?? [];
-  const dict =
-    opening && parseOrUndefined(new ObjectParser(typedArrayFor(`<<${entries}>>`), context));
-  if (!opening || !(dict instanceof PDFDict)) return undefined;
+  const dict = parseOrUndefined(new ObjectParser(typedArrayFor(`<<${entries} >>`), context));
+  if (!(dict instanceof PDFDict)) return undefined;
   const Filter = valueAt(dict, "F") ?? valueAt(dict, "Filter");
-  const jpeg = await cleanImageFile(
-    context.stream(image.slice(opening.length, -"EI".length), { Filter }),
-    pacer,
-  );
-  if (!jpeg) return undefined;
+  const data = await collect(textChunks(text.slice(dataStart, end - "EI".length)), pacer);
+  const jpeg = await cleanImageFile(context.stream(data, { Filter }), pacer);
+  // A JPEG that does not end was not found whole, and rewriting it would cut the page short.
+  if (!jpeg || !endsWithImage(jpeg.at(-1) ?? data)) return undefined;
   removeEntries(dict, "Filter", "L", "Length", "DP", "DecodeParms");
   // Hexadecimal data cannot hold an "EI" that would end the image early.
   dict.set(key("F"), context.obj(["AHx", "DCT"]));

@@ -1,14 +1,13 @@
 /** Clears the document's properties and every hiding place. Earlier revisions go with any rewrite. */
-import { PDFHexString, PDFString } from "@cantoo/pdf-lib";
-import type { PdfDocument } from "@/engine/pdf/document";
-import { dictAt, itemsAt, key, numberAt, removeEntries } from "@/engine/pdf/objects";
+import { PDFString } from "@cantoo/pdf-lib";
+import { key, removeEntries } from "@/engine/pdf/objects";
 import { FileStream } from "@/engine/pdf/streams";
-import { removeAnnotations, removeXfa } from "@/engine/steps/removeAnnotations";
+import { forgetFileId } from "@/engine/steps/forgetFileId";
+import { removeAnnotations } from "@/engine/steps/removeAnnotations";
+import { removeXfa } from "@/engine/steps/removeXfa";
 import type { Workbench } from "@/engine/steps/workbench";
 import { withoutPhotoData } from "./cleanStream";
 import { findHidingPlaces } from "./hidingPlaces";
-
-const FIRST_REVISION_WITHOUT_ID = 5;
 
 export async function stripMetadata(bench: Workbench): Promise<void> {
   const { pdf, scratch, limitations } = bench;
@@ -39,17 +38,4 @@ export async function stripMetadata(bench: Workbench): Promise<void> {
       if (pdf.pacer.isDue) await pdf.pacer.rest();
     }
   });
-}
-
-/** An encrypted file must have an ID, and before AES-256 its first half is part of the key. */
-export async function forgetFileId({ pdf, ports }: Workbench): Promise<void> {
-  const [first] = itemsAt(pdf.trailer, "ID");
-  removeEntries(pdf.trailer, "ID");
-  if (!pdf.security) return;
-  const id = keyNeedsId(pdf) ? first : PDFHexString.fromBytes(ports.randomBytes(16));
-  if (id) pdf.trailer.set(key("ID"), pdf.context.obj([id, id]));
-}
-
-function keyNeedsId({ trailer }: PdfDocument): boolean {
-  return (numberAt(dictAt(trailer, "Encrypt"), "R") ?? 0) < FIRST_REVISION_WITHOUT_ID;
 }

@@ -25,7 +25,7 @@ export async function replacePages(
   const contents = new Map<string, PDFRef>();
   const retired: PDFDict[] = [];
 
-  for (const [{ alike }, { range, layout }] of pictures) {
+  for (const [{ alike, hasLayers }, { range, layout }] of pictures) {
     const image = context.obj({
       Type: "XObject",
       Subtype: "Image",
@@ -39,6 +39,7 @@ export async function replacePages(
     const drawing = `q ${concatenate(layout.matrix)} /Picture Do Q`;
     const content = contents.get(drawing) ?? context.register(context.stream(drawing));
     contents.set(drawing, content);
+    if (hasLayers) limitations.add("layersLost");
 
     for (const [page, { baked, live }] of alike) {
       removeEntries(page.dict, "Group", "StructParents", "Thumb", "PieceInfo");
@@ -48,14 +49,16 @@ export async function replacePages(
         if (kindOf(annotation) === "link") retired.push(annotation);
       for (const annotation of baked) retired.push(annotation);
       if (baked.some(holdsComment)) limitations.add("commentsLost");
-      if (live.length > 0) limitations.add("someStayLive");
+      for (const annotation of live) bench.leftLive.add(annotation);
       bench.pictures.pageCount++;
       if (pdf.pacer.isDue) await pdf.pacer.rest();
     }
   }
 
   await removeAnnotations(bench, retired);
-  if (bench.pictures.pageCount === pdf.pages.length)
+  if (bench.pictures.pageCount === pdf.pages.length) {
     removeEntries(pdf.catalog, "StructTreeRoot", "MarkInfo");
+    if (bench.leftLive.size === 0) removeEntries(pdf.catalog, "OCProperties");
+  }
   for (const loss of PICTURE_LOSSES) limitations.add(loss);
 }

@@ -42,14 +42,14 @@ export async function displayedValue(widget: PDFDict, studio: Studio): Promise<s
   if (inherited(widget, "V") === undefined) {
     return withoutMarkup(await plainTextOf(inherited(widget, "RV"), studio));
   }
-  const [value = ""] = await valuesOf(widget, studio);
+  const [value = ""] = await fieldValues(widget, studio);
   if (hasFlag(widget, "password")) return "*".repeat([...value].length);
   if (!value) return value;
   const choices = await choicesOf(widget, studio);
   return choices.find((choice) => choice.value === value)?.label ?? value;
 }
 
-export function valuesOf(widget: PDFDict, studio: Studio): Promise<string[]> {
+export function fieldValues(widget: PDFDict, studio: Studio): Promise<string[]> {
   return Promise.all(itemsAt(holderOf(widget, "V"), "V").map((item) => plainTextOf(item, studio)));
 }
 

@@ -20,6 +20,12 @@ export function freshnessOf(
   return isFormatted && couldBeFormatted(shown, value) ? "current" : "stale";
 }
 
+/** One is a part of the other, as when a long value is scrolled, or an empty field shows a prompt. */
+export function overlaps(shown: string | undefined, value: string): boolean {
+  const [seen, held] = [squeezed(shown ?? ""), squeezed(value)];
+  return seen.includes(held) || held.includes(seen);
+}
+
 function couldBeFormatted(shown: string, value: string): boolean {
   // Scripts show a prompt or "0.00" in an empty field.
   if (!value.trim()) return digitsOf(shown) === "";

@@ -11,6 +11,7 @@ import { operations } from "@/engine/pdf/content";
 import { parseOrUndefined } from "@/engine/pdf/indirectObject";
 import { ObjectParser } from "@/engine/pdf/libraryInternals";
 import { dictAt, isString, nameAt, streamAt } from "@/engine/pdf/objects";
+import { PAINTS_PATH, SHOWS_TEXT } from "@/engine/pdf/operators";
 import type { Studio } from "@/engine/steps/appearances/studio";
 import { textOfCodes } from "./fontCodes";
 
@@ -25,8 +26,6 @@ export interface Inspection {
   missingFonts: Set<string>;
 }
 
-const SHOWS_TEXT = new Set(["Tj", "TJ", "'", '"']);
-const PAINTS_PATH = new Set(["S", "s", "f", "F", "f*", "B", "B*", "b", "b*"]);
 /** Inline images, shadings and curves, which may be a barcode or the outlines of letters. */
 const PICTORIAL = new Set(["BI", "sh", "c", "v", "y"]);
 /** Writers wrap a field's text in a form or two. More than this is a picture, or a cycle. */

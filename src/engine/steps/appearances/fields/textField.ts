@@ -4,7 +4,7 @@ import { holderOf, numbersAt } from "@/engine/pdf/objects";
 import { type Bounds, inset, rectangle } from "@/engine/steps/appearances/drawing/shapes";
 import { type Appearance, type Studio, UNDRAWABLE } from "@/engine/steps/appearances/studio";
 import { type Flow, layOut, LINE_HEIGHT, USUAL_SIZE } from "@/engine/steps/appearances/text/layout";
-import { type Choice, choicesOf, hasFlag, inheritedNumber, styleOf, valuesOf } from "./field";
+import { type Choice, choicesOf, hasFlag, inheritedNumber, styleOf, fieldValues } from "./field";
 import { drawDividers, drawFrame, type Frame } from "./frame";
 
 /** Between the border and the text, in points. */
@@ -60,7 +60,7 @@ async function readList(
 ): Promise<{ choices: Choice[]; chosen: number[] }> {
   const choices = await choicesOf(widget, studio);
   const indices = numbersAt(holderOf(widget, "I"), "I");
-  const values = (await valuesOf(widget, studio)).filter(Boolean);
+  const values = (await fieldValues(widget, studio)).filter(Boolean);
   const chosen = values.flatMap((value) => {
     const indexed = indices.filter((at) => choices[at]?.value === value);
     if (indexed.length > 0) return indexed;

@@ -6,9 +6,9 @@ import { asStored, statesOf, storedForm } from "@/engine/steps/appearances/store
 import { type Appearance, BLANK, type Studio, UNDRAWABLE } from "@/engine/steps/appearances/studio";
 import { drawPushButton, drawToggle } from "./button";
 import { OFF, stateOf } from "./buttonState";
-import { displayedValue, hasFlag, inherited, needsAppearances, valuesOf } from "./field";
+import { displayedValue, hasFlag, inherited, needsAppearances, fieldValues } from "./field";
 import { drawFrame } from "./frame";
-import { freshnessOf } from "./freshness";
+import { freshnessOf, overlaps } from "./freshness";
 import { storedField } from "./storedField";
 import { drawListBox, drawTextField } from "./textField";
 
@@ -35,10 +35,13 @@ async function textField(widget: PDFDict, studio: Studio): Promise<Appearance> {
     const frame = needsAppearances(studio) ? await drawTextField(widget, "", studio) : BLANK;
     return frame.kind === "drawn" ? frame : stored.keep();
   }
-  if (!needsAppearances(studio)) return stored.keep();
 
   const freshness = freshnessOf(stored.text, value, isFormatted);
-  if (freshness === "current") return stored.keep();
+  // Unasked, only a value that the appearance plainly contradicts is drawn again.
+  const isContradicted =
+    freshness === "stale" && !hasFlag(widget, "password") && !overlaps(stored.text, value);
+  if (freshness === "current" || !(needsAppearances(studio) || isContradicted))
+    return stored.keep();
   const drawn = await drawTextField(widget, value, studio);
   return drawn.kind === "undrawable" && freshness === "unknown" ? stored.keep() : drawn;
 }
@@ -47,7 +50,7 @@ async function textField(widget: PDFDict, studio: Studio): Promise<Appearance> {
 async function listBox(widget: PDFDict, studio: Studio): Promise<Appearance> {
   const stored = await storedField(widget, studio);
   if (!stored) return drawListBox(widget, studio);
-  const lacksValue = stored.isEmpty && (await valuesOf(widget, studio)).some(Boolean);
+  const lacksValue = stored.isEmpty && (await fieldValues(widget, studio)).some(Boolean);
   if (!lacksValue && !needsAppearances(studio)) return stored.keep();
   const drawn = await drawListBox(widget, studio);
   return drawn.kind === "undrawable" && !stored.isEmpty ? stored.keep() : drawn;

@@ -1,0 +1,19 @@
+import type { PDFDict } from "@cantoo/pdf-lib";
+import { planOverlays } from "./bakeAppearances";
+import { drawOverPage } from "./drawOverPage";
+import type { Workbench } from "./workbench";
+
+/** Makes annotations part of their pages. They themselves are left for the caller to remove. */
+export async function bakeIntoPages(
+  bench: Workbench,
+  isWanted: (annotation: PDFDict) => boolean,
+): Promise<{ baked: PDFDict[]; live: PDFDict[] }> {
+  const { pdf } = bench;
+  const overlays = await planOverlays(bench, pdf.pages, { isWanted, keepsPrintOnly: true });
+  for (const [page, { form }] of overlays) {
+    if (form) await drawOverPage(pdf, page, form);
+    bench.report((page.index + 1) / pdf.pages.length);
+  }
+  const all = [...overlays.values()];
+  return { baked: all.flatMap(({ baked }) => baked), live: all.flatMap(({ live }) => live) };
+}

@@ -1,0 +1,7 @@
+import { archivalPart } from "@/engine/pdf/archival";
+import type { Workbench } from "./workbench";
+
+/** PDF/A-1, which courts and archives ask for, forbids object streams and deflated metadata. */
+export async function keepArchivalLayout({ pdf }: Workbench): Promise<void> {
+  pdf.isClassic = (await archivalPart(pdf)) === 1;
+}
