@@ -122,12 +122,15 @@ export function* deflated(chunks: Chunks): Chunks {
   let held: Uint8Array = new Uint8Array(0);
   // One piece is held back, so that a short stream is spared a streaming deflater's large buffers.
   for (const piece of inPieces(chunks, DEFLATE_PIECE_BYTES)) {
-    if (held.length > 0) {
-      deflater ??= new Zlib({ level: DEFLATE_LEVEL, mem: 4 }, (chunk) => ready.push(chunk));
+    if (deflater) deflater.push(held);
+    else if (held.length > 0) {
+      deflater = new Zlib({ level: DEFLATE_LEVEL, mem: 4 }, (chunk) => ready.push(chunk));
       deflater.push(held);
+      // Until it is flushed once, fflate saves up 96 kB and then works on all of it at a stretch.
+      deflater.flush();
     }
-    held = piece;
     yield* ready.splice(0);
+    held = piece;
   }
   deflater?.push(held, true);
   yield* deflater ? ready : [zlibSync(held, { level: DEFLATE_LEVEL })];
