@@ -60,6 +60,7 @@ describe("a flawed file gives the same copy as a clean one", () => {
       { page: "/Odd 10 0 R", objects: { 10: "11 0 R", 11: "10 0 R" } },
     ],
     ["a page count that is too high", { objects: { 2: "<</Type/Pages/Count 4/Kids[3 0 R]>>" } }],
+    ["a reference to an annotation that was deleted", { page: "/Annots[77 0 R]" }],
     ["a page among the fields", { catalog: "/AcroForm<</Fields[3 0 R]>>" }],
     [
       "binary text in its first operator",
@@ -182,6 +183,11 @@ describe("a file that cannot be copied whole is refused by name", async () => {
       "PageMissing: 1",
     ],
     ["content that is a stray word", onePageBytes({ objects: { 4: "junk" } }), "PageDamaged: 1"],
+    [
+      "a field that cannot be read",
+      onePageBytes({ page: "/Annots[10 0 R]", objects: { 10: "<</V(cut" } }),
+      "PageDamaged: 1",
+    ],
     ["a missing font", edited(onePageBytes(), "/F 5 0 R", "/F 7 0 R"), "PageDamaged: 1"],
     [
       "content that lost its filter",

@@ -1,7 +1,7 @@
 /** What lies over a page: links, widgets and markups (ISO 32000-2, 12.5). */
 import { PDFDict, PDFStream } from "@cantoo/pdf-lib";
 import type { Page, PdfDocument } from "./document";
-import { dictAt, eachDictAt, key, nameAt, valuesOf } from "./objects";
+import { arrayAt, asDict, dictAt, eachDictAt, key, nameAt, valuesOf } from "./objects";
 import { isPageNode } from "./pageTree";
 
 export function* annotationsOf(pdf: PdfDocument, page: Page): Iterable<PDFDict> {
@@ -34,4 +34,19 @@ export function appearancesOf(annotation: PDFDict): PDFStream[] {
   return valuesOf(dictAt(annotation, "AP"))
     .flatMap((entry) => (entry instanceof PDFDict ? valuesOf(entry) : [entry]))
     .filter((entry) => entry instanceof PDFStream);
+}
+
+/** A field or markup of the page, its appearance or that appearance's font can no longer be read. */
+export async function hasDestroyedAnnotation(pdf: PdfDocument, page: Page): Promise<boolean> {
+  for (const listed of arrayAt(page.dict, "Annots")?.asArray() ?? []) {
+    const annotation = asDict(pdf.context.lookup(listed));
+    const appearances = annotation ? appearancesOf(annotation) : [];
+    const fonts = appearances.flatMap(
+      ({ dict }) => dictAt(dictAt(dict, "Resources"), "Font")?.values() ?? [],
+    );
+    if ([listed, dictAt(annotation, "AP")?.get(key("N")), ...fonts].some(pdf.isDestroyed))
+      return true;
+    if (pdf.pacer.isDue) await pdf.pacer.rest();
+  }
+  return false;
 }

@@ -35,4 +35,6 @@ export interface PdfDocument extends Writable {
   replace(object: PDFObject, successor: PDFObject): void;
   /** True for a reference to an object that should be in the file and cannot be read. */
   isLost(value: PDFObject | undefined): boolean;
+  /** Lost to damage for certain. Careless editors also leave references that merely dangle. */
+  isDestroyed(value: PDFObject | undefined): boolean;
 }

@@ -86,7 +86,8 @@ async function assemble(
   if (!dictAt(dictAt(trailer, "Root"), "Pages"))
     trailer.set(key("Root"), await findCatalog(store, index, pacer));
   const catalog = dictAt(trailer, "Root") ?? context.obj({});
-  const pages = await readPages(catalog, pacer, objectStreams !== undefined);
+  const wasRebuilt = objectStreams !== undefined;
+  const pages = await readPages(catalog, pacer, wasRebuilt);
   // A form's templates are pages outside the tree by design.
   await walk(
     { context, pacer, discarded: new Set() },
@@ -110,6 +111,10 @@ async function assemble(
       mainTrailers.length > (isLinearized || numberAt(index.trailers[0], "XRefStm") ? 2 : 1),
     replace: (object, successor) => void store.successors.set(object, successor),
     isLost: (value) => store.isLost(value),
+    isDestroyed: (value) =>
+      value instanceof PDFRef &&
+      store.isLost(value) &&
+      (wasRebuilt || index.has(value.objectNumber)),
   };
 }
 

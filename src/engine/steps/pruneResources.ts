@@ -3,7 +3,7 @@
  * would keep every image alive. Reading all content also shows which pages are damaged.
  */
 import { PDFDict, type PDFName, PDFNull, type PDFObject, PDFStream } from "@cantoo/pdf-lib";
-import { annotationsOf, appearancesOf } from "@/engine/pdf/annotations";
+import { annotationsOf, appearancesOf, hasDestroyedAnnotation } from "@/engine/pdf/annotations";
 import { contentStreams, isNoise, namesIn, readContent } from "@/engine/pdf/content";
 import type { Page, PdfDocument } from "@/engine/pdf/document";
 import { acroFormOf } from "@/engine/pdf/fields";
@@ -48,7 +48,8 @@ export async function pruneResources(bench: Workbench): Promise<void> {
   const { pdf } = bench;
   const pruner = new Pruner(pdf);
   for (const page of pdf.pages) {
-    if (await pruner.prunePage(page)) bench.damagedPages.push(page);
+    const isDamaged = (await pruner.prunePage(page)) || (await hasDestroyedAnnotation(pdf, page));
+    if (isDamaged) bench.damagedPages.push(page);
     bench.report((page.index + 1) / pdf.pages.length);
     if (pdf.pacer.isDue) await pdf.pacer.rest();
   }
