@@ -108,6 +108,15 @@ describe("a flawed file gives the same copy as a clean one", () => {
     expect(textOf(copy.path)).toContain("Hello");
   });
 
+  test("a null among the parts of the content", async () => {
+    const copy = await run(
+      save(edited(onePageBytes(), "/Contents 4 0 R", "/Contents[null 4 0 R]")),
+      "flatten",
+    );
+    expect(qpdfSeverity(copy.path)).toBe(0);
+    expect(textOf(copy.path)).toContain("Hello");
+  });
+
   test("an index that leads back to itself", async () => {
     const file = onePageBytes();
     const looped = edited(file, "/Root", `/Prev ${file.indexOf("xref")}/Root`);

@@ -87,6 +87,9 @@ class Pruner {
       const value = context.lookup(part);
       return this.pdf.isLost(part) || !(!value || value === PDFNull || value instanceof PDFStream);
     });
+    // A null is allowed in place of the content, but not as one of its parts.
+    const streams = parts.filter((part) => context.lookup(part) instanceof PDFStream);
+    if (arrayAt(page.dict, "Contents")) page.dict.set(key("Contents"), context.obj(streams));
     return (await this.prune(page.dict, contentStreams(page.dict), lent)).isDamaged || lacksContent;
   }
 
