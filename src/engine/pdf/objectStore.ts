@@ -37,7 +37,7 @@ export class ObjectStore {
     private readonly file: ReadableFile,
     private readonly index: FileIndex,
   ) {
-    this.sortedOffsets = Uint32Array.from(index.offsets.values()).sort();
+    this.sortedOffsets = new Uint32Array([...index.offsets.values()]).sort();
   }
 
   /** The object should be there and is not: unlike one that was freed, it is damage. */

@@ -59,7 +59,7 @@ export class Output {
   /** Ends a file that has no object streams. */
   async finishWithTable(trailerEntries: string): Promise<void> {
     const start = this.size;
-    const last = Float64Array.from(this.rows.keys()).sort().at(-1) ?? 0;
+    const last = new Float64Array([...this.rows.keys()]).sort().at(-1) ?? 0;
     this.text(`xref\n0 ${last + 1}\n`);
     for (let number = 0; number <= last; number++) {
       const row = this.rows.get(number);
@@ -80,7 +80,7 @@ export class Output {
     this.beginObject(number);
     const runs: [first: number, count: number][] = [];
     let run: [number, number] = [0, 1];
-    for (const used of Float64Array.from(this.rows.keys()).sort()) {
+    for (const used of new Float64Array([...this.rows.keys()]).sort()) {
       if (used - run[0] - run[1] > MAX_FREE_RUN) {
         runs.push(run);
         run = [used, 0];
@@ -113,10 +113,10 @@ export class Output {
           batch.push(Math.floor(row / unit) - Math.floor(above / unit));
         above = row;
         if (batch.length < BATCH_BYTES) continue;
-        yield Uint8Array.from(batch);
+        yield new Uint8Array(batch);
         batch = [];
       }
     }
-    yield Uint8Array.from(batch);
+    yield new Uint8Array(batch);
   }
 }
