@@ -3,7 +3,7 @@
  * pages of like weight; all else is counted by the writer, without being written.
  */
 import { type PictureRule, PRESET_RULES } from "@/rules/presets";
-import type { Forecast, PresetForecast } from "@/types/records";
+import type { Forecast, PresetForecast } from "@/types/forecast";
 import { PRESETS } from "@/types/vocabulary";
 import { IDENTITY } from "./pdf/geometry";
 import { writeDocument } from "./pdf/writer";

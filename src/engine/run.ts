@@ -5,8 +5,8 @@ import type { EngineJob, Progress, RunOutcome, WrittenCopy } from "@/types/engin
 import { PrepError } from "@/types/errors";
 import type { Ports, WritableFile } from "@/types/ports";
 import { type Limitation, LIMITATIONS } from "@/types/vocabulary";
+import { checkCopy } from "./checkCopy";
 import { allFields, shellOf, signatureOf } from "./pdf/fields";
-import { readDocument } from "./pdf/reader";
 import { rangeChunks } from "./pdf/streams";
 import { writeDocument } from "./pdf/writer";
 import { stageReporters } from "./progress";
@@ -27,7 +27,9 @@ export async function runJob(
     const copy = await withScratch(ports, signal, (scratch) =>
       writeCopy(ports, scratch, job, onProgress),
     );
-    await withScratch(ports, signal, (scratch) => checkCopy(ports, scratch, job, copy));
+    await withScratch(ports, signal, (scratch) =>
+      checkCopy(ports, scratch, { ...job.source, path: job.partialPath }, copy),
+    );
     if (signal.aborted) throw new PrepError("Cancelled");
     await ports.files.move(job.partialPath, job.outputPath);
     return { state: "succeeded", copy };
@@ -139,23 +141,4 @@ function smallerThan(sourceBytes: number, file: WritableFile): WritableFile {
 
 function listed(fate: ProtectionFate, noted?: Set<Limitation>): Limitation[] {
   return LIMITATIONS.filter((limitation) => limitation === fate || noted?.has(limitation));
-}
-
-async function checkCopy(
-  ports: Ports,
-  scratch: Scratch,
-  job: EngineJob,
-  copy: WrittenCopy,
-): Promise<void> {
-  const file = await scratch.open(job.partialPath);
-  const opening = {
-    password: job.source.password,
-    randomBytes: ports.randomBytes,
-    pacer: scratch.pacer,
-  };
-  const { pages } = await readDocument(file, opening).catch((error: unknown) => {
-    throw new PrepError("OutputInvalid", PrepError.from(error).message);
-  });
-  if (pages.length !== copy.pageCount || file.size !== copy.sizeBytes)
-    throw new PrepError("OutputInvalid");
 }

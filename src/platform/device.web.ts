@@ -1,9 +1,8 @@
 /** The browser as a device: files stay in its private file system, and the engine in a worker. */
-import { proxy } from "comlink";
 import { getDocumentAsync } from "expo-document-picker";
 import type { Device } from "@/types/device";
-import type { Progress, RunOutcome } from "@/types/engine";
 import { inWorker } from "./web/connection";
+import { webEngine } from "./web/engine";
 
 /** The address stays valid for the page's life: it holds no bytes, and a preview can be reloaded. */
 async function follow(path: string, link: Partial<HTMLAnchorElement>): Promise<void> {
@@ -13,22 +12,7 @@ async function follow(path: string, link: Partial<HTMLAnchorElement>): Promise<v
 }
 
 export const device: Device = {
-  engine: {
-    analyze: (...call) => inWorker((_, engine) => engine.analyze(...call)),
-    forecast: (...call) => inWorker((_, engine) => engine.forecast(...call)),
-    sample: (...call) => inWorker((_, engine) => engine.sample(...call)),
-    findMetadata: (...call) => inWorker((_, engine) => engine.findMetadata(...call)),
-    run(job, onProgress, signal) {
-      // Progress has its own channel, so its last message can arrive after the outcome.
-      let isRunning = true;
-      const report = proxy((progress: Progress) => {
-        if (isRunning) onProgress(progress);
-      });
-      return inWorker<RunOutcome>((_, engine) => engine.run(job, report, signal)).finally(() => {
-        isRunning = false;
-      });
-    },
-  },
+  engine: webEngine,
 
   files: {
     move: (from, to) => inWorker((files) => files.move(from, to)),

@@ -1,5 +1,5 @@
 /** What the measured forecast says: whether a choice fits, and which one to take instead. */
-import type { Forecast } from "@/types/records";
+import type { Forecast } from "@/types/forecast";
 import { type Preset, PRESETS } from "@/types/vocabulary";
 import { recommendedPreset } from "./sizeAdvisor";
 import { exceeds, type SizeLimits, tighterLimit } from "./sizes";

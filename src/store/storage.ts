@@ -2,9 +2,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { z } from "zod";
 import { settingsSchema } from "@/rules/settings";
+import { forecastSchema } from "@/types/forecast";
 import {
   analysisSchema,
-  forecastSchema,
   type Job,
   jobSchema,
   type OutputFile,

@@ -1,5 +1,7 @@
 /** The one interface behind which all PDF work sits. Every failure is a PrepError. */
-import type { Analysis, Forecast, JobOptions, OutputFile, SourceDocument } from "./records";
+import type { Forecast } from "./forecast";
+import type { MetadataReport } from "./metadataReport";
+import type { Analysis, JobOptions, OutputFile, SourceDocument } from "./records";
 import type { Preset, Workflow } from "./vocabulary";
 
 export interface PdfSource {
@@ -49,17 +51,6 @@ export interface Sample {
   before: Uint8Array;
   after: Uint8Array;
 }
-
-/** What Remove Metadata will clear. It can be private, so it is shown and never stored. */
-export interface MetadataReport {
-  /** The document properties that have a value, by their PDF key: Title, Author, ModDate… */
-  properties: { key: string; value: string }[];
-  attachments: string[];
-  markupAuthors: string[];
-  found: Record<HiddenKind, boolean>;
-}
-export type HiddenKind =
-  "xmp" | "scripts" | "thumbnails" | "editorData" | "photoData" | "xfa" | "revisions";
 
 /** Calls other than `run` reject with Cancelled when their signal aborts. None leaves a file. */
 export interface PdfEngine {

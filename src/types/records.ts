@@ -100,16 +100,3 @@ export const outputFileSchema = z.object({
   samplePage: count.nullable(),
 });
 export type OutputFile = z.infer<typeof outputFileSchema>;
-
-const presetForecastSchema = z.object({
-  /** What the preset would write. At or over the source's size, a run ends with no gain. */
-  bytes: count,
-  bytesKeepingSmallerPages: count,
-  picturePageCount: count,
-  /** Nothing was sampled: the preset makes no picture, or every page was measured. */
-  isExact: z.boolean(),
-});
-export type PresetForecast = z.infer<typeof presetForecastSchema>;
-
-export const forecastSchema = z.record(z.enum(PRESETS), presetForecastSchema);
-export type Forecast = z.infer<typeof forecastSchema>;

@@ -1,13 +1,8 @@
 import { readdirSync, statSync } from "node:fs";
 import { dirname, join } from "node:path";
 import { beforeAll, describe, expect, it } from "vitest";
-import {
-  analysisSchema,
-  forecastSchema,
-  jobSchema,
-  outputFileSchema,
-  sourceDocumentSchema,
-} from "@/types/records";
+import { forecastSchema } from "@/types/forecast";
+import { analysisSchema, jobSchema, outputFileSchema, sourceDocumentSchema } from "@/types/records";
 import {
   checksum,
   encrypt,

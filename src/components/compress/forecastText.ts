@@ -1,6 +1,6 @@
 import type { Wording } from "@/lang/wording";
 import { type Choice, forecastBytes } from "@/rules/forecastAdvice";
-import type { Forecast } from "@/types/records";
+import type { Forecast } from "@/types/forecast";
 
 /** "7.9 MB", or "about 7.9 MB" where only some pages were measured. */
 export function forecastText(

@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from "react";
 import { metadataOf } from "@/store/thunks/questions";
 import { useAnswer } from "@/store/useAnswer";
-import type { HiddenKind, MetadataReport } from "@/types/engine";
+import type { HiddenKind, MetadataReport } from "@/types/metadataReport";
 import { Failure } from "../Failure";
 import { useWording } from "../hooks/useWording";
 import { Card, Fact, Topic } from "../ui/Card";
@@ -15,7 +15,7 @@ const shortened = (value: string): string =>
 
 function Findings({ properties, attachments, markupAuthors, found }: MetadataReport): ReactNode {
   const { words, format } = useWording();
-  const text = words.options.metadata;
+  const text = words.metadata;
   // The title and the author first, as people know them. A program's own keys come last.
   const order = [...Object.keys(text.propertyNames), ...properties.map(({ key }) => key)];
   const sorted = [...properties].sort((a, b) => order.indexOf(a.key) - order.indexOf(b.key));
@@ -43,7 +43,7 @@ function Findings({ properties, attachments, markupAuthors, found }: MetadataRep
 }
 
 export function MetadataList({ sourceId }: { sourceId: string }): ReactNode {
-  const text = useWording().words.options.metadata;
+  const text = useWording().words.metadata;
   const reply = useAnswer(useMemo(() => metadataOf(sourceId), [sourceId]));
   return (
     <Topic icon="eye-off-outline" title={text.title}>

@@ -2,6 +2,7 @@ import { analysis, size } from "./analysis";
 import { compress } from "./compress";
 import { errors, remedies } from "./errors";
 import { limitations } from "./limitations";
+import { metadata } from "./metadata";
 import { options } from "./options";
 import { result } from "./result";
 import { aboutApp, settings } from "./settings";
@@ -14,6 +15,7 @@ export const en = {
   analysis,
   size,
   options,
+  metadata,
   compress,
   processing,
   result,

@@ -1,26 +1,3 @@
-import type { HiddenKind } from "@/types/engine";
-
-const propertyNames: Record<string, string> = {
-  Title: "Title",
-  Author: "Author",
-  Subject: "Subject",
-  Keywords: "Keywords",
-  Creator: "Creator",
-  Producer: "Producer",
-  CreationDate: "Created",
-  ModDate: "Modified",
-};
-
-const hiddenKinds: Record<HiddenKind, string> = {
-  xmp: "XMP metadata",
-  scripts: "JavaScript and launch actions",
-  thumbnails: "Page thumbnails",
-  editorData: "Private data of editing programs",
-  photoData: "Camera and location data in photos",
-  xfa: "The form’s hidden XFA copy",
-  revisions: "Earlier revisions",
-};
-
 export const options = {
   run: "Run",
   acceptFirst: "Accept the signature warning to run.",
@@ -75,15 +52,4 @@ export const options = {
     `${amount} empty ${amount === 1 ? "field" : "fields"} will no longer be fillable.`,
   emptySignatures: (amount: number) =>
     `${amount} empty signature ${amount === 1 ? "box" : "boxes"} will no longer take a signature.`,
-  metadata: {
-    title: "What will be cleared",
-    searching: "Looking through the file…",
-    nothingFound: "No hidden properties were found in this file.",
-    always:
-      "Always cleared: title, author, subject, keywords, creator, producer, dates, XMP metadata, JavaScript, attached files and page thumbnails.",
-    attachments: "Attached files",
-    markupAuthors: "Authors of markups",
-    propertyNames,
-    hiddenKinds,
-  },
 };

@@ -3,6 +3,7 @@ import { analysis, size } from "./analysis";
 import { compress } from "./compress";
 import { errors, remedies } from "./errors";
 import { limitations } from "./limitations";
+import { metadata } from "./metadata";
 import { options } from "./options";
 import { result } from "./result";
 import { aboutApp, settings } from "./settings";
@@ -15,6 +16,7 @@ export const fr: Messages = {
   analysis,
   size,
   options,
+  metadata,
   compress,
   processing,
   result,

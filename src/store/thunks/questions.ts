@@ -1,6 +1,7 @@
 /** What screens ask of a document while they are open. Of the answers, only a forecast is kept. */
-import type { MetadataReport, PdfSource, Sample, SampleSubject } from "@/types/engine";
-import type { Forecast } from "@/types/records";
+import type { PdfSource, Sample, SampleSubject } from "@/types/engine";
+import type { MetadataReport } from "@/types/metadataReport";
+import type { Forecast } from "@/types/forecast";
 import { sourcePath } from "../paths";
 import { draftChanged } from "../slices/draft";
 import { selectJob } from "../slices/jobs";

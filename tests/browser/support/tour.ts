@@ -27,7 +27,7 @@ export async function tour(
   await at("password", words.errors.PasswordIncorrect);
   await user.fillIn(words.analysis.password.label, PASSWORD);
   await user.tap(words.analysis.proceed);
-  await at("metadata Options", words.options.metadata.propertyNames.Author!);
+  await at("metadata Options", words.metadata.propertyNames.Author!);
   await user.tap(shell.goBack);
   await user.tap(workflows.signingReady.name, "radio");
   await user.tap(words.analysis.proceed);

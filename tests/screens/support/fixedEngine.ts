@@ -2,7 +2,7 @@
 import { PRESET_RULES } from "@/rules/presets";
 import type { PdfEngine, PdfSource } from "@/types/engine";
 import { PrepError } from "@/types/errors";
-import type { Forecast, PresetForecast } from "@/types/records";
+import type { Forecast, PresetForecast } from "@/types/forecast";
 import { PICTURE_LOSSES, type Preset, PRESETS } from "@/types/vocabulary";
 import type { FakePdf } from "./documents";
 import { phone } from "./phone";

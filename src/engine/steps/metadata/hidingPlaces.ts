@@ -14,7 +14,7 @@ import {
   valueAt,
   valuesOf,
 } from "@/engine/pdf/objects";
-import type { HiddenKind } from "@/types/engine";
+import type { HiddenKind } from "@/types/metadataReport";
 import type { FoundStream } from "./cleanStream";
 
 /** An entry of a dictionary, or, with no `entry`, the dictionary itself. */

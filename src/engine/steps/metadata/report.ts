@@ -3,7 +3,7 @@ import type { PDFDict } from "@cantoo/pdf-lib";
 import type { PdfDocument } from "@/engine/pdf/document";
 import { acroFormOf } from "@/engine/pdf/fields";
 import { asName, dictAt, nameAt, textAt, valueAt } from "@/engine/pdf/objects";
-import type { HiddenKind, MetadataReport } from "@/types/engine";
+import type { HiddenKind, MetadataReport } from "@/types/metadataReport";
 import { type FoundStream, withoutPhotoData } from "./cleanStream";
 import { findHidingPlaces } from "./hidingPlaces";
 

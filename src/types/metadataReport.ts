@@ -1,0 +1,10 @@
+/** What Remove Metadata will clear. It can be private, so it is shown and never stored. */
+export interface MetadataReport {
+  /** The document properties that have a value, by their PDF key: Title, Author, ModDate… */
+  properties: { key: string; value: string }[];
+  attachments: string[];
+  markupAuthors: string[];
+  found: Record<HiddenKind, boolean>;
+}
+export type HiddenKind =
+  "xmp" | "scripts" | "thumbnails" | "editorData" | "photoData" | "xfa" | "revisions";
