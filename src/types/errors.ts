@@ -1,6 +1,7 @@
 /** One name for each way that work can fail. src/lang says what the user can do about each. */
 const ERROR_NAMES = [
   "NotAPdf",
+  "EmptyFile",
   "Incomplete",
   "NoPages",
   "PageMissing",
@@ -18,6 +19,9 @@ const ERROR_NAMES = [
   "Portfolio",
   "RasterizeNotAllowed",
   "SignatureWarningRequired",
+  "CannotFit",
+  "PageTooLarge",
+  "SourceChanged",
   "NotEnoughStorage",
   "FileMissing",
   "FileAccessFailed",

@@ -33,6 +33,7 @@ export type PictureLoss = (typeof PICTURE_LOSSES)[number];
 /** What a workflow took away for good: a copy of the copy lacks it too. */
 export const REMOVALS = [
   ...PICTURE_LOSSES,
+  "imagesShrunk",
   "signaturesRemoved",
   "usageRightsRemoved",
   "protectionRemoved",

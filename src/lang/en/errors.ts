@@ -3,6 +3,8 @@ import type { ErrorName } from "@/types/errors";
 /** What went wrong and what to do. An error's detail, when it has one, is shown after this. */
 export const errors: Record<ErrorName, string> = {
   NotAPdf: "This file could not be read as a PDF",
+  EmptyFile:
+    "This file could not be read as a PDF: it is empty. Download it again, or ask for a new copy.",
   Incomplete:
     "This file could not be read as a PDF: its end is missing. Download it again, or ask for a new copy.",
   NoPages: "This file could not be read as a PDF: it has no pages.",
@@ -31,6 +33,11 @@ export const errors: Record<ErrorName, string> = {
     "A page is damaged and cannot be copied as it is. Turn on “Rasterize if needed” to keep what can be seen of it as a picture.",
   SignatureWarningRequired:
     "This PDF is signed, and the signatures will not be valid in a copy. Accept the signature warning to go on.",
+  CannotFit: "This PDF cannot be made that small and still be read.",
+  PageTooLarge:
+    "One page is over the target by itself, so splitting cannot help. Fit the file to a size instead.",
+  SourceChanged:
+    "The file was changed while it was being read, so no copy was made. Try again once it is saved.",
   NotEnoughStorage: "Not enough storage",
   FileMissing: "The file is no longer there. Choose it again.",
   FileAccessFailed: "The file could not be read or written.",

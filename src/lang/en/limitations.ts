@@ -7,6 +7,7 @@ export const limitations: Record<Limitation, string> = {
   annotationsLost: "Annotations can no longer be edited or opened",
   accessibilityLost: "Accessibility data for screen readers is lost",
   signaturesLost: "Digital signatures are no longer valid",
+  imagesShrunk: "Photos and scans have less detail",
   signaturesRemoved: "Digital signatures were removed, since no copy can keep them valid",
   usageRightsRemoved: "Adobe Reader’s extended usage rights were removed",
   protectionRemoved: "The copy has no password, restrictions or encryption",

@@ -2,6 +2,8 @@ import type { Messages } from "../en/messages";
 
 export const errors: Messages["errors"] = {
   NotAPdf: "Ce fichier n’a pas pu être lu comme un PDF",
+  EmptyFile:
+    "Ce fichier n’a pas pu être lu comme un PDF\u00a0: il est vide. Téléchargez-le à nouveau ou demandez un autre exemplaire.",
   Incomplete:
     "Ce fichier n’a pas pu être lu comme un PDF\u00a0: sa fin est manquante. Téléchargez-le à nouveau ou demandez un autre exemplaire.",
   NoPages: "Ce fichier n’a pas pu être lu comme un PDF\u00a0: il n’a aucune page.",
@@ -33,6 +35,11 @@ export const errors: Messages["errors"] = {
     "Une page est endommagée et ne peut pas être copiée telle quelle. Activez «\u00a0Convertir en image si besoin\u00a0» pour garder ce qui en est visible.",
   SignatureWarningRequired:
     "Ce PDF est signé et ses signatures ne seront pas valides dans une copie. Acceptez l’avertissement pour continuer.",
+  CannotFit: "Ce PDF ne peut pas être réduit à ce point et rester lisible.",
+  PageTooLarge:
+    "Une page dépasse à elle seule la taille visée\u00a0: scinder n’y changerait rien. Ajustez plutôt le fichier à une taille.",
+  SourceChanged:
+    "Le fichier a été modifié pendant sa lecture\u00a0: aucune copie n’a été créée. Réessayez une fois qu’il est enregistré.",
   NotEnoughStorage: "Espace de stockage insuffisant",
   FileMissing: "Le fichier n’est plus là. Choisissez-le à nouveau.",
   FileAccessFailed: "Le fichier n’a pas pu être lu ou écrit.",

@@ -7,6 +7,7 @@ export const limitations: Messages["limitations"] = {
   annotationsLost: "Les annotations ne peuvent plus être modifiées ni ouvertes",
   accessibilityLost: "Les données d’accessibilité pour les lecteurs d’écran sont perdues",
   signaturesLost: "Les signatures numériques ne sont plus valides",
+  imagesShrunk: "Les photos et les numérisations sont moins détaillées",
   signaturesRemoved:
     "Les signatures numériques ont été retirées, car aucune copie ne peut les garder valides",
   usageRightsRemoved: "Les droits d’utilisation étendus d’Adobe Reader ont été retirés",
