@@ -1,6 +1,5 @@
 /** Gives a platform's own failures the names that the ports promise. */
 import { PrepError } from "@/types/errors";
-import type { Rasterizer } from "@/types/ports";
 
 /** Runs a file operation, and throws what `name` makes of its failure. */
 export function namingFailures(name: (thrown: unknown) => PrepError): {
@@ -22,10 +21,10 @@ export function namingFailures(name: (thrown: unknown) => PrepError): {
   };
 }
 
-type PictureCall = Rasterizer["renderPage"];
+type PictureCall<Request> = (request: Request, signal: AbortSignal) => Promise<Uint8Array>;
 
 /** Answers Cancel at once, since an image codec cannot be stopped: its late result is dropped. */
-export function pictureCall(work: PictureCall): PictureCall {
+export function pictureCall<Request>(work: PictureCall<Request>): PictureCall<Request> {
   return (request, signal) =>
     new Promise((resolve, reject) => {
       const cancel = (): void => reject(new PrepError("Cancelled"));

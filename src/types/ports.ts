@@ -31,29 +31,40 @@ export interface Files {
   freeBytes(folder: string): Promise<number | null>;
 }
 
-export interface PictureRequest {
-  path: string;
-  /** The exact size of the JPEG in pixels. The whole input is stretched to fill it. */
+export interface PixelSize {
   width: number;
   height: number;
-  /** JPEG quality, from 0 to 1. */
+}
+
+/** The whole input is stretched to fill exactly this many pixels. */
+export interface PixelRequest extends PixelSize {
+  path: string;
+}
+
+export interface PictureRequest extends PixelRequest {
+  /** JPEG quality from 0 to 1, on libjpeg's scale. */
   quality: number;
 }
 
 /**
- * Both calls return a grey or RGB JPEG. They reject with RasterizerFailed and the platform's
- * message, or with Cancelled soon after `signal` aborts, and leave no file of their own.
+ * Each call rejects with RasterizerFailed and the platform's message, or with Cancelled soon after
+ * `signal` aborts, and leaves no file of its own.
  */
 export interface Rasterizer {
   /** How many requests are worth having under way at once. */
   readonly concurrency: number;
   /**
-   * Draws the only page of a plain PDF on white. The page has no encryption, annotations,
-   * rotation or crop, and its MediaBox is [0 0 width height]: one point is one pixel.
+   * Draws the only page of a plain PDF on white, as a grey or RGB JPEG. The page has no encryption,
+   * annotations, rotation or crop, and its MediaBox is [0 0 width height]: one point is one pixel.
    */
   renderPage(request: PictureRequest, signal: AbortSignal): Promise<Uint8Array>;
-  /** Scales a grey or RGB JPEG that has no EXIF block or colour profile, without aliasing. */
-  scaleJpeg(request: PictureRequest, signal: AbortSignal): Promise<Uint8Array>;
+  /** The same drawing as four bytes a pixel, from the top row: red, green, blue and one unused. */
+  renderPixels(request: PixelRequest, signal: AbortSignal): Promise<Uint8Array>;
+  /**
+   * Scales a grey or RGB JPEG that has no EXIF block or colour profile, without aliasing. Only where
+   * an image codec does that faster than `renderPage`.
+   */
+  scaleJpeg?(request: PictureRequest, signal: AbortSignal): Promise<Uint8Array>;
 }
 
 export interface Ports {

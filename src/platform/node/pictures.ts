@@ -22,18 +22,22 @@ async function scaleJpeg({ path, width, height, quality }: PictureRequest): Prom
   return encode(image, quality);
 }
 
-export interface Pictures extends Omit<Rasterizer, "concurrency"> {
+export interface Pictures extends Required<Omit<Rasterizer, "concurrency">> {
   dispose(): Promise<void>;
 }
 
 export function createPictures(maxThreads: number): Pictures {
   const filename = createRequire(import.meta.url).resolve("#render-worker");
   const pool = new Tinypool({ filename, minThreads: 0, maxThreads, idleTimeout: 10_000 });
+  const renderPixels: Pictures["renderPixels"] = async (request, signal) =>
+    new Uint8Array(await pool.run(request, { signal }));
   return {
+    renderPixels,
     async renderPage(request, signal) {
       const { width, height, quality } = request;
-      const pixels: ArrayBuffer = await pool.run(request, { signal });
-      const image = sharp(new Uint8Array(pixels), { raw: { width, height, channels: 4 } });
+      const image = sharp(await renderPixels(request, signal), {
+        raw: { width, height, channels: 4 },
+      });
       return encode(image.removeAlpha(), quality);
     },
     scaleJpeg,

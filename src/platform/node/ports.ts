@@ -28,6 +28,7 @@ export function createNodePorts(): NodePorts {
     rasterizer: {
       concurrency,
       renderPage: pictureCall(async (...call) => (await load()).renderPage(...call)),
+      renderPixels: pictureCall(async (...call) => (await load()).renderPixels(...call)),
       scaleJpeg: pictureCall(async (...call) => (await load()).scaleJpeg(...call)),
     },
     scratchFolder,

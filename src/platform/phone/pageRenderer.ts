@@ -3,6 +3,7 @@ import { requireOptionalNativeModule } from "expo";
 
 interface PageRenderer {
   renderPage(uri: string, width: number, height: number, quality: number): Promise<Uint8Array>;
+  renderPixels(uri: string, width: number, height: number): Promise<Uint8Array>;
   /** iOS only: Android's manifest keeps the whole app out of backups. */
   excludeFromBackup(uri: string): Promise<void>;
 }

@@ -6,10 +6,10 @@ import type { PictureRequest, Rasterizer } from "@/types/ports";
 import { removeUri, uriOf } from "./files";
 import { findPageRenderer } from "./pageRenderer";
 
-async function renderPage({ path, width, height, quality }: PictureRequest): Promise<Uint8Array> {
+function pageRenderer(): NonNullable<ReturnType<typeof findPageRenderer>> {
   const renderer = findPageRenderer();
   if (!renderer) throw new Error("This build has no PageRenderer module: use a development build.");
-  return renderer.renderPage(uriOf(path), width, height, quality);
+  return renderer;
 }
 
 async function scaleJpeg(request: PictureRequest): Promise<Uint8Array> {
@@ -38,6 +38,11 @@ async function scaleJpeg(request: PictureRequest): Promise<Uint8Array> {
 export const phoneRasterizer: Rasterizer = {
   // A decoded 300 dpi page weighs 35 MB.
   concurrency: 2,
-  renderPage: pictureCall(renderPage),
+  renderPage: pictureCall(async ({ path, width, height, quality }) =>
+    pageRenderer().renderPage(uriOf(path), width, height, quality),
+  ),
+  renderPixels: pictureCall(async ({ path, width, height }) =>
+    pageRenderer().renderPixels(uriOf(path), width, height),
+  ),
   scaleJpeg: pictureCall(scaleJpeg),
 };

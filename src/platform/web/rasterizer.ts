@@ -19,10 +19,10 @@ export function createWebRasterizer(script: Blob, wasm: Blob): Rasterizer {
     const worker = idle.pop() ?? startWorker<PictureWorker>(script);
     signal.addEventListener("abort", worker.end);
     try {
-      const jpeg = await worker.call(work);
+      const bytes = await worker.call(work);
       if (idle.length < concurrency && !signal.aborted) idle.push(worker);
       else worker.end();
-      return jpeg;
+      return bytes;
     } catch (thrown) {
       // WebAssembly that has trapped is not safe to use again.
       worker.end();
@@ -36,6 +36,9 @@ export function createWebRasterizer(script: Blob, wasm: Blob): Rasterizer {
     concurrency,
     renderPage: pictureCall((request, signal) =>
       inWorker(signal, (api) => api.renderPage(request, wasm)),
+    ),
+    renderPixels: pictureCall((request, signal) =>
+      inWorker(signal, (api) => api.renderPixels(request, wasm)),
     ),
     scaleJpeg: pictureCall((request, signal) => inWorker(signal, (api) => api.scaleJpeg(request))),
   };

@@ -37,6 +37,7 @@ async function scale(
   { dpi, quality }: PictureRule,
   signal: AbortSignal,
 ): Promise<Picture | undefined> {
+  if (!ports.rasterizer.scaleJpeg) return undefined;
   const source = await scalableJpeg(pdf, candidate);
   const matrix = candidate.soleJpeg?.matrix;
   if (!source || !matrix) return undefined;

@@ -1,16 +1,12 @@
 /** How many pixels a page gets. Neither bound changes the size of the page. */
 import { pageInches } from "@/engine/pdf/geometry";
+import type { PixelSize } from "@/types/ports";
 import type { Candidate } from "./candidates";
 
 const A4_WIDTH_INCHES = 210 / 25.4;
 const MAX_PIXELS = 16_000_000;
 /** Browsers' canvases end here. */
 const MAX_SIDE = 16_384;
-
-export interface PixelSize {
-  width: number;
-  height: number;
-}
 
 /** Before the page's rotation. */
 export function pixelsFor({ page, cameraPhotoDpi }: Candidate, presetDpi: number): PixelSize {

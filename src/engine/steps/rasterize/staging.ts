@@ -1,8 +1,8 @@
 /**
- * Renders a view of a page through a one-page staging file: decrypted, repaired, its appearances
- * baked in and its geometry made simple, as platform renderers skip fields and refuse passwords.
+ * Renders through a one-page staging file: decrypted, repaired, its appearances baked in and its
+ * geometry made simple, as platform renderers skip fields and refuse passwords.
  */
-import type { PDFObject, PDFRef } from "@cantoo/pdf-lib";
+import { type PDFDict, type PDFObject, PDFRef, type PDFStream } from "@cantoo/pdf-lib";
 import { layered, pageAsForm, resourcesOf } from "@/engine/pdf/artwork";
 import { contentStreams, readContent } from "@/engine/pdf/content";
 import type { Page } from "@/engine/pdf/document";
@@ -10,14 +10,23 @@ import { concatenate, type Matrix } from "@/engine/pdf/geometry";
 import { key } from "@/engine/pdf/objects";
 import { writeDocument } from "@/engine/pdf/writer";
 import type { Workbench } from "@/engine/steps/workbench";
-import type { PixelSize } from "./pixels";
+import type { PixelSize } from "@/types/ports";
 
-export interface View extends PixelSize {
+type JpegSettings = PixelSize & { quality: number };
+
+export interface View extends JpegSettings {
   page: Page;
   overlay: PDFRef | undefined;
   /** From the page's own space to the pixels. */
   matrix: Matrix;
-  quality: number;
+}
+
+/** XObjects that are drawn in order, through one matrix. */
+interface Scene extends PixelSize {
+  objects: (PDFStream | PDFRef)[];
+  matrix: Matrix;
+  resources?: PDFDict;
+  group?: PDFObject | undefined;
 }
 
 export async function renderView(
@@ -25,22 +34,69 @@ export async function renderView(
   view: View,
   signal: AbortSignal,
 ): Promise<Uint8Array> {
-  const { ports, scratch } = bench;
-  const path = scratch.newPath("pdf");
-  await writeStagingFile(bench, view, path);
-  const { width, height, quality } = view;
-  const jpeg = await ports.rasterizer.renderPage({ path, width, height, quality }, signal);
-  await ports.files.remove(path);
-  return jpeg;
+  const { page, overlay, width, height, quality, matrix } = view;
+  // The content becomes a form, because patterns follow a form's matrix and ignore a page's "cm".
+  const { text } = await readContent(contentStreams(page.dict), bench.pdf.pacer);
+  const own = await pageAsForm(bench.pdf, page, text);
+  const scene: Scene = {
+    objects: overlay ? [own, overlay] : [own],
+    width,
+    height,
+    matrix,
+    resources: resourcesOf(page),
+    group: page.dict.get(key("Group")),
+  };
+  return withStagingFile(bench, scene, (path) =>
+    bench.ports.rasterizer.renderPage({ path, width, height, quality }, signal),
+  );
+}
+
+/** An image of any kind, or a form that fills the unit square as an image does, as a JPEG. */
+export function imageAsJpeg(
+  bench: Workbench,
+  image: PDFStream,
+  { width, height, quality }: JpegSettings,
+  signal: AbortSignal,
+): Promise<Uint8Array> {
+  return withStagingFile(bench, filledBy(image, width, height), (path) =>
+    bench.ports.rasterizer.renderPage({ path, width, height, quality }, signal),
+  );
+}
+
+/** The same as four bytes a pixel. */
+export function imageAsPixels(
+  bench: Workbench,
+  image: PDFStream,
+  { width, height }: PixelSize,
+  signal: AbortSignal,
+): Promise<Uint8Array> {
+  return withStagingFile(bench, filledBy(image, width, height), (path) =>
+    bench.ports.rasterizer.renderPixels({ path, width, height }, signal),
+  );
+}
+
+function filledBy(image: PDFStream, width: number, height: number): Scene {
+  return { objects: [image], width, height, matrix: [width, 0, 0, height, 0, 0] };
+}
+
+async function withStagingFile(
+  bench: Workbench,
+  scene: Scene,
+  render: (path: string) => Promise<Uint8Array>,
+): Promise<Uint8Array> {
+  const path = bench.scratch.newPath("pdf");
+  await writeStagingFile(bench, scene, path);
+  const rendered = await render(path);
+  await bench.ports.files.remove(path);
+  return rendered;
 }
 
 async function writeStagingFile(
   { pdf, scratch }: Workbench,
-  view: View,
+  scene: Scene,
   path: string,
 ): Promise<void> {
-  const { context, pacer } = pdf;
-  const { page, overlay } = view;
+  const { context } = pdf;
   const temporary: PDFRef[] = [];
   function register(object: PDFObject): PDFRef {
     const ref = context.register(object);
@@ -48,17 +104,16 @@ async function writeStagingFile(
     return ref;
   }
 
-  // The content becomes a form, because patterns follow a form's matrix and ignore a page's "cm".
-  const { text } = await readContent(contentStreams(page.dict), pacer);
-  const own = register(await pageAsForm(pdf, page, text));
-  const { resources, drawing } = layered(resourcesOf(page), overlay ? [own, overlay] : [own]);
-
+  const { resources, drawing } = layered(
+    scene.resources ?? context.obj({}),
+    scene.objects.map((object) => (object instanceof PDFRef ? object : register(object))),
+  );
   const staged = context.obj({
     Type: "Page",
-    MediaBox: [0, 0, view.width, view.height],
-    Group: page.dict.get(key("Group")),
+    MediaBox: [0, 0, scene.width, scene.height],
+    Group: scene.group,
     Resources: resources,
-    Contents: register(context.stream(`${concatenate(view.matrix)} ${drawing}`)),
+    Contents: register(context.stream(`${concatenate(scene.matrix)} ${drawing}`)),
   });
   const Pages = register(context.obj({ Type: "Pages", Count: 1, Kids: [register(staged)] }));
   staged.set(key("Parent"), Pages);
