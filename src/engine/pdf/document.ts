@@ -33,6 +33,8 @@ export interface PdfDocument extends Writable {
   hasEarlierRevisions: boolean;
   /** Every reference to an indirect object leads to its successor from now on. */
   replace(object: PDFObject, successor: PDFObject): void;
+  /** Undoes `replace`. */
+  restore(object: PDFObject): void;
   /** True for a reference to an object that should be in the file and cannot be read. */
   isLost(value: PDFObject | undefined): boolean;
   /** Lost to damage for certain. Careless editors also leave references that merely dangle. */

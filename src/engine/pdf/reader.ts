@@ -110,6 +110,7 @@ async function assemble(
     hasEarlierRevisions:
       mainTrailers.length > (isLinearized || numberAt(index.trailers[0], "XRefStm") ? 2 : 1),
     replace: (object, successor) => void store.successors.set(object, successor),
+    restore: (object) => void store.successors.delete(object),
     isLost: (value) => store.isLost(value),
     isDestroyed: (value) =>
       value instanceof PDFRef &&
