@@ -12,6 +12,8 @@ export const DEFAULT_SETTINGS: Settings = {
 export function defaultOptions(workflow: Workflow, settings: Settings): JobOptions {
   return {
     preset: workflow === "compress" ? settings.defaultPreset : null,
+    target: null,
+    fitsTarget: false,
     keepSmallerPages: false,
     flatten: true,
     stripMetadata: true,

@@ -23,11 +23,11 @@ export function JobResultScreen(): ReactNode {
   const text = useWording().words.result;
   const { job: jobId } = useLocalSearchParams<{ job?: string }>();
   const record = useAppSelector((state) => selectJob(state, jobId));
-  const path = record?.output?.path;
+  const path = record?.outputs[0]?.path;
   const missing = useAnswer(useMemo(() => (path ? isFileMissing(path) : null), [path]));
   if (!record) return <Exit to="/history" />;
 
-  const output = missing.state === "answered" && missing.answer ? null : record.output;
+  const output = missing.state === "answered" && missing.answer ? undefined : record.outputs[0];
   const share = output && (() => dispatch(handOver(output, "share")));
   const floating = (
     <>

@@ -39,7 +39,7 @@ export function OptionsScreen(): ReactNode {
 
   const run = async (): Promise<void> => {
     Keyboard.dismiss();
-    if (await dispatch(startJob())) router.push("/processing");
+    if (await dispatch(startJob(draft))) router.push("/processing");
   };
   const footer = (
     <>

@@ -80,6 +80,8 @@ export function ProcessingScreen(): ReactNode {
   const run = useAppSelector((state) => state.activity.run);
   const record = useAppSelector((state) => selectJob(state, state.draft?.jobId));
   if (run && record) return <RunningJob record={record} run={run} />;
-  if (record?.output) return <Redirect href={`/result?job=${record.job.id}`} />;
+  if (record?.job.state === "succeeded") {
+    return <Redirect href={`/result?job=${record.job.id}`} />;
+  }
   return <Exit to="/options" />;
 }

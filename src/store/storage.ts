@@ -1,7 +1,8 @@
 /** Records in async-storage: one key each, with a format version, read back through zod. */
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { z } from "zod";
-import { settingsSchema } from "@/rules/settings";
+import { DEFAULT_SETTINGS, defaultOptions } from "@/rules/defaults";
+import { type Settings, settingsSchema } from "@/rules/settings";
 import { forecastSchema } from "@/types/forecast";
 import {
   analysisSchema,
@@ -12,21 +13,33 @@ import {
   sourceDocumentSchema,
 } from "@/types/records";
 import { WORKFLOWS } from "@/types/vocabulary";
+import { FORMAT_VERSION, JOB_MIGRATIONS, migrate, type Migration } from "./migrations";
 
-const FORMAT_VERSION = 1;
 const JOB_PREFIX = "job/";
 
+/** An option that came after the job was stored has its default. */
+const storedJobSchema = z
+  .looseObject({ workflow: z.enum(WORKFLOWS), options: z.looseObject({}) })
+  .transform((job): unknown => ({
+    ...job,
+    options: { ...defaultOptions(job.workflow, DEFAULT_SETTINGS), ...job.options },
+  }))
+  .pipe(jobSchema);
+
 const jobRecordSchema = z.object({
-  job: jobSchema,
+  job: storedJobSchema,
   source: sourceDocumentSchema,
   analysis: analysisSchema,
   /** What the source had already lost, when it is a copy of an earlier job's output. */
   inherited: outputFileSchema.pick({ rasterized: true, limitations: true }).nullable(),
-  forecast: forecastSchema.nullable(),
-  output: outputFileSchema.nullable(),
+  /** One that cannot be read is measured again. */
+  forecast: forecastSchema.nullable().catch(null),
+  /** In page order. Empty until the job has succeeded. */
+  outputs: z.array(outputFileSchema),
 });
 /** All that History and Result need of one job, so that no record depends on another. */
 export type JobRecord = z.infer<typeof jobRecordSchema>;
+/** `output` is the first of its outputs. */
 export type FinishedRecord = JobRecord & { output: OutputFile };
 
 const preferenceSchemas = { settings: settingsSchema, workflow: z.enum(WORKFLOWS).nullable() };
@@ -40,22 +53,36 @@ function write(key: string, value: unknown): Promise<void> {
   return AsyncStorage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, value }));
 }
 
-/** Undefined for a record that is missing, damaged or of another format version. */
-function parse<Value>(text: string | null, schema: z.ZodType<Value>): Value | undefined {
-  const envelope = z.object({ version: z.literal(FORMAT_VERSION), value: z.unknown() });
+/** Undefined for a record that is missing, damaged or of a later format version. */
+function parse<Value>(
+  text: string | null,
+  schema: z.ZodType<Value>,
+  migrations: Record<number, Migration> = {},
+): Value | undefined {
   try {
-    return schema.parse(envelope.parse(JSON.parse(text ?? "")).value);
+    return schema.parse(migrate(JSON.parse(text ?? ""), migrations));
   } catch (thrown) {
-    if (thrown instanceof SyntaxError || thrown instanceof z.ZodError) return undefined;
+    if (thrown instanceof SyntaxError || thrown instanceof z.ZodError) {
+      return undefined;
+    }
     throw thrown;
   }
 }
 
+/** Each setting is judged alone, so that one that is bad or new leaves the others as they are. */
+async function readSettings(fallback: Settings): Promise<Settings> {
+  const stored = parse(await AsyncStorage.getItem("settings"), z.looseObject({})) ?? {};
+  const sound = Object.entries(settingsSchema.shape)
+    .filter(([name, schema]) => schema.safeParse(stored[name]).success)
+    .map(([name]) => [name, stored[name]]);
+  return settingsSchema.parse({ ...fallback, ...Object.fromEntries(sound) });
+}
+
 export async function readPreferences(fallback: Preferences): Promise<Preferences> {
-  const { settings, workflow } = preferenceSchemas;
+  const workflow = parse(await AsyncStorage.getItem("workflow"), preferenceSchemas.workflow);
   return {
-    settings: parse(await AsyncStorage.getItem("settings"), settings) ?? fallback.settings,
-    workflow: parse(await AsyncStorage.getItem("workflow"), workflow) ?? fallback.workflow,
+    settings: await readSettings(fallback.settings),
+    workflow: workflow ?? fallback.workflow,
   };
 }
 
@@ -78,7 +105,7 @@ export interface StoredJobs {
 export async function readJobs(): Promise<StoredJobs> {
   const stored: StoredJobs = { records: [], unreadable: [] };
   for (const [key, text] of await AsyncStorage.multiGet(await jobKeys())) {
-    const record = parse(text, jobRecordSchema);
+    const record = parse(text, jobRecordSchema, JOB_MIGRATIONS);
     const [, id = "", sourceId = ""] = key.split("/");
     if (record) stored.records.push(record);
     else stored.unreadable.push({ id, sourceId });

@@ -59,8 +59,18 @@ export const analysisSchema = z.object({
 });
 export type Analysis = z.infer<typeof analysisSchema>;
 
+/** The size that a job's copy should stay within, and where that size came from. */
+const targetSchema = z.object({
+  kind: z.enum(["emailLimit", "uploadLimit", "custom"]),
+  bytes: z.number().int().positive(),
+});
+
 const jobOptionsSchema = z.object({
   preset: z.enum(PRESETS).nullable(),
+  /** Null: the lower of the two limits in Settings applies. */
+  target: targetSchema.nullable(),
+  /** "Fit to a size" is chosen, and `preset` is null. */
+  fitsTarget: z.boolean(),
   keepSmallerPages: z.boolean(),
   flatten: z.boolean(),
   stripMetadata: z.boolean(),

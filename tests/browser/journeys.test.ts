@@ -104,7 +104,7 @@ test("the preview opens the copy as a PDF in a new tab", async () => {
     return { type, size };
   }, tab.url());
   const [record] = await storedJobs(user.page);
-  expect(shown).toEqual({ type: "application/pdf", size: record?.output?.sizeBytes });
+  expect(shown).toEqual({ type: "application/pdf", size: record?.outputs[0]?.sizeBytes });
   await user.sees("Flattened copy made");
 });
 

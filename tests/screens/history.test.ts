@@ -43,7 +43,7 @@ test("deleting a parent leaves its child whole, and the last job takes every fil
   const child = (await storedJobs())[1]!;
 
   await press("Delete lease.pdf");
-  expect(phone.paths()).toEqual([child.source.sandboxPath, child.output?.path]);
+  expect(phone.paths()).toEqual([child.source.sandboxPath, child.outputs[0]?.path]);
 
   const row = screen.getByRole("button", { name: /Compress · / });
   fireEvent(row, "accessibilityAction", { nativeEvent: { actionName: "delete" } });
@@ -52,7 +52,7 @@ test("deleting a parent leaves its child whole, and the last job takes every fil
   expect([phone.paths(), await storedJobs()]).toEqual([[], []]);
 });
 
-test.each(["{not json", '{"version":2,"value":{}}', '{"version":1,"value":{"job":7}}'])(
+test.each(["{not json", '{"version":99,"value":{}}', '{"version":1,"value":{"job":7}}'])(
   "a record that reads %s costs neither the others nor its own files",
   async (damaged) => {
     await runTwoJobs();

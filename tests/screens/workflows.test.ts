@@ -70,7 +70,7 @@ test("a copy of a copy inherits its parent's losses", async () => {
   await press("Continue");
   await press("Run");
   expectShown("Pages became pictures in an earlier job.", /no longer selectable/);
-  expect((await storedJobs())[1]?.output?.rasterized).toBe(true);
+  expect((await storedJobs())[1]?.outputs[0]?.rasterized).toBe(true);
 });
 
 test("a child job reuses the password until the app is closed", async () => {

@@ -19,12 +19,12 @@ const STATE_TONES = {
   running: "neutral",
 } as const;
 
-export function PastJob({ job, source, output }: JobRecord): ReactNode {
+export function PastJob({ job, source, outputs }: JobRecord): ReactNode {
   const dispatch = useAppDispatch();
   const { words, format } = useWording();
   const outcome =
     job.state === "succeeded"
-      ? format.size(output?.sizeBytes ?? 0)
+      ? format.size(outputs.reduce((bytes, output) => bytes + output.sizeBytes, 0))
       : words.history.states[job.state];
   return (
     <SwipeToDelete

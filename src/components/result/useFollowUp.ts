@@ -15,7 +15,7 @@ export function useFollowUp(): (
     const draft = await dispatch(opening);
     if (!draft) return;
     if (!draft.inspection) return router.push("/analysis");
-    const isRefused = stage === "/processing" && !(await dispatch(startJob()));
+    const isRefused = stage === "/processing" && !(await dispatch(startJob(draft)));
     router.push(isRefused ? "/options" : stage);
   };
 }

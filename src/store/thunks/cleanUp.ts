@@ -44,7 +44,9 @@ export function clearAppFiles(): AppThunk<boolean | undefined> {
 /** Removes abandoned imports, and outputs that no finished job owns. */
 export function sweepOrphans(): AppThunk {
   return async (_, getState, { device: { files } }) => {
-    const finished = selectJobs(getState()).flatMap(({ job, output }) => (output ? [job] : []));
+    const finished = selectJobs(getState()).flatMap(({ job, outputs }) =>
+      outputs.length > 0 ? [job] : [],
+    );
     const owned = new Set([
       ...selectClaims(getState()).map((job) => sourcePath(job.sourceId)),
       ...[...finished, ...getState().jobs.unreadable].map((job) => outputFolder(job.id)),

@@ -1,6 +1,7 @@
 /** The job runner: one job at a time, stored when it starts and when it ends. */
 import { randomUUID } from "expo-crypto";
 import { withInheritedLosses } from "@/rules/afterRun";
+import { describeSource } from "@/rules/analysis";
 import { refusal } from "@/rules/beforeRun";
 import { checkFreeSpace } from "@/rules/limits";
 import { outputName } from "@/rules/names";
@@ -9,7 +10,7 @@ import { PrepError } from "@/types/errors";
 import type { Job, OutputFile } from "@/types/records";
 import { outputFolder, partialPath, SOURCES_FOLDER } from "../paths";
 import { problemChanged, runChanged, runEnded, runStarted } from "../slices/activity";
-import { draftChanged, selectAnalysedDraft } from "../slices/draft";
+import { type Draft, draftChanged } from "../slices/draft";
 import { jobRecorded, selectJobs } from "../slices/jobs";
 import { selectSettings } from "../slices/preferences";
 import { type JobRecord, writeJob } from "../storage";
@@ -27,11 +28,11 @@ export function recordJob(record: JobRecord): AppThunk {
   };
 }
 
-/** Resolves to null when the job is cancelled. */
-function writeCopy(record: JobRecord, signal: AbortSignal): AppThunk<OutputFile | null> {
+/** Resolves to none when the job is cancelled. */
+function writeOutputs(record: JobRecord, signal: AbortSignal): AppThunk<OutputFile[]> {
   const { job, source, inherited } = record;
   return async (dispatch, getState, { device, passwords }) => {
-    const taken = selectJobs(getState()).flatMap(({ output }) => output?.name ?? []);
+    const taken = selectJobs(getState()).flatMap(({ outputs }) => outputs.map(({ name }) => name));
     const { suffix } = selectSettings(getState());
     const name = outputName(source.originalName, suffix, job.workflow, taken);
     const path = `${outputFolder(job.id)}/${name}`;
@@ -53,47 +54,53 @@ function writeCopy(record: JobRecord, signal: AbortSignal): AppThunk<OutputFile 
       outputPath: path,
     };
     const outcome = await device.engine.run(work, showProgress, signal);
-    if (outcome.state === "cancelled") return null;
+    if (outcome.state === "cancelled") {
+      return [];
+    }
     const copy = inherited ? withInheritedLosses(outcome.copy, inherited) : outcome.copy;
-    return { ...copy, jobId: job.id, path, name };
+    return [{ ...copy, jobId: job.id, path, name }];
   };
 }
 
 function carryOut(record: JobRecord, signal: AbortSignal): AppThunk {
   return async (dispatch, getState, services) => {
-    let output: OutputFile | null = null;
+    let outputs: OutputFile[] = [];
     let error: string | null = null;
     try {
-      output = await dispatch(writeCopy(record, signal));
+      outputs = await dispatch(writeOutputs(record, signal));
     } catch (thrown) {
       error = PrepError.from(thrown).message;
       dispatch(problemChanged({ error }));
     }
-    if (!output)
+    const hasSucceeded = outputs.length > 0;
+    if (!hasSucceeded) {
       await dispatch(reported(() => services.device.files.remove(outputFolder(record.job.id))));
+    }
 
     const job: Job = {
       ...record.job,
-      state: output ? "succeeded" : error ? "failed" : "cancelled",
-      progress: output ? 1 : (getState().activity.run?.fraction ?? 0),
+      state: hasSucceeded ? "succeeded" : error ? "failed" : "cancelled",
+      progress: hasSucceeded ? 1 : (getState().activity.run?.fraction ?? 0),
       error,
       finishedAt: new Date().toISOString(),
     };
-    await dispatch(recordJob({ ...record, job, output }));
+    await dispatch(recordJob({ ...record, job, outputs }));
     services.runningJob = null;
     dispatch(runEnded());
-    if (output) await dispatch(reported(() => services.device.tap()));
+    if (hasSucceeded) {
+      await dispatch(reported(() => services.device.tap()));
+    }
   };
 }
 
-/** Resolves to true as soon as the draft's job is under way. A refusal makes no job. */
-export function startJob(): AppThunk<boolean | undefined> {
+/** Resolves to true as soon as the job is under way. A refusal makes no job. */
+export function startJob(request: Omit<Draft, "jobId">): AppThunk<boolean | undefined> {
+  const { identity, inspection, workflow, options, parentJobId, inherited, forecast } = request;
   return step(async (dispatch, getState, services) => {
-    const { draft } = getState();
-    const analysed = selectAnalysedDraft(getState());
-    if (services.runningJob || !draft?.workflow || !analysed) return false;
-    const { workflow, options, parentJobId, inherited, forecast } = draft;
-    const { source, analysis } = analysed;
+    if (services.runningJob || !workflow || !inspection) {
+      return false;
+    }
+    const { source, analysis } = describeSource(identity, inspection, selectSettings(getState()));
 
     const refused = refusal({ ...source, ...analysis.traits }, { workflow, options });
     if (refused) throw new PrepError(refused);
@@ -111,9 +118,11 @@ export function startJob(): AppThunk<boolean | undefined> {
       createdAt: new Date().toISOString(),
       finishedAt: null,
     };
-    const record = { job, source, analysis, inherited, forecast, output: null };
+    const record = { job, source, analysis, inherited, forecast, outputs: [] };
     await dispatch(recordJob(record));
-    dispatch(draftChanged({ jobId: job.id }));
+    if (getState().draft?.identity.id === source.id) {
+      dispatch(draftChanged({ jobId: job.id }));
+    }
     dispatch(runStarted(source.pageCount));
     const controller = new AbortController();
     services.runningJob = { controller, ended: dispatch(carryOut(record, controller.signal)) };
