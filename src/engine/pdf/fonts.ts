@@ -1,5 +1,5 @@
 /** What can be told of a font from its dictionary (ISO 32000-2, 9.6–9.9). */
-import { type PDFDict, StandardFontEmbedder } from "@cantoo/pdf-lib";
+import { type PDFDict, type PDFStream, StandardFontEmbedder } from "@cantoo/pdf-lib";
 import { asName, dictAt, dictsAt, itemsAt, nameAt, numberAt, streamAt, valueAt } from "./objects";
 
 export const FONT_FILE_KEYS = ["FontFile", "FontFile2", "FontFile3"];
@@ -18,9 +18,31 @@ export function bytesPerCharacter(font: PDFDict | undefined): number {
   return nameAt(font, "Subtype") === "Type0" ? 2 : 1;
 }
 
+/** The dictionary that describes the glyphs: a composite font's descendant, or the font itself. */
+export function glyphSourceOf(font: PDFDict): PDFDict {
+  return dictsAt(font, "DescendantFonts")[0] ?? font;
+}
+
+export function descriptorOf(font: PDFDict): PDFDict | undefined {
+  return dictAt(glyphSourceOf(font), "FontDescriptor");
+}
+
+/** Its embedded TrueType, OpenType or CFF program. */
+export function programOf(font: PDFDict): PDFStream | undefined {
+  const descriptor = descriptorOf(font);
+  return streamAt(descriptor, "FontFile2") ?? streamAt(descriptor, "FontFile3");
+}
+
+/** Each code is two bytes, and is its own CID. */
+export function hasIdentityEncoding(font: PDFDict): boolean {
+  return /^Identity-[HV]$/.test(nameAt(font, "Encoding") ?? "");
+}
+
 /** The font is not in the file, and a stand-in might have wrong letters or none. */
 export function dependsOnSystemFont(font: PDFDict | undefined): boolean {
-  if (!font) return false;
+  if (!font) {
+    return false;
+  }
   const verdict = verdicts.get(font) ?? judge(font);
   verdicts.set(font, verdict);
   return verdict;
@@ -29,14 +51,21 @@ export function dependsOnSystemFont(font: PDFDict | undefined): boolean {
 function judge(font: PDFDict): boolean {
   const subtype = nameAt(font, "Subtype");
   const name = nameAt(font, "BaseFont") ?? "";
-  const descriptor = dictAt(dictsAt(font, "DescendantFonts")[0] ?? font, "FontDescriptor");
-  if (subtype === "Type3" || FONT_FILE_KEYS.some((file) => streamAt(descriptor, file)))
+  const descriptor = descriptorOf(font);
+  if (subtype === "Type3" || FONT_FILE_KEYS.some((file) => streamAt(descriptor, file))) {
     return false;
-  if (subtype === "Type0") return true;
-  if (BUILT_IN_SYMBOLS.test(name)) return false;
+  }
+  if (subtype === "Type0") {
+    return true;
+  }
+  if (BUILT_IN_SYMBOLS.test(name)) {
+    return false;
+  }
   const hasOwnSymbols =
     ((numberAt(descriptor, "Flags") ?? 0) & SYMBOLIC) !== 0 && !valueAt(font, "Encoding");
-  if (/dings/i.test(name) || (hasOwnSymbols && !BUILT_IN_LETTERS.test(name))) return true;
+  if (/dings/i.test(name) || (hasOwnSymbols && !BUILT_IN_LETTERS.test(name))) {
+    return true;
+  }
   const glyphs = itemsAt(dictAt(font, "Encoding"), "Differences").flatMap(
     (item) => asName(item) ?? [],
   );

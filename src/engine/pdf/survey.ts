@@ -2,69 +2,49 @@
 import { type PDFDict, type PDFObject, PDFStream } from "@cantoo/pdf-lib";
 import { contentStreams, numbersOf, type Operation, operations, readContent } from "./content";
 import type { Page, PdfDocument } from "./document";
-import { bytesPerCharacter, dependsOnSystemFont } from "./fonts";
 import {
-  type Box,
-  boxAt,
-  IDENTITY,
-  intersect,
-  isEmpty,
-  type Matrix,
-  multiply,
-  pageBox,
-  toMatrix,
-  transformBox,
-  UNIT_SQUARE,
-} from "./geometry";
-import { isNeutralState, type Scopes, resourceNamed } from "./resources";
+  blankDrawing,
+  clip,
+  type Drawing,
+  type Frame,
+  include,
+  isNew,
+  noteUse,
+  place,
+  resource,
+  setFont,
+  setGraphicsState,
+  showText,
+  type State,
+  type Survey,
+  type TextStyle,
+  unitImage,
+} from "./drawing";
+import { type Box, boxAt, IDENTITY, type Matrix, multiply, pageBox, toMatrix } from "./geometry";
 import { inlineImageAt, isBilevel } from "./inlineImage";
-import { asDict, boolAt, dictAt, key, nameAt, numberAt, numbersAt } from "./objects";
+import { boolAt, dictAt, key, nameAt, numberAt, numbersAt, valuesOf } from "./objects";
 import { PAINTS_PATH, SHOWS_TEXT } from "./operators";
+import type { Scopes } from "./resources";
+import type { ShownText } from "./shownText";
+
+export type { PlacedImage, Survey } from "./drawing";
 
 const CURVES = new Set(["m", "l", "c", "v", "y"]);
-const INVISIBLE_TEXT = 3;
 const EVERYWHERE: Box = [-1e9, -1e9, 1e9, 1e9];
 /** Forms that draw each other can multiply without end; a real page needs far fewer. */
 const MAX_FORMS = 5000;
-const MAX_IMAGES = 50_000;
 
-export interface PlacedImage {
-  /** None for an inline image. */
-  stream: PDFStream | undefined;
-  inlineBytes: number;
-  matrix: Matrix;
-  /** The part of the page that it shows on. */
-  box: Box;
-  isBilevel: boolean;
+interface KnownForm {
+  drawing: Drawing;
+  scopes: Scopes;
+  style: TextStyle;
 }
 
-export interface Survey {
-  images: PlacedImage[];
-  characters: number;
-  invisibleCharacters: number;
-  /** Some visible text would be drawn with whatever font the renderer has at hand. */
-  needsSystemFont: boolean;
-  /** Nothing but its images shows, and nothing changes how they look. */
-  isOnlyImages: boolean;
-}
+type KnownForms = WeakMap<PDFStream, KnownForm>;
 
-interface State {
-  matrix: Matrix;
-  clip: Box;
-  font: PDFDict | undefined;
-  textMode: number;
-}
+const NO_STYLE: TextStyle = { font: undefined, fontSize: 1, textMode: 0 };
 
-const blankSurvey = (): Survey => ({
-  images: [],
-  characters: 0,
-  invisibleCharacters: 0,
-  needsSystemFont: false,
-  isOnlyImages: true,
-});
-
-/** A letterhead is drawn on every page, so each form is surveyed once, in its own space. */
-const formSurveys = new WeakMap<PDFStream, { inherited: unknown[]; survey: Survey }>();
+const surveyedForms: KnownForms = new WeakMap();
 
 /** Surveys the page's own content, or `overlay`, a form that is drawn over it. */
 export async function surveyPage(
@@ -72,134 +52,216 @@ export async function surveyPage(
   page: Page,
   overlay?: PDFStream,
 ): Promise<Survey> {
-  const state: State = { matrix: IDENTITY, clip: pageBox(page.dict), font: undefined, textMode: 0 };
-  const streams = overlay ? [overlay] : contentStreams(page.dict);
-  return new Surveyor(pdf).follow(streams, [dictAt((overlay ?? page).dict, "Resources")], state);
+  return (await new Surveyor(pdf).followPage(page, overlay)).survey;
 }
 
-class Surveyor {
+export class Surveyor {
   private readonly openForms = new Set<PDFStream>();
+  /** A letterhead is drawn on every page, so each form is surveyed once, in its own space. */
+  private readonly knownForms: KnownForms;
   private formCount = 0;
 
-  constructor(private readonly pdf: PdfDocument) {}
-
-  async follow(streams: PDFStream[], scopes: Scopes, initial: State): Promise<Survey> {
-    const { pacer } = this.pdf;
-    const { text } = await readContent(streams, pacer);
-    const survey = blankSurvey();
-    const saved: State[] = [];
-    let state = { ...initial };
-    let path: Operation | "none" | "complex" = "none";
-    for (const operation of operations(text)) {
-      if (pacer.isDue) await pacer.rest();
-      const { operator, name } = operation;
-      if (CURVES.has(operator)) path = "complex";
-      else if (SHOWS_TEXT.has(operator)) showText(survey, operation.stringBytes, state);
-      else if (operator === "re") path = path === "none" ? operation : "complex";
-      else if (operator === "n" || operator === "sh" || PAINTS_PATH.has(operator)) {
-        survey.isOnlyImages &&= operator === "n";
-        path = "none";
-      } else if (operator === "q") saved.push({ ...state });
-      else if (operator === "Q") state = saved.pop() ?? state;
-      else if (operator === "cm")
-        state.matrix = multiply(toMatrix(numbersOf(operation)), state.matrix);
-      else if (operator === "Tf") state.font = asDict(resourceNamed(scopes, "Font", name));
-      else if (operator === "Tr") state.textMode = numbersOf(operation)[0] ?? 0;
-      else if (operator === "gs")
-        survey.isOnlyImages &&= isNeutralState(resourceNamed(scopes, "ExtGState", name));
-      else if (operator === "BDC") survey.isOnlyImages &&= name !== "OC";
-      else if (operator === "W" || operator === "W*") clip(survey, path, state);
-      else if (operator === "Do")
-        await this.draw(survey, resourceNamed(scopes, "XObject", name), scopes, state);
-      else if (operator === "BI") {
-        const image = inlineImageAt(text, operation.start);
-        place(survey, unitImage(undefined, isBilevel(image), image.end - image.dataStart), state);
-      }
-    }
-    return survey;
+  /** With `shownText` to fill, it also goes into patterns, soft masks and Type 3 glyphs. */
+  constructor(
+    private readonly pdf: PdfDocument,
+    private readonly shownText?: ShownText,
+  ) {
+    this.knownForms = shownText ? new WeakMap() : surveyedForms;
   }
 
-  private async draw(
-    survey: Survey,
-    object: PDFObject | undefined,
+  followPage(page: Page, overlay?: PDFStream): Promise<Drawing> {
+    this.formCount = 0;
+    const streams = overlay ? [overlay] : contentStreams(page.dict);
+    const scopes = [dictAt((overlay ?? page).dict, "Resources")];
+    return this.follow(streams, scopes, pageBox(page.dict), NO_STYLE);
+  }
+
+  /** The form's own Matrix is not applied. */
+  async followForm(form: PDFStream, scopes: Scopes, style = NO_STYLE): Promise<Drawing> {
+    const known = this.knownForms.get(form);
+    if (known && drawsTheSame(known, scopes, style)) {
+      return known.drawing;
+    }
+    if (this.openForms.has(form) || ++this.formCount > MAX_FORMS) {
+      const cut = blankDrawing();
+      cut.isWhole = cut.survey.isOnlyImages = false;
+      return cut;
+    }
+
+    this.openForms.add(form);
+    const bounds = boxAt(form.dict, "BBox") ?? EVERYWHERE;
+    const drawing = await this.follow(
+      [form],
+      [dictAt(form.dict, "Resources"), ...scopes],
+      bounds,
+      style,
+    );
+    this.openForms.delete(form);
+    this.knownForms.set(form, { drawing, scopes, style: { ...style } });
+    return drawing;
+  }
+
+  private async follow(
+    streams: PDFStream[],
     scopes: Scopes,
-    state: State,
-  ): Promise<void> {
-    if (!(object instanceof PDFStream)) return;
+    bounds: Box,
+    { font, fontSize, textMode }: TextStyle,
+  ): Promise<Drawing> {
+    const { pacer } = this.pdf;
+    const { text, isWhole } = await readContent(streams, pacer);
+    const drawing = { ...blankDrawing(), isWhole };
+    const { survey } = drawing;
+    const saved: State[] = [];
+    let state: State = {
+      matrix: IDENTITY,
+      clip: bounds,
+      font,
+      fontSize,
+      textMode,
+      hasOwnFont: false,
+    };
+    const frame: Frame = { drawing, scopes, state, noted: new Map() };
+    let path: Operation | "none" | "complex" = "none";
+    for (const operation of operations(text)) {
+      if (pacer.isDue) {
+        await pacer.rest();
+      }
+      const { operator, name } = operation;
+      drawing.isSound &&= operation.isSound;
+      if (CURVES.has(operator)) {
+        path = "complex";
+      } else if (SHOWS_TEXT.has(operator)) {
+        showText(survey, operation.stringBytes, state);
+        drawing.borrowsFont ||= !state.hasOwnFont;
+        if (!this.shownText || !state.font) {
+          continue;
+        }
+        this.shownText.add(state.font, text.slice(operation.operandsStart, operation.start));
+        if (nameAt(state.font, "Subtype") === "Type3") {
+          await this.noteGlyphs(frame, state.font);
+        }
+      } else if (operator === "Tm") {
+        state.textMatrix = operation;
+      } else if (operator === "BT") {
+        state.textMatrix = undefined;
+      } else if (operator === "re") {
+        path = path === "none" ? operation : "complex";
+      } else if (operator === "n" || operator === "sh" || PAINTS_PATH.has(operator)) {
+        survey.isOnlyImages &&= operator === "n";
+        path = "none";
+      } else if (operator === "q") {
+        saved.push({ ...state });
+      } else if (operator === "Q") {
+        frame.state = state = saved.pop() ?? state;
+      } else if (operator === "cm") {
+        state.matrix = multiply(toMatrix(numbersOf(operation)), state.matrix);
+      } else if (operator === "Tf") {
+        setFont(state, resource(frame, "Font", name), Number(operation.numbers));
+      } else if (operator === "Tr") {
+        state.textMode = numbersOf(operation)[0] ?? 0;
+      } else if (operator === "Tz") {
+        state.textScale = operation;
+      } else if (operator === "gs") {
+        const mask = setGraphicsState(frame, resource(frame, "ExtGState", name));
+        if (mask && this.shownText) {
+          await this.notePaint(frame, mask, state.matrix);
+        }
+      } else if (operator === "BDC") {
+        survey.isOnlyImages &&= name !== "OC";
+      } else if (operator === "W" || operator === "W*") {
+        clip(survey, path, state);
+      } else if (operator === "Do") {
+        await this.draw(frame, resource(frame, "XObject", name));
+      } else if (operator === "BI") {
+        const image = inlineImageAt(text, operation.start);
+        place(survey, unitImage(undefined, isBilevel(image), image.end - image.dataStart), state);
+      } else if (
+        name !== undefined &&
+        this.shownText &&
+        (operator === "scn" || operator === "SCN")
+      ) {
+        const pattern = resource(frame, "Pattern", name);
+        // A pattern is laid out in the content's own space, whatever the matrix is by now.
+        if (pattern instanceof PDFStream) {
+          await this.notePaint(frame, pattern, IDENTITY);
+        }
+      }
+    }
+    return drawing;
+  }
+
+  private async draw(frame: Frame, object: PDFObject | undefined): Promise<void> {
+    if (!(object instanceof PDFStream)) {
+      return;
+    }
+    const { drawing, scopes, state } = frame;
+    const { survey } = drawing;
     const { dict } = object;
     if (nameAt(dict, "Subtype") === "Image") {
-      return place(
-        survey,
-        unitImage(object, boolAt(dict, "ImageMask") || numberAt(dict, "BitsPerComponent") === 1),
-        state,
-      );
+      const isOneBit = boolAt(dict, "ImageMask") || numberAt(dict, "BitsPerComponent") === 1;
+      noteUse(drawing, object, state.matrix);
+      return place(survey, unitImage(object, isOneBit), state);
     }
-    const inner = await this.surveyForm(object, scopes, state);
+    const form = await this.followForm(object, scopes, state);
+    const inner = form.survey;
     survey.characters += inner.characters;
     survey.invisibleCharacters += inner.invisibleCharacters;
     survey.needsSystemFont ||= inner.needsSystemFont;
     survey.isOnlyImages &&= inner.isOnlyImages && !dict.has(key("OC"));
-    const matrix = multiply(toMatrix(numbersAt(dict, "Matrix")), state.matrix);
-    for (const image of inner.images) place(survey, image, { ...state, matrix });
+    const matrix = multiply(ownMatrix(object), state.matrix);
+    for (const image of inner.images) {
+      place(survey, image, { ...state, matrix });
+    }
+    include(frame, form, matrix);
   }
 
-  private async surveyForm(
-    form: PDFStream,
-    scopes: Scopes,
-    { font, textMode }: State,
-  ): Promise<Survey> {
-    const own = dictAt(form.dict, "Resources");
-    const inherited = [dependsOnSystemFont(font), textMode, own ?? scopes[0]];
-    const known = formSurveys.get(form);
-    // Lines and fills look the same whatever the form inherits.
-    const isPlain = known?.survey.images.length === 0 && known.survey.characters === 0;
-    if (known && (isPlain || known.inherited.every((value, index) => value === inherited[index])))
-      return known.survey;
-    if (this.openForms.has(form) || ++this.formCount > MAX_FORMS)
-      return { ...blankSurvey(), isOnlyImages: false };
+  /** A tiling pattern or a soft mask's group. */
+  private async notePaint(frame: Frame, paint: PDFStream, matrix: Matrix): Promise<void> {
+    if (!isNew(frame, paint, matrix)) {
+      return;
+    }
+    const inner = await this.followForm(paint, frame.scopes, frame.state);
+    include(frame, inner, multiply(ownMatrix(paint), matrix));
+  }
 
-    this.openForms.add(form);
-    const state = {
-      matrix: IDENTITY,
-      clip: boxAt(form.dict, "BBox") ?? EVERYWHERE,
-      font,
-      textMode,
-    };
-    const survey = await this.follow([form], own ? [own, ...scopes] : scopes, state);
-    this.openForms.delete(form);
-    formSurveys.set(form, { inherited, survey });
-    return survey;
+  /** Every glyph counts as shown, at the size that the text has and where its line began. */
+  private async noteGlyphs(frame: Frame, font: PDFDict): Promise<void> {
+    const { fontSize, textScale, textMatrix, matrix: current } = frame.state;
+    const stretch = textScale ? (numbersOf(textScale)[0] ?? 100) / 100 : 1;
+    const steps: Matrix[] = [
+      [fontSize * stretch, 0, 0, fontSize, 0, 0],
+      textMatrix ? toMatrix(numbersOf(textMatrix)) : IDENTITY,
+      current,
+    ];
+    const matrix = steps.reduce(multiply, toMatrix(numbersAt(font, "FontMatrix")));
+    if (!isNew(frame, font, matrix)) {
+      return;
+    }
+    const scopes = [dictAt(font, "Resources"), ...frame.scopes];
+    for (const glyph of valuesOf(dictAt(font, "CharProcs"))) {
+      if (glyph instanceof PDFStream) {
+        include(frame, await this.followForm(glyph, scopes), matrix);
+      }
+      if (this.pdf.pacer.isDue) {
+        await this.pdf.pacer.rest();
+      }
+    }
   }
 }
 
-function unitImage(
-  stream: PDFStream | undefined,
-  isBilevel: boolean,
-  inlineBytes = 0,
-): PlacedImage {
-  return { stream, inlineBytes, isBilevel, matrix: IDENTITY, box: UNIT_SQUARE };
+export function ownMatrix(form: PDFStream): Matrix {
+  return toMatrix(numbersAt(form.dict, "Matrix"));
 }
 
-function place(survey: Survey, image: PlacedImage, { matrix, clip }: State): void {
-  const box = intersect(transformBox(image.box, matrix), clip);
-  if (isEmpty(box) || survey.images.length >= MAX_IMAGES) return;
-  survey.images.push({ ...image, matrix: multiply(image.matrix, matrix), box });
-}
-
-function clip(survey: Survey, path: Operation | string, state: State): void {
-  const isUpright = state.matrix[1] === 0 && state.matrix[2] === 0;
-  survey.isOnlyImages &&= typeof path !== "string" && isUpright;
-  if (typeof path === "string") return;
-  const [x = 0, y = 0, width = 0, height = 0] = numbersOf(path);
-  state.clip = intersect(state.clip, transformBox([x, y, x + width, y + height], state.matrix));
-}
-
-function showText(survey: Survey, stringBytes: number, { font, textMode }: State): void {
-  const characters = stringBytes / bytesPerCharacter(font);
-  survey.characters += characters;
-  if (textMode === INVISIBLE_TEXT) survey.invisibleCharacters += characters;
-  else if (characters > 0) {
-    survey.isOnlyImages = false;
-    survey.needsSystemFont ||= dependsOnSystemFont(font);
-  }
+function drawsTheSame(known: KnownForm, scopes: Scopes, style: TextStyle): boolean {
+  const { borrowsResources, borrowsFont, survey } = known.drawing;
+  const hasSameResources =
+    scopes.length === known.scopes.length &&
+    scopes.every((scope, at) => scope === known.scopes[at]);
+  const hasSameFont = style.font === known.style.font && style.fontSize === known.style.fontSize;
+  return (
+    (hasSameResources || !borrowsResources) &&
+    (hasSameFont || !borrowsFont) &&
+    (style.textMode === known.style.textMode || survey.characters === 0)
+  );
 }
