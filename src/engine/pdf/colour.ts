@@ -1,0 +1,34 @@
+/** Colour spaces, as far as encoding an image anew needs them (ISO 32000-2, 8.6). */
+import { PDFArray, type PDFObject, PDFStream } from "@cantoo/pdf-lib";
+import type { PdfDocument } from "./document";
+import { asName, dictsAt, key, numberAt, streamAt } from "./objects";
+
+/** The white, gamma and primaries of sRGB. */
+const CALIBRATED_RGB = {
+  WhitePoint: [0.9505, 1, 1.089],
+  Gamma: [2.2, 2.2, 2.2],
+  Matrix: [0.4124, 0.2126, 0.0193, 0.3576, 0.7152, 0.1192, 0.1805, 0.0722, 0.9505],
+};
+
+/** The space of what a renderer draws. PDF/A forbids DeviceRGB under a grey or CMYK output intent. */
+export function rgbSpace({ catalog, context }: PdfDocument): PDFObject {
+  const hasOtherIntent = dictsAt(catalog, "OutputIntents").some(
+    (intent) => numberAt(streamAt(intent, "DestOutputProfile")?.dict, "N") !== 3,
+  );
+  return hasOtherIntent ? context.obj(["CalRGB", CALIBRATED_RGB]) : key("DeviceRGB");
+}
+
+/** A space's family, and then its parameters. */
+export function partsOfSpace({ context }: PdfDocument, space: PDFObject | undefined): (PDFObject | undefined)[] {
+  const value = context.lookup(space);
+  return value instanceof PDFArray ? value.asArray().map((part) => context.lookup(part)) : [value];
+}
+
+/** Its samples are red, green and blue, so a codec can scale them without knowing the space. */
+export function isRgb(pdf: PdfDocument, space: PDFObject | undefined): boolean {
+  const [family, profile] = partsOfSpace(pdf, space);
+  if (asName(family) === "ICCBased") {
+    return profile instanceof PDFStream && numberAt(profile.dict, "N") === 3;
+  }
+  return asName(family) === "DeviceRGB" || asName(family) === "CalRGB";
+}
