@@ -5,6 +5,7 @@ import { analyze } from "./analyze";
 import { forecast } from "./forecast";
 import { runJob } from "./run";
 import { sample } from "./sample";
+import { findFieldChanges } from "./steps/findFieldChanges";
 import { reportMetadata } from "./steps/metadata/report";
 import { openWorkbench, withScratch, type Workbench } from "./steps/workbench";
 
@@ -25,5 +26,7 @@ export function createPdfEngine(ports: Ports): PdfEngine {
     sample: (source, subject, signal) =>
       inspect(source, signal, (bench) => sample(bench, source, subject)),
     findMetadata: (source, signal) => inspect(source, signal, ({ pdf }) => reportMetadata(pdf)),
+    findFieldChanges: (source, target, signal) =>
+      inspect(source, signal, (bench) => findFieldChanges(bench, target)),
   };
 }

@@ -37,11 +37,32 @@ export function compressesFromSource(
 }
 
 const BLOCKING = ["passwordKept", "restrictionsKept", "fieldsKept", "activeContentKept"] as const;
-export type UploadBlocker = (typeof BLOCKING)[number] | "overUploadLimit";
+export type UploadBlocker =
+  (typeof BLOCKING)[number] | "fieldsStayLive" | "portfolioKept" | "overUploadLimit";
+
+/** What keeps the usual cure for a blocker from working on this file. */
+interface Obstacles {
+  hasUndrawableFields?: boolean;
+  isPortfolio?: boolean;
+}
 
 /** What a signing portal may still refuse in a signing-ready copy. */
-export function uploadBlockers(copy: WrittenCopy, limits: SizeLimits): UploadBlocker[] {
-  const blockers: UploadBlocker[] = BLOCKING.filter((kept) => copy.limitations.includes(kept));
+export function uploadBlockers(
+  copy: WrittenCopy,
+  limits: SizeLimits,
+  { hasUndrawableFields, isPortfolio }: Obstacles = {},
+): UploadBlocker[] {
+  const blockers = BLOCKING.filter((kept) => copy.limitations.includes(kept)).map(
+    (kept): UploadBlocker => {
+      if (
+        kept === "fieldsKept" &&
+        (hasUndrawableFields || copy.limitations.includes("someStayLive"))
+      ) {
+        return "fieldsStayLive";
+      }
+      return kept === "activeContentKept" && isPortfolio ? "portfolioKept" : kept;
+    },
+  );
   return exceeds(copy.sizeBytes, limits.uploadLimitMB)
     ? [...blockers, "overUploadLimit"]
     : blockers;

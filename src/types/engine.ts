@@ -1,4 +1,5 @@
 /** The one interface behind which all PDF work sits. Every failure is a PrepError. */
+import type { BakeTarget, FieldChange } from "./fieldChanges";
 import type { Forecast } from "./forecast";
 import type { MetadataReport } from "./metadataReport";
 import type { Analysis, JobOptions, OutputFile, SourceDocument } from "./records";
@@ -66,4 +67,10 @@ export interface PdfEngine {
   /** Null when the preset would turn no page into a picture. */
   sample(source: PdfSource, subject: SampleSubject, signal: AbortSignal): Promise<Sample | null>;
   findMetadata(source: PdfSource, signal: AbortSignal): Promise<MetadataReport>;
+  /** The fields that will stay live or look different once baked, in the order of their pages. */
+  findFieldChanges(
+    source: PdfSource,
+    target: BakeTarget,
+    signal: AbortSignal,
+  ): Promise<FieldChange[]>;
 }

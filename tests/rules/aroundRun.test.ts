@@ -7,6 +7,7 @@ import {
 } from "@/rules/afterRun";
 import { mayRasterize, protectionFate, refusal } from "@/rules/beforeRun";
 import { DEFAULT_SETTINGS, defaultOptions } from "@/rules/defaults";
+import type { Limitation } from "@/types/vocabulary";
 
 const plan = (workflow, options = {}) => ({
   workflow,
@@ -73,6 +74,14 @@ test("next steps follow the size and what is still in the copy", () => {
   expect(offersCompression(copy({ sizeBytes: 10_000_001 }), DEFAULT_SETTINGS)).toBe(true);
   const blocked = copy({ sizeBytes: 21e6, limitations: ["notRedaction", "passwordKept"] });
   expect(uploadBlockers(blocked, DEFAULT_SETTINGS)).toEqual(["passwordKept", "overUploadLimit"]);
+});
+
+test("a blocker's usual cure is not advised where it cannot help", () => {
+  const blockers = (limitations: Limitation[], obstacles = {}) =>
+    uploadBlockers(copy({ limitations }), DEFAULT_SETTINGS, obstacles);
+  expect(blockers(["fieldsKept"])).toEqual(["fieldsKept"]);
+  expect(blockers(["fieldsKept", "someStayLive"])).toEqual(["fieldsStayLive"]);
+  expect(blockers(["activeContentKept"], { isPortfolio: true })).toEqual(["portfolioKept"]);
 });
 
 test("a second compress starts from the source, unless another workflow made the copy", () => {

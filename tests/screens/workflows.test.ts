@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { formPdf, lockedPdf, scanPdf, textPdf } from "./support/documents";
+import type { FakeForm } from "./support/fixedEngine";
 import {
   expectShown,
   fillIn,
@@ -61,6 +62,36 @@ test("a large flattened form goes on to Compress as a child job", async () => {
   const [parent, child] = await storedJobs();
   expect(child?.job).toMatchObject({ workflow: "compress", parentJobId: parent?.job.id });
   expect(child?.source.id).not.toBe(parent?.source.id);
+});
+
+const awkwardForm = (): FakeForm => ({
+  ...formPdf(),
+  fieldChanges: [
+    { kind: "staysLive", name: "City", page: 2 },
+    ...[1, 2, 3, 4, 5, 6].map((row) => ({ kind: "shrunk" as const, name: `Row ${row}`, page: 3 })),
+  ],
+});
+
+test("Flatten names each field that will stay live or look different", async () => {
+  await openOptions("Flatten", awkwardForm());
+  expectShown(/stay form fields/, "Page 2: City", /smaller type/, "Page 3: Row 5");
+  expect(screen.queryByText("Page 3: Row 6")).toBeNull();
+  await press("Show all 7 fields");
+  expectShown("Page 3: Row 6");
+});
+
+test("Signing-Ready names them only while it flattens", async () => {
+  await openOptions("Signing-Ready", awkwardForm());
+  expectShown("Page 2: City");
+  fireEvent(screen.getByLabelText("Flatten"), "valueChange", false);
+  expect(screen.queryByText("Page 2: City")).toBeNull();
+});
+
+test("annotations that are left out are not said to become part of the page", async () => {
+  await openOptions("Flatten", textPdf({ annotationCount: 2 }));
+  fireEvent(screen.getByLabelText("Include annotations"), "valueChange", false);
+  expectShown(/stamps stay editable/, /has no form fields, so/);
+  expect(screen.queryByText(/stamps become part/)).toBeNull();
 });
 
 test("a copy of a copy inherits its parent's losses", async () => {

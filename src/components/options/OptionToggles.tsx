@@ -17,15 +17,20 @@ export function OptionToggles({ names, options }: Props): ReactNode {
   const { toggles } = useWording().words.options;
   return (
     <Group>
-      {names.map((name) => (
-        <ToggleRow
-          key={name}
-          label={toggles[name].name}
-          effect={toggles[name].effect}
-          isOn={options[name]}
-          onChange={(isOn) => dispatch(optionsChanged({ [name]: isOn }))}
-        />
-      ))}
+      {names.map((name) => {
+        const toggle = toggles[name];
+        return (
+          <ToggleRow
+            key={name}
+            label={toggle.name}
+            effect={
+              !options[name] && "effectWhenOff" in toggle ? toggle.effectWhenOff : toggle.effect
+            }
+            isOn={options[name]}
+            onChange={(isOn) => dispatch(optionsChanged({ [name]: isOn }))}
+          />
+        );
+      })}
     </Group>
   );
 }

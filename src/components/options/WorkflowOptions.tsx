@@ -4,10 +4,15 @@ import type { Plan } from "@/rules/beforeRun";
 import { CompressOptions } from "../compress/CompressOptions";
 import { useWording } from "../hooks/useWording";
 import { Point } from "../ui/Notes";
+import { FieldChanges } from "./FieldChanges";
 import { MetadataList } from "./MetadataList";
 import { OptionToggles } from "./OptionToggles";
 
-function FlatteningCost({ source, analysis }: AnalysedSource): ReactNode {
+function FlatteningCost({
+  source,
+  analysis,
+  includeAnnotations,
+}: AnalysedSource & { includeAnnotations: boolean }): ReactNode {
   const text = useWording().words.options;
   const { emptyFieldCount, emptySignatureCount } = analysis.traits;
   return (
@@ -15,10 +20,14 @@ function FlatteningCost({ source, analysis }: AnalysedSource): ReactNode {
       {source.formFieldCount + source.annotationCount === 0 && (
         <Point text={text.nothingToFlatten} />
       )}
+      {source.formFieldCount === 0 && source.annotationCount > 0 && !includeAnnotations && (
+        <Point text={text.noFields} />
+      )}
       {emptyFieldCount > 0 && <Point tone="caution" text={text.emptyFields(emptyFieldCount)} />}
       {emptySignatureCount > 0 && (
         <Point tone="caution" text={text.emptySignatures(emptySignatureCount)} />
       )}
+      <FieldChanges sourceId={source.id} target="pageContent" />
     </>
   );
 }
@@ -44,7 +53,9 @@ export function WorkflowOptions({
             names={["flatten", "stripMetadata", "removeRestrictions"]}
             options={options}
           />
-          {options.flatten && <FlatteningCost {...analysed} />}
+          {options.flatten && (
+            <FlatteningCost {...analysed} includeAnnotations={options.includeAnnotations} />
+          )}
         </>
       );
     case "flatten":
@@ -52,7 +63,7 @@ export function WorkflowOptions({
         <>
           <OptionToggles names={["includeAnnotations"]} options={options} />
           <Point text={words.options.flatten} />
-          <FlatteningCost {...analysed} />
+          <FlatteningCost {...analysed} includeAnnotations={options.includeAnnotations} />
         </>
       );
     case "correction":

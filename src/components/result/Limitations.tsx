@@ -1,10 +1,12 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useMemo } from "react";
 import { uploadBlockers } from "@/rules/afterRun";
 import { inspectionOf } from "@/rules/analysis";
 import { gainedNothing, harmlessLosses } from "@/rules/verdicts";
 import { selectSettings } from "@/store/slices/preferences";
 import type { FinishedRecord } from "@/store/storage";
 import { useAppSelector } from "@/store/store";
+import { fieldChangesOf } from "@/store/thunks/questions";
+import { useAnswer } from "@/store/useAnswer";
 import { type Limitation, PICTURE_LOSSES } from "@/types/vocabulary";
 import { useWording } from "../hooks/useWording";
 import { Card, Topic } from "../ui/Card";
@@ -80,10 +82,24 @@ export function Limitations(record: FinishedRecord): ReactNode {
   );
 }
 
-export function UploadBlockers({ output }: FinishedRecord): ReactNode {
+export function UploadBlockers({ job, source, analysis, output }: FinishedRecord): ReactNode {
   const text = useWording().words.result;
-  const blockers = uploadBlockers(output, useAppSelector(selectSettings));
-  if (blockers.length === 0) return null;
+  // A job that did not flatten has not found out whether Flatten would help.
+  const isUntried = !job.options.flatten && output.limitations.includes("fieldsKept");
+  const reply = useAnswer(
+    useMemo(
+      () => (isUntried ? fieldChangesOf(source.id, "pageContent") : null),
+      [isUntried, source.id],
+    ),
+  );
+  const blockers = uploadBlockers(output, useAppSelector(selectSettings), {
+    hasUndrawableFields:
+      reply.state === "answered" && reply.answer.some(({ kind }) => kind === "staysLive"),
+    isPortfolio: analysis.traits.shell === "portfolio",
+  });
+  if (blockers.length === 0) {
+    return null;
+  }
   return (
     <Card tone="caution">
       <Text variant="value" ink="caution">

@@ -110,6 +110,11 @@ export function fullName({ dict, ancestors }: Field): string {
     .join(".");
 }
 
+/** What to call a field before its user: its tooltip, or else its name. */
+export function labelOf(field: Field): string {
+  return textAt(field.dict, "TU")?.trim() || fullName(field);
+}
+
 export function shellOf(pdf: PdfDocument): Shell | null {
   if (dictAt(pdf.catalog, "Collection")) return "portfolio";
   const form = acroFormOf(pdf);

@@ -19,6 +19,7 @@ import {
   turnClockwise,
 } from "@/engine/pdf/geometry";
 import { dictAt, key, nameAt, numberAt, numbersAt } from "@/engine/pdf/objects";
+import type { FieldChangeKind } from "@/types/fieldChanges";
 import {
   type Appearance,
   type AppearancePainter,
@@ -47,6 +48,8 @@ export interface Overlay {
   baked: PDFDict[];
   /** Those that cannot be drawn, and must stay on the page. */
   live: PDFDict[];
+  /** Those that stay live, or will not look as they do now. */
+  changes: Map<PDFDict, FieldChangeKind>;
 }
 
 interface Baking {
@@ -86,7 +89,7 @@ async function planOverlay(
   }: Baking & { painter: AppearancePainter; printLayer?: () => PDFRef },
 ): Promise<Overlay> {
   const { context } = pdf;
-  const overlay: Overlay = { form: undefined, baked: [], live: [] };
+  const overlay: Overlay = { form: undefined, baked: [], live: [], changes: new Map() };
   const [forms, layers] = [context.obj({}), context.obj({})];
   const lines: string[] = [];
   for (const annotation of annotationsOf(pdf, page)) {
@@ -97,6 +100,9 @@ async function planOverlay(
     const isHidden = !isPrintOnly && (flags & (HIDDEN | NO_VIEW)) !== 0;
     const appearance = await appearanceOf(annotation, isHidden, painter);
     (appearance.kind === "undrawable" ? overlay.live : overlay.baked).push(annotation);
+    if (appearance.kind === "undrawable") {
+      overlay.changes.set(annotation, "staysLive");
+    }
     if (!("form" in appearance)) continue;
     const { dict } = context.lookup(appearance.form, PDFStream);
     const matrix = placement(annotation, dict, page);

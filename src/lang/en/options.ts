@@ -22,7 +22,11 @@ export const options = {
     protectionRemoved: "The copy will have no password, restrictions or encryption.",
   },
   toggles: {
-    flatten: { name: "Flatten", effect: "Form values and markups become part of the page." },
+    flatten: {
+      name: "Flatten",
+      effect: "Form values and markups become part of the page.",
+      effectWhenOff: "Form fields and markups stay editable.",
+    },
     stripMetadata: {
       name: "Strip metadata",
       effect: "Clears hidden properties, scripts and attached files.",
@@ -34,6 +38,7 @@ export const options = {
     includeAnnotations: {
       name: "Include annotations",
       effect: "Highlights, drawings and stamps become part of the page too.",
+      effectWhenOff: "Highlights, drawings and stamps stay editable.",
     },
     allowRasterize: {
       name: "Rasterize if needed",
@@ -47,6 +52,20 @@ export const options = {
   correction:
     "The copy has no signatures, signature boxes or restrictions. Other fields stay fillable, with their values.",
   flatten: "Form values become part of the page. Text stays selectable, and links keep working.",
+  fieldChanges: {
+    title: "Fields to check",
+    checking: "Checking the fields…",
+    kinds: {
+      staysLive: "These cannot be drawn in full, so they stay form fields:",
+      corrected: "These show something other than their value. The copy shows the value:",
+      unformatted: "The copy shows these as they were typed, without the form’s own formatting:",
+      shrunk: "The copy shows these in smaller type, so that nothing is cut off:",
+    },
+    field: (page: string, name: string) => `Page ${page}: ${name}`,
+    unnamed: "a field with no name",
+    showAll: (count: string) => `Show all ${count} fields`,
+  },
+  noFields: "This PDF has no form fields, so the copy will look the same.",
   nothingToFlatten: "This PDF has no form fields or annotations, so the copy will look the same.",
   emptyFields: (amount: number) =>
     `${amount} empty ${amount === 1 ? "field" : "fields"} will no longer be fillable.`,

@@ -5,6 +5,10 @@ const blockers: Record<UploadBlocker, string> = {
   restrictionsKept: "It is still encrypted. Run Signing-Ready with “Remove restrictions” on.",
   fieldsKept: "It still has form fields. Run Flatten on this output.",
   activeContentKept: "It still has scripts or attached files. Run Remove Metadata on this output.",
+  fieldsStayLive:
+    "It still has form fields, and some cannot be flattened here. If the portal refuses it, open it in a PDF viewer and print it to PDF.",
+  portfolioKept:
+    "It is a portfolio of attached files. Save each one from a PDF viewer, and send those instead.",
   overUploadLimit: "It is over your upload limit. Run Compress on this output.",
 };
 

@@ -25,7 +25,11 @@ export const options: Messages["options"] = {
     protectionRemoved: "La copie n’aura ni mot de passe, ni restriction, ni chiffrement.",
   },
   toggles: {
-    flatten: { name: "Aplatir", effect: "Les champs et les annotations sont intégrés à la page." },
+    flatten: {
+      name: "Aplatir",
+      effect: "Les champs et les annotations sont intégrés à la page.",
+      effectWhenOff: "Les champs et les annotations restent modifiables.",
+    },
     stripMetadata: {
       name: "Retirer les métadonnées",
       effect: "Efface les propriétés cachées, les scripts et les pièces jointes.",
@@ -37,6 +41,7 @@ export const options: Messages["options"] = {
     includeAnnotations: {
       name: "Inclure les annotations",
       effect: "Les surlignages, dessins et tampons sont aussi intégrés à la page.",
+      effectWhenOff: "Les surlignages, dessins et tampons restent modifiables.",
     },
     allowRasterize: {
       name: "Convertir en image si besoin",
@@ -51,6 +56,20 @@ export const options: Messages["options"] = {
     "La copie n’a ni signature, ni zone de signature, ni restriction. Les autres champs restent modifiables, avec leurs valeurs.",
   flatten:
     "Les valeurs des champs sont intégrées à la page. Le texte reste sélectionnable et les liens fonctionnent.",
+  fieldChanges: {
+    title: "Champs à vérifier",
+    checking: "Vérification des champs…",
+    kinds: {
+      staysLive: "Ceux-ci ne peuvent pas être dessinés en entier et restent des champs\u00a0:",
+      corrected: "Ceux-ci affichent autre chose que leur valeur. La copie montre la valeur\u00a0:",
+      unformatted: "La copie montre ceux-ci tels que saisis, sans le format du formulaire\u00a0:",
+      shrunk: "La copie montre ceux-ci en plus petit, pour que rien ne soit coupé\u00a0:",
+    },
+    field: (page, name) => `Page ${page}\u00a0: ${name}`,
+    unnamed: "un champ sans nom",
+    showAll: (count) => `Afficher les ${count} champs`,
+  },
+  noFields: "Ce PDF n’a aucun champ\u00a0: la copie aura le même aspect.",
   nothingToFlatten: "Ce PDF n’a ni champ ni annotation\u00a0: la copie aura le même aspect.",
   emptyFields: (amount) =>
     amount > 1

@@ -26,6 +26,10 @@ export const result: Messages["result"] = {
     fieldsKept: "Elle contient encore des champs. Lancez «\u00a0Aplatir\u00a0» sur cette copie.",
     activeContentKept:
       "Elle contient encore des scripts ou des pièces jointes. Lancez «\u00a0Retirer les métadonnées\u00a0».",
+    fieldsStayLive:
+      "Elle contient encore des champs, dont certains ne peuvent pas être aplatis ici. Si le portail la refuse, ouvrez-la dans un lecteur PDF et imprimez-la en PDF.",
+    portfolioKept:
+      "C’est un porte-documents de pièces jointes. Enregistrez chacune depuis un lecteur PDF et envoyez-les à sa place.",
     overUploadLimit:
       "Elle dépasse votre limite de dépôt. Lancez «\u00a0Compresser\u00a0» sur cette copie.",
   },

@@ -8,6 +8,7 @@ export const webEngine: PdfEngine = {
   forecast: (...call) => inWorker((_, engine) => engine.forecast(...call)),
   sample: (...call) => inWorker((_, engine) => engine.sample(...call)),
   findMetadata: (...call) => inWorker((_, engine) => engine.findMetadata(...call)),
+  findFieldChanges: (...call) => inWorker((_, engine) => engine.findFieldChanges(...call)),
   run(job, onProgress, signal) {
     // Progress has its own channel, so its last message can arrive after the outcome.
     let isRunning = true;

@@ -1,5 +1,6 @@
 /** What screens ask of a document while they are open. Of the answers, only a forecast is kept. */
 import type { PdfSource, Sample, SampleSubject } from "@/types/engine";
+import type { BakeTarget, FieldChange } from "@/types/fieldChanges";
 import type { MetadataReport } from "@/types/metadataReport";
 import type { Forecast } from "@/types/forecast";
 import { sourcePath } from "../paths";
@@ -36,6 +37,12 @@ export function metadataOf(sourceId: string): Question<MetadataReport> {
   return (signal) =>
     (_, __, { device, passwords }) =>
       device.engine.findMetadata(pdfSource(sourceId, passwords), signal);
+}
+
+export function fieldChangesOf(sourceId: string, target: BakeTarget): Question<FieldChange[]> {
+  return (signal) =>
+    (_, __, { device, passwords }) =>
+      device.engine.findFieldChanges(pdfSource(sourceId, passwords), target, signal);
 }
 
 export function isFileMissing(path: string): Question<boolean> {

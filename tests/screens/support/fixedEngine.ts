@@ -2,6 +2,7 @@
 import { PRESET_RULES } from "@/rules/presets";
 import type { PdfEngine, PdfSource } from "@/types/engine";
 import { PrepError } from "@/types/errors";
+import type { FieldChange } from "@/types/fieldChanges";
 import type { Forecast, PresetForecast } from "@/types/forecast";
 import { PICTURE_LOSSES, type Preset, PRESETS } from "@/types/vocabulary";
 import type { FakePdf } from "./documents";
@@ -10,7 +11,10 @@ import { phone } from "./phone";
 const aborted = (signal: AbortSignal): Promise<unknown> =>
   new Promise((resolve) => signal.addEventListener("abort", resolve));
 
-function open({ path, password }: PdfSource): FakePdf {
+/** A form whose fields will not all be baked as they show. */
+export type FakeForm = FakePdf & { fieldChanges?: FieldChange[] };
+
+function open({ path, password }: PdfSource): FakeForm {
   const pdf = phone.files.get(path);
   if (!pdf) throw new PrepError("FileMissing");
   if (pdf.unreadable) throw new PrepError(pdf.unreadable);
@@ -81,6 +85,8 @@ export const fixedEngine: PdfEngine = {
       after: Uint8Array.of(2),
     };
   },
+
+  findFieldChanges: async (source) => open(source).fieldChanges ?? [],
 
   findMetadata: async () => ({
     properties: [
