@@ -7,10 +7,11 @@ import { PrepError } from "@/types/errors";
 import type { Answer, Session } from "./session";
 import { analysisLines, forecastLines } from "./text";
 
-export async function analyze({ engine, source, signal }: Session): Promise<Answer> {
+export async function analyze({ engine, source, file, signal }: Session): Promise<Answer> {
   // The engine's analysis takes no signal. It writes nothing, so it can be left behind.
   const cancelled = once(signal, "abort").then(() => Promise.reject(new PrepError("Cancelled")));
   const inspection = await Promise.race([engine.analyze(source.path, source.password), cancelled]);
+  file.checkUnchanged();
   const identity = {
     id: crypto.randomUUID(),
     originalName: basename(source.path),
@@ -21,8 +22,9 @@ export async function analyze({ engine, source, signal }: Session): Promise<Answ
   return { json: described, lines: () => analysisLines(described) };
 }
 
-export async function forecast({ engine, source, sizeBytes, signal }: Session): Promise<Answer> {
+export async function forecast({ engine, source, file, signal }: Session): Promise<Answer> {
   const measured = await engine.forecast(source, signal);
-  const outlook = { sourceBytes: sizeBytes, forecast: measured, limits: DEFAULT_SETTINGS };
+  file.checkUnchanged();
+  const outlook = { sourceBytes: file.sizeBytes, forecast: measured, limits: DEFAULT_SETTINGS };
   return { json: { forecast: measured }, lines: () => forecastLines(outlook) };
 }

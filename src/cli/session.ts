@@ -1,14 +1,12 @@
 /** What every verb shares: the source's checks, its password, Ctrl-C, clean-up and the answer. */
-import { statSync } from "node:fs";
 import { constants, tmpdir } from "node:os";
 import { resolve } from "node:path";
 import { createPdfEngine } from "@/engine/pdfEngine";
-import { nodeFiles } from "@/platform/node/files";
 import { createNodePorts } from "@/platform/node/ports";
 import { sweepAbandoned } from "@/platform/node/privateFolders";
-import { checkSourceSize } from "@/rules/limits";
 import type { PdfEngine, PdfSource } from "@/types/engine";
 import { PrepError } from "@/types/errors";
+import { SourceFile } from "./sourceFile";
 import { askPassword } from "./terminal";
 import { errorText } from "./text";
 
@@ -20,7 +18,7 @@ const STOP_SIGNALS = ["SIGINT", "SIGTERM", "SIGHUP"] as const;
 export interface Session {
   engine: PdfEngine;
   source: PdfSource;
-  sizeBytes: number;
+  file: SourceFile;
   signal: AbortSignal;
 }
 
@@ -32,22 +30,33 @@ export interface Answer {
 
 type Verb = (session: Session) => Promise<Answer>;
 
-async function checkedSize(path: string): Promise<number> {
-  const sizeBytes = await nodeFiles.size(path);
-  if (sizeBytes === null) throw new PrepError("FileMissing", path);
-  const stats = statSync(path);
-  if (!stats.isFile()) {
-    throw new PrepError("NotAPdf", `${path} is ${stats.isDirectory() ? "a folder" : "not a file"}`);
+/** Why the work was stopped from outside. */
+interface Stop {
+  error: PrepError;
+  exitCode: number;
+}
+
+function stopSignal(): AbortSignal {
+  const controller = new AbortController();
+  const stop = (reason: Stop): void => controller.abort(reason);
+  for (const name of STOP_SIGNALS) {
+    const exitCode = EXIT_SIGNALLED + constants.signals[name];
+    process.on(name, () => stop({ error: new PrepError("Cancelled"), exitCode }));
   }
-  checkSourceSize(sizeBytes);
-  return sizeBytes;
+  // Only the renderer's threads can fail outside any call, as when one cannot start.
+  process.on("uncaughtException", (thrown) =>
+    stop({ error: PrepError.from(thrown, "RasterizerFailed"), exitCode: EXIT_REFUSED }),
+  );
+  return controller.signal;
 }
 
 async function withPassword(session: Session, verb: Verb): Promise<Answer> {
   try {
     return await verb(session);
   } catch (thrown) {
-    if (PrepError.from(thrown).name !== "PasswordRequired" || !process.stdin.isTTY) throw thrown;
+    if (PrepError.from(thrown).name !== "PasswordRequired" || !process.stdin.isTTY) {
+      throw thrown;
+    }
     const password = await askPassword(session.signal);
     return verb({ ...session, source: { ...session.source, password } });
   }
@@ -59,38 +68,39 @@ async function answer(
   verb: Verb,
   signal: AbortSignal,
 ): Promise<string> {
-  const sizeBytes = await checkedSize(path);
+  const file = await SourceFile.at(path);
   await sweepAbandoned(tmpdir());
   const ports = createNodePorts();
   try {
-    const { json, lines } = await withPassword(
-      {
-        engine: createPdfEngine(ports),
-        source: { path, password: process.env.PDFPREP_PASSWORD || undefined },
-        sizeBytes,
-        signal,
-      },
-      verb,
-    );
+    const source = { path, password: process.env.PDFPREP_PASSWORD || undefined };
+    const session = { engine: createPdfEngine(ports), source, file, signal };
+    const { json, lines } = await withPassword(session, verb);
     return asJson ? JSON.stringify(json) : (await lines()).join("\n");
+  } catch (thrown) {
+    // A file that changes under the reader looks damaged, and is not.
+    file.checkUnchanged();
+    throw thrown;
   } finally {
     await ports.dispose();
   }
 }
 
 export async function perform(file: string, asJson = false, verb: Verb): Promise<void> {
-  const stop = new AbortController();
-  for (const name of STOP_SIGNALS) {
-    process.on(name, () => stop.abort(EXIT_SIGNALLED + constants.signals[name]));
-  }
+  const signal = stopSignal();
   try {
-    console.log(await answer(resolve(file), asJson, verb, stop.signal));
+    console.log(await answer(resolve(file), asJson, verb, signal));
   } catch (thrown) {
-    const error = PrepError.from(thrown);
-    if (asJson) console.log(JSON.stringify({ error: error.name, message: errorText(error) }));
-    else console.error(errorText(error));
+    const stop: Stop | undefined = signal.reason;
+    const error = stop?.error ?? PrepError.from(thrown);
+    if (asJson) {
+      console.log(JSON.stringify({ error: error.name, message: errorText(error) }));
+    } else {
+      console.error(errorText(error));
+    }
     // The files are gone by now, and work that cannot be stopped is not waited for.
-    if (stop.signal.aborted) process.exit(stop.signal.reason);
+    if (stop) {
+      process.exit(stop.exitCode);
+    }
     process.exitCode = EXIT_REFUSED;
   }
 }

@@ -14,7 +14,7 @@ import {
   type NoGainAdvice,
   type Outlook,
 } from "@/rules/forecastAdvice";
-import { percentChange, roundSize } from "@/rules/sizes";
+import { exceeds, percentChange, roundSize } from "@/rules/sizes";
 import { type ErrorName, PrepError } from "@/types/errors";
 import type { OutputFile } from "@/types/records";
 import { PRESETS, type SizeHint } from "@/types/vocabulary";
@@ -108,6 +108,14 @@ export function outputLines(sourceBytes: number, output: OutputFile): string[] {
     `${size(sourceBytes)} → ${size(output.sizeBytes)} (${change > 0 ? "+" : ""}${change}%), ${pages(output.pageCount)}${pictures}`,
     ...output.limitations.map((limitation) => `- ${limitations[limitation]}`),
   ];
+}
+
+export function overLimitLines(copyBytes: number): string[] {
+  const passed = [
+    ...(exceeds(copyBytes, emailLimitMB) ? [EMAIL_LIMIT] : []),
+    ...(exceeds(copyBytes, uploadLimitMB) ? [UPLOAD_LIMIT] : []),
+  ];
+  return passed.length > 0 ? [`The copy is over the ${passed.join(" and the ")}.`] : [];
 }
 
 export function noGainLines(advice: NoGainAdvice | PrepError): string[] {

@@ -35,7 +35,10 @@ export const nodeFiles: Files = {
         read: (offset, length) =>
           now(() => {
             const bytes = new Uint8Array(Math.max(0, Math.min(length, size - offset)));
-            return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, bytes.length, offset));
+            if (fs.readSync(descriptor, bytes, 0, bytes.length, offset) < bytes.length) {
+              throw new PrepError("SourceChanged");
+            }
+            return bytes;
           }),
         close: closeOnce(() => now(() => fs.closeSync(descriptor))),
       };

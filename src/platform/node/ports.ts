@@ -1,13 +1,11 @@
-import { mkdtempSync } from "node:fs";
 import { readFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import { availableParallelism, tmpdir } from "node:os";
-import { join } from "node:path";
 import { pictureCall } from "@/platform/failures";
 import type { Ports } from "@/types/ports";
 import { nodeFiles } from "./files";
 import type { Pictures } from "./pictures";
-import { privateFolderPrefix } from "./privateFolders";
+import { makePrivateFolder } from "./privateFolders";
 
 /** sharp works in libuv's pool, which has four threads. */
 const MAX_CONCURRENCY = 4;
@@ -16,7 +14,7 @@ const FONT = "@expo-google-fonts/montserrat/400Regular/Montserrat_400Regular.ttf
 export type NodePorts = Ports & { dispose(): Promise<void> };
 
 export function createNodePorts(): NodePorts {
-  const scratchFolder = mkdtempSync(join(tmpdir(), privateFolderPrefix()));
+  const scratchFolder = makePrivateFolder(tmpdir());
   const concurrency = Math.min(availableParallelism(), MAX_CONCURRENCY);
   // Loaded for the first picture, so that lossless work starts fast and needs no WebAssembly.
   let pictures: Promise<Pictures> | undefined;

@@ -1,6 +1,8 @@
 /** A run's private folders carry its process id, so a later run can tell which were abandoned. */
+import { mkdirSync, mkdtempSync } from "node:fs";
 import { hostname } from "node:os";
 import { join } from "node:path";
+import { PrepError } from "@/types/errors";
 import { nodeFiles } from "./files";
 
 /** A process id means nothing on another computer that shares the folder. */
@@ -9,6 +11,16 @@ const OURS = `.pdfprep-${hostname()}-`;
 /** For `mkdtemp`, which adds six random characters and lets only this user in. */
 export function privateFolderPrefix(): string {
   return `${OURS}${process.pid}-`;
+}
+
+/** Makes `parent` too, if it is missing. */
+export function makePrivateFolder(parent: string): string {
+  try {
+    mkdirSync(parent, { recursive: true });
+    return mkdtempSync(join(parent, privateFolderPrefix()));
+  } catch (thrown) {
+    throw PrepError.from(thrown, "FileAccessFailed");
+  }
 }
 
 function hasEnded(pid: number): boolean {
