@@ -1,13 +1,11 @@
 /** Streams whose bytes stay in a file until they are needed (ISO 32000-2, 7.3.8). */
 import { type PDFDict, type PDFRef, PDFStream } from "@cantoo/pdf-lib";
 import type { ReadableFile } from "@/types/ports";
-import { type Chunks, inPieces } from "./bytes";
-import type { StreamCipher } from "./security/handler";
+import type { Chunks } from "./bytes";
+import type { StreamCipher } from "./security/ciphers";
 
 const FIRST_CHUNK_BYTES = 16_384;
 const COPY_CHUNK_BYTES = 1_048_576;
-/** A cipher gets through this much in a few milliseconds without a JIT. */
-export const CIPHER_CHUNK_BYTES = 16_384;
 
 export interface FileRange {
   file: Pick<ReadableFile, "read">;
@@ -45,5 +43,5 @@ export function* rangeChunks({ file, offset, length }: FileRange): Chunks {
 export function plainChunks(stream: PDFStream): Chunks {
   if (!(stream instanceof FileStream)) return [stream.getContents()];
   const stored = rangeChunks(stream.range);
-  return stream.encryption?.cipher.decrypt(inPieces(stored, CIPHER_CHUNK_BYTES)) ?? stored;
+  return stream.encryption?.cipher.decrypt(stored) ?? stored;
 }

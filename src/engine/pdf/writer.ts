@@ -4,14 +4,14 @@
  */
 import { type PDFObject, PDFRef, PDFStream } from "@cantoo/pdf-lib";
 import type { WritableFile } from "@/types/ports";
-import { collect, inPieces, textChunks } from "./bytes";
+import { collect, textChunks } from "./bytes";
 import type { Writable } from "./document";
 import { deflated, filtersOf, withFilters } from "./filters";
 import { walk } from "./graph";
 import { asName, itemsAt, key, removeEntries, valueAt } from "./objects";
 import { Output } from "./output";
 import { serialize, type Spelling } from "./serializer";
-import { CIPHER_CHUNK_BYTES, FileStream, plainChunks, rangeChunks } from "./streams";
+import { FileStream, plainChunks, rangeChunks } from "./streams";
 
 /** Larger packs compress better, but a viewer must inflate a whole one to reach any member. */
 const PACK_BYTES = 200_000;
@@ -151,10 +151,7 @@ class Writer {
       stream instanceof FileStream ? rangeChunks(stream.range) : [stream.getContents()];
     const length = cipher?.encryptedLength(stream.getContentsSize()) ?? stream.getContentsSize();
     output.text(`${opening}/Length ${length}>>stream\n`);
-    await output.chunksOfLength(
-      length,
-      cipher?.encrypt(inPieces(stored, CIPHER_CHUNK_BYTES)) ?? stored,
-    );
+    await output.chunksOfLength(length, cipher?.encrypt(stored) ?? stored);
     output.text(END_OF_STREAM);
   }
 

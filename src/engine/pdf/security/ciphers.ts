@@ -4,7 +4,6 @@ import { cbc } from "@noble/ciphers/aes.js";
 import { md5 } from "@noble/hashes/legacy.js";
 import { concatBytes } from "@noble/hashes/utils.js";
 import { type Chunks, inPieces } from "@/engine/pdf/bytes";
-import { CIPHER_CHUNK_BYTES } from "@/engine/pdf/streams";
 import { rc4 } from "./rc4";
 
 export type CipherName = "RC4" | "AES-128" | "AES-256";
@@ -18,6 +17,8 @@ export interface StreamCipher {
 }
 
 const BLOCK = 16;
+/** A cipher gets through this much in a few milliseconds without a JIT. */
+const CIPHER_CHUNK_BYTES = 16_384;
 const AES_SALT = Uint8Array.of(0x73, 0x41, 0x6c, 0x54);
 const UNPADDED = { disablePadding: true };
 

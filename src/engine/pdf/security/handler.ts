@@ -16,8 +16,6 @@ import { md5FileKey, type Role } from "./md5FileKey";
 import { passwordEncodings } from "./passwordBytes";
 import { sha2FileKey } from "./sha2FileKey";
 
-export type { StreamCipher };
-
 export interface Security {
   /** The empty password does not open the file. */
   readonly needsOpenPassword: boolean;
