@@ -5,16 +5,18 @@ import type { JobOptions } from "@/types/records";
 import type { PdfDocument } from "./pdf/document";
 import { allFields } from "./pdf/fields";
 import { compressRawStreams } from "./steps/compressRawStreams";
+import { refuseDamagedPages } from "./steps/damagedPages";
 import { deduplicate } from "./steps/deduplicate";
 import { flatten } from "./steps/flatten";
 import { forgetFileId } from "./steps/forgetFileId";
 import { keepArchivalLayout } from "./steps/keepArchivalLayout";
-import { findHidingPlaces } from "./steps/metadata/hidingPlaces";
+import { noteActiveContent } from "./steps/metadata/noteActiveContent";
 import { stripMetadata } from "./steps/metadata/stripMetadata";
-import { pruneResources, refuseDamagedPages } from "./steps/pruneResources";
+import { pruneResources } from "./steps/pruneResources";
 import { rasterize, rasterizeDamagedPages } from "./steps/rasterize/rasterize";
 import { removeProtection } from "./steps/removeProtection";
 import { removeSignatureFields, removeSignatures } from "./steps/removeSignatures";
+import { withdrawBrokenClaims } from "./steps/withdrawBrokenClaims";
 import type { Step, Workbench } from "./steps/workbench";
 
 const OPEN = [keepArchivalLayout, pruneResources, refuseDamagedPages, removeSignatures];
@@ -35,14 +37,24 @@ export function recipeFor(pdf: PdfDocument, plan: Plan): Recipe {
     case "compress":
       return compress(pdf, options);
     case "flatten":
-      return { steps: [...OPEN, flatten(options), compressRawStreams] };
+      return { steps: [...OPEN, flatten(options), withdrawBrokenClaims, compressRawStreams] };
     case "metadata":
-      return { steps: [...OPEN, stripMetadata] };
+      return { steps: [...OPEN, stripMetadata({ keepsInvoice: false })] };
     case "signingReady": {
       const flattening = options.flatten ? [flatten(options)] : [];
-      const stripping = options.stripMetadata ? stripMetadata : noteActiveContent;
+      const stripping = options.stripMetadata
+        ? stripMetadata({ keepsInvoice: true })
+        : noteActiveContent;
       return {
-        steps: [...OPEN, ...unprotect, ...flattening, stripping, noteFields, compressRawStreams],
+        steps: [
+          ...OPEN,
+          ...unprotect,
+          ...flattening,
+          stripping,
+          noteFields,
+          withdrawBrokenClaims,
+          compressRawStreams,
+        ],
       };
     }
     case "correction":
@@ -53,6 +65,7 @@ export function recipeFor(pdf: PdfDocument, plan: Plan): Recipe {
           ...unprotect,
           removeSignatureFields,
           rasterizeDamagedPages(options),
+          withdrawBrokenClaims,
           forgetFileId,
         ],
       };
@@ -75,12 +88,6 @@ export function fateOf({ security }: PdfDocument, plan: Plan): ProtectionFate {
     { isEncrypted: !!security, needsOpenPassword: !!security?.needsOpenPassword },
     plan,
   );
-}
-
-async function noteActiveContent({ pdf, limitations }: Workbench): Promise<void> {
-  const { findings } = await findHidingPlaces(pdf);
-  if (findings.some(({ kind }) => kind === "scripts" || kind === "attachments"))
-    limitations.add("activeContentKept");
 }
 
 async function noteFields({ pdf, limitations }: Workbench): Promise<void> {

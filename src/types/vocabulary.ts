@@ -35,6 +35,7 @@ export const REMOVALS = [
   ...PICTURE_LOSSES,
   "imagesShrunk",
   "signaturesRemoved",
+  "signatureBoxesRemoved",
   "usageRightsRemoved",
   "protectionRemoved",
   "fieldsFlattened",
@@ -43,7 +44,10 @@ export const REMOVALS = [
   "layersLost",
   "xfaRemoved",
   "attachmentsRemoved",
+  "invoiceRemoved",
   "scriptsRemoved",
+  "localLinksCut",
+  "claimWithdrawn",
   "notRedaction",
   "damagedPagesPictured",
 ] as const;
@@ -54,6 +58,7 @@ const LEFTOVERS = [
   "restrictionsKept",
   "fieldsKept",
   "activeContentKept",
+  "invoiceKept",
   "someStayLive",
   "pagesKeptForFonts",
 ] as const;

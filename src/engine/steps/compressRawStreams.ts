@@ -1,7 +1,6 @@
 /** Deflates streams that are stored raw or under a weak filter. Deflating Flate again gains too little. */
 import { PDFStream } from "@cantoo/pdf-lib";
 import { type Chunks, head } from "@/engine/pdf/bytes";
-import type { PdfDocument } from "@/engine/pdf/document";
 import {
   deflated,
   type Filter,
@@ -30,8 +29,8 @@ interface Recoding {
 export async function compressRawStreams({ pdf, scratch, report }: Workbench): Promise<void> {
   const todo: { stream: PDFStream; recoding: Recoding }[] = [];
   await walk(pdf, [pdf.catalog], {
-    enter({ object }) {
-      const recoding = object instanceof PDFStream && recodingOf(pdf, object);
+    enter({ object, via }) {
+      const recoding = object instanceof PDFStream && !isXmp(object, via) && recodingOf(object);
       if (recoding) todo.push({ stream: object, recoding });
       return true;
     },
@@ -51,12 +50,14 @@ export async function compressRawStreams({ pdf, scratch, report }: Workbench): P
   });
 }
 
-function recodingOf(pdf: PdfDocument, stream: PDFStream): Recoding | undefined {
+/** XMP is there for programs that search a file's bytes and know nothing of PDF. */
+function isXmp({ dict }: PDFStream, via: string): boolean {
+  return via === "Metadata" || nameAt(dict, "Type") === "Metadata";
+}
+
+function recodingOf(stream: PDFStream): Recoding | undefined {
   const isExternal = stream.dict.has(key("F"));
-  // Encrypted and archival files may keep their metadata readable, which deflating would undo.
-  const isClearText = (pdf.security ?? pdf.isClassic) && nameAt(stream.dict, "Type") === "Metadata";
-  if (isExternal || isClearText || stream.getContentsSize() < WORTH_DEFLATING_BYTES)
-    return undefined;
+  if (isExternal || stream.getContentsSize() < WORTH_DEFLATING_BYTES) return undefined;
 
   const filters = filtersOf(stream.dict);
   const firstStrong = filters.findIndex(({ name }) => !WEAK_FILTERS.includes(name));

@@ -10,6 +10,7 @@ export const limitations: Messages["limitations"] = {
   imagesShrunk: "Les photos et les numérisations sont moins détaillées",
   signaturesRemoved:
     "Les signatures numériques ont été retirées, car aucune copie ne peut les garder valides",
+  signatureBoxesRemoved: "Les zones de signature vides ont été retirées",
   usageRightsRemoved: "Les droits d’utilisation étendus d’Adobe Reader ont été retirés",
   protectionRemoved: "La copie n’a ni mot de passe, ni restriction, ni chiffrement",
   fieldsFlattened: "Les champs font partie de la page et ne peuvent plus être remplis",
@@ -18,7 +19,12 @@ export const limitations: Messages["limitations"] = {
   layersLost: "Les calques ne se commutent plus, et ce qui était masqué a disparu",
   xfaRemoved: "La copie XFA cachée du formulaire a été retirée",
   attachmentsRemoved: "Les pièces jointes ont été retirées",
+  invoiceRemoved:
+    "La copie n’est plus une facture électronique\u00a0: ses données ont été retirées",
   scriptsRemoved: "Les scripts et les actions de lancement ont été retirés",
+  localLinksCut:
+    "Les liens vers des fichiers de l’ordinateur de l’auteur peuvent ne plus fonctionner",
+  claimWithdrawn: "La copie ne déclare plus le niveau PDF/A ou PDF/UA de l’original",
   notRedaction: "Ce n’est pas un caviardage\u00a0: tout ce qui figure sur les pages y est encore",
   passwordKept: "La copie s’ouvre avec le même mot de passe",
   restrictionsKept: "La copie garde le chiffrement et les restrictions de l’original",
@@ -26,6 +32,7 @@ export const limitations: Messages["limitations"] = {
   activeContentKept: "La copie contient encore des scripts ou des pièces jointes",
   damagedPagesPictured:
     "Les pages endommagées sont devenues des images de ce qui en restait visible, peut-être rien\u00a0: vérifiez-les",
+  invoiceKept: "La copie reste une facture électronique, avec ses données jointes",
   someStayLive:
     "Certains champs ou annotations n’ont pas pu être intégrés à la page et restent tels quels",
   pagesKeptForFonts:

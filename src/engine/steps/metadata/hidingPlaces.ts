@@ -18,7 +18,7 @@ import type { HiddenKind } from "@/types/metadataReport";
 import type { FoundStream } from "./cleanStream";
 
 /** An entry of a dictionary, or, with no `entry`, the dictionary itself. */
-interface Finding {
+export interface Finding {
   kind: HiddenKind | "attachments" | "markupAuthors" | "traces";
   dict: PDFDict;
   entry?: string;

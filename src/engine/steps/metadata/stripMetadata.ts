@@ -1,41 +1,89 @@
 /** Clears the document's properties and every hiding place. Earlier revisions go with any rewrite. */
 import { PDFString } from "@cantoo/pdf-lib";
+import { claimsIn } from "@/engine/pdf/archival";
+import { invoiceFiles } from "@/engine/pdf/attachments";
 import { key, removeEntries } from "@/engine/pdf/objects";
 import { FileStream } from "@/engine/pdf/streams";
+import { readXmp } from "@/engine/pdf/xmp";
 import { forgetFileId } from "@/engine/steps/forgetFileId";
 import { removeAnnotations } from "@/engine/steps/removeAnnotations";
 import { removeXfa } from "@/engine/steps/removeXfa";
-import type { Workbench } from "@/engine/steps/workbench";
-import { withoutPhotoData } from "./cleanStream";
-import { findHidingPlaces } from "./hidingPlaces";
+import type { Step, Workbench } from "@/engine/steps/workbench";
+import type { Limitation } from "@/types/vocabulary";
+import { type FoundStream, withoutPhotoData } from "./cleanStream";
+import { type Finding, findHidingPlaces } from "./hidingPlaces";
+import { keepInvoice } from "./keepInvoice";
 
-export async function stripMetadata(bench: Workbench): Promise<void> {
-  const { pdf, scratch, limitations } = bench;
-  const { findings, streams } = await findHidingPlaces(pdf);
-  const attachmentIcons = findings.filter(({ kind, entry }) => kind === "attachments" && !entry);
-  if (attachmentIcons.length > 0)
-    await removeAnnotations(
+const LOSSES: Partial<Record<Finding["kind"], Limitation>> = {
+  scripts: "scriptsRemoved",
+  attachments: "attachmentsRemoved",
+};
+
+export function stripMetadata({ keepsInvoice }: { keepsInvoice: boolean }): Step {
+  return async (bench) => {
+    const { pdf, limitations } = bench;
+    const xmp = await readXmp(pdf);
+    const invoice = await invoiceFiles(pdf, xmp);
+    const kept = keepsInvoice ? invoice : [];
+    const { findings, streams } = await findHidingPlaces(pdf);
+    await clear(
       bench,
-      attachmentIcons.map(({ dict }) => dict),
+      findings.filter(({ kind, dict }) => kind !== "attachments" || !kept.includes(dict)),
     );
-  for (const { kind, dict, entry } of findings) {
-    if (entry) removeEntries(dict, entry);
-    else pdf.discarded.add(dict);
-    if (kind === "scripts") limitations.add("scriptsRemoved");
-    if (kind === "attachments") limitations.add("attachmentsRemoved");
-    if (pdf.pacer.isDue) await pdf.pacer.rest();
-  }
-  removeXfa(bench);
-  pdf.trailer.set(key("Info"), pdf.context.obj({ Producer: PDFString.of("") }));
-  await forgetFileId(bench);
-  limitations.add("notRedaction");
+    if (kept[0]) {
+      keepInvoice(pdf, kept[0], xmp);
+    }
+    if (invoice.length > 0) {
+      limitations.add(keepsInvoice ? "invoiceKept" : "invoiceRemoved");
+    }
+    const { isAccessible, archivalPart } = claimsIn(xmp);
+    if (isAccessible || (archivalPart && kept.length === 0)) {
+      limitations.add("claimWithdrawn");
+    }
+    removeXfa(bench);
+    pdf.trailer.set(key("Info"), pdf.context.obj({ Producer: PDFString.of("") }));
+    await forgetFileId(bench);
+    limitations.add("notRedaction");
+    await cleanStreams(bench, streams);
+  };
+}
 
+async function clear(bench: Workbench, findings: Finding[]): Promise<void> {
+  const { pdf, limitations } = bench;
+  const icons = findings
+    .filter(({ kind, entry }) => kind === "attachments" && !entry)
+    .map(({ dict }) => dict);
+  if (icons.length > 0) {
+    await removeAnnotations(bench, icons);
+  }
+  for (const { kind, dict, entry } of findings) {
+    if (entry) {
+      removeEntries(dict, entry);
+    } else {
+      pdf.discarded.add(dict);
+    }
+    const loss = LOSSES[kind];
+    if (loss) {
+      limitations.add(loss);
+    }
+    if (pdf.pacer.isDue) {
+      await pdf.pacer.rest();
+    }
+  }
+}
+
+async function cleanStreams(bench: Workbench, streams: FoundStream[]): Promise<void> {
+  const { pdf, scratch } = bench;
   await scratch.spool(async (append) => {
     for (const [done, found] of streams.entries()) {
       const clean = await withoutPhotoData(found, pdf.pacer);
-      if (clean) pdf.replace(found.stream, new FileStream(clean.dict, await append(clean.chunks)));
+      if (clean) {
+        pdf.replace(found.stream, new FileStream(clean.dict, await append(clean.chunks)));
+      }
       bench.report(done / streams.length);
-      if (pdf.pacer.isDue) await pdf.pacer.rest();
+      if (pdf.pacer.isDue) {
+        await pdf.pacer.rest();
+      }
     }
   });
 }
