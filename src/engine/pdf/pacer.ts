@@ -2,9 +2,16 @@
 import { PrepError } from "@/types/errors";
 
 const SLICE_MS = 20;
+/** A timer that is always due would keep React's less urgent renders, and Node's I/O, waiting. */
+const IDLE_INTERVAL_MS = 50;
+
+const nextTurn = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 0));
 
 export class Pacer {
   private sliceEnd = Date.now() + SLICE_MS;
+  private idleAt = 0;
+  /** A phone's timer waits for the next frame. One set as the slice starts is due by its end. */
+  private earlyTurn: Promise<void> | undefined;
 
   constructor(readonly signal: AbortSignal = new AbortController().signal) {}
 
@@ -16,9 +23,23 @@ export class Pacer {
   /** Yields to the event loop if this slice is used up. Throws Cancelled once the signal aborts. */
   async rest(): Promise<void> {
     if (this.isDue) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
-      this.sliceEnd = Date.now() + SLICE_MS;
+      await this.endSlice();
     }
-    if (this.signal.aborted) throw new PrepError("Cancelled");
+    if (this.signal.aborted) {
+      throw new PrepError("Cancelled");
+    }
+  }
+
+  private async endSlice(): Promise<void> {
+    const { earlyTurn } = this;
+    this.earlyTurn = undefined;
+    if (earlyTurn && Date.now() < this.idleAt) {
+      await earlyTurn;
+    } else {
+      await nextTurn();
+      this.idleAt = Date.now() + IDLE_INTERVAL_MS;
+    }
+    this.sliceEnd = Date.now() + SLICE_MS;
+    this.earlyTurn = this.sliceEnd < this.idleAt ? nextTurn() : undefined;
   }
 }
