@@ -3,18 +3,15 @@ import fontAsset from "@expo-google-fonts/montserrat/400Regular/Montserrat_400Re
 import { Asset } from "expo-asset";
 import { getRandomValues } from "expo-crypto";
 import { getDocumentAsync } from "expo-document-picker";
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { createPdfEngine } from "@/engine/pdfEngine";
 import { type Device, type PickedFile, SCRATCH_FOLDER } from "@/types/device";
 import { PrepError } from "@/types/errors";
 import { namingFailures } from "./failures";
-import { existingFile, phoneFiles, receive, removeUri, uriOf } from "./phone/files";
+import { existingFile, phoneFiles, receive, uriOf } from "./phone/files";
 import { phoneRasterizer } from "./phone/rasterizer";
 import { system } from "./phone/system";
-
-/** Where expo-image-manipulator saves, in the cache. A kill can leave a page's picture there. */
-const CODEC_FOLDER = "ImageManipulator";
 
 const { later } = namingFailures((thrown) => PrepError.from(thrown, "FileAccessFailed"));
 
@@ -28,7 +25,6 @@ async function prepare(): Promise<void> {
   appFolder.create({ intermediates: true, idempotent: true });
   await system.prepare(appFolder.uri);
   await phoneFiles.remove(SCRATCH_FOLDER);
-  await removeUri(Paths.join(Paths.cache, CODEC_FOLDER));
 }
 
 async function pickPdf(): Promise<PickedFile | null> {

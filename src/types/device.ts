@@ -24,7 +24,7 @@ export interface Device {
   };
   /**
    * Call once at launch, before anything else. Makes the app's folder, keeps it out of backups,
-   * and clears SCRATCH_FOLDER and whatever the picker and the image codec left in caches.
+   * and clears SCRATCH_FOLDER and whatever the picker left behind.
    */
   prepare(): Promise<void>;
   /** Null when the user closes the picker. */

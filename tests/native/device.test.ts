@@ -19,12 +19,12 @@ function plant(path: string): string {
 }
 
 /** Android hands over the user's own file, and iOS a copy in the app's inbox. */
-function offer(size: number | null = 4): string {
+function offer(size: number | null = 4, isPipe = false): string {
   const file = plant(isAndroid ? "user/bail été.pdf" : `${INBOX}/bail été.pdf`);
   const uri = isAndroid
     ? "content://documents/document/primary%3Abail.pdf"
     : pathToFileURL(file).href;
-  providers.set(uri, file);
+  providers.set(uri, { path: file, isPipe });
   picker.getDocumentAsync.mockResolvedValue({
     canceled: false,
     assets: [{ uri, name: "bail été.pdf", size }],
@@ -40,7 +40,7 @@ afterEach(() => {
 
 describe("at launch", () => {
   it("clears what a killed job left, and keeps documents", async () => {
-    const leftovers = [`${APP}/scratch/staging.pdf`, "Caches/ImageManipulator/page.jpg"].map(plant);
+    const leftovers = [plant(`${APP}/scratch/staging.pdf`)];
     if (!isAndroid) leftovers.push(plant(`${INBOX}/abandoned.pdf`));
     const output = plant(`${APP}/outputs/copy.pdf`);
     await device.prepare();
@@ -72,6 +72,12 @@ describe("the picker", () => {
     await picked.discard();
     expect(readFileSync(join(container, APP, "sources/1.pdf"), "utf8")).toBe("%PDF");
     expect(existsSync(offered)).toBe(isAndroid);
+  });
+
+  it("brings in the whole of a file that its provider streams", async () => {
+    offer(null, true);
+    await (await device.pickPdf())!.copyTo("sources/streamed.pdf");
+    expect(await device.files.size("sources/streamed.pdf")).toBe(4);
   });
 
   it("discards a refused file's copy, never the user's own", async () => {

@@ -9,7 +9,7 @@ import { encrypt, formPdf, scanPdf, signedPdf } from "../support/fixtures";
 import { imagesOf, infoOf, qpdfSeverity, textOf, worstDifference } from "../support/readers";
 import { onHermes } from "./support/hermes";
 import { container, disk } from "./support/nativeFileSystem";
-import { codec, nativePageRenderer } from "./support/nativePictures";
+import { nativePageRenderer } from "./support/nativePictures";
 import { build } from "./support/setup";
 
 const PASSWORD = "clé";
@@ -103,11 +103,10 @@ it("draws a Cyrillic value with the bundled font", async () => {
   expect(infoOf(onDisk(outputPath)).Form).toBe("none");
 });
 
-it("scales scans with the image codec, and draws other pages with the native module", async () => {
-  const saved = codec.saved;
+it("draws scans and other pages alike with the native module", async () => {
   nativePageRenderer.renderPage.mockClear();
   await run("scan.pdf", "compress", { preset: "smallLegible" });
-  expect([codec.saved - saved, nativePageRenderer.renderPage.mock.calls.length]).toEqual([2, 1]);
+  expect(nativePageRenderer.renderPage).toHaveBeenCalledTimes(3);
   expect(imagesOf(onDisk(outputPath)).map(({ width }) => width)).toEqual([909, 909, 909]);
   expect(worstDifference(onDisk("scan.pdf"), onDisk(outputPath), { tile: 40 })).toBeLessThan(30);
 });

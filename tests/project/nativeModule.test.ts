@@ -19,8 +19,8 @@ const SOURCES = {
 const binding = readFileSync("src/platform/phone/pageRenderer.ts", "utf8");
 
 describe.each([
-  ["swift", ["renderPage", "excludeFromBackup"]],
-  ["kotlin", ["renderPage"]],
+  ["swift", ["renderPage", "renderPixels", "encodeBlankJpeg", "excludeFromBackup"]],
+  ["kotlin", ["renderPage", "renderPixels"]],
 ] as const)("the %s source", (language, functions) => {
   const source = SOURCES[language];
   const faultsIn = (text: string) =>

@@ -1,21 +1,22 @@
 /** Files in the app's own folder, through expo-file-system. */
 import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { getFreeDiskStorageAsync } from "expo-file-system/legacy";
 import { closeOnce } from "@/platform/closeOnce";
 import { namingFailures } from "@/platform/failures";
 import { MB } from "@/rules/sizes";
 import { PrepError } from "@/types/errors";
 import type { Files } from "@/types/ports";
+import { countedCopy } from "./countedCopy";
 
 const APP_FOLDER = "pdf-prep";
 const FULL_DISK_BYTES = 10 * MB;
 
-/** iOS gives null when it cannot tell, although the type says otherwise. */
-const freeBytes = (): number | null => Paths.availableDiskSpace ?? null;
-
 const { now, later } = namingFailures((thrown) => {
   // Android names a full disk. iOS words it in the user's language, so there the free space tells.
+  // That is null when iOS cannot tell, although the type says otherwise.
   const isFull =
-    /ENOSPC|No space left/.test(String(thrown)) || (freeBytes() ?? Infinity) < FULL_DISK_BYTES;
+    /ENOSPC|No space left/.test(String(thrown)) ||
+    (Paths.availableDiskSpace ?? Infinity) < FULL_DISK_BYTES;
   return PrepError.from(thrown, isFull ? "NotEnoughStorage" : "FileAccessFailed");
 });
 
@@ -62,7 +63,7 @@ export const phoneFiles: Files = {
         read: (offset, length) =>
           now(() => {
             handle.offset = offset;
-            return handle.readBytes(length);
+            return countedCopy(handle.readBytes(length));
           }),
         close: closeOnce(() => now(() => handle.close())),
       };
@@ -96,5 +97,6 @@ export const phoneFiles: Files = {
       return file.exists ? file.size : null;
     }),
 
-  freeBytes: () => later(freeBytes),
+  // Unlike `Paths.availableDiskSpace`, this counts what iOS would purge. It rejects when iOS cannot tell.
+  freeBytes: () => getFreeDiskStorageAsync().catch(() => null),
 };

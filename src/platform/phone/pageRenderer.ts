@@ -2,8 +2,11 @@
 import { requireOptionalNativeModule } from "expo";
 
 interface PageRenderer {
+  /** `quality` is on the scale of the system's own encoder. */
   renderPage(uri: string, width: number, height: number, quality: number): Promise<Uint8Array>;
   renderPixels(uri: string, width: number, height: number): Promise<Uint8Array>;
+  /** iOS only: a tiny picture from the encoder that `renderPage` uses. */
+  encodeBlankJpeg(quality: number): Promise<Uint8Array>;
   /** iOS only: Android's manifest keeps the whole app out of backups. */
   excludeFromBackup(uri: string): Promise<void>;
 }
@@ -11,4 +14,12 @@ interface PageRenderer {
 /** Null in Expo Go, where all but drawing a page still works. */
 export function findPageRenderer(): PageRenderer | null {
   return requireOptionalNativeModule<PageRenderer>("PageRenderer");
+}
+
+export function pageRenderer(): PageRenderer {
+  const renderer = findPageRenderer();
+  if (!renderer) {
+    throw new Error("This build has no PageRenderer module: use a development build.");
+  }
+  return renderer;
 }

@@ -3,7 +3,8 @@ import { applicationId } from "expo-application";
 import { File, Paths } from "expo-file-system";
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { removeUri } from "./files";
-import { findPageRenderer } from "./pageRenderer";
+import { calibratedQuality } from "./jpegQuality";
+import { findPageRenderer, pageRenderer } from "./pageRenderer";
 import type { System } from "./system";
 
 export const system: System = {
@@ -13,5 +14,6 @@ export const system: System = {
   },
   importPicked: (uri, target) => new File(uri).move(target),
   discardPicked: removeUri,
+  jpegQuality: calibratedQuality((quality) => pageRenderer().encodeBlankJpeg(quality)),
   tap: () => impactAsync(ImpactFeedbackStyle.Light),
 };

@@ -12,14 +12,30 @@ const isAndroid = process.env.EXPO_OS === "android";
 const JAVA_URI = /^([\w\-!.~'()*,;:$&+=/@]|%[\dA-F]{2})*$/i;
 
 export const container = fs.mkdtempSync(join(tmpdir(), "phone-"));
-export const disk = { freeBytes: 10e9 as number | null, openHandles: 0 };
-/** Android's document providers: a content address, and the file behind it. */
-export const providers = new Map<string, string>();
+/** iOS can free `purgeableBytes` for a write, and does so when it must. */
+export const disk = { freeBytes: 10e9 as number | null, purgeableBytes: 0, openHandles: 0 };
+/** Android's providers: a content address, and the file behind it. A pipe has no length. */
+export const providers = new Map<string, { path: string; isPipe?: boolean }>();
 
 export function pathOf(uri: string): string {
-  if (isAndroid && !JAVA_URI.test(uri)) throw new Error(`URISyntaxException: ${uri}`);
-  return providers.get(uri) ?? fileURLToPath(uri).replace(/\/$/, "");
+  if (isAndroid && !JAVA_URI.test(uri)) {
+    throw new Error(`URISyntaxException: ${uri}`);
+  }
+  return providers.get(uri)?.path ?? fileURLToPath(uri).replace(/\/$/, "");
 }
+
+const uncountedBuffers = new WeakSet<ArrayBufferLike>();
+
+/** Android returns bytes in an ordinary array, and iOS in memory that the collector does not count. */
+export function fromNative(bytes: Uint8Array): Uint8Array {
+  const returned = new Uint8Array(bytes);
+  if (!isAndroid) {
+    uncountedBuffers.add(returned.buffer);
+  }
+  return returned;
+}
+
+export const isUncounted = (bytes: Uint8Array) => uncountedBuffers.has(bytes.buffer);
 
 function folderUri(name: string): string {
   fs.mkdirSync(join(container, name), { recursive: true });
@@ -44,7 +60,7 @@ class Handle {
     const bytes = new Uint8Array(length);
     const count = fs.readSync(this.descriptor, bytes, 0, length, this.offset);
     this.offset += count;
-    return bytes.slice(0, count);
+    return fromNative(bytes.subarray(0, count));
   }
 
   writeBytes(bytes: Uint8Array): void {
@@ -97,8 +113,11 @@ class FileSystemFile extends Entry {
     return new Uint8Array(fs.readFileSync(pathOf(this.uri)));
   }
 
-  /** A full disk leaves what was copied so far. */
+  /** A full disk leaves what was copied so far. Android copies a pipe's length, 0, and succeeds. */
   async copy(to: Entry): Promise<void> {
+    if (providers.get(this.uri)?.isPipe) {
+      return fs.writeFileSync(pathOf(to.uri), "");
+    }
     fs.copyFileSync(pathOf(this.uri), pathOf(to.uri), fs.constants.COPYFILE_EXCL);
     spend(this.size!);
   }
@@ -138,6 +157,21 @@ export const nativeFileSystem = {
   documentDirectory: folderUri("Documents"),
   cacheDirectory: folderUri("Caches"),
   get availableDiskSpace() {
+    return disk.freeBytes && disk.freeBytes - (isAndroid ? 0 : disk.purgeableBytes);
+  },
+};
+
+export const nativeLegacyFileSystem = {
+  async copyAsync({ from, to }: { from: string; to: string }): Promise<void> {
+    fs.copyFileSync(pathOf(from), pathOf(to));
+    spend(fs.statSync(pathOf(to)).size);
+  },
+  async getFreeDiskStorageAsync(): Promise<number> {
+    if (disk.freeBytes === null) {
+      throw Object.assign(new Error("Unable to determine free disk storage capacity"), {
+        code: "ERR_CANNOT_DETERMINE_DISK_CAPACITY",
+      });
+    }
     return disk.freeBytes;
   },
 };

@@ -1,64 +1,37 @@
-/** Stands in for the phone's PDF renderer with poppler, and for its image codec with sharp. */
+/** Stands in for the phone's PDF renderer and JPEG encoder, with poppler. */
 import { execFileSync } from "node:child_process";
-import { mkdirSync } from "node:fs";
-import { nativeFileSystem, pathOf } from "./nativeFileSystem";
+import { fromNative, pathOf } from "./nativeFileSystem";
 
-interface Size {
-  width: number;
-  height: number;
+const isAndroid = process.env.EXPO_OS === "android";
+const BLANK_PAGE = `%PDF-1.4
+1 0 obj <</Type/Catalog/Pages 2 0 R>> endobj
+2 0 obj <</Type/Pages/Kids[3 0 R]/Count 1>> endobj
+3 0 obj <</Type/Page/Parent 2 0 R/MediaBox[0 0 8 8]>> endobj
+trailer <</Root 1 0 R>>`;
+
+/** Android's encoder is libjpeg. Apple's 0.75 is about libjpeg's 92; the rest of this curve is made up. */
+const libjpegQuality = (quality: number) =>
+  Math.round(isAndroid ? quality * 100 : 20 + 80 * quality ** 0.366);
+
+function draw(path: string, width: number, height: number, quality?: number): Uint8Array {
+  const format = quality === undefined ? "" : ` -jpeg -jpegopt quality=${libjpegQuality(quality)}`;
+  const options = `-scale-to-x ${width} -scale-to-y ${height}${format}`.split(" ");
+  const input = path === "-" ? new TextEncoder().encode(BLANK_PAGE) : undefined;
+  return execFileSync("pdftoppm", [...options, path], { input, maxBuffer: 1e8, stdio: "pipe" });
 }
-
-export const codec = { steps: [] as Size[], unreleased: 0, saved: 0 };
 
 export const nativePageRenderer = {
-  renderPage: jest.fn(async (uri: string, width: number, height: number, quality: number) => {
-    const options = `-jpeg -jpegopt quality=${Math.round(quality * 100)} -scale-to-x ${width} -scale-to-y ${height}`;
-    const jpeg = execFileSync("pdftoppm", [...options.split(" "), pathOf(uri)], {
-      maxBuffer: 1e8,
-      stdio: "pipe",
-    });
-    return new Uint8Array(jpeg);
+  renderPage: jest.fn(async (uri: string, width: number, height: number, quality: number) =>
+    fromNative(draw(pathOf(uri), width, height, quality)),
+  ),
+  renderPixels: jest.fn(async (uri: string, width: number, height: number) => {
+    const rgb = draw(pathOf(uri), width, height).subarray(-3 * width * height);
+    const pixels = new Uint8Array(4 * width * height).fill(255);
+    for (let at = 0; at < rgb.length; at++) {
+      pixels[at + Math.floor(at / 3)] = rgb[at]!;
+    }
+    return fromNative(pixels);
   }),
+  encodeBlankJpeg: jest.fn(async (quality: number) => fromNative(draw("-", 8, 8, quality))),
   excludeFromBackup: jest.fn(async () => {}),
-};
-
-/** In a process of its own, since sharp needs the globals that these tests take away. */
-function withSharp<T>(path: string, calls: string): T {
-  const script = `require("sharp")(process.argv[1]).${calls}.then((result) => console.log(JSON.stringify(result)))`;
-  return JSON.parse(
-    execFileSync(process.execPath, ["-e", script, path], { encoding: "utf8", stdio: "pipe" }),
-  );
-}
-
-function sharedObject<T>(members: T) {
-  codec.unreleased++;
-  return { ...members, release: () => void codec.unreleased-- };
-}
-
-function imageRef(path: string, { width, height }: Size) {
-  return sharedObject({
-    width,
-    height,
-    async saveAsync({ compress }: { compress: number }) {
-      const folder = `${nativeFileSystem.cacheDirectory}ImageManipulator`;
-      mkdirSync(pathOf(folder), { recursive: true });
-      const uri = `${folder}/${codec.saved++}.jpg`;
-      withSharp(
-        path,
-        `resize(${width}, ${height}, { fit: "fill" }).jpeg({ quality: ${Math.round(compress * 100)} }).toFile(${JSON.stringify(pathOf(uri))})`,
-      );
-      return { uri, width, height };
-    },
-  });
-}
-
-export const nativeImageManipulator = {
-  manipulate(uri: string) {
-    const steps: Size[] = (codec.steps = []);
-    return sharedObject({
-      resize: (size: Size) => void steps.push(size),
-      renderAsync: async () =>
-        imageRef(pathOf(uri), steps.at(-1) ?? withSharp(pathOf(uri), "metadata()")),
-    });
-  },
 };

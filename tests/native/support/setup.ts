@@ -2,8 +2,8 @@
 import { randomFillSync } from "node:crypto";
 import { rmSync } from "node:fs";
 import { dirname, join } from "node:path";
-import { container, nativeFileSystem } from "./nativeFileSystem";
-import { nativeImageManipulator, nativePageRenderer } from "./nativePictures";
+import { container, nativeFileSystem, nativeLegacyFileSystem } from "./nativeFileSystem";
+import { nativePageRenderer } from "./nativePictures";
 
 const FONT = "@expo-google-fonts/montserrat/400Regular/Montserrat_400Regular.ttf";
 
@@ -21,7 +21,8 @@ export const build = { hasPageRenderer: true };
 process.env.PDFPREP_TEST_FOLDER = container;
 
 standIn("expo-file-system", "ExpoFileSystem", nativeFileSystem);
-standIn("expo-image-manipulator", "NativeImageManipulatorModule", nativeImageManipulator);
+jest.dontMock("expo-file-system/legacy");
+standIn("expo-file-system/legacy", "ExponentFileSystem", nativeLegacyFileSystem);
 standIn("expo-document-picker", "ExpoDocumentPicker", picker);
 standIn("expo-sharing", "SharingNativeModule", sharing);
 standIn("expo-haptics", "ExpoHaptics", haptics);
