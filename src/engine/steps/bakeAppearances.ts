@@ -6,6 +6,7 @@ import type { Page, PdfDocument } from "@/engine/pdf/document";
 import { acroFormOf } from "@/engine/pdf/fields";
 import { decodedChunks, UndecodableStream } from "@/engine/pdf/filters";
 import {
+  type Box,
   boxAt,
   concatenate,
   fit,
@@ -18,14 +19,14 @@ import {
   transformBox,
   turnClockwise,
 } from "@/engine/pdf/geometry";
-import { dictAt, key, nameAt, numberAt, numbersAt } from "@/engine/pdf/objects";
+import { key, nameAt, numberAt, numbersAt } from "@/engine/pdf/objects";
 import type { FieldChangeKind } from "@/types/fieldChanges";
 import {
   type Appearance,
   type AppearancePainter,
   createAppearancePainter,
 } from "./appearances/painter";
-import { addPrintLayer } from "./printLayer";
+import { newPrintLayer } from "./printLayer";
 import type { Workbench } from "./workbench";
 
 const [HIDDEN, PRINT, NO_ROTATE, NO_VIEW] = [1 << 1, 1 << 2, 1 << 4, 1 << 5];
@@ -40,10 +41,12 @@ const MORE_THAN_A_LOOK = [
   "Redact",
 ];
 
-/** A plan: the page looks the same until the overlay is drawn over it, or rendered with it. */
+/** A plan: nothing in the document changes, or leads to it, until it is drawn over its page. */
 export interface Overlay {
   /** None when nothing shows. */
   form: PDFRef | undefined;
+  /** The layer of what only prints, which must be listed in the document once this is drawn. */
+  printLayer?: PDFRef;
   /** The annotations that it replaces, hidden and blank ones included. */
   baked: PDFDict[];
   /** Those that cannot be drawn, and must stay on the page. */
@@ -64,7 +67,7 @@ export async function planOverlays(
   baking: Baking,
 ): Promise<Map<Page, Overlay>> {
   let layer: PDFRef | undefined;
-  const printLayer = baking.keepsPrintOnly ? () => (layer ??= addPrintLayer(pdf)) : undefined;
+  const printLayer = baking.keepsPrintOnly ? () => (layer ??= newPrintLayer(pdf)) : undefined;
   const painter = createAppearancePainter({
     context: pdf.context,
     acroForm: acroFormOf(pdf),
@@ -73,8 +76,9 @@ export async function planOverlays(
     readStream: (stream) => collect(decodedChunks(stream), pdf.pacer),
   });
   const overlays = new Map<Page, Overlay>();
-  for (const page of pages)
+  for (const page of pages) {
     overlays.set(page, await planOverlay(pdf, page, { painter, printLayer, ...baking }));
+  }
   await painter.finish();
   return overlays;
 }
@@ -93,8 +97,12 @@ async function planOverlay(
   const [forms, layers] = [context.obj({}), context.obj({})];
   const lines: string[] = [];
   for (const annotation of annotationsOf(pdf, page)) {
-    if (pdf.pacer.isDue) await pdf.pacer.rest();
-    if (!isWanted(annotation)) continue;
+    if (pdf.pacer.isDue) {
+      await pdf.pacer.rest();
+    }
+    if (!isWanted(annotation)) {
+      continue;
+    }
     const flags = numberAt(annotation, "F") ?? 0;
     const isPrintOnly = (flags & (HIDDEN | PRINT | NO_VIEW)) === (PRINT | NO_VIEW) && printLayer;
     const isHidden = !isPrintOnly && (flags & (HIDDEN | NO_VIEW)) !== 0;
@@ -103,22 +111,31 @@ async function planOverlay(
     if (appearance.kind === "undrawable") {
       overlay.changes.set(annotation, "staysLive");
     }
-    if (!("form" in appearance)) continue;
+    if (!("form" in appearance)) {
+      continue;
+    }
     const { dict } = context.lookup(appearance.form, PDFStream);
-    const matrix = placement(annotation, dict, page);
-    if (!matrix) continue;
+    const rect = appearance.kind === "drawn" ? appearance.rect : boxAt(annotation, "Rect");
+    const matrix = rect && placement(annotation, rect, dict, page);
+    if (!matrix) {
+      continue;
+    }
 
-    // Viewers lend the form's resources to an appearance that has none, but not to page content.
-    const defaults = acroFormOf(pdf)?.get(key("DR"));
-    if (defaults && !dictAt(dict, "Resources")) dict.set(key("Resources"), defaults);
     const name = key(`A${lines.length}`);
     forms.set(name, appearance.form);
     const drawing = `q ${concatenate(matrix)} ${name} Do Q`;
-    const layer = isPrintOnly ? printLayer() : annotation.get(key("OC"));
-    if (layer) layers.set(name, layer);
+    if (isPrintOnly) {
+      overlay.printLayer = printLayer();
+    }
+    const layer = isPrintOnly ? overlay.printLayer : annotation.get(key("OC"));
+    if (layer) {
+      layers.set(name, layer);
+    }
     lines.push(layer ? `/OC ${name} BDC ${drawing} EMC` : drawing);
   }
-  if (lines.length === 0) return overlay;
+  if (lines.length === 0) {
+    return overlay;
+  }
   const Resources = { XObject: forms, Properties: layers };
   const form = context.stream(lines.join("\n"), {
     Subtype: "Form",
@@ -133,12 +150,18 @@ async function appearanceOf(
   isHidden: boolean,
   painter: AppearancePainter,
 ): Promise<Appearance> {
-  if (MORE_THAN_A_LOOK.includes(nameAt(annotation, "Subtype") ?? "")) return { kind: "undrawable" };
-  if (isHidden) return { kind: "blank" };
+  if (MORE_THAN_A_LOOK.includes(nameAt(annotation, "Subtype") ?? "")) {
+    return { kind: "undrawable" };
+  }
+  if (isHidden) {
+    return { kind: "blank" };
+  }
   try {
     return await painter.appearanceOf(annotation);
   } catch (error) {
-    if (error instanceof UndecodableStream) return { kind: "undrawable" };
+    if (error instanceof UndecodableStream) {
+      return { kind: "undrawable" };
+    }
     throw error;
   }
 }
@@ -148,13 +171,17 @@ async function appearanceOf(
  * result onto the annotation's Rect. "Do" applies the Matrix itself, so only the stretch is left.
  * An annotation that does not turn with its page is turned back about its top left corner.
  */
-function placement(annotation: PDFDict, form: PDFDict, page: Page): Matrix | undefined {
-  const [rect, bounds] = [boxAt(annotation, "Rect"), boxAt(form, "BBox")];
+function placement(annotation: PDFDict, rect: Box, form: PDFDict, page: Page): Matrix | undefined {
+  const bounds = boxAt(form, "BBox");
   const drawn = bounds && transformBox(bounds, toMatrix(numbersAt(form, "Matrix")));
-  if (!rect || !drawn || isEmpty(rect) || isEmpty(drawn)) return undefined;
+  if (!drawn || isEmpty(rect) || isEmpty(drawn)) {
+    return undefined;
+  }
   const staysUpright =
     (numberAt(annotation, "F") ?? 0) & NO_ROTATE || nameAt(annotation, "Subtype") === "Text";
-  if (!staysUpright) return fit(drawn, rect);
+  if (!staysUpright) {
+    return fit(drawn, rect);
+  }
   const [left, , , top] = rect;
   const turnBack: Matrix[] = [
     [1, 0, 0, 1, -left, -top],

@@ -1,6 +1,7 @@
 import type { PDFDict } from "@cantoo/pdf-lib";
 import { planOverlays } from "./bakeAppearances";
 import { drawOverPage } from "./drawOverPage";
+import { listPrintLayer } from "./printLayer";
 import type { Workbench } from "./workbench";
 
 /** Makes annotations part of their pages. They themselves are left for the caller to remove. */
@@ -11,9 +12,15 @@ export async function bakeIntoPages(
   const { pdf } = bench;
   const overlays = await planOverlays(bench, pdf.pages, { isWanted, keepsPrintOnly: true });
   for (const [page, { form }] of overlays) {
-    if (form) await drawOverPage(pdf, page, form);
+    if (form) {
+      await drawOverPage(pdf, page, form);
+    }
     bench.report((page.index + 1) / pdf.pages.length);
   }
   const all = [...overlays.values()];
+  const printLayer = all.find((overlay) => overlay.printLayer)?.printLayer;
+  if (printLayer) {
+    listPrintLayer(pdf, printLayer);
+  }
   return { baked: all.flatMap(({ baked }) => baked), live: all.flatMap(({ live }) => live) };
 }

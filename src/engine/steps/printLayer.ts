@@ -3,18 +3,21 @@ import { type PDFArray, type PDFDict, type PDFRef, PDFString } from "@cantoo/pdf
 import type { PdfDocument } from "@/engine/pdf/document";
 import { arrayAt, dictAt, key } from "@/engine/pdf/objects";
 
-export function addPrintLayer({ context, catalog }: PdfDocument): PDFRef {
+export function newPrintLayer({ context }: PdfDocument): PDFRef {
   const Usage = { Print: { PrintState: "ON" }, View: { ViewState: "OFF" } };
-  const layer = context.register(
-    context.obj({ Type: "OCG", Name: PDFString.of("Print only"), Usage }),
-  );
+  return context.register(context.obj({ Type: "OCG", Name: PDFString.of("Print only"), Usage }));
+}
+
+export function listPrintLayer({ context, catalog }: PdfDocument, layer: PDFRef): void {
   function ensured<Value extends PDFDict | PDFArray>(
     dict: PDFDict,
     name: string,
     found: Value | undefined,
     empty: Value,
   ): Value {
-    if (!found) dict.set(key(name), empty);
+    if (!found) {
+      dict.set(key(name), empty);
+    }
     return found ?? empty;
   }
   const dictIn = (dict: PDFDict, name: string): PDFDict =>
@@ -27,5 +30,4 @@ export function addPrintLayer({ context, catalog }: PdfDocument): PDFRef {
   arrayIn(layers, "OCGs").push(layer);
   arrayIn(defaults, "OFF").push(layer);
   arrayIn(defaults, "AS").push(context.obj({ Event: "Print", Category: ["Print"], OCGs: [layer] }));
-  return layer;
 }

@@ -1,8 +1,10 @@
 /** Chooses among the appearance streams that an annotation carries (ISO 32000-2, 12.5.5). */
 import { type PDFDict, PDFRef, PDFStream } from "@cantoo/pdf-lib";
+import { isEmpty } from "@/engine/pdf/geometry";
 import { asName, dictAt, key, nameAt } from "@/engine/pdf/objects";
-import { boundsAt, hasArea } from "./drawing/shapes";
-import type { Appearance } from "./studio";
+import { boxIn } from "./drawing/shapes";
+import type { Appearance, DrawingTools } from "./appearance";
+import { nearestStandardFont } from "./text/style";
 
 export interface StoredForm {
   ref: PDFRef;
@@ -26,15 +28,57 @@ export function storedForm(
   const ref = states
     ? states.find(([name]) => asName(name) === wanted)?.[1]
     : appearances?.get(key("N"));
-  if (!(ref instanceof PDFRef)) return undefined;
+  if (!(ref instanceof PDFRef)) {
+    return undefined;
+  }
   const stream = annotation.context.lookup(ref);
-  if (!(stream instanceof PDFStream) || !hasArea(boundsAt(stream.dict, "BBox"))) return undefined;
+  if (!(stream instanceof PDFStream) || isEmpty(boxIn(stream.dict, "BBox"))) {
+    return undefined;
+  }
   return { ref, stream };
 }
 
-/** The annotation's CA and BM are not applied: viewers leave both to the stream. */
-export function asStored({ ref, stream }: StoredForm): Appearance {
+interface Amendments {
+  /** The fonts that the stream names and its own resources lack. */
+  missingFonts?: string[];
+  dropsGroup?: boolean;
+}
+
+/**
+ * The form as a page can draw it. One that needs amending is copied, so that the annotation stays
+ * as it was. The annotation's CA and BM are not applied: viewers leave both to the stream.
+ */
+export async function asStored(
+  { ref, stream }: StoredForm,
+  tools: DrawingTools,
+  { missingFonts = [], dropsGroup }: Amendments = {},
+): Promise<Appearance> {
+  const { context } = tools;
+  // Viewers lend the form's resources to an appearance, but not to page content.
+  const defaults = dictAt(tools.acroForm, "DR");
+  const own = dictAt(stream.dict, "Resources");
   // Some writers leave Subtype out. An annotation does without it, but the Do operator does not.
-  stream.dict.set(key("Subtype"), key("Form"));
-  return { kind: "stored", form: ref };
+  const standsAlone = nameAt(stream.dict, "Subtype") === "Form" && (own || !defaults);
+  if (standsAlone && missingFonts.length === 0 && !dropsGroup) {
+    return { kind: "stored", form: ref };
+  }
+
+  const resources = (own ?? defaults)?.clone() ?? context.obj({});
+  const fonts = dictAt(resources, "Font")?.clone() ?? context.obj({});
+  for (const name of missingFonts) {
+    const lent = dictAt(defaults, "Font")?.get(key(name));
+    fonts.set(key(name), lent ?? tools.typefaces.standard(nearestStandardFont(name)).ref);
+  }
+  resources.set(key("Font"), fonts);
+  const copy = context.stream(await tools.readStream(stream), {
+    Subtype: "Form",
+    Resources: resources,
+  });
+  for (const name of ["BBox", "Matrix", "OC", ...(dropsGroup ? [] : ["Group"])]) {
+    const value = stream.dict.get(key(name));
+    if (value) {
+      copy.dict.set(key(name), value);
+    }
+  }
+  return { kind: "stored", form: context.register(copy) };
 }

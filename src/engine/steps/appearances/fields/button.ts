@@ -1,10 +1,15 @@
 /** Draws check boxes, radio buttons and push buttons (ISO 32000-2, 12.7.5.2). */
 import { type PDFDict, StandardFonts } from "@cantoo/pdf-lib";
+import { heightOf, widthOf } from "@/engine/pdf/geometry";
 import { dictAt, textAt, valueAt } from "@/engine/pdf/objects";
-import { type Appearance, type Studio, UNDRAWABLE } from "@/engine/steps/appearances/studio";
+import {
+  type Appearance,
+  type DrawingTools,
+  UNDRAWABLE,
+} from "@/engine/steps/appearances/appearance";
 import { baselineIn, layOut, startOf } from "@/engine/steps/appearances/text/layout";
 import { printable } from "@/engine/steps/appearances/text/plainText";
-import { hasFlag, styleOf } from "./field";
+import { hasFlag, styleOf } from "./entries";
 import { drawFrame } from "./frame";
 
 /** The captions that Acrobat offers are codes in ZapfDingbats. */
@@ -25,32 +30,40 @@ const MARKS = new Map(
 const DOT = "●";
 const TICK = "✔";
 
-export function drawToggle(widget: PDFDict, isOn: boolean, studio: Studio): Appearance {
+export function drawToggle(widget: PDFDict, isOn: boolean, tools: DrawingTools): Appearance {
   const isRadio = hasFlag(widget, "radio");
   const mark = MARKS.get(textAt(dictAt(widget, "MK"), "CA") ?? "") ?? (isRadio ? DOT : TICK);
   const frame = drawFrame(widget, isRadio && mark === DOT ? "round" : "square");
-  if (!isOn) return frame.finish();
+  if (!isOn) {
+    return frame.finish();
+  }
 
   const { inner } = frame;
-  const style = styleOf(widget, studio);
-  const typeface = studio.typefaces.standard(StandardFonts.ZapfDingbats);
-  const room = Math.min(inner.width, inner.height);
+  const style = styleOf(widget, tools);
+  const typeface = tools.typefaces.standard(StandardFonts.ZapfDingbats);
+  const room = Math.min(widthOf(inner), heightOf(inner));
   const size = Math.min(style.size || room * (mark === DOT ? 0.7 : 0.9), room);
   const x = startOf(typeface.widthOf(mark) * size, inner, 0.5);
   const runs = [{ text: mark, x, y: baselineIn(inner, size) }];
-  frame.sketch.write({ typeface, size, runs }, style.color);
+  frame.drawing.write({ typeface, size, runs }, style.color);
   return frame.finish();
 }
 
-export async function drawPushButton(widget: PDFDict, studio: Studio): Promise<Appearance> {
+export async function drawPushButton(widget: PDFDict, tools: DrawingTools): Promise<Appearance> {
   const looks = dictAt(widget, "MK");
-  if (valueAt(looks, "I")) return UNDRAWABLE;
+  if (valueAt(looks, "I")) {
+    return UNDRAWABLE;
+  }
   const frame = drawFrame(widget);
   const caption = printable(textAt(looks, "CA") ?? "");
-  if (!caption.trim()) return frame.finish();
-  const style = { ...styleOf(widget, studio), alignment: 0.5 };
-  const block = await layOut(caption, "line", frame.inner, style, studio);
-  if (!block) return UNDRAWABLE;
-  frame.sketch.write(block, style.color);
+  if (!caption.trim()) {
+    return frame.finish();
+  }
+  const style = { ...styleOf(widget, tools), alignment: 0.5 };
+  const block = await layOut(caption, "line", frame.inner, style, tools);
+  if (!block) {
+    return UNDRAWABLE;
+  }
+  frame.drawing.write(block, style.color);
   return frame.finish();
 }

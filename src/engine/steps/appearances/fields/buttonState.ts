@@ -2,7 +2,7 @@
 import type { PDFDict } from "@cantoo/pdf-lib";
 import { asName, asText, dictsAt, holderOf, nameAt } from "@/engine/pdf/objects";
 import { statesOf } from "@/engine/steps/appearances/stored";
-import { inherited } from "./field";
+import { inherited } from "./entries";
 
 export const OFF = "Off";
 
@@ -17,23 +17,37 @@ export function stateOf(widget: PDFDict): string | undefined {
   const stated = currentState(widget);
   const storedValue = inherited(widget, "V");
   const value = asName(storedValue) ?? asText(storedValue);
-  if (!value || value === OFF || value === stated) return stated ?? OFF;
+  if (!value || value === OFF || value === stated) {
+    return stated ?? OFF;
+  }
 
   const kids = dictsAt(holderOf(widget, "V"), "Kids");
   const group = kids.includes(widget) ? kids : [widget];
   // Buttons may share a state's name, and then only AS tells which of them is on.
-  if (stated && group.some((button) => currentState(button) === value)) return OFF;
-  if (statesOf(widget).includes(value)) return value;
-  if (group.some((button) => statesOf(button).includes(value))) return OFF;
-  if (stated) return stated;
-  if (statesOf(widget).length > 0) return OFF;
+  if (stated && group.some((button) => currentState(button) === value)) {
+    return OFF;
+  }
+  if (statesOf(widget).includes(value)) {
+    return value;
+  }
+  if (group.some((button) => statesOf(button).includes(value))) {
+    return OFF;
+  }
+  if (stated) {
+    return stated;
+  }
+  if (statesOf(widget).length > 0) {
+    return OFF;
+  }
   return group.length === 1 && SURELY_ON.test(value) ? value : undefined;
 }
 
 /** Some programs write the value into every button's AS. One that has no such state is off. */
 function currentState(button: PDFDict): string | undefined {
   const stated = nameAt(button, "AS");
-  if (stated === undefined) return undefined;
+  if (stated === undefined) {
+    return undefined;
+  }
   const onStates = statesOf(button).filter((state) => state !== OFF);
   return stated && (onStates.length === 0 || onStates.includes(stated)) ? stated : OFF;
 }

@@ -3,7 +3,7 @@ import { type PDFDict, pdfDocEncodingDecode, type PDFStream } from "@cantoo/pdf-
 import { latin1 } from "@/engine/pdf/bytes";
 import { bytesPerCharacter, FONT_FILE_KEYS } from "@/engine/pdf/fonts";
 import { dictAt, nameAt, streamAt } from "@/engine/pdf/objects";
-import type { Studio } from "@/engine/steps/appearances/studio";
+import type { DrawingTools } from "@/engine/steps/appearances/appearance";
 
 type CodeMap = Map<number, string>;
 
@@ -19,34 +19,50 @@ const codeMaps = new WeakMap<PDFStream, CodeMap>();
 export async function textOfCodes(
   bytes: Uint8Array,
   font: PDFDict | undefined,
-  studio: Studio,
+  tools: DrawingTools,
 ): Promise<string | undefined> {
   const isComposite = bytesPerCharacter(font) === 2;
   const codes = isComposite ? pairsOf(bytes) : [...bytes];
-  if (/UCS2|UTF16/.test(nameAt(font, "Encoding") ?? "")) return textOf(codes);
+  if (/UCS2|UTF16/.test(nameAt(font, "Encoding") ?? "")) {
+    return textOf(codes);
+  }
 
   const toUnicode = streamAt(font, "ToUnicode");
   if (toUnicode) {
-    const map = codeMaps.get(toUnicode) ?? (await readCodeMap(toUnicode, studio));
+    const map = codeMaps.get(toUnicode) ?? (await readCodeMap(toUnicode, tools));
     codeMaps.set(toUnicode, map);
-    if (codes.every((code) => map.has(code))) return codes.map((code) => map.get(code)).join("");
+    if (codes.every((code) => map.has(code))) {
+      return codes.map((code) => map.get(code)).join("");
+    }
   }
-  if (isComposite) return undefined;
+  if (isComposite) {
+    return undefined;
+  }
   // An embedded font may put any letter at a code outside ASCII.
   const descriptor = dictAt(font, "FontDescriptor");
   const isEmbedded = FONT_FILE_KEYS.some((file) => streamAt(descriptor, file));
-  if (isEmbedded && codes.some((code) => code < 0x20 || code > 0x7e)) return undefined;
+  if (isEmbedded && codes.some((code) => code < 0x20 || code > 0x7e)) {
+    return undefined;
+  }
   return pdfDocEncodingDecode(bytes);
 }
 
-async function readCodeMap(toUnicode: PDFStream, { readStream, pacer }: Studio): Promise<CodeMap> {
+async function readCodeMap(
+  toUnicode: PDFStream,
+  { readStream, pacer }: DrawingTools,
+): Promise<CodeMap> {
   const map: CodeMap = new Map();
   const source = latin1(await readStream(toUnicode));
   for (const [, kind, entries = ""] of source.matchAll(SECTION)) {
     for (const match of entries.matchAll(kind === "char" ? CHARACTER : RANGE)) {
-      if (pacer.isDue) await pacer.rest();
-      if (kind === "char") map.set(parseInt(match[1] ?? "", 16), textOf(unitsOf(match[2])));
-      else addRange(map, match);
+      if (pacer.isDue) {
+        await pacer.rest();
+      }
+      if (kind === "char") {
+        map.set(parseInt(match[1] ?? "", 16), textOf(unitsOf(match[2])));
+      } else {
+        addRange(map, match);
+      }
     }
   }
   return map;

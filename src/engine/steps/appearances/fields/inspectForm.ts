@@ -12,10 +12,10 @@ import { parseOrUndefined } from "@/engine/pdf/indirectObject";
 import { ObjectParser } from "@/engine/pdf/libraryInternals";
 import { dictAt, isString, nameAt, streamAt } from "@/engine/pdf/objects";
 import { PAINTS_PATH, SHOWS_TEXT } from "@/engine/pdf/operators";
-import type { Studio } from "@/engine/steps/appearances/studio";
+import type { DrawingTools } from "@/engine/steps/appearances/appearance";
 import { textOfCodes } from "./fontCodes";
 
-export interface Inspection {
+export interface LookContent {
   /** Undefined when it cannot be read: a picture, outlines, or a font that does not tell. */
   text: string | undefined;
   /** No more than a background and a border. */
@@ -31,7 +31,7 @@ const PICTORIAL = new Set(["BI", "sh", "c", "v", "y"]);
 /** Writers wrap a field's text in a form or two. More than this is a picture, or a cycle. */
 const MOST_FORMS = 8;
 
-export async function inspectForm(form: PDFStream, studio: Studio): Promise<Inspection> {
+export async function inspectForm(form: PDFStream, tools: DrawingTools): Promise<LookContent> {
   const missingFonts = new Set<string>();
   let text = "";
   let isLegible = true;
@@ -40,28 +40,44 @@ export async function inspectForm(form: PDFStream, studio: Studio): Promise<Insp
 
   async function visit(stream: PDFStream, resources: PDFDict | undefined): Promise<void> {
     let font: PDFDict | undefined;
-    const content = latin1(await studio.readStream(stream));
+    const content = latin1(await tools.readStream(stream));
     let operandsStart = 0;
     for (const { operator, name = "", start, end } of operations(content)) {
-      if (studio.pacer.isDue) await studio.pacer.rest();
+      if (tools.pacer.isDue) {
+        await tools.pacer.rest();
+      }
       const operands = SHOWS_TEXT.has(operator) ? content.slice(operandsStart, start) : "";
       operandsStart = end;
-      if (PAINTS_PATH.has(operator)) paintsPath = true;
-      if (PICTORIAL.has(operator)) isLegible = false;
+      if (PAINTS_PATH.has(operator)) {
+        paintsPath = true;
+      }
+      if (PICTORIAL.has(operator)) {
+        isLegible = false;
+      }
       if (operator === "Tf") {
         font = dictAt(dictAt(resources, "Font"), name);
-        if (!font && stream === form) missingFonts.add(name);
-        font ??= dictAt(dictAt(dictAt(studio.acroForm, "DR"), "Font"), name);
+        if (!font && stream === form) {
+          missingFonts.add(name);
+        }
+        font ??= dictAt(dictAt(dictAt(tools.acroForm, "DR"), "Font"), name);
       }
-      for (const codes of stringsIn(operands, studio.context)) {
-        const shown = await textOfCodes(codes, font, studio);
-        if (shown === undefined) isLegible = false;
-        else text += shown;
+      for (const codes of stringsIn(operands, tools.context)) {
+        const shown = await textOfCodes(codes, font, tools);
+        if (shown === undefined) {
+          isLegible = false;
+        } else {
+          text += shown;
+        }
       }
       const inner = operator === "Do" && streamAt(dictAt(resources, "XObject"), name);
-      if (!inner) continue;
-      if (nameAt(inner.dict, "Subtype") === "Image" || formsLeft-- <= 0) isLegible = false;
-      else await visit(inner, dictAt(inner.dict, "Resources") ?? resources);
+      if (!inner) {
+        continue;
+      }
+      if (nameAt(inner.dict, "Subtype") === "Image" || formsLeft-- <= 0) {
+        isLegible = false;
+      } else {
+        await visit(inner, dictAt(inner.dict, "Resources") ?? resources);
+      }
     }
   }
 
@@ -79,7 +95,9 @@ export async function inspectForm(form: PDFStream, studio: Studio): Promise<Insp
 function stringsIn(operands: string, context: PDFContext): Uint8Array[] {
   const list =
     operands && parseOrUndefined(new ObjectParser(typedArrayFor(`[${operands}\n]`), context));
-  if (!(list instanceof PDFArray)) return [];
+  if (!(list instanceof PDFArray)) {
+    return [];
+  }
   return list
     .asArray()
     .flatMap((item) => (item instanceof PDFArray ? item.asArray() : [item]))

@@ -7,12 +7,12 @@ import {
   ellipse,
   inset,
   type Path,
-  type Point,
+  type Position,
   pointsOf,
   polygon,
   polyline,
 } from "@/engine/steps/appearances/drawing/shapes";
-import type { Sketch } from "@/engine/steps/appearances/drawing/sketch";
+import type { Drawing } from "@/engine/steps/appearances/drawing/drawing";
 
 /**
  * Each outline is pairs of how far a corner lies from the tip back along the line, and to its side,
@@ -33,14 +33,14 @@ const CLOSED_ENDINGS = new Map([
 const SIZE_PER_WIDTH = 6;
 
 export function drawEndedLine(
-  sketch: Sketch,
-  points: Point[],
+  drawing: Drawing,
+  points: Position[],
   [startEnding, endEnding]: (string | undefined)[],
   pen: Pen,
   interior: Color | undefined,
 ): void {
   const roundPen = { ...pen, isRound: true };
-  sketch.draw(polyline(points), roundPen);
+  drawing.draw(polyline(points), roundPen);
   const ends = [
     { name: startEnding, fromTip: points },
     { name: endEnding, fromTip: [...points].reverse() },
@@ -48,10 +48,14 @@ export function drawEndedLine(
   for (const { name = "None", fromTip } of ends) {
     const [tip] = fromTip;
     const behind = tip && fromTip.find((point) => distance(tip, point) > 0);
-    if (!tip || !behind) continue;
+    if (!tip || !behind) {
+      continue;
+    }
     const path = endingAt(name, tip, behind, SIZE_PER_WIDTH * Math.max(1, pen.width));
-    if (!path) continue;
-    sketch.draw(
+    if (!path) {
+      continue;
+    }
+    drawing.draw(
       path,
       { ...roundPen, dashes: undefined },
       OPEN_ENDINGS.has(name) ? undefined : interior,
@@ -59,10 +63,14 @@ export function drawEndedLine(
   }
 }
 
-function endingAt(name: string, tip: Point, behind: Point, size: number): Path | undefined {
-  if (name === "Circle") return ellipse(inset({ ...tip, width: 0, height: 0 }, -size / 2));
+function endingAt(name: string, tip: Position, behind: Position, size: number): Path | undefined {
+  if (name === "Circle") {
+    return ellipse(inset([tip.x, tip.y, tip.x, tip.y], -size / 2));
+  }
   const outline = OPEN_ENDINGS.get(name) ?? CLOSED_ENDINGS.get(name);
-  if (!outline) return undefined;
+  if (!outline) {
+    return undefined;
+  }
   const place = axesAlong(tip, behind);
   const corners = pointsOf(outline).map(({ x, y }) => place(x * size, y * size));
   return OPEN_ENDINGS.has(name) ? polyline(corners) : polygon(corners);

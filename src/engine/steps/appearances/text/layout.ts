@@ -3,8 +3,9 @@
  * that overflows is set smaller. pdf-lib's layout lets it run out of the box, measures with kerning
  * that it does not draw, and grows automatic multi-line text to fill the field.
  */
-import type { Bounds, Point } from "@/engine/steps/appearances/drawing/shapes";
-import type { Studio } from "@/engine/steps/appearances/studio";
+import { type Box, heightOf, widthOf } from "@/engine/pdf/geometry";
+import type { Position } from "@/engine/steps/appearances/drawing/shapes";
+import type { DrawingTools } from "@/engine/steps/appearances/appearance";
 import type { TextStyle } from "./style";
 import type { Typeface } from "./typefaces";
 
@@ -12,7 +13,7 @@ export interface TextBlock {
   typeface: Typeface;
   size: number;
   /** Each starts at its point, on the baseline. */
-  runs: (Point & { text: string })[];
+  runs: (Position & { text: string })[];
 }
 
 /** One line, wrapped lines, or one line with a letter in each of so many cells. */
@@ -34,19 +35,26 @@ const LONGEST_TEXT = 20_000;
 export async function layOut(
   text: string,
   flow: Flow,
-  box: Bounds,
+  box: Box,
   style: TextStyle,
-  studio: Studio,
+  tools: DrawingTools,
 ): Promise<TextBlock | undefined> {
-  if (text.length > LONGEST_TEXT) return undefined;
+  if (text.length > LONGEST_TEXT) {
+    return undefined;
+  }
   const line = text.replace(/\n/g, " ");
-  const typeface = await studio.typefaces.choose(style.font, line);
-  if (!typeface) return undefined;
-  if (flow === "paragraphs") return setParagraphs(text.trimEnd(), box, style, typeface, studio);
+  const typeface = await tools.typefaces.choose(style.font, line);
+  if (!typeface) {
+    return undefined;
+  }
+  if (flow === "paragraphs") {
+    return setParagraphs(text.trimEnd(), box, style, typeface, tools);
+  }
   const letters = [...line];
   // Programs that fill forms pay no heed to MaxLen.
-  if (flow === "line" || letters.length > flow.cells)
+  if (flow === "line" || letters.length > flow.cells) {
     return setCells([line], 1, box, style, typeface);
+  }
   return setCells(letters, flow.cells, box, style, typeface, 0.5);
 }
 
@@ -55,29 +63,36 @@ function isLegible(size: number, style: TextStyle): boolean {
 }
 
 /** Centres capitals in the box, but keeps descenders inside it. */
-export function baselineIn(box: Bounds, size: number): number {
-  return box.y + Math.max(box.height / 2 - HALF_CAP_HEIGHT * size, DESCENT * size);
+export function baselineIn(box: Box, size: number): number {
+  return box[1] + Math.max(heightOf(box) / 2 - HALF_CAP_HEIGHT * size, DESCENT * size);
 }
 
-export function startOf(width: number, box: Bounds, alignment: number): number {
-  return box.x + (box.width - width) * alignment;
+export function startOf(width: number, box: Box, alignment: number): number {
+  return box[0] + (widthOf(box) - width) * alignment;
 }
 
 function setCells(
   texts: string[],
   cells: number,
-  box: Bounds,
+  box: Box,
   style: TextStyle,
   typeface: Typeface,
   alignmentInCell = style.alignment,
 ): TextBlock | undefined {
-  const cellWidth = box.width / cells;
+  const cellWidth = widthOf(box) / cells;
   const widest = texts.reduce((most, text) => Math.max(most, typeface.widthOf(text.trimEnd())), 0);
-  const size = Math.min(style.size || box.height / LINE_HEIGHT, box.height, cellWidth / widest);
-  if (!isLegible(size, style)) return undefined;
+  const size = Math.min(
+    style.size || heightOf(box) / LINE_HEIGHT,
+    heightOf(box),
+    cellWidth / widest,
+  );
+  if (!isLegible(size, style)) {
+    return undefined;
+  }
   const firstCell = Math.floor((cells - texts.length) * style.alignment);
   const runs = texts.map((text, at) => {
-    const cell = { ...box, x: box.x + (firstCell + at) * cellWidth, width: cellWidth };
+    const left = box[0] + (firstCell + at) * cellWidth;
+    const cell: Box = [left, box[1], left + cellWidth, box[3]];
     const x = startOf(typeface.widthOf(text.trimEnd()) * size, cell, alignmentInCell);
     return { text: text.trimEnd(), x, y: baselineIn(box, size) };
   });
@@ -86,25 +101,29 @@ function setCells(
 
 async function setParagraphs(
   text: string,
-  box: Bounds,
+  box: Box,
   style: TextStyle,
   typeface: Typeface,
-  { pacer }: Studio,
+  { pacer }: DrawingTools,
 ): Promise<TextBlock | undefined> {
-  const largest = Math.min(style.size || USUAL_SIZE, box.height, box.width);
+  const largest = Math.min(style.size || USUAL_SIZE, heightOf(box), widthOf(box));
   for (let size = largest; isLegible(size, style); size *= SHRINK_STEP) {
     const lines: string[] = [];
     for (const paragraph of text.split("\n")) {
-      if (pacer.isDue) await pacer.rest();
-      lines.push(...wrap(paragraph, box.width / size, typeface));
+      if (pacer.isDue) {
+        await pacer.rest();
+      }
+      lines.push(...wrap(paragraph, widthOf(box) / size, typeface));
     }
     // Lines close up before the letters shrink.
-    const step = Math.min(LINE_HEIGHT * size, box.height / lines.length);
-    if (step < size) continue;
+    const step = Math.min(LINE_HEIGHT * size, heightOf(box) / lines.length);
+    if (step < size) {
+      continue;
+    }
     const runs = lines.map((line, at) => ({
       text: line,
       x: startOf(typeface.widthOf(line) * size, box, style.alignment),
-      y: box.y + box.height - (at + 1) * step + DESCENT * size,
+      y: box[3] - (at + 1) * step + DESCENT * size,
     }));
     return { typeface, size, runs };
   }

@@ -2,7 +2,7 @@
 import { PDFHexString, PDFNumber, type PDFObject, PDFStream } from "@cantoo/pdf-lib";
 import { bytesToHex } from "@noble/hashes/utils.js";
 import { asName, asText } from "@/engine/pdf/objects";
-import type { Studio } from "@/engine/steps/appearances/studio";
+import type { DrawingTools } from "@/engine/steps/appearances/appearance";
 
 const LINE_BREAKS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 const SPACES = /[\t\u00a0\u2000-\u200a\u202f]/g;
@@ -21,12 +21,15 @@ export function printable(text: string): string {
     .normalize("NFC");
 }
 
-export async function plainTextOf(value: PDFObject | undefined, studio: Studio): Promise<string> {
-  if (value instanceof PDFNumber) return String(value.asNumber());
+export async function plainTextOf(
+  value: PDFObject | undefined,
+  tools: DrawingTools,
+): Promise<string> {
+  if (value instanceof PDFNumber) {
+    return String(value.asNumber());
+  }
   const string =
-    value instanceof PDFStream
-      ? PDFHexString.of(bytesToHex(await studio.readStream(value)))
-      : value;
+    value instanceof PDFStream ? PDFHexString.of(bytesToHex(await tools.readStream(value))) : value;
   return printable(asText(string) ?? asName(string) ?? "");
 }
 
@@ -37,7 +40,9 @@ export function withoutMarkup(xhtml: string): string {
     .replace(/<br\b[^<>]*>|<\/(?:p|div|li)\s*> */gi, "\n")
     .replace(/<[^<>]*>/g, "")
     .replace(/&(#x?)?(\w+);/g, (entity, radix: string | undefined, name: string) => {
-      if (!radix) return ENTITIES.get(name) ?? entity;
+      if (!radix) {
+        return ENTITIES.get(name) ?? entity;
+      }
       const code = parseInt(name, radix === "#x" ? 16 : 10);
       return code <= 0x10ffff ? String.fromCodePoint(code) : entity;
     });
