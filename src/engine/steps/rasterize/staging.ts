@@ -1,6 +1,6 @@
 /**
- * Renders through a one-page staging file: decrypted, repaired, its appearances baked in and its
- * geometry made simple, as platform renderers skip fields and refuse passwords.
+ * Renders through a one-page staging file: decrypted, repaired, its appearances baked in, its
+ * layers settled and its geometry made simple, as platform renderers skip fields and refuse passwords.
  */
 import { type PDFDict, type PDFObject, PDFRef, type PDFStream } from "@cantoo/pdf-lib";
 import { layered, pageAsForm, resourcesOf } from "@/engine/pdf/artwork";
@@ -11,6 +11,7 @@ import { key } from "@/engine/pdf/objects";
 import { writeDocument } from "@/engine/pdf/writer";
 import type { Workbench } from "@/engine/steps/workbench";
 import type { PixelSize } from "@/types/ports";
+import { settleLayers } from "./settleLayers";
 
 type JpegSettings = PixelSize & { quality: number };
 
@@ -27,6 +28,7 @@ interface Scene extends PixelSize {
   matrix: Matrix;
   resources?: PDFDict;
   group?: PDFObject | undefined;
+  showsAllLayers: boolean;
 }
 
 export async function renderView(
@@ -45,6 +47,7 @@ export async function renderView(
     matrix,
     resources: resourcesOf(page),
     group: page.dict.get(key("Group")),
+    showsAllLayers: false,
   };
   return withStagingFile(bench, scene, (path) =>
     bench.ports.rasterizer.renderPage({ path, width, height, quality }, signal),
@@ -76,7 +79,13 @@ export function imageAsPixels(
 }
 
 function filledBy(image: PDFStream, width: number, height: number): Scene {
-  return { objects: [image], width, height, matrix: [width, 0, 0, height, 0, 0] };
+  return {
+    objects: [image],
+    width,
+    height,
+    matrix: [width, 0, 0, height, 0, 0],
+    showsAllLayers: true,
+  };
 }
 
 async function withStagingFile(
@@ -115,13 +124,17 @@ async function writeStagingFile(
     Resources: resources,
     Contents: register(context.stream(`${concatenate(scene.matrix)} ${drawing}`)),
   });
+  const OCProperties = await settleLayers(pdf, staged, {
+    showsAll: scene.showsAllLayers,
+    register,
+  });
   const Pages = register(context.obj({ Type: "Pages", Count: 1, Kids: [register(staged)] }));
   staged.set(key("Parent"), Pages);
-  const Root = register(
-    context.obj({ Type: "Catalog", Pages, OCProperties: pdf.catalog.get(key("OCProperties")) }),
-  );
+  const Root = register(context.obj({ Type: "Catalog", Pages, OCProperties }));
   await scratch.write(path, (file) =>
     writeDocument({ ...pdf, trailer: context.obj({ Root }), security: undefined }, file),
   );
-  for (const ref of temporary) context.delete(ref);
+  for (const ref of temporary) {
+    context.delete(ref);
+  }
 }
