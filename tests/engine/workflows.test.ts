@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { run } from "../support/engine";
+import { engine, run } from "../support/engine";
 import { encrypt, formPdf, save, signedPdf } from "../support/fixtures";
 import { form, onePage, stream } from "../support/rawPdf";
 import {
@@ -177,6 +177,49 @@ describe("Correction Copy", () => {
     expect(laidBare(copy.path)).not.toMatch(/\/Sig|Signer/);
     expect(laidBare(copy.path)).toContain("example.com/kept");
     expect(qpdfJson(copy.path).outlines).toMatchObject([{ title: "Start", destpageposfrom1: 1 }]);
+  });
+
+  test("lets every field be filled that a signing service has locked or left unlisted", async () => {
+    const locked = (entries: string) => widget(`/Ff 1/F 708${entries}`);
+    const source = onePage({
+      page: "/Annots[10 0 R 11 0 R 13 0 R 14 0 R 16 0 R]",
+      catalog: "/AcroForm<</Fields[10 0 R 14 0 R 15 0 R]>>",
+      objects: {
+        10: locked("/T(listed)"),
+        11: locked("/T(unlisted)"),
+        12: "<</T(group)/Ff 4097/Kids[13 0 R]>>",
+        13: widget("/T(member)/Parent 12 0 R"),
+        14: locked("/T(sum)/AA<</C<</S/JavaScript/JS(sum)>>>>"),
+        15: "<</FT/Sig/T(signed)/V<</Name(Signer)>>>>",
+        16: locked("/T(forgotten)/Parent 12 0 R"),
+      },
+    });
+    const copy = await run(source, "correction");
+    const flags = fieldsOf(copy.path).map((field) => [field.fullname, field.fieldflags]);
+    expect(Object.fromEntries(flags)).toEqual({
+      listed: 0,
+      unlisted: 0,
+      "group.member": 4096,
+      "group.forgotten": 0,
+      sum: 1,
+    });
+    expect(laidBare(copy.path)).not.toContain("/F 708");
+    expect((await engine.analyze(copy.path)).formFieldCount).toBe(5);
+    expect(copy.limitations).toEqual(["signaturesRemoved"]);
+  });
+
+  test("says that an empty signature box went, and unlocks nothing in an unsigned form", async () => {
+    const source = onePage({
+      page: "/Annots[10 0 R 11 0 R]",
+      catalog: "/AcroForm<</Fields[10 0 R 11 0 R]>>",
+      objects: {
+        10: widget("/T(fixed)/Ff 1"),
+        11: "<</Subtype/Widget/FT/Sig/T(box)/Rect[0 0 9 9]>>",
+      },
+    });
+    const copy = await run(source, "correction");
+    expect(copy.limitations).toEqual(["signatureBoxesRemoved"]);
+    expect(fieldsOf(copy.path)).toMatchObject([{ fullname: "fixed", fieldflags: 1 }]);
   });
 
   test("makes a picture of a damaged page only when that is allowed", async () => {

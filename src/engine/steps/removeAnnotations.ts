@@ -8,46 +8,85 @@ import { asDict, dictAt, key, nameAt, removeEntries, streamAt, textAt } from "@/
 import { removeXfa } from "./removeXfa";
 import type { Workbench } from "./workbench";
 
-/** A field goes with its last widget, and so does any for which `alsoGoes` holds. */
+/**
+ * A field goes with its last widget, and so does any for which `alsoGoes` holds. A caller that has
+ * the list of all fields passes it.
+ */
 export async function removeAnnotations(
   bench: Workbench,
   annotations: PDFDict[],
   alsoGoes: (field: Field) => boolean = () => false,
+  knownFields?: Field[],
 ): Promise<void> {
   const { pdf } = bench;
   const { discarded, pacer } = pdf;
-  const fields = await allFields(pdf);
-  for (const annotation of annotations) discarded.add(annotation);
+  const fields = knownFields ?? (await allFields(pdf));
+  for (const annotation of annotations) {
+    discarded.add(annotation);
+  }
 
   const stillNeeded = new Set<PDFDict>();
   const touched: PDFDict[] = [];
   for (const field of fields) {
     const nodes = [field.dict, ...field.ancestors];
-    if (alsoGoes(field)) for (const widget of field.widgets) discarded.add(widget);
-    if (field.widgets.some((widget) => discarded.has(widget))) touched.push(...nodes);
-    if (field.widgets.some((widget) => !discarded.has(widget)))
-      for (const node of nodes) stillNeeded.add(node);
-    if (pacer.isDue) await pacer.rest();
+    if (alsoGoes(field)) {
+      for (const widget of field.widgets) {
+        discarded.add(widget);
+      }
+    }
+    if (field.widgets.some((widget) => discarded.has(widget))) {
+      touched.push(...nodes);
+    }
+    if (field.widgets.some((widget) => !discarded.has(widget))) {
+      for (const node of nodes) {
+        stillNeeded.add(node);
+      }
+    }
+    if (pacer.isDue) {
+      await pacer.rest();
+    }
   }
-  for (const node of touched) if (!stillNeeded.has(node)) discarded.add(node);
-  if (touched.length > 0) removeXfa(bench);
-  if (touched.length > 0 && stillNeeded.size === 0) removeEntries(pdf.catalog, "AcroForm");
+  for (const node of touched) {
+    if (!stillNeeded.has(node)) {
+      discarded.add(node);
+    }
+  }
+  if (touched.length > 0) {
+    removeXfa(bench);
+  }
+  if (touched.length > 0 && stillNeeded.size === 0) {
+    removeEntries(pdf.catalog, "AcroForm");
+  }
 
   for (const annotation of await allAnnotations(pdf)) {
     const parent = kindOf(annotation) === "popup" && dictAt(annotation, "Parent");
-    if (parent && discarded.has(parent)) discarded.add(annotation);
-    if (pacer.isDue) await pacer.rest();
+    if (parent && discarded.has(parent)) {
+      discarded.add(annotation);
+    }
+    if (pacer.isDue) {
+      await pacer.rest();
+    }
   }
   for (const annotation of annotations) {
     const popup = dictAt(annotation, "Popup");
-    if (popup) discarded.add(popup);
-    if (pacer.isDue) await pacer.rest();
+    if (popup) {
+      discarded.add(popup);
+    }
+    if (pacer.isDue) {
+      await pacer.rest();
+    }
   }
-  await removeTheirTags(pdf);
+  if (annotations.length + touched.length > 0) {
+    await removeTheirTags(pdf);
+  }
   for (const page of pdf.pages) {
     const [remaining] = annotationsOf(pdf, page);
-    if (!remaining) removeEntries(page.dict, "Annots");
-    if (pacer.isDue) await pacer.rest();
+    if (!remaining) {
+      removeEntries(page.dict, "Annots");
+    }
+    if (pacer.isDue) {
+      await pacer.rest();
+    }
   }
 }
 
@@ -56,7 +95,9 @@ async function removeTheirTags(pdf: PdfDocument): Promise<void> {
   await walk(pdf, [dictAt(pdf.catalog, "StructTreeRoot")?.get(key("K"))], {
     enter({ object, via }) {
       const target = dictAt(asDict(object), "Obj");
-      if (target && pdf.discarded.has(target)) pdf.discarded.add(object);
+      if (target && pdf.discarded.has(target)) {
+        pdf.discarded.add(object);
+      }
       return via === "" || via === "K";
     },
   });
