@@ -4,7 +4,16 @@ export interface MetadataReport {
   properties: { key: string; value: string }[];
   attachments: string[];
   markupAuthors: string[];
-  found: Record<HiddenKind, boolean>;
+  /** One of the attachments is the XML that makes the file an e-invoice. */
+  isInvoice?: boolean;
+  found: Partial<Record<HiddenKind, boolean>>;
 }
 export type HiddenKind =
-  "xmp" | "scripts" | "thumbnails" | "editorData" | "photoData" | "xfa" | "revisions";
+  | "xmp"
+  | "scripts"
+  | "localLinks"
+  | "thumbnails"
+  | "editorData"
+  | "photoData"
+  | "xfa"
+  | "revisions";

@@ -1,10 +1,13 @@
+import { readFileSync } from "node:fs";
 import { deflateSync } from "node:zlib";
+import sharp from "sharp";
 import { expect, test } from "vitest";
 import { engine, NEVER, run } from "../support/engine";
 import { encrypt, save, scanImage } from "../support/fixtures";
 import { edited, form, jpegImage, onePage, onePageBytes, revised, stream } from "../support/rawPdf";
 import {
   fieldsOf,
+  imagesOf,
   infoOf,
   laidBare,
   qpdfSeverity,
@@ -38,6 +41,7 @@ const planted = revised(
       /StructTreeRoot<</K<</S/Figure/Alt(C:\\\\Users\\\\MARK-path)/Info<</Author(MARK-merged)>>>>>>/Threads[<</I<</Author(MARK-thread)>>>>]`,
     page: `/Metadata 11 0 R/Thumb 13 0 R/PieceInfo<</App<</Private(MARK-pagePiece)>>>>/AA<</O${script("page")}>>
       /Annots[16 0 R 17 0 R 18 0 R<</Subtype/Link/Rect[0 0 1 1]/Border[0 0 0]/A<</S/Launch/F(MARK-launch)>>>>
+      <</Subtype/Link/Rect[0 0 1 1]/Border[0 0 0]/A<</S/GoToR/D[0/Fit]/F(/C/Users/MARK-folder/a.pdf)>>>>
       <</Subtype/Link/Rect[0 0 1 1]/Border[0 0 0]/A<</S/URI/URI(https://example.com/kept)/Next[${script("next")}]>>>>]`,
     objects: {
       6: "<</Author(MARK-earlierRevision)>>",
@@ -158,4 +162,115 @@ test("the report lists what is there, and nothing once it is cleared", async () 
   const cleared = await engine.findMetadata({ path: (await run(source, "metadata")).path }, NEVER);
   expect(cleared).toMatchObject({ properties: [], attachments: [], markupAuthors: [] });
   expect(Object.values(cleared.found)).not.toContain(true);
+});
+
+const link = (action: string, entries = "") =>
+  `<</Subtype/Link/Rect[0 0 1 1]/Border[0 0 0]/A<<${action}>>${entries}>>`;
+const withImage = (image: string) =>
+  onePage({
+    content: "99 0 0 99 0 0 cm /I Do",
+    resources: "/XObject<</I 10 0 R>>",
+    objects: { 10: image },
+  });
+
+test.each(["metadata", "signingReady"])(
+  "%s leaves no attachment's name, no folder and no private entry",
+  async (workflow) => {
+    const source = onePage({
+      catalog: `/Company(MARK-catalog)/URI<</Base(file:///home/MARK-base/)>>/Lang(en)
+        /Names<</Ours<</Names[(a)(MARK-tree)]>>>>/ViewerPreferences<</FitWindow true>>`,
+      page: `/Scanner(MARK-page)/Tabs/S/Annots[
+        ${link("/S/GoToE/D[0/Fit]/T<</R/C/N(MARK-attached.pdf)>>", "/Contents(MARK-described)")}
+        ${link("/S/GoToR/D[0/Fit]/F<</F(../../MARK-above/offer.pdf)/UF(D:\\\\MARK-drive\\\\offer.pdf)>>")}
+        ${link("/S/GoToR/D[0/Fit]/F(exhibits/one.pdf)", "/Signer<</Id(MARK-annotation)>>")}
+        ${link("/S/URI/URI(file:///C:/MARK-address/a.docx)", "/Contents(C:/MARK-contents/a.docx)")}
+        ${link("/S/URI/URI(\\\\\\\\MARK-server\\\\a.docx)")}
+        ${link("/S/URI/URI(https://example.com/home/kept)")}
+        ${link("/S/URI/URI(/help/kept)")}
+        ${link("/S/Rendition/R<</S/MR/N(MARK-clip)/C<</S/MCD/D 11 0 R>>>>")}
+        <</Subtype/RichMedia/Rect[0 0 1 1]/RichMediaContent<</Assets<</Names[(MARK-asset)11 0 R]>>
+          /Configurations[<</Instances[<</Asset 11 0 R/Params<</FlashVars(MARK-source)>>>>]>>]>>>>
+        <</Subtype/3D/Rect[0 0 1 1]/3DD 10 0 R>>]`,
+      objects: {
+        10: stream("the model", "/Subtype/U3D/OnInstantiate 12 0 R"),
+        11: "<</F(MARK-film.mp4)/Desc(MARK-description)/EF<</F 12 0 R>>>>",
+        12: stream("MARK-script"),
+      },
+    });
+    expect(markersIn(source)).toHaveLength(18);
+    const copy = await run(source, workflow);
+    expect(markersIn(copy.path)).toEqual([]);
+    const kept = ["(offer.pdf)", "(exhibits/one.pdf)", "/home/kept)", "(/help/kept)", "the model"];
+    for (const needed of [...kept, "/Lang (en)", "/FitWindow", "/Tabs"]) {
+      expect(laidBare(copy.path)).toContain(needed);
+    }
+    expect(qpdfSeverity(copy.path)).toBe(0);
+    expect(copy.limitations).toContain("localLinksCut");
+  },
+);
+
+test("nothing runs unasked, while buttons work and the file opens at its page", async () => {
+  const print = "<</S/Named/N/Print>>";
+  for (const parts of [
+    { catalog: `/OpenAction${print}` },
+    { catalog: `/OpenAction<</S/GoTo/D[3 0 R/Fit]/Next${print}>>` },
+    { catalog: `/AA<</WC${print}>>` },
+    { page: `/AA<</O${print}>>` },
+    { page: `/Annots[<</Subtype/Screen/Rect[0 0 1 1]/AA<</PV${print}>>>>]` },
+  ]) {
+    const copy = await run(onePage(parts), "metadata");
+    expect(laidBare(copy.path)).not.toContain("/Print");
+    expect(copy.limitations).toContain("scriptsRemoved");
+  }
+  const harmless = onePage({
+    catalog: "/OpenAction<</S/GoTo/D[3 0 R/Fit]>>/AA<<>>",
+    page: `/Annots[${link("/S/Named/N/Print")}]`,
+  });
+  const copy = await run(harmless, "metadata");
+  expect(laidBare(copy.path)).toMatch(/\/OpenAction[^]*\/GoTo[^]*\/Print/);
+  expect(copy.limitations).toEqual(["notRedaction"]);
+});
+
+test("a second JPEG goes from the end of a long first one, which stays whole", async () => {
+  const long = await scanImage(3, 1200, 1200).jpeg({ quality: 100 }).toBuffer();
+  expect(long.length).toBeGreaterThan(600_000);
+  const source = withImage(jpegImage(Buffer.concat([long, withExif("second")]), 1200, 1200));
+  const copy = await run(source, "metadata");
+  expect(markersIn(copy.path)).toEqual([]);
+  expect(readFileSync(copy.path).includes(long)).toBe(true);
+});
+
+test("a deflated JPEG is deflated again", async () => {
+  const blank = await sharp({
+    create: { width: 2000, height: 2000, channels: 3, background: "#eee" },
+  })
+    .jpeg({ optimiseCoding: false })
+    .toBuffer();
+  const wrapped = deflateSync(withSegment(blank, 0xfe, "MARK-scanner"));
+  const source = withImage(
+    jpegImage(wrapped, 2000, 2000).replace("/DCTDecode", "[/FlateDecode/DCTDecode]"),
+  );
+  const copy = await run(source, "metadata");
+  expect(copy.sizeBytes).toBeLessThan(blank.length / 10);
+  expect(imagesOf(copy.path)).toMatchObject([{ encoding: "jpeg" }]);
+  expect(worstDifference(source, copy.path)).toBe(0);
+});
+
+test("the report names what only the XMP holds, and an invoice", async () => {
+  const packet = `<rdf:Description xmlns:d="http://purl.org/dc/elements/1.1/" xmp:CreateDate="2024-03-05T14:30:00+01:00">
+    <d:creator><rdf:Seq><rdf:li>Zo\xc3\xab &amp; Co</rdf:li><rdf:li>Ren&#xE9;</rdf:li></rdf:Seq></d:creator>
+    <d:title><rdf:Alt><rdf:li xml:lang="x-default">Offer</rdf:li></rdf:Alt></d:title></rdf:Description>`;
+  const path = onePage({
+    catalog: "/Metadata 10 0 R/AF[<</F(factur-x.xml)/EF<</F 11 0 R>>>>]",
+    trailer: "/Info 6 0 R",
+    objects: { 6: "<</Title(Offer)>>", 10: stream(packet), 11: stream("<Invoice/>") },
+  });
+  expect(await engine.findMetadata({ path }, NEVER)).toMatchObject({
+    isInvoice: true,
+    properties: [
+      { key: "Title", value: "Offer" },
+      { key: "Author", value: "Zoë & Co, René" },
+      { key: "CreationDate", value: "D:20240305143000+01'00'" },
+    ],
+  });
 });

@@ -29,7 +29,9 @@ function Findings({ properties, attachments, markupAuthors, found }: MetadataRep
   ].filter(({ value }) => value !== "");
   const kinds = (Object.keys(found) as HiddenKind[]).filter((kind) => found[kind]);
 
-  if (facts.length + kinds.length === 0) return <Point tone="good" text={text.nothingFound} />;
+  if (facts.length + kinds.length === 0) {
+    return <Point tone="good" text={text.nothingFound} />;
+  }
   return (
     <>
       {facts.map((fact, index) => (
@@ -47,6 +49,9 @@ export function MetadataList({ sourceId }: { sourceId: string }): ReactNode {
   const reply = useAnswer(useMemo(() => metadataOf(sourceId), [sourceId]));
   return (
     <Topic icon="eye-off-outline" title={text.title}>
+      {reply.state === "answered" && reply.answer.isInvoice && (
+        <Point tone="caution" text={text.invoiceLost} />
+      )}
       <Card>
         {reply.state === "waiting" && <Waiting text={text.searching} />}
         {reply.state === "failed" && <Failure error={reply.error} />}

@@ -6,7 +6,9 @@ import { isPageNode } from "./pageTree";
 
 export function* annotationsOf(pdf: PdfDocument, page: Page): Iterable<PDFDict> {
   for (const annotation of eachDictAt(page.dict, "Annots")) {
-    if (!pdf.discarded.has(annotation) && !isPageNode(annotation)) yield annotation;
+    if (!pdf.discarded.has(annotation) && !isPageNode(annotation)) {
+      yield annotation;
+    }
   }
 }
 
@@ -15,7 +17,9 @@ export async function allAnnotations(pdf: PdfDocument, pages = pdf.pages): Promi
   for (const page of pages) {
     for (const annotation of annotationsOf(pdf, page)) {
       all.push(annotation);
-      if (pdf.pacer.isDue) await pdf.pacer.rest();
+      if (pdf.pacer.isDue) {
+        await pdf.pacer.rest();
+      }
     }
   }
   return all;
@@ -23,8 +27,12 @@ export async function allAnnotations(pdf: PdfDocument, pages = pdf.pages): Promi
 
 export function kindOf(annotation: PDFDict): "link" | "widget" | "popup" | "markup" {
   const subtype = nameAt(annotation, "Subtype");
-  if (subtype === "Link") return "link";
-  if (subtype === "Popup") return "popup";
+  if (subtype === "Link") {
+    return "link";
+  }
+  if (subtype === "Popup") {
+    return "popup";
+  }
   // Some form writers leave the subtype out.
   return subtype === "Widget" || (!subtype && annotation.has(key("FT"))) ? "widget" : "markup";
 }
@@ -44,9 +52,12 @@ export async function hasDestroyedAnnotation(pdf: PdfDocument, page: Page): Prom
     const fonts = appearances.flatMap(
       ({ dict }) => dictAt(dictAt(dict, "Resources"), "Font")?.values() ?? [],
     );
-    if ([listed, dictAt(annotation, "AP")?.get(key("N")), ...fonts].some(pdf.isDestroyed))
+    if ([listed, dictAt(annotation, "AP")?.get(key("N")), ...fonts].some(pdf.isDestroyed)) {
       return true;
-    if (pdf.pacer.isDue) await pdf.pacer.rest();
+    }
+    if (pdf.pacer.isDue) {
+      await pdf.pacer.rest();
+    }
   }
   return false;
 }

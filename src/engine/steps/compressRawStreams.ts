@@ -31,20 +31,28 @@ export async function compressRawStreams({ pdf, scratch, report }: Workbench): P
   await walk(pdf, [pdf.catalog], {
     enter({ object, via }) {
       const recoding = object instanceof PDFStream && !isXmp(object, via) && recodingOf(object);
-      if (recoding) todo.push({ stream: object, recoding });
+      if (recoding) {
+        todo.push({ stream: object, recoding });
+      }
       return true;
     },
   });
-  if (todo.length === 0) return;
+  if (todo.length === 0) {
+    return;
+  }
 
   await scratch.spool(async (append) => {
     for (const [done, { stream, recoding }] of todo.entries()) {
       report(done / todo.length);
       const range = await append(recoded(stream, recoding)).catch((error: unknown) => {
-        if (!(error instanceof UndecodableStream)) throw error;
+        if (!(error instanceof UndecodableStream)) {
+          throw error;
+        }
       });
       const overhead = recoding.peeled.length === 0 ? FILTER_ENTRY_BYTES : 0;
-      if (!range || range.length + overhead >= stream.getContentsSize()) continue;
+      if (!range || range.length + overhead >= stream.getContentsSize()) {
+        continue;
+      }
       pdf.replace(stream, new FileStream(withFilters(stream.dict, recoding.filters), range));
     }
   });
@@ -57,7 +65,9 @@ function isXmp({ dict }: PDFStream, via: string): boolean {
 
 function recodingOf(stream: PDFStream): Recoding | undefined {
   const isExternal = stream.dict.has(key("F"));
-  if (isExternal || stream.getContentsSize() < WORTH_DEFLATING_BYTES) return undefined;
+  if (isExternal || stream.getContentsSize() < WORTH_DEFLATING_BYTES) {
+    return undefined;
+  }
 
   const filters = filtersOf(stream.dict);
   const firstStrong = filters.findIndex(({ name }) => !WEAK_FILTERS.includes(name));
@@ -65,11 +75,14 @@ function recodingOf(stream: PDFStream): Recoding | undefined {
     firstStrong < 0 || isStoredFlate(stream, filters) ? filters : filters.slice(0, firstStrong);
   const deflates = peeled.length === filters.length;
   const predicted = peeled.findIndex(({ parameters }) => hasPredictor(parameters));
-  if (predicted >= 0 && predicted < filters.length - 1) return undefined;
-  if (!deflates)
+  if (predicted >= 0 && predicted < filters.length - 1) {
+    return undefined;
+  }
+  if (!deflates) {
     return peeled.length > 0
       ? { peeled, filters: filters.slice(peeled.length), deflates }
       : undefined;
+  }
   return {
     peeled,
     filters: [{ name: "FlateDecode", parameters: peeled[predicted]?.parameters }],
@@ -79,8 +92,13 @@ function recodingOf(stream: PDFStream): Recoding | undefined {
 
 /** Some writers wrap raw bytes in Flate at level 0. */
 function isStoredFlate(stream: PDFStream, filters: Filter[]): boolean {
-  if (filters.length !== 1 || filters[0]?.name !== "FlateDecode" || stream.getContentsSize() < 1024)
+  if (
+    filters.length !== 1 ||
+    filters[0]?.name !== "FlateDecode" ||
+    stream.getContentsSize() < 1024
+  ) {
     return false;
+  }
   const [, levelFlags = 0, block = 0] = head(plainChunks(stream), 3);
   return levelFlags >> 6 === 0 && (block & 0b110) === 0;
 }

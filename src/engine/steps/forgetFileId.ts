@@ -17,6 +17,9 @@ export async function forgetFileId({ pdf, ports }: Workbench): Promise<void> {
   const id = isInKey
     ? itemsAt(trailer, "ID")[0]
     : isNeeded && PDFHexString.fromBytes(ports.randomBytes(16));
-  if (id) trailer.set(key("ID"), pdf.context.obj([id, id]));
-  else trailer.delete(key("ID"));
+  if (id) {
+    trailer.set(key("ID"), pdf.context.obj([id, id]));
+  } else {
+    trailer.delete(key("ID"));
+  }
 }

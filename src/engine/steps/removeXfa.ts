@@ -4,5 +4,7 @@ import type { Workbench } from "./workbench";
 
 /** A static XFA form holds a second copy of the values, properties, scripts and signatures. */
 export function removeXfa({ pdf, limitations }: Workbench): void {
-  if (removeEntries(acroFormOf(pdf), "XFA")) limitations.add("xfaRemoved");
+  if (removeEntries(acroFormOf(pdf), "XFA")) {
+    limitations.add("xfaRemoved");
+  }
 }

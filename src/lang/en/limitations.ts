@@ -19,7 +19,7 @@ export const limitations: Record<Limitation, string> = {
   xfaRemoved: "The form’s hidden XFA copy was removed",
   attachmentsRemoved: "Attached files were removed",
   invoiceRemoved: "The copy is no longer an e-invoice: its invoice data was removed",
-  scriptsRemoved: "Scripts and launch actions were removed",
+  scriptsRemoved: "Scripts, and actions that run by themselves, were removed",
   localLinksCut: "Links to files on the author’s computer may no longer work",
   claimWithdrawn: "The copy no longer claims the original’s level of PDF/A or PDF/UA",
   notRedaction: "This is not redaction: whatever is on the pages is still there",

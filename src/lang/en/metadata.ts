@@ -13,7 +13,8 @@ const propertyNames: Record<string, string> = {
 
 const hiddenKinds: Record<HiddenKind, string> = {
   xmp: "XMP metadata",
-  scripts: "JavaScript and launch actions",
+  scripts: "JavaScript, and actions that run by themselves",
+  localLinks: "Folders in links to local files",
   thumbnails: "Page thumbnails",
   editorData: "Private data of editing programs",
   photoData: "Camera and location data in photos",
@@ -28,6 +29,8 @@ export const metadata = {
   always:
     "Always cleared: title, author, subject, keywords, creator, producer, dates, XMP metadata, JavaScript, attached files and page thumbnails.",
   attachments: "Attached files",
+  invoiceLost:
+    "This file is an e-invoice. The copy loses the attached data that makes it one, and accounting systems will refuse it. Signing-Ready clears the rest and keeps the invoice.",
   markupAuthors: "Authors of markups",
   propertyNames,
   hiddenKinds,

@@ -21,7 +21,7 @@ export const limitations: Messages["limitations"] = {
   attachmentsRemoved: "Les pièces jointes ont été retirées",
   invoiceRemoved:
     "La copie n’est plus une facture électronique\u00a0: ses données ont été retirées",
-  scriptsRemoved: "Les scripts et les actions de lancement ont été retirés",
+  scriptsRemoved: "Les scripts et les actions automatiques ont été retirés",
   localLinksCut:
     "Les liens vers des fichiers de l’ordinateur de l’auteur peuvent ne plus fonctionner",
   claimWithdrawn: "La copie ne déclare plus le niveau PDF/A ou PDF/UA de l’original",

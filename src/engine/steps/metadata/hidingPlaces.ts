@@ -1,7 +1,9 @@
 /** Every place where a PDF keeps what is not on its pages. Options lists these; the step clears them. */
-import { PDFDict, type PDFObject, PDFStream } from "@cantoo/pdf-lib";
+import { type PDFDict, type PDFObject, PDFStream } from "@cantoo/pdf-lib";
 import { kindOf } from "@/engine/pdf/annotations";
+import { FILE_NAME_KEYS, isEmbeddedFile } from "@/engine/pdf/attachments";
 import type { PdfDocument } from "@/engine/pdf/document";
+import { acroFormOf } from "@/engine/pdf/fields";
 import { dictOf, walk } from "@/engine/pdf/graph";
 import {
   asName,
@@ -14,19 +16,26 @@ import {
   valueAt,
   valuesOf,
 } from "@/engine/pdf/objects";
+import { isPageNode } from "@/engine/pdf/pageTree";
 import type { HiddenKind } from "@/types/metadataReport";
+import { actionType, isScript, onlyTurnsPage, opensAttachment, PAGE_TRIGGERS } from "./actions";
 import type { FoundStream } from "./cleanStream";
+import { isLocalAddress, isLocalPath, mentionsPath, withoutFolders } from "./localPaths";
+import { photoCodecOf } from "./photoData";
+import { privateEntries, type Role } from "./privateEntries";
 
 /** An entry of a dictionary, or, with no `entry`, the dictionary itself. */
 export interface Finding {
-  kind: HiddenKind | "attachments" | "markupAuthors" | "traces";
+  kind: HiddenKind | "attachments" | "attachmentIcons" | "markupAuthors" | "traces";
   dict: PDFDict;
   entry?: string;
+  /** The part of the entry's text that may stay. */
+  rest?: string;
 }
 
 export interface HidingPlaces {
   findings: Finding[];
-  /** Every stream, to be searched for photo data. */
+  /** The streams that may have photo data. */
   streams: FoundStream[];
 }
 
@@ -36,56 +45,176 @@ const MAKER_KEYS = ["Author", "Creator", "Producer"];
 const OTHER_PROPERTY_KEYS = ["Title", "Subject", "Keywords", "CreationDate", "ModDate"];
 /** The keys of these are names that a writer chose, and may be anything. */
 const NAME_LISTS = ["Font", "XObject", "ExtGState", "ColorSpace", "CharProcs", "Dests"];
-/** Office programs describe a picture by the path that it was inserted from. */
-const FILE_PATH = /\b[a-z]:\\|^\\\\|\bfile:\/|(^|[\s:])\/?(Users|home)[/:]\S/i;
+const FIELD_TYPES = ["Tx", "Btn", "Ch", "Sig"];
 
 export async function findHidingPlaces(pdf: PdfDocument): Promise<HidingPlaces> {
-  const findings: Finding[] = [];
+  const search = new Search();
   const streams: FoundStream[] = [];
-  function note(kind: Finding["kind"], dict: PDFDict | undefined, ...entries: string[]): void {
-    for (const entry of entries)
-      if (dict && valueAt(dict, entry)) findings.push({ kind, dict, entry });
+  search.inCatalog(pdf);
+  for (const { dict } of pdf.pages) {
+    search.inPage(dict);
+    if (pdf.pacer.isDue) {
+      await pdf.pacer.rest();
+    }
   }
-
   await walk(pdf, [pdf.catalog], {
-    enter({ object, via }) {
-      if (object instanceof PDFStream) {
-        streams.push({
-          stream: object,
-          isContent: via === "Contents" || object.dict.has(key("BBox")),
-        });
+    enter({ object, ref, via }) {
+      if (object instanceof PDFStream && ref) {
+        const isContent = via === "Contents" || object.dict.has(key("BBox"));
+        if (isContent || photoCodecOf(object)) {
+          streams.push({ ref, isContent });
+        }
       }
-      const dict = dictOf(object);
-      if (!dict) return true;
-      if (isScript(dict)) findings.push({ kind: "scripts", dict });
-      for (const name of dict.keys()) {
-        const entry = asName(name) ?? "";
-        const kind = kindOfEntry(dict, entry, via);
-        if (kind) note(kind, dict, entry);
-      }
-      // Merged documents, placed artwork, articles and layers each bring properties of their own.
-      if (MAKER_KEYS.some((name) => textAt(dict, name) !== undefined))
-        note("editorData", dict, ...MAKER_KEYS, ...OTHER_PROPERTY_KEYS);
-      // Annotations are found by their shape: one that is on no page may still be named by a reply.
-      if (via !== "Annots" && !(dict.has(key("Rect")) && nameAt(dict, "Subtype"))) return true;
-      if (nameAt(dict, "Subtype") === "FileAttachment")
-        findings.push({ kind: "attachments", dict });
-      // In a widget, T is the field's name.
-      if (kindOf(dict) !== "widget") note("markupAuthors", dict, "T");
-      note("traces", dict, "M", "ModDate", "CreationDate");
-      // A review state reads "Accepted set by" and a name.
-      if (dict.has(key("StateModel"))) note("traces", dict, "Contents", "RC");
+      search.inObject(object, via);
       return true;
     },
   });
+  return { findings: search.findings, streams };
+}
 
-  const names = dictAt(pdf.catalog, "Names");
-  note("traces", names, "JavaScript", "EmbeddedFiles", "Templates", "URLS", "IDS");
-  note("traces", pdf.catalog, "Metadata");
-  if (nameAt(pdf.catalog, "PageMode") === "UseAttachments") note("traces", pdf.catalog, "PageMode");
-  for (const thread of dictsAt(pdf.catalog, "Threads")) note("editorData", thread, "I");
-  for (const { dict } of pdf.pages) note("thumbnails", dict, "Thumb");
-  return { findings, streams };
+class Search {
+  readonly findings: Finding[] = [];
+
+  inCatalog(pdf: PdfDocument): void {
+    const { catalog } = pdf;
+    const names = dictAt(catalog, "Names");
+    this.notePrivate(catalog, "catalog");
+    this.notePrivate(names, "names");
+    this.notePrivate(acroFormOf(pdf), "form");
+    this.note("traces", names, "JavaScript", "EmbeddedFiles", "Templates", "URLS", "IDS");
+    this.note("traces", catalog, "Metadata");
+    this.noteTriggers(catalog);
+    if (nameAt(catalog, "PageMode") === "UseAttachments") {
+      this.note("traces", catalog, "PageMode");
+    }
+    const opening = dictAt(catalog, "OpenAction");
+    if (opening && !onlyTurnsPage(opening)) {
+      this.note("scripts", catalog, "OpenAction");
+    }
+    this.note("scripts", opening, "Next");
+    if (isLocalPath(textAt(dictAt(catalog, "URI"), "Base"))) {
+      this.note("localLinks", catalog, "URI");
+    }
+    for (const thread of dictsAt(catalog, "Threads")) {
+      this.note("editorData", thread, "I");
+    }
+  }
+
+  inPage(page: PDFDict): void {
+    this.notePrivate(page, "page");
+    this.note("thumbnails", page, "Thumb");
+    this.noteTriggers(page);
+  }
+
+  inObject(object: PDFObject, via: string): void {
+    const dict = dictOf(object);
+    if (!dict) {
+      return;
+    }
+    for (const name of dict.keys()) {
+      const entry = asName(name) ?? "";
+      const kind = kindOfEntry(dict, entry, via);
+      if (kind) {
+        this.note(kind, dict, entry);
+      } else if (FILE_NAME_KEYS.includes(entry)) {
+        this.inFileName(dict, entry);
+      }
+    }
+    if (isEmbeddedFile(dict)) {
+      this.findings.push({ kind: "attachments", dict });
+    }
+    // Merged documents, placed artwork, articles and layers each bring properties of their own.
+    if (MAKER_KEYS.some((name) => textAt(dict, name) !== undefined)) {
+      this.note("editorData", dict, ...MAKER_KEYS, ...OTHER_PROPERTY_KEYS);
+    }
+
+    const subtype = nameAt(dict, "Subtype");
+    if (isPageNode(dict)) {
+      if (nameAt(dict, "Type") === "Pages") {
+        this.notePrivate(dict, "page");
+      }
+    } else if (object instanceof PDFStream) {
+      if (subtype === "Image" || subtype === "Form") {
+        this.notePrivate(dict, "xObject");
+      }
+    } else if (via === "Annots" || (dict.has(key("Rect")) && subtype)) {
+      // Annotations are found by their shape: one that is on no page may still be named by a reply.
+      this.inAnnotation(dict);
+    } else if (FIELD_TYPES.includes(nameAt(dict, "FT") ?? "")) {
+      this.notePrivate(dict, "annotation");
+    } else if (actionType(dict)) {
+      this.inAction(dict);
+    }
+  }
+
+  private inFileName(dict: PDFDict, entry: string): void {
+    const path = textAt(dict, entry);
+    if (path && isLocalPath(path) && nameAt(dict, "FS") !== "URL") {
+      const kind = isEmbeddedFile(dict) ? "traces" : "localLinks";
+      this.findings.push({ kind, dict, entry, rest: withoutFolders(path) });
+    } else if (path && isLocalAddress(path)) {
+      this.note("localLinks", dict, entry);
+    }
+  }
+
+  private inAction(action: PDFDict): void {
+    if (isScript(action)) {
+      this.findings.push({ kind: "scripts", dict: action });
+    } else if (opensAttachment(action)) {
+      this.findings.push({ kind: "traces", dict: action });
+    } else if (isLocalAddress(textAt(action, "URI"))) {
+      this.findings.push({ kind: "localLinks", dict: action });
+    }
+  }
+
+  private inAnnotation(annotation: PDFDict): void {
+    const kind = kindOf(annotation);
+    if (nameAt(annotation, "Subtype") === "FileAttachment") {
+      this.findings.push({ kind: "attachmentIcons", dict: annotation });
+      if (!isEmbeddedFile(dictAt(annotation, "FS"))) {
+        this.note("localLinks", annotation, "FS");
+      }
+    }
+    // In a widget, T is the field's name.
+    if (kind !== "widget") {
+      this.note("markupAuthors", annotation, "T");
+    }
+    this.notePrivate(annotation, "annotation");
+    this.note("traces", annotation, "M", "ModDate", "CreationDate");
+    this.note("scripts", dictAt(annotation, "AA"), ...PAGE_TRIGGERS);
+    // A review state reads "Accepted set by" and a name.
+    if (annotation.has(key("StateModel"))) {
+      this.note("traces", annotation, "Contents", "RC");
+    }
+    // A link is described to screen readers by where it leads.
+    const description = textAt(annotation, "Contents");
+    const leadsToAttachment = dictsAt(annotation, "A").some(opensAttachment);
+    if (
+      kind === "link" &&
+      (leadsToAttachment || isLocalAddress(description) || mentionsPath(description))
+    ) {
+      this.note("traces", annotation, "Contents");
+    }
+  }
+
+  /** Those of the document and of a page fire on opening, closing, saving and printing. */
+  private noteTriggers(holder: PDFDict): void {
+    if (dictAt(holder, "AA")?.keys().length) {
+      this.note("scripts", holder, "AA");
+    }
+  }
+
+  private notePrivate(dict: PDFDict | undefined, role: Role): void {
+    this.note("editorData", dict, ...(dict ? privateEntries(dict, role) : []));
+  }
+
+  private note(kind: Finding["kind"], dict: PDFDict | undefined, ...entries: string[]): void {
+    for (const entry of entries) {
+      if (dict && valueAt(dict, entry)) {
+        this.findings.push({ kind, dict, entry });
+      }
+    }
+  }
 }
 
 /** A font, a glyph or a radio button's state may bear any name, so the value is checked too. */
@@ -95,19 +224,24 @@ function kindOfEntry(dict: PDFDict, entry: string, via: string): Finding["kind"]
       const xmp = streamAt(dict, entry)?.dict;
       return xmp && !xmp.has(key("BBox")) && !xmp.has(key("Width")) ? "xmp" : undefined;
     }
-    case "EF":
-    case "RF":
-      return isEmbeddedFile(dict) ? "attachments" : undefined;
     case "AF":
       return dictsAt(dict, entry).some(isEmbeddedFile) ? "traces" : undefined;
+    case "Assets":
+      return via === "RichMediaContent" ? "traces" : undefined;
     case "AA": {
       const actions = valuesOf(dictAt(dict, entry));
       return actions.length > 0 && actions.every(isScript) ? "scripts" : undefined;
     }
+    case "OnInstantiate":
+      return streamAt(dict, entry) && "scripts";
+    case "Scripts":
+      return via === "Activation" ? "scripts" : undefined;
+    case "FlashVars":
+      return "traces";
     case "Info":
       return dictAt(dict, entry) && !NAME_LISTS.includes(via) ? "editorData" : undefined;
     case "Alt":
-      return FILE_PATH.test(textAt(dict, entry) ?? "") ? "editorData" : undefined;
+      return mentionsPath(textAt(dict, entry)) ? "editorData" : undefined;
     case "User":
       return via === "Usage" ? "editorData" : undefined;
     case "LastModified":
@@ -115,19 +249,4 @@ function kindOfEntry(dict: PDFDict, entry: string, via: string): Finding["kind"]
     default:
       return EDITOR_KEYS.test(entry) && !NAME_LISTS.includes(via) ? "editorData" : undefined;
   }
-}
-
-function isEmbeddedFile(dict: PDFDict): boolean {
-  const files = dictAt(dict, "EF");
-  return ["F", "UF", "DOS", "Mac", "Unix"].some((name) => streamAt(files, name));
-}
-
-function isScript(action: PDFObject | undefined): boolean {
-  // A tag has an S too, which is the name of a style. Its P is its parent.
-  if (!(action instanceof PDFDict) || dictAt(action, "P")) return false;
-  const type = nameAt(action, "S");
-  if (type === "URI") return /^\s*javascript:/i.test(textAt(action, "URI") ?? "");
-  return (
-    type === "JavaScript" || type === "Launch" || (type === "Rendition" && action.has(key("JS")))
-  );
 }

@@ -19,14 +19,20 @@ export async function cleanInlinePhotos(
   pacer: Pacer,
 ): Promise<Chunks | undefined> {
   const { text, isWhole } = await readContent([content], pacer);
-  if (!isWhole || !text.includes("/DCT")) return undefined;
+  if (!isWhole || !text.includes("/DCT")) {
+    return undefined;
+  }
   let [cleaned, copiedTo] = ["", 0];
   for (const { operator, start, end } of operations(text)) {
     const image =
       operator === "BI" &&
       (await cleanInlinePhoto(text, inlineImageAt(text, start), content, pacer));
-    if (pacer.isDue) await pacer.rest();
-    if (!image) continue;
+    if (pacer.isDue) {
+      await pacer.rest();
+    }
+    if (!image) {
+      continue;
+    }
     cleaned += text.slice(copiedTo, start) + image;
     copiedTo = end;
   }
@@ -40,12 +46,16 @@ async function cleanInlinePhoto(
   pacer: Pacer,
 ): Promise<string | undefined> {
   const dict = parseOrUndefined(new ObjectParser(typedArrayFor(`<<${entries} >>`), context));
-  if (!(dict instanceof PDFDict)) return undefined;
+  if (!(dict instanceof PDFDict)) {
+    return undefined;
+  }
   const Filter = valueAt(dict, "F") ?? valueAt(dict, "Filter");
   const data = await collect(textChunks(text.slice(dataStart, end - "EI".length)), pacer);
   const jpeg = await cleanImageFile(context.stream(data, { Filter }), pacer);
   // A JPEG that does not end was not found whole, and rewriting it would cut the page short.
-  if (!jpeg || !endsWithImage(jpeg.at(-1) ?? data)) return undefined;
+  if (!jpeg || !endsWithImage(jpeg.at(-1) ?? data)) {
+    return undefined;
+  }
   removeEntries(dict, "Filter", "L", "Length", "DP", "DecodeParms");
   // Hexadecimal data cannot hold an "EI" that would end the image early.
   dict.set(key("F"), context.obj(["AHx", "DCT"]));

@@ -1,8 +1,8 @@
 /** Metadata in a JPEG 2000 file: its boxes, and the comments of its codestream (ISO 15444-1, I and A). */
 import { latin1 } from "@/engine/pdf/bytes";
 
-/** These hold XML, EXIF, XMP and rights. */
-const METADATA_BOXES = ["xml ", "uuid", "uinf", "jp2i"];
+/** These hold XML, EXIF, XMP, rights and labels. */
+const METADATA_BOXES = ["xml ", "uuid", "uinf", "jp2i", "asoc", "lbl "];
 const BOX_HEADER_BYTES = 8;
 const [START_OF_CODESTREAM, COMMENT, START_OF_TILE] = [0xff4f, 0xff64, 0xff90];
 const COMMENT_HEADER_BYTES = 6;
@@ -14,7 +14,9 @@ const viewOf = (bytes: Uint8Array): DataView =>
 
 /** Undefined when there is none. Changes `file`. */
 export function cleanJpeg2000(file: Uint8Array): Uint8Array[] | undefined {
-  if (typeOf(file) !== "jP  ") return blankComments(file) ? [file] : undefined;
+  if (typeOf(file) !== "jP  ") {
+    return blankComments(file) ? [file] : undefined;
+  }
   const boxes = boxesOf(file);
   const kept = boxes.filter((box) => !METADATA_BOXES.includes(typeOf(box)));
   const commented = kept.filter(
@@ -40,7 +42,9 @@ function boxesOf(file: Uint8Array): Uint8Array[] {
 /** They are overwritten, so that no length changes. True when one had anything in it. */
 function blankComments(codestream: Uint8Array): boolean {
   const view = viewOf(codestream);
-  if (codestream.length < 2 || view.getUint16(0) !== START_OF_CODESTREAM) return false;
+  if (codestream.length < 2 || view.getUint16(0) !== START_OF_CODESTREAM) {
+    return false;
+  }
   let hadText = false;
   for (let at = 2; at + 4 <= codestream.length && view.getUint16(at) !== START_OF_TILE;) {
     const end = at + 2 + view.getUint16(at + 2);

@@ -1,10 +1,11 @@
 /** An e-invoice is its attached XML, and is recognised by its XMP (Factur-X 1.07, 6.2 and 6.3). */
-import { type PDFDict, PDFHexString, PDFString } from "@cantoo/pdf-lib";
+import type { PDFDict } from "@cantoo/pdf-lib";
 import { PDF_A } from "@/engine/pdf/archival";
 import { E_INVOICE, fileNameOf } from "@/engine/pdf/attachments";
 import type { PdfDocument } from "@/engine/pdf/document";
 import { dictAt, key } from "@/engine/pdf/objects";
 import { escapeXml, type Namespace, namespacesIn, xmpStream, xmpValues } from "@/engine/pdf/xmp";
+import { textString } from "./textString";
 
 const ARCHIVAL_PROPERTIES = ["part", "conformance", "rev"];
 const INVOICE_PROPERTIES = ["DocumentType", "DocumentFileName", "Version", "ConformanceLevel"];
@@ -14,10 +15,8 @@ const PDF_A_SCHEMAS = "http://www.aiim.org/pdfa/ns";
 export function keepInvoice(pdf: PdfDocument, invoice: PDFDict, sourceXmp: string): void {
   const { context, catalog } = pdf;
   const file = context.register(invoice);
-  const name = fileNameOf(invoice);
-  const listedAs = /^[\w .-]*$/.test(name) ? PDFString.of(name) : PDFHexString.fromText(name);
   const names = dictAt(catalog, "Names") ?? context.obj({});
-  names.set(key("EmbeddedFiles"), context.obj({ Names: [listedAs, file] }));
+  names.set(key("EmbeddedFiles"), context.obj({ Names: [textString(fileNameOf(invoice)), file] }));
   catalog.set(key("Names"), names);
   catalog.set(key("AF"), context.obj([file]));
   catalog.set(key("Metadata"), context.register(xmpStream(context, declarationIn(sourceXmp))));

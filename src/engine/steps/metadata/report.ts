@@ -1,26 +1,30 @@
 /** Lists what `stripMetadata` would clear. */
-import type { PDFDict } from "@cantoo/pdf-lib";
+import { fileNameOf, invoiceFiles } from "@/engine/pdf/attachments";
 import type { PdfDocument } from "@/engine/pdf/document";
 import { acroFormOf } from "@/engine/pdf/fields";
-import { asName, dictAt, nameAt, textAt, valueAt } from "@/engine/pdf/objects";
-import type { HiddenKind, MetadataReport } from "@/types/metadataReport";
+import { dictAt, textAt, valueAt } from "@/engine/pdf/objects";
+import { readXmp } from "@/engine/pdf/xmp";
+import type { MetadataReport } from "@/types/metadataReport";
 import { type FoundStream, withoutPhotoData } from "./cleanStream";
-import { findHidingPlaces } from "./hidingPlaces";
+import { type Finding, findHidingPlaces } from "./hidingPlaces";
+import { propertiesOf, withXmpProperties } from "./properties";
 
 export async function reportMetadata(pdf: PdfDocument): Promise<MetadataReport> {
   const { findings, streams } = await findHidingPlaces(pdf);
-  const has = (wanted: HiddenKind): boolean => findings.some(({ kind }) => kind === wanted);
-  const attached = findings.filter(({ kind, entry }) => kind === "attachments" && entry === "EF");
-  const authors = findings
-    .filter(({ kind }) => kind === "markupAuthors")
-    .map(({ dict }) => textAt(dict, "T") ?? "");
+  const xmp = await readXmp(pdf);
+  const all = (wanted: Finding["kind"]): Finding[] =>
+    findings.filter(({ kind }) => kind === wanted);
+  const has = (wanted: Finding["kind"]): boolean => all(wanted).length > 0;
+  const authors = all("markupAuthors").map(({ dict }) => textAt(dict, "T") ?? "");
   return {
-    properties: propertiesOf(dictAt(pdf.trailer, "Info")),
-    attachments: attached.map(({ dict }) => textAt(dict, "UF") || textAt(dict, "F") || "?"),
+    properties: withXmpProperties(propertiesOf(dictAt(pdf.trailer, "Info")), xmp),
+    attachments: all("attachments").map(({ dict }) => fileNameOf(dict) || "?"),
     markupAuthors: [...new Set(authors)].filter((author) => author.trim() !== ""),
+    isInvoice: (await invoiceFiles(pdf, xmp)).length > 0,
     found: {
       xmp: has("xmp"),
       scripts: has("scripts"),
+      localLinks: has("localLinks"),
       thumbnails: has("thumbnails"),
       editorData: has("editorData"),
       photoData: await anyHasPhotoData(pdf, streams),
@@ -30,18 +34,14 @@ export async function reportMetadata(pdf: PdfDocument): Promise<MetadataReport> 
   };
 }
 
-function propertiesOf(info: PDFDict | undefined): MetadataReport["properties"] {
-  return (info?.keys() ?? []).flatMap((name) => {
-    const key = asName(name) ?? "";
-    const value = (textAt(info, key) ?? nameAt(info, key))?.replaceAll("\0", "").trim();
-    return value ? [{ key, value }] : [];
-  });
-}
-
-async function anyHasPhotoData({ pacer }: PdfDocument, streams: FoundStream[]): Promise<boolean> {
+async function anyHasPhotoData(pdf: PdfDocument, streams: FoundStream[]): Promise<boolean> {
   for (const stream of streams) {
-    if (await withoutPhotoData(stream, pacer)) return true;
-    if (pacer.isDue) await pacer.rest();
+    if (await withoutPhotoData(pdf, stream)) {
+      return true;
+    }
+    if (pdf.pacer.isDue) {
+      await pdf.pacer.rest();
+    }
   }
   return false;
 }

@@ -13,10 +13,12 @@ import type { Limitation } from "@/types/vocabulary";
 import { type FoundStream, withoutPhotoData } from "./cleanStream";
 import { type Finding, findHidingPlaces } from "./hidingPlaces";
 import { keepInvoice } from "./keepInvoice";
+import { textString } from "./textString";
 
 const LOSSES: Partial<Record<Finding["kind"], Limitation>> = {
   scripts: "scriptsRemoved",
   attachments: "attachmentsRemoved",
+  localLinks: "localLinksCut",
 };
 
 export function stripMetadata({ keepsInvoice }: { keepsInvoice: boolean }): Step {
@@ -50,14 +52,14 @@ export function stripMetadata({ keepsInvoice }: { keepsInvoice: boolean }): Step
 
 async function clear(bench: Workbench, findings: Finding[]): Promise<void> {
   const { pdf, limitations } = bench;
-  const icons = findings
-    .filter(({ kind, entry }) => kind === "attachments" && !entry)
-    .map(({ dict }) => dict);
+  const icons = findings.filter(({ kind }) => kind === "attachmentIcons").map(({ dict }) => dict);
   if (icons.length > 0) {
     await removeAnnotations(bench, icons);
   }
-  for (const { kind, dict, entry } of findings) {
-    if (entry) {
+  for (const { kind, dict, entry, rest } of findings) {
+    if (entry && rest) {
+      dict.set(key(entry), textString(rest));
+    } else if (entry) {
       removeEntries(dict, entry);
     } else {
       pdf.discarded.add(dict);
@@ -76,9 +78,9 @@ async function cleanStreams(bench: Workbench, streams: FoundStream[]): Promise<v
   const { pdf, scratch } = bench;
   await scratch.spool(async (append) => {
     for (const [done, found] of streams.entries()) {
-      const clean = await withoutPhotoData(found, pdf.pacer);
+      const clean = await withoutPhotoData(pdf, found);
       if (clean) {
-        pdf.replace(found.stream, new FileStream(clean.dict, await append(clean.chunks)));
+        pdf.replace(clean.stream, new FileStream(clean.dict, await append(clean.chunks)));
       }
       bench.report(done / streams.length);
       if (pdf.pacer.isDue) {
