@@ -1,0 +1,98 @@
+/**
+ * A scan's pixels, and coarser grids of numbers about them. The loops of this folder run without a
+ * JIT, so they call no function for a pixel, and cast an array's item in place of checking it.
+ * A tone is the mean of red and green. Without blue, a yellow highlighter counts as paper.
+ */
+import type { Pacer } from "@/engine/pdf/pacer";
+import type { PixelSize } from "@/types/ports";
+
+/** The side in pixels of what has one colour of paper. */
+export const BLOCK = 4;
+/** Of what has one level of paper. Its row is one byte of a mask. */
+export const CELL = 8;
+/** Of what has one colour of ink. A bitmap's sides are multiples of it. */
+export const TILE = 16;
+
+/** One number a pixel, with red in its lowest byte, then green and blue. */
+export interface Bitmap extends PixelSize {
+  pixels: Int32Array;
+  dpi: number;
+}
+
+export interface Grid extends PixelSize {
+  values: Uint8Array;
+}
+
+/** Whole places of a grid. `right` and `bottom` are just outside. */
+export interface Area {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+export function newGrid({ width, height }: PixelSize, side = 1): Grid {
+  const size = { width: Math.ceil(width / side), height: Math.ceil(height / side) };
+  return { ...size, values: new Uint8Array(size.width * size.height) };
+}
+
+export async function eachRow(
+  count: number,
+  pacer: Pacer,
+  work: (row: number) => void,
+): Promise<void> {
+  for (let row = 0; row < count; row++) {
+    work(row);
+    if (pacer.isDue) {
+      await pacer.rest();
+    }
+  }
+}
+
+type Extreme = "lightest" | "darkest";
+
+/**
+ * Each place takes the extreme of the 2 by 2 places that start at it (`step` 1) or end at it (-1).
+ * With a longer step they are that far apart, which widens the square of an earlier call.
+ */
+export async function spread(
+  grid: Grid,
+  extreme: Extreme,
+  steps: number[],
+  pacer: Pacer,
+): Promise<Grid> {
+  const { width, height } = grid;
+  let from = grid.values;
+  for (const step of steps) {
+    const to = new Uint8Array(from.length);
+    await eachRow(height, pacer, (y) => {
+      const other = Math.max(0, Math.min(height - 1, y + step));
+      spreadRow(from, to, y * width, other * width, width, step, extreme === "lightest" ? 0 : 255);
+    });
+    from = to;
+  }
+  return { width, height, values: from };
+}
+
+/** `flip` is 255 to turn the darkest into the largest. */
+function spreadRow(
+  from: Uint8Array,
+  to: Uint8Array,
+  row: number,
+  otherRow: number,
+  width: number,
+  step: number,
+  flip: number,
+): void {
+  const stride = step < 0 ? -step : step;
+  for (let phase = 0; phase < stride; phase++) {
+    let before = 0;
+    for (let x = step < 0 ? phase : width - 1 - phase; x >= 0 && x < width; x -= step) {
+      const a = (from[row + x] as number) ^ flip;
+      const b = (from[otherRow + x] as number) ^ flip;
+      const here = a > b ? a : b;
+      to[row + x] = (here > before ? here : before) ^ flip;
+      before = here;
+    }
+  }
+}
