@@ -5,7 +5,7 @@ import { MB } from "./sizes";
 export const LIMITS = {
   sourceBytes: 300 * MB,
   pages: 10_000,
-  objects: 205_000,
+  objects: 1_500_000,
   nesting: 256,
   inflatedStreamBytes: 256 * MB,
 } as const;

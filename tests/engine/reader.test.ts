@@ -1,11 +1,13 @@
 import { truncateSync } from "node:fs";
 import { deflateSync } from "node:zlib";
 import { describe, expect, test } from "vitest";
+import { Pacer } from "@/engine/pdf/pacer";
+import { readDocument } from "@/engine/pdf/reader";
 import { LIMITS } from "@/rules/limits";
-import { engine, run } from "../support/engine";
+import { engine, ports, run } from "../support/engine";
 import { encrypt, formPdf, save, textPdf, throughQpdf } from "../support/fixtures";
 import { edited, onePage, onePageBytes, rawPdf, revised, stream } from "../support/rawPdf";
-import { infoOf, laidBare, qpdfSeverity, textOf } from "../support/readers";
+import { colourAt, infoOf, laidBare, qpdfSeverity, render, textOf } from "../support/readers";
 
 const text = Buffer.from(await textPdf());
 const packed = Buffer.from(throughQpdf(text, "--object-streams=generate"));
@@ -15,6 +17,53 @@ const failure = (bytes: Uint8Array | string) =>
     () => "none",
     (error) => error.message,
   );
+
+const RED = "/Subtype/Image/Width 1/Height 1/ColorSpace/DeviceRGB/BitsPerComponent 8";
+const withImage = (image: string) =>
+  onePageBytes({
+    content: "200 0 0 300 0 0 cm /I Do",
+    resources: "/XObject<</I 10 0 R>>",
+    objects: { 10: image },
+  });
+
+describe("a comment may stand wherever white space may", () => {
+  const image = stream("\xff\0\0", RED);
+  const clean = withImage(image);
+  /** Of the same length, so that the index stays right. */
+  const inHeader = edited(withImage(`      ${image}`), "10 0 obj\n      ", "10%a\n0%b\nobj%c\n");
+  const files = Object.entries({
+    "before the data": withImage(image.replace(">>", ">>\n% a remark")),
+    "at length before the data": withImage(image.replace(">>", `>>%${"-".repeat(9000)}`)),
+    "after the data": withImage(image.replace("endstream", "% a remark\nendstream % more")),
+    "in a dictionary": withImage(image.replace("/Width ", "/Width%>>\r")),
+    "in a reference": withImage(image.replace("/Width", "/Zz 9%a\n0%b\nR/Width")),
+    "in an object's header": inHeader,
+    "in the index": edited(clean, /^(xref|10 1|trailer|startxref)$/gm, "$1 % a remark"),
+  });
+
+  test.each(
+    files.flatMap(([place, bytes]) => [
+      [place, bytes],
+      [`${place}, with a broken index`, edited(bytes, /\d+\n%%EOF/, "7\n%%EOF")],
+    ]),
+  )("%s", async (_, bytes) => {
+    const copy = await run(save(bytes), "flatten");
+    expect(colourAt(render(copy.path, { size: 30 })[0]!, 0.5, 0.5)).toEqual([255, 0, 0]);
+    expect(laidBare(copy.path)).not.toContain("remark");
+  });
+});
+
+test("a long file of another kind is refused from its first bytes", async () => {
+  let bytesRead = 0;
+  const read = (_: number, length: number) => (
+    (bytesRead += length),
+    Buffer.alloc(length, "word ")
+  );
+  const opening = { password: undefined, randomBytes: ports.randomBytes, pacer: new Pacer() };
+  const file = { size: LIMITS.sourceBytes, read, close() {} };
+  await expect(readDocument(file, opening)).rejects.toThrow("NotAPdf");
+  expect(bytesRead).toBeLessThan(100_000);
+});
 
 describe("a flawed file gives the same copy as a clean one", () => {
   test.each([
@@ -27,6 +76,8 @@ describe("a flawed file gives the same copy as a clean one", () => {
     ["object streams and a wrong startxref", noIndex(packed)],
     ["encrypted object streams and a wrong startxref", noIndex(encrypt(packed))],
     ["a last line that was cut off", packed.subarray(0, -8)],
+    ["no first line", text.subarray(text.indexOf("\n") + 1)],
+    ["a spoilt first line", edited(packed, "%PDF-", "%XYZ-")],
     ["a linearized layout", throughQpdf(text, "--linearize")],
   ])("%s", async (_, bytes) => {
     const copy = await run(save(bytes), "flatten");
@@ -160,8 +211,9 @@ describe("a file that cannot be copied whole is refused by name", async () => {
   const locked = Buffer.from(encrypt(await formPdf()));
   const certificate = "/Encrypt<</Filter/Adobe.PubSec/SubFilter/adbe.pkcs7.s5/V 4>>";
   test.each([
-    ["an empty file", "", "NotAPdf"],
+    ["an empty file", "", "EmptyFile"],
     ["a text file", "Dear landlord,\n", "NotAPdf"],
+    ["a text file that quotes an object", "It begins:\n1 0 obj\n<</Type/Catalog\n", "NotAPdf"],
     ["a header and nothing else", "%PDF-1.7\n", "NotAPdf"],
     ["no pages", onePageBytes({ objects: { 2: "<</Type/Pages/Count 0/Kids[]>>" } }), "NoPages"],
     ["half a download", text.subarray(0, text.length / 2), "Incomplete"],
@@ -197,6 +249,12 @@ describe("a file that cannot be copied whole is refused by name", async () => {
       onePageBytes({ page: "/Annots[10 0 R]", objects: { 10: "<</V(cut" } }),
       "PageDamaged: 1",
     ],
+    ...Object.entries({
+      "no data": `<<${RED}/Length 3>>`,
+      "no data and no length": `<<${RED}>>`,
+      "a spoilt keyword": stream("\xff\0\0", RED).replace("stream", "str am"),
+      "a dictionary that ends early": stream("\xff\0\0", `/Name/I>>${RED}`),
+    }).map(([flaw, image]) => [`an image with ${flaw}`, withImage(image), "PageDamaged: 1"]),
     ["a missing font", edited(onePageBytes(), "/F 5 0 R", "/F 7 0 R"), "PageDamaged: 1"],
     [
       "content that lost its filter",
@@ -228,13 +286,15 @@ describe("past a limit", () => {
   });
 
   test("of objects, with or without an index", async () => {
-    const many = rawPdf(
-      Object.fromEntries(
-        Array.from({ length: LIMITS.objects + 1 }, (_, index) => [index + 1, "0"]),
-      ),
-    );
-    expect(await failure(many)).toBe("TooManyObjects");
-    expect(await failure(noIndex(many))).toBe("TooManyObjects");
+    const count = LIMITS.objects + 1;
+    const rows = deflateSync(Buffer.alloc(2 * count, Uint8Array.of(1, 9)));
+    const index = stream(rows, `/Type/XRef/W[1 1 0]/Size ${count}/Filter/FlateDecode`);
+    const listed = `%PDF-1.7\n1 0 obj${index}\nendobj\nstartxref\n9\n%%EOF\n`;
+    expect(await failure(Buffer.from(listed, "latin1"))).toBe("TooManyObjects");
+
+    const header = Array.from({ length: count }, (_, number) => `${number + 2} 0 `).join("");
+    const pack = stream(`${header}0`, `/Type/ObjStm/N ${count}/First ${header.length}`);
+    expect(await failure(noIndex(rawPdf({ 1: pack })))).toBe("TooManyObjects");
   });
 
   test("of nesting, but not at it", async () => {

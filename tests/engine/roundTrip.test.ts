@@ -3,7 +3,7 @@ import { PDFContext, PDFDict, PDFHexString, PDFName, typedArrayFor } from "@cant
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { decodedChunks, deflated } from "@/engine/pdf/filters";
-import { ObjectParser } from "@/engine/pdf/libraryInternals";
+import { ObjectParser } from "@/engine/pdf/parser";
 import { key, literalString } from "@/engine/pdf/objects";
 import { identitySpelling, serialize } from "@/engine/pdf/serializer";
 import { mutations } from "../../scripts/mutation/mutations";

@@ -2,6 +2,7 @@
 import { mergeUint8Arrays, typedArrayFor } from "@cantoo/pdf-lib";
 import type { ReadableFile, WritableFile } from "@/types/ports";
 import type { Pacer } from "./pacer";
+import { paced, type Task } from "./task";
 
 export type Chunks = Iterable<Uint8Array>;
 
@@ -34,13 +35,17 @@ export function* inPieces(chunks: Chunks, size: number): Chunks {
   }
 }
 
-export async function collect(chunks: Chunks, pacer: Pacer): Promise<Uint8Array> {
+export function* gathered(chunks: Chunks): Task<Uint8Array> {
   const all: Uint8Array[] = [];
   for (const chunk of chunks) {
     all.push(chunk);
-    if (pacer.isDue) await pacer.rest();
+    yield;
   }
   return mergeUint8Arrays(all);
+}
+
+export function collect(chunks: Chunks, pacer: Pacer): Promise<Uint8Array> {
+  return paced(gathered(chunks), pacer);
 }
 
 /** The first `length` bytes, without reading on. */

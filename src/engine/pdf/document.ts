@@ -31,6 +31,11 @@ export interface PdfDocument extends Writable {
   pages: Page[];
   sizeBytes: number;
   hasEarlierRevisions: boolean;
+  /**
+   * The file's own bytes do not read without repair. Objects are read on demand, so this covers
+   * every reachable one only once the writer has begun to write.
+   */
+  readonly wasRepaired: boolean;
   /** Every reference to an indirect object leads to its successor from now on. */
   replace(object: PDFObject, successor: PDFObject): void;
   /** Undoes `replace`. */

@@ -2,14 +2,19 @@
 import {
   PDFArray,
   PDFDict,
-  PDFName,
-  PDFNumber,
+  type PDFName,
   type PDFObject,
   PDFRef,
   PDFStream,
 } from "@cantoo/pdf-lib";
 import type { Writable } from "./document";
-import { asName, isString } from "./objects";
+import { entriesOf, newRef } from "./libraryInternals";
+import { storeOf } from "./objectStore";
+import { asName, hasIdentity, isString } from "./objects";
+import { Table } from "./table";
+
+/** Between looks at the clock, while nothing is being read or visited. */
+const IDLE_TURNS = 256;
 
 export interface Reached {
   object: PDFObject;
@@ -25,31 +30,29 @@ export interface Visitor {
   /** Called for each indirect object after those that it names, cycles aside. */
   leave?(object: PDFObject): void;
   onMissing?(ref: PDFRef): void;
+  /**
+   * Makes the walk of a very large file cheap. A dictionary or array that is only in the file is not
+   * entered: this gets its number, and the walk goes on to what it names, with an empty `via`.
+   */
+  pass?(objectNumber: number): void;
 }
 
 export type Graph = Pick<Writable, "context" | "pacer" | "discarded">;
 
-/** Numbers, names and the like have no identity: they are written in place, even if indirect. */
-export function hasIdentity(object: PDFObject): boolean {
-  return (
-    object instanceof PDFDict ||
-    object instanceof PDFArray ||
-    object instanceof PDFStream ||
-    isString(object)
-  );
-}
-
 export function dictOf(object: PDFObject | undefined): PDFDict | undefined {
-  if (object instanceof PDFStream) return object.dict;
+  if (object instanceof PDFStream) {
+    return object.dict;
+  }
   return object instanceof PDFDict ? object : undefined;
 }
 
 interface Frame {
   /** Set when the object is indirect. */
-  object?: PDFObject | undefined;
-  children: (PDFObject | undefined)[];
+  object: PDFObject | undefined;
+  /** Those of an object that was passed are object numbers. */
+  children: (PDFObject | number | undefined)[];
   /** A dictionary's keys, in the order of its values. */
-  keys?: PDFName[] | undefined;
+  keys: PDFName[] | undefined;
   via: string;
   next: number;
 }
@@ -58,30 +61,108 @@ interface Frame {
 export async function walk(
   { context, pacer, discarded }: Graph,
   roots: (PDFObject | undefined)[],
-  { enter, leave, onMissing }: Visitor,
+  { enter, leave, onMissing, pass }: Visitor,
 ): Promise<void> {
-  const entered = new Set<PDFObject>();
-  const stack: Frame[] = [{ children: roots, via: "", next: 0 }];
-  for (let frame; (frame = stack.at(-1));) {
+  const store = storeOf(context);
+  const entered = new Table<true, PDFObject | number>();
+  const stack = [frameOf(undefined, roots, undefined, "")];
+  for (let frame, turns = 0; (frame = stack[stack.length - 1]);) {
+    if (++turns >= IDLE_TURNS) {
+      turns = 0;
+      if (pacer.isDue) {
+        await pacer.rest();
+      }
+    }
     if (frame.next === frame.children.length) {
       stack.pop();
-      if (frame.object) leave?.(frame.object);
+      if (frame.object && leave) {
+        leave(frame.object);
+        turns = IDLE_TURNS;
+      }
       continue;
     }
-    const value = frame.children[frame.next++];
-    if (value instanceof PDFNumber || value instanceof PDFName) continue;
-    if (pacer.isDue) await pacer.rest();
+    const child = frame.children[frame.next++];
+    const value = typeof child === "number" ? newRef(child) : child;
     const ref = value instanceof PDFRef ? value : undefined;
-    const object = ref ? context.lookup(ref) : value;
-    if (ref && !object) onMissing?.(ref);
-    if (!object || !hasIdentity(object) || (!ref && isString(object))) continue;
-    if (discarded.has(object) || entered.has(object)) continue;
-    if (ref) entered.add(object);
+    if (ref && store?.isUnloaded(ref)) {
+      const number = ref.objectNumber;
+      if (entered.has(number)) {
+        continue;
+      }
+      const links = pass && store.linksOf(number);
+      if (links) {
+        entered.set(number, true);
+        pass(number);
+        stack.push(frameOf(undefined, links, undefined, ""));
+        turns = IDLE_TURNS;
+        continue;
+      }
+    }
 
+    const object = ref ? context.lookup(ref) : value;
+    if (ref) {
+      turns = IDLE_TURNS;
+      if (!object) {
+        onMissing?.(ref);
+      }
+    }
+    if (!object || !hasIdentity(object) || (!ref && isString(object)) || discarded.has(object)) {
+      continue;
+    }
+    const identity = store?.identityOf(object) ?? object;
+    if (entered.has(identity)) {
+      continue;
+    }
+    if (ref) {
+      entered.set(identity, true);
+    }
+    turns = IDLE_TURNS;
     const via = asName(frame.keys?.[frame.next - 1]) ?? frame.via;
-    if (enter && !enter({ object, ref, via })) continue;
-    const dict = dictOf(object);
-    const children = dict?.values() ?? (object instanceof PDFArray ? object.asArray() : []);
-    stack.push({ object: ref && object, children, keys: dict?.keys(), via, next: 0 });
+    if (!enter || enter({ object, ref, via })) {
+      stack.push(frameInside(object, ref && object, via));
+    }
   }
+}
+
+/** Every stream that can be reached, in the order of a walk. */
+export async function streamsFrom(
+  graph: Graph,
+  roots: (PDFObject | undefined)[],
+): Promise<PDFStream[]> {
+  const streams: PDFStream[] = [];
+  await walk(graph, roots, {
+    pass() {},
+    enter({ object }) {
+      if (object instanceof PDFStream) {
+        streams.push(object);
+      }
+      return true;
+    },
+  });
+  return streams;
+}
+
+function frameInside(object: PDFObject, indirect: Frame["object"], via: string): Frame {
+  if (object instanceof PDFArray) {
+    return frameOf(indirect, object.asArray(), undefined, via);
+  }
+  const dict = dictOf(object);
+  const children: PDFObject[] = [];
+  const keys: PDFName[] = [];
+  if (dict) {
+    entriesOf(dict).forEach((value, name) => {
+      children.push(value);
+      keys.push(name);
+    });
+  }
+  return frameOf(indirect, children, keys, via);
+}
+
+function frameOf(
+  object: Frame["object"],
+  children: Frame["children"],
+  keys: Frame["keys"],
+  via: string,
+): Frame {
+  return { object, children, keys, via, next: 0 };
 }

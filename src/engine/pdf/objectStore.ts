@@ -1,119 +1,260 @@
-/** Loads each object from the file, or from its object stream, when it is first looked up. */
-import { type PDFContext, PDFNull, type PDFObject, PDFRef, PDFStream } from "@cantoo/pdf-lib";
+/**
+ * A document's indirect objects. Each is read when it is first looked up. The first ones stay in
+ * memory, which is all of most files. Any later one stays for as long as it, or anything inside it,
+ * is held or has been changed; otherwise it is read again, and nobody can tell.
+ */
+import {
+  PDFArray,
+  type PDFContext,
+  PDFDict,
+  PDFNull,
+  type PDFObject,
+  PDFRef,
+  PDFStream,
+} from "@cantoo/pdf-lib";
 import { LIMITS } from "@/rules/limits";
 import { PrepError } from "@/types/errors";
-import type { ReadableFile } from "@/types/ports";
-import { collect } from "./bytes";
-import type { FileIndex } from "./crossReference";
-import { decodedChunks, UndecodableStream } from "./filters";
-import { parseOrUndefined, readIndirectObject } from "./indirectObject";
-import { createLazyContext, ObjectParser } from "./libraryInternals";
-import { asDict, nameAt, numberAt } from "./objects";
-import type { Pacer } from "./pacer";
+import type { FileIndex } from "./fileIndex";
+import { contextOver, entriesOf, type IndirectObjects, itemsOf, newRef } from "./libraryInternals";
+import type { ObjectReader } from "./objectReader";
+import { hasIdentity, nameAt } from "./objects";
+import type { Parsing } from "./parser";
 import type { Security } from "./security/handler";
+import { Table } from "./table";
+import { atOnce, type Task } from "./task";
 
-interface ObjectStream {
-  bytes: Uint8Array;
-  /** Where each member starts, by its object number. */
-  members: Map<number, number>;
+/** At about a kilobyte each. */
+export const ALWAYS_KEPT_OBJECTS = 25_000;
+const LINKS_PER_BLOCK = 65_536;
+
+/** Borne by an object that may be dropped, and by all inside it, so that any part holds the whole. */
+interface Origin {
+  store: ObjectStore;
+  number: number;
+  whole: PDFObject;
+}
+type Droppable = PDFObject & { origin?: Origin };
+
+const stores = new WeakMap<PDFContext, ObjectStore>();
+
+/** None for a context that was not read from a file. */
+export function storeOf(context: PDFContext): ObjectStore | undefined {
+  return stores.get(context);
 }
 
-export class ObjectStore {
+export class ObjectStore implements IndirectObjects {
+  readonly context: PDFContext = contextOver(this);
   readonly successors = new Map<PDFObject, PDFObject>();
-  readonly context: PDFContext = createLazyContext((ref) => this.load(ref), this.successors);
-  /** Set before any object but the Encrypt dictionary is looked up. */
-  security: Security | undefined;
   /**
    * Set once the page tree is loaded. A page that turns up later was deleted from it, and only some
    * link or bookmark still names it: it reads as null, so that no copy carries it along.
    */
   hasAllPages = false;
-  private readonly objectStreams = new Map<number, ObjectStream>();
-  private readonly sortedOffsets: Uint32Array;
-  private unpackedBytes = 0;
+  /** Null for one that cannot be read. */
+  private readonly kept = new Table<PDFObject | null>();
+  private readonly droppable = new Table<WeakRef<PDFObject>>();
+  private readonly readAhead = new Map<number, PDFObject | undefined>();
+  private readonly refs = new Table<PDFRef>();
+  /** Where in `links` an object's list starts: its length, then the numbers that it names. */
+  private readonly linkStarts = new Table<number | false>();
+  private readonly links: number[][] = [[]];
+  private readonly forSteps: Parsing = {
+    context: this.context,
+    refTo: (number, generation) => this.refTo(number, generation),
+  };
+  private readonly forPeeks: Parsing = { context: this.context, refTo: newRef };
+  private loadedCount = 0;
   private depth = 0;
 
   constructor(
-    private readonly file: ReadableFile,
+    private readonly reader: ObjectReader,
     private readonly index: FileIndex,
   ) {
-    this.sortedOffsets = new Uint32Array([...index.offsets.values()]).sort();
+    stores.set(this.context, this);
+  }
+
+  /** Comes before any object but the Encrypt dictionary is looked up. */
+  *open(security: Security | undefined): Task {
+    this.forSteps.security = this.forPeeks.security = security;
+    yield* this.reader.unpack(this.forSteps);
+    // A lookup cannot rest, so what would take long is parsed now.
+    for (const number of this.reader.large) {
+      this.readAhead.set(number, yield* this.reader.read(number, this.forSteps));
+      yield;
+    }
+  }
+
+  /** The same reference each time, as steps compare them. */
+  refTo(number: number, generation: number): PDFRef {
+    if (generation !== 0) {
+      return PDFRef.of(number, generation);
+    }
+    let ref = this.refs.get(number);
+    if (!ref) {
+      this.refs.set(number, (ref = newRef(number)));
+    }
+    return ref;
+  }
+
+  /** Gives an object's successor in its place, by whichever reference it is asked for. */
+  get(ref: PDFRef): PDFObject | undefined {
+    if (this.index.isStale(ref)) {
+      return undefined;
+    }
+    const known = this.inMemory(ref.objectNumber);
+    let object = known === undefined ? this.load(ref.objectNumber) : known;
+    for (let next; object && (next = this.successors.get(object));) {
+      object = next;
+    }
+    return object ?? undefined;
+  }
+
+  set(ref: PDFRef, object: PDFObject): void {
+    this.kept.set(ref.objectNumber, object);
+  }
+
+  delete({ objectNumber }: PDFRef): boolean {
+    const wasThere = this.kept.has(objectNumber);
+    this.kept.set(objectNumber, undefined);
+    return wasThere;
+  }
+
+  noteChange({ origin }: Droppable): void {
+    if (origin && !this.kept.has(origin.number)) {
+      this.kept.set(origin.number, origin.whole);
+    }
   }
 
   /** The object should be there and is not: unlike one that was freed, it is damage. */
   isLost(value: PDFObject | undefined): boolean {
+    return value instanceof PDFRef && !this.get(value) && !this.index.freed.has(value.objectNumber);
+  }
+
+  /** Stands for the object in a table without holding it, and is the same once it is read again. */
+  identityOf(object: Droppable): PDFObject | number {
+    const { origin } = object;
+    return origin?.whole === object && origin.store === this ? origin.number : object;
+  }
+
+  /** It is only in the file, so it is neither changed, replaced nor discarded, and its identity is its number. */
+  isUnloaded(ref: PDFRef): boolean {
     return (
-      value instanceof PDFRef &&
-      !this.context.lookup(value) &&
-      !this.index.freed.has(value.objectNumber)
+      this.loadedCount >= ALWAYS_KEPT_OBJECTS &&
+      this.hasAllPages &&
+      this.inMemory(ref.objectNumber) === undefined &&
+      !this.readAhead.has(ref.objectNumber) &&
+      !this.index.isStale(ref)
     );
   }
 
-  /** Inflating may take long, so it is done ahead of the lookups, which cannot yield. */
-  async unpack(container: number, pacer: Pacer): Promise<Iterable<number>> {
-    const stream = this.readStored(container)?.value;
-    if (!(stream instanceof PDFStream)) return [];
-    const bytes = await collect(decodedChunks(stream), pacer).catch((error: unknown) => {
-      if (error instanceof UndecodableStream) return new Uint8Array(0);
-      throw error;
-    });
-    this.unpackedBytes += bytes.length;
-    if (this.unpackedBytes > LIMITS.inflatedStreamBytes) throw new PrepError("StreamTooLarge");
-
-    const members = new Map<number, number>();
-    const first = numberAt(stream.dict, "First") ?? 0;
-    const header = new ObjectParser(bytes.subarray(0, first), this.context);
-    for (let word; (word = header.readWord()) !== "";) {
-      const [number, start] = [Number(word), first + Number(header.readWord())];
-      if (Number.isInteger(number) && Number.isInteger(start)) members.set(number, start);
-      if (members.size > LIMITS.objects) throw new PrepError("TooManyObjects");
-      if (pacer.isDue) await pacer.rest();
-    }
-    this.objectStreams.set(container, { bytes, members });
-    return members.keys();
+  /** The object for a look that neither holds nor changes it, which spares loading it. */
+  peek(number: number): PDFObject | undefined {
+    const known = this.inMemory(number);
+    return known === undefined ? this.read(number, this.forPeeks) : (known ?? undefined);
   }
 
-  private load(ref: PDFRef): PDFObject | undefined {
-    if (++this.depth > LIMITS.nesting) throw new PrepError("NestedTooDeep");
+  /**
+   * The numbers that an unloaded dictionary or array names, in order. They are remembered, so later
+   * walks parse nothing. Undefined for any other object, which must be looked up.
+   */
+  linksOf(number: number): number[] | undefined {
+    let start = this.linkStarts.get(number);
+    if (start === undefined) {
+      this.linkStarts.set(number, (start = this.listLinks(number)));
+    }
+    if (start === false) {
+      return undefined;
+    }
+    const block = this.links[Math.floor(start / LINKS_PER_BLOCK)] ?? [];
+    const at = start % LINKS_PER_BLOCK;
+    return block.slice(at + 1, at + 1 + (block[at] ?? 0));
+  }
+
+  private listLinks(number: number): number | false {
+    const object = this.peek(number);
+    if (!(object instanceof PDFDict || object instanceof PDFArray)) {
+      return false;
+    }
+    if ((this.links[this.links.length - 1]?.length ?? 0) >= LINKS_PER_BLOCK) {
+      this.links.push([]);
+    }
+    const named: number[] = [];
+    let allAreFirstGeneration = true;
+    forEachPart(object, (part) => {
+      if (part instanceof PDFRef) {
+        named.push(part.objectNumber);
+        allAreFirstGeneration &&= part.generationNumber === 0;
+      }
+    });
+    const block = this.links[this.links.length - 1] ?? [];
+    const start = (this.links.length - 1) * LINKS_PER_BLOCK + block.length;
+    block.push(named.length);
+    named.forEach((link) => block.push(link));
+    return allAreFirstGeneration && start;
+  }
+
+  private inMemory(number: number): PDFObject | null | undefined {
+    const kept = this.kept.get(number);
+    return kept === undefined ? this.droppable.get(number)?.deref() : kept;
+  }
+
+  private load(number: number): PDFObject | undefined {
+    if (!this.index.isInUse(number)) {
+      return undefined;
+    }
+    // An object that needs itself in order to load, such as its own Length, finds nothing.
+    this.kept.set(number, null);
+    const value = this.read(number, this.forSteps);
+    const mayBeDropped =
+      this.loadedCount++ >= ALWAYS_KEPT_OBJECTS && this.hasAllPages && !this.readAhead.has(number);
+    if (value && mayBeDropped && hasIdentity(value)) {
+      const origin = { store: this, number, whole: value };
+      forEachPart(value, (part: Droppable) => {
+        if (hasIdentity(part)) {
+          part.origin = origin;
+        }
+      });
+      this.droppable.set(number, new WeakRef(value));
+      this.kept.set(number, undefined);
+      return value;
+    }
+    const object = value instanceof PDFRef ? this.nested(() => this.get(value)) : value;
+    this.kept.set(number, object ?? null);
+    return object;
+  }
+
+  private read(number: number, options: Parsing): PDFObject | undefined {
+    return this.nested(() => {
+      const value = this.readAhead.has(number)
+        ? this.readAhead.get(number)
+        : atOnce(this.reader.read(number, options));
+      const isDeletedPage =
+        this.hasAllPages && value instanceof PDFDict && nameAt(value, "Type") === "Page";
+      return isDeletedPage ? PDFNull : value;
+    });
+  }
+
+  /** Reading one object may need another, and so on without end. */
+  private nested(work: () => PDFObject | undefined): PDFObject | undefined {
+    if (++this.depth > LIMITS.nesting) {
+      throw new PrepError("NestedTooDeep");
+    }
     try {
-      const value = this.read(ref);
-      if (this.hasAllPages && nameAt(asDict(value), "Type") === "Page") return PDFNull;
-      return value instanceof PDFRef ? this.context.lookup(value) : value;
+      return work();
     } finally {
       this.depth--;
     }
   }
+}
 
-  private read({ objectNumber, generationNumber }: PDFRef): PDFObject | undefined {
-    const container = this.index.containers.get(objectNumber);
-    if (container === undefined) {
-      const stored = this.readStored(objectNumber);
-      // A reference to an older generation means an object that is gone, not its successor.
-      return stored && stored.ref.generationNumber <= generationNumber ? stored.value : undefined;
-    }
-    const stream = this.objectStreams.get(container);
-    const start = stream?.members.get(objectNumber);
-    if (!stream || start === undefined) return undefined;
-    return parseOrUndefined(new ObjectParser(stream.bytes.subarray(start), this.context));
-  }
-
-  private readStored(objectNumber: number): ReturnType<typeof readIndirectObject> {
-    const offset = this.index.offsets.get(objectNumber);
-    if (offset === undefined) return undefined;
-    return readIndirectObject(
-      { file: this.file, offset, limit: this.offsetAfter(offset) },
-      this.context,
-      this.security,
-    );
-  }
-
-  private offsetAfter(offset: number): number {
-    let [low, high] = [0, this.sortedOffsets.length];
-    while (low < high) {
-      const middle = (low + high) >> 1;
-      if ((this.sortedOffsets[middle] ?? 0) <= offset) low = middle + 1;
-      else high = middle;
-    }
-    return this.sortedOffsets[low] ?? this.file.size;
+/** The object itself and everything written inside it. References are not followed. */
+function forEachPart(object: PDFObject, visit: (part: PDFObject) => void): void {
+  visit(object);
+  if (object instanceof PDFDict) {
+    entriesOf(object).forEach((value) => forEachPart(value, visit));
+  } else if (object instanceof PDFArray) {
+    itemsOf(object).forEach((item) => forEachPart(item, visit));
+  } else if (object instanceof PDFStream) {
+    forEachPart(object.dict, visit);
   }
 }

@@ -53,6 +53,16 @@ export function isString(value: PDFObject | undefined): value is PDFString | PDF
   return value instanceof PDFString || value instanceof PDFHexString;
 }
 
+/** Numbers, names and the like have no identity: they are written in place, even if indirect. */
+export function hasIdentity(object: PDFObject): boolean {
+  return (
+    object instanceof PDFDict ||
+    object instanceof PDFArray ||
+    object instanceof PDFStream ||
+    isString(object)
+  );
+}
+
 /** A text string in any of its three encodings (ISO 32000-2, 7.9.2.2). */
 export function asText(value: PDFObject | undefined): string | undefined {
   if (!isString(value)) return undefined;

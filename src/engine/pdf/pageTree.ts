@@ -18,7 +18,7 @@ interface Branch {
 export async function readPages(
   catalog: PDFDict,
   pacer: Pacer,
-  wasRebuilt: boolean,
+  { wasRebuilt, onRepair }: { wasRebuilt: boolean; onRepair(): void },
 ): Promise<Page[]> {
   const { context } = catalog;
   const pages: Page[] = [];
@@ -47,6 +47,9 @@ export async function readPages(
       const ref =
         value instanceof PDFRef && !seen.has(dict) ? value : context.register(dict.clone());
       const page = { index: pages.length, ref, dict: context.lookup(ref, PDFDict) };
+      if (ref !== value || nameAt(dict, "Type") !== "Page") {
+        onRepair();
+      }
       settle(page.dict, above);
       pages.push(page);
     }
@@ -60,6 +63,9 @@ export async function readPages(
   // In a sound file a count that is too high is only a slip; in a damaged one, pages are gone.
   if (wasRebuilt && (expected ?? 0) > pages.length) {
     throw new PrepError("PageMissing", String(pages.length + 1));
+  }
+  if (firstGap || expected !== pages.length) {
+    onRepair();
   }
 
   for (const { value } of nodes) if (value instanceof PDFRef) context.assign(value, PDFNull);

@@ -4,49 +4,102 @@ import { checkSourceSize } from "@/rules/limits";
 import { PrepError } from "@/types/errors";
 import type { Ports, ReadableFile } from "@/types/ports";
 import { latin1, withReadCache } from "./bytes";
-import { type FileIndex, readIndex } from "./crossReference";
+import { type IndexSource, readIndex } from "./crossReference";
 import type { PdfDocument } from "./document";
+import type { FileIndex } from "./fileIndex";
 import { walk } from "./graph";
+import { OBJECT_HEADER } from "./indirectObject";
+import { ObjectReader } from "./objectReader";
 import { ObjectStore } from "./objectStore";
 import { asDict, dictAt, isString, itemsAt, key, nameAt, numberAt } from "./objects";
 import type { Pacer } from "./pacer";
 import { readPages } from "./pageTree";
-import { type RebuiltIndex, rebuildIndex } from "./repair";
-import { openSecurity } from "./security/handler";
+import { rebuildIndex } from "./repair";
+import { openSecurity, type Security } from "./security/handler";
+import { paced, type Task } from "./task";
 
 const HEADER_SEARCH_BYTES = 16_384;
+/** The header, or else the first object: viewers draw a file that has lost its first line. */
+const FIRST_SIGN = new RegExp(`%PDF-(\\d\\.\\d)?|${OBJECT_HEADER.source}`);
 /** What a wrong index can cause, and a rebuilt one may cure. */
 const STRUCTURE_ERRORS = ["NotAPdf", "NoPages", "PageMissing"];
 
-interface Opening {
+export interface Opening {
   password: string | undefined;
   randomBytes: Ports["randomBytes"];
   pacer: Pacer;
 }
 
-export async function readDocument(source: ReadableFile, opening: Opening): Promise<PdfDocument> {
-  checkSourceSize(source.size);
-  const file = withReadCache(source);
-  const header = /%PDF-(\d\.\d)?/.exec(latin1(file.read(0, HEADER_SEARCH_BYTES)));
-  if (!header) throw new PrepError("NotAPdf");
-  const indexSource = { file, headerOffset: header.index, pacer: opening.pacer };
-  const version = header[1] ?? "1.7";
+interface Source extends IndexSource {
+  hasHeader: boolean;
+  version: string;
+  wasRepaired: boolean;
+}
 
-  const index = await readIndex(indexSource);
+export async function readDocument(file: ReadableFile, opening: Opening): Promise<PdfDocument> {
+  checkSourceSize(file.size);
+  const source = recognize(file);
+  const index = await paced(readIndex(source), opening.pacer);
   if (index) {
     try {
-      return await assemble(file, { index }, version, opening);
+      return await assemble(source, index, opening);
     } catch (error) {
-      if (!isStructureError(error)) throw error;
+      if (!isStructureError(error)) {
+        throw error;
+      }
     }
   }
-  const rebuilt = await rebuildIndex(indexSource);
+  return readRebuilt(source, opening).catch((error: unknown) => {
+    // With neither a header nor an end, it is more likely a text that quotes some PDF syntax.
+    const isOther = !source.hasHeader && PrepError.from(error).name === "Incomplete";
+    throw isOther ? new PrepError("NotAPdf") : error;
+  });
+}
+
+/** Reads through the file's own index alone. Undefined unless that is right in every byte. */
+export async function readExactly(
+  file: ReadableFile,
+  opening: Opening,
+): Promise<PdfDocument | undefined> {
+  const source = recognize(file);
+  const index = await paced(readIndex(source), opening.pacer);
+  const pdf = index && (await assemble(source, index, opening));
+  return index?.isExact ? pdf : undefined;
+}
+
+function recognize(file: ReadableFile): Source {
+  if (file.size === 0) {
+    throw new PrepError("EmptyFile");
+  }
+  const sign = FIRST_SIGN.exec(latin1(file.read(0, HEADER_SEARCH_BYTES)));
+  if (!sign) {
+    throw new PrepError("NotAPdf");
+  }
+  const hasHeader = sign[0].startsWith("%");
+  const source: Source = {
+    file: withReadCache(file),
+    hasHeader,
+    headerOffset: hasHeader ? sign.index : 0,
+    version: sign[1] ?? "1.7",
+    wasRepaired: sign.index > 0 || !sign[1],
+    onRepair() {
+      source.wasRepaired = true;
+    },
+  };
+  return source;
+}
+
+async function readRebuilt(source: Source, opening: Opening): Promise<PdfDocument> {
+  source.onRepair();
+  const { index, endIsMissing } = await paced(rebuildIndex(source), opening.pacer);
   try {
-    const pdf = await assemble(file, rebuilt, version, opening);
-    if (rebuilt.endIsMissing) await checkNothingIsLost(pdf);
+    const pdf = await assemble(source, index, opening);
+    if (endIsMissing) {
+      await checkNothingIsLost(pdf);
+    }
     return pdf;
   } catch (error) {
-    throw rebuilt.endIsMissing && isStructureError(error) ? new PrepError("Incomplete") : error;
+    throw endIsMissing && isStructureError(error) ? new PrepError("Incomplete") : error;
   }
 }
 
@@ -54,40 +107,38 @@ function isStructureError(error: unknown): boolean {
   return error instanceof PrepError && STRUCTURE_ERRORS.includes(error.name);
 }
 
-async function assemble(
-  file: ReadableFile,
-  { index, objectStreams }: Partial<RebuiltIndex> & { index: FileIndex },
-  version: string,
-  opening: Opening,
-): Promise<PdfDocument> {
+async function assemble(source: Source, index: FileIndex, opening: Opening): Promise<PdfDocument> {
+  const { file, version, onRepair } = source;
   const { pacer } = opening;
-  const store = new ObjectStore(file, index);
+  const reader = new ObjectReader(source, index);
+  await paced(reader.measure(), pacer);
+  const store = new ObjectStore(reader, index);
   const { context } = store;
-  const trailer = context.obj({});
   const mainTrailers = index.trailers.filter((section) => section.has(key("Root")));
+  const trailer = context.obj({});
   for (const name of ["Root", "Info", "ID", "Encrypt"]) {
     // Properties that the last revision dropped must not come back from an earlier one.
     const sections = name === "Info" ? mainTrailers.slice(0, 1) : index.trailers;
     const value = sections.find((section) => section.has(key(name)))?.get(key(name));
-    if (value) trailer.set(key(name), value);
+    if (value) {
+      const isRef = value instanceof PDFRef;
+      trailer.set(
+        key(name),
+        isRef ? store.refTo(value.objectNumber, value.generationNumber) : value,
+      );
+    }
   }
-  await unlock(store, trailer, opening);
-
-  for (const container of new Set(index.containers.values())) await store.unpack(container, pacer);
-  for (const container of objectStreams ?? [])
-    listMembers(index, container, await store.unpack(container, pacer));
-  for (const numbers of [index.offsets.keys(), index.containers.keys()]) {
-    for (const number of numbers)
-      context.largestObjectNumber = Math.max(context.largestObjectNumber, number);
-  }
+  const security = await unlock(trailer, opening);
+  await paced(store.open(security), pacer);
   // New objects are numbered far above, where no dangling reference will find them.
-  context.largestObjectNumber += 1e9;
+  context.largestObjectNumber = index.largestNumber + 1e9;
 
-  if (!dictAt(dictAt(trailer, "Root"), "Pages"))
-    trailer.set(key("Root"), await findCatalog(store, index, pacer));
+  if (!dictAt(dictAt(trailer, "Root"), "Pages")) {
+    onRepair();
+    trailer.set(key("Root"), await paced(findCatalog(store, index), pacer));
+  }
   const catalog = dictAt(trailer, "Root") ?? context.obj({});
-  const wasRebuilt = objectStreams !== undefined;
-  const pages = await readPages(catalog, pacer, wasRebuilt);
+  const pages = await readPages(catalog, pacer, { wasRebuilt: index.wasRebuilt, onRepair });
   // A form's templates are pages outside the tree by design.
   await walk(
     { context, pacer, discarded: new Set() },
@@ -102,65 +153,71 @@ async function assemble(
     trailer,
     catalog,
     version,
-    security: store.security,
+    security,
     discarded: new Set(),
     pages,
     isClassic: false,
     sizeBytes: file.size,
     hasEarlierRevisions:
       mainTrailers.length > (isLinearized || numberAt(index.trailers[0], "XRefStm") ? 2 : 1),
+    get wasRepaired() {
+      return source.wasRepaired;
+    },
     replace: (object, successor) => void store.successors.set(object, successor),
     restore: (object) => void store.successors.delete(object),
     isLost: (value) => store.isLost(value),
     isDestroyed: (value) =>
       value instanceof PDFRef &&
       store.isLost(value) &&
-      (wasRebuilt || index.has(value.objectNumber)),
+      (index.wasRebuilt || index.has(value.objectNumber)),
   };
 }
 
-async function unlock(store: ObjectStore, trailer: PDFDict, opening: Opening): Promise<void> {
-  if (!trailer.has(key("Encrypt"))) return;
+async function unlock(trailer: PDFDict, opening: Opening): Promise<Security | undefined> {
+  if (!trailer.has(key("Encrypt"))) {
+    return undefined;
+  }
   const encrypt = dictAt(trailer, "Encrypt");
-  if (!encrypt) throw new PrepError("NotAPdf");
+  if (!encrypt) {
+    throw new PrepError("NotAPdf");
+  }
   const [id] = itemsAt(trailer, "ID");
   // Its strings, and the ID's, are not encrypted, so all of them are loaded before the key is known.
-  await walk({ context: store.context, pacer: opening.pacer, discarded: new Set() }, [encrypt], {});
-  store.security = await openSecurity({
-    ...opening,
-    encrypt,
-    fileId: isString(id) ? id.asBytes() : new Uint8Array(0),
-  });
+  const { context } = trailer;
+  await walk({ context, pacer: opening.pacer, discarded: new Set() }, [encrypt], {});
+  const fileId = isString(id) ? id.asBytes() : new Uint8Array(0);
+  return openSecurity({ ...opening, encrypt, fileId });
 }
 
-/** In a rebuilt index, a member of an object stream replaces whatever came before that stream. */
-function listMembers(index: FileIndex, container: number, members: Iterable<number>): void {
-  const containerOffset = index.offsets.get(container) ?? 0;
-  for (const number of members) {
-    if ((index.offsets.get(number) ?? -1) >= containerOffset) continue;
-    index.offsets.delete(number);
-    index.containers.set(number, container);
+/** The one that comes last in the file. */
+function* findCatalog(store: ObjectStore, index: FileIndex): Task<PDFRef> {
+  let last: { number: number; offset: number } | undefined;
+  for (const table of [index.containers, index.offsets]) {
+    for (const batch of table.batches()) {
+      for (const [number] of batch) {
+        const offset = index.offsets.get(index.containers.get(number) ?? number) ?? 0;
+        const dict = asDict(store.peek(number));
+        const isCatalog = nameAt(dict, "Type") === "Catalog" && dictAt(dict, "Pages");
+        if (isCatalog && offset >= (last?.offset ?? 0)) {
+          last = { number, offset };
+        }
+        yield;
+      }
+    }
   }
-  index.checkSize();
-}
-
-async function findCatalog(
-  { context }: ObjectStore,
-  index: FileIndex,
-  pacer: Pacer,
-): Promise<PDFRef> {
-  for (const number of [...index.containers.keys(), ...index.offsets.keys()].reverse()) {
-    const dict = asDict(context.lookup(PDFRef.of(number)));
-    if (nameAt(dict, "Type") === "Catalog" && dictAt(dict, "Pages")) return PDFRef.of(number);
-    if (pacer.isDue) await pacer.rest();
+  if (!last) {
+    throw new PrepError("NotAPdf");
   }
-  throw new PrepError("NotAPdf");
+  return store.refTo(last.number, index.generationOf(last.number));
 }
 
 async function checkNothingIsLost(pdf: PdfDocument): Promise<void> {
   await walk(pdf, [pdf.trailer], {
+    pass() {},
     onMissing(ref) {
-      if (pdf.isLost(ref)) throw new PrepError("Incomplete");
+      if (pdf.isLost(ref)) {
+        throw new PrepError("Incomplete");
+      }
     },
   });
 }

@@ -21,7 +21,7 @@ export const errors: Record<ErrorName, string> = {
   FileTooLarge: "This file is over the 300 MB limit. Split it into smaller files first.",
   TooManyPages: "This PDF is over the limit of 10,000 pages. Split it into smaller files first.",
   TooManyObjects:
-    "This PDF is over the limit of 205,000 internal objects. Split it, or print it to a new PDF first.",
+    "This PDF is over the limit of 1,500,000 internal objects. In the program that made it, export it again in parts, or with accessibility tags turned off.",
   NestedTooDeep: "This PDF is over the limit of 256 nested levels. Print it to a new PDF first.",
   StreamTooLarge:
     "A part of this PDF unpacks to more than the 256 MB limit. Print it to a new PDF first.",

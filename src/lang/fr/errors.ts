@@ -22,7 +22,7 @@ export const errors: Messages["errors"] = {
   TooManyPages:
     "Ce PDF dépasse la limite de 10\u00a0000 pages. Scindez-le d’abord en fichiers plus petits.",
   TooManyObjects:
-    "Ce PDF dépasse la limite de 205\u00a0000 objets internes. Scindez-le ou imprimez-le d’abord dans un nouveau PDF.",
+    "Ce PDF dépasse la limite de 1\u00a0500\u00a0000 objets internes. Dans le logiciel qui l’a créé, exportez-le à nouveau en plusieurs parties, ou sans les balises d’accessibilité.",
   NestedTooDeep:
     "Ce PDF dépasse la limite de 256 niveaux d’imbrication. Imprimez-le d’abord dans un nouveau PDF.",
   StreamTooLarge:

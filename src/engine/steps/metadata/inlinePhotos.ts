@@ -7,7 +7,7 @@ import { deflated } from "@/engine/pdf/filters";
 import { parseOrUndefined } from "@/engine/pdf/indirectObject";
 import { type InlineImage, inlineImageAt } from "@/engine/pdf/inlineImage";
 import { endsWithImage } from "@/engine/pdf/jpeg";
-import { ObjectParser } from "@/engine/pdf/libraryInternals";
+import { ObjectParser } from "@/engine/pdf/parser";
 import { key, removeEntries, valueAt } from "@/engine/pdf/objects";
 import type { Pacer } from "@/engine/pdf/pacer";
 import { identitySpelling, serialize } from "@/engine/pdf/serializer";

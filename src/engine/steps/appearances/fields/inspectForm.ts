@@ -9,7 +9,7 @@ import {
 import { latin1 } from "@/engine/pdf/bytes";
 import { operations } from "@/engine/pdf/content";
 import { parseOrUndefined } from "@/engine/pdf/indirectObject";
-import { ObjectParser } from "@/engine/pdf/libraryInternals";
+import { ObjectParser } from "@/engine/pdf/parser";
 import { dictAt, isString, nameAt, streamAt } from "@/engine/pdf/objects";
 import { PAINTS_PATH, SHOWS_TEXT } from "@/engine/pdf/operators";
 import type { DrawingTools } from "@/engine/steps/appearances/appearance";
