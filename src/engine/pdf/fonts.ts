@@ -11,11 +11,22 @@ const BUILT_IN_LETTERS = /^(Arial|Helvetica|Times|Courier)/;
 const MORE_LATIN_GLYPHS =
   ".notdef breve caron dotaccent dotlessi fi fl fraction hungarumlaut Lslash lslash minus nbspace ogonek ring sfthyphen";
 
+interface StandardGlyph {
+  character: number;
+  code: number;
+  name: string;
+}
+
+const glyphsByStandardFont = new Map<string, StandardGlyph[]>();
 const verdicts = new WeakMap<PDFDict, boolean>();
 let latinGlyphs: Set<string> | undefined;
 
+export function isComposite(font: PDFDict | undefined): boolean {
+  return nameAt(font, "Subtype") === "Type0";
+}
+
 export function bytesPerCharacter(font: PDFDict | undefined): number {
-  return nameAt(font, "Subtype") === "Type0" ? 2 : 1;
+  return isComposite(font) ? 2 : 1;
 }
 
 /** The dictionary that describes the glyphs: a composite font's descendant, or the font itself. */
@@ -74,14 +85,25 @@ function judge(font: PDFDict): boolean {
 
 /** A renderer's own fonts stop at Western Europe: they have no "ę", "ő" or "ş". */
 function isWestern(glyph: string): boolean {
-  if (!latinGlyphs) {
-    const { encoding } = StandardFontEmbedder.for(
-      "Helvetica" as Parameters<typeof StandardFontEmbedder.for>[0],
-    );
-    const names = encoding.supportedCodePoints.map(
-      (code) => encoding.encodeUnicodeCodePoint(code).name,
-    );
-    latinGlyphs = new Set([...names, ...MORE_LATIN_GLYPHS.split(" ")]);
-  }
+  latinGlyphs ??= new Set([
+    ...standardGlyphs("Helvetica").map(({ name }) => name),
+    ...MORE_LATIN_GLYPHS.split(" "),
+  ]);
   return latinGlyphs.has(glyph) || /^uni00[\dA-F]{2}$/.test(glyph);
+}
+
+/** The glyphs of the WinAnsi encoding, which is Helvetica's, or of one of the two symbol fonts. */
+export function standardGlyphs(font: "Helvetica" | "Symbol" | "ZapfDingbats"): StandardGlyph[] {
+  let glyphs = glyphsByStandardFont.get(font);
+  if (!glyphs) {
+    const { encoding } = StandardFontEmbedder.for(
+      font as Parameters<typeof StandardFontEmbedder.for>[0],
+    );
+    glyphs = encoding.supportedCodePoints.map((character) => ({
+      character,
+      ...encoding.encodeUnicodeCodePoint(character),
+    }));
+    glyphsByStandardFont.set(font, glyphs);
+  }
+  return glyphs;
 }

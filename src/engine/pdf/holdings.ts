@@ -4,8 +4,8 @@ import { annotationsOf, kindOf } from "./annotations";
 import { walkArtwork } from "./artwork";
 import type { PdfDocument } from "./document";
 import { acroFormOf } from "./fields";
-import { dictOf, type Reached, walk } from "./graph";
-import { arrayAt, dictAt, key, nameAt, streamAt, valueAt, valuesOf } from "./objects";
+import { type Reached, walk } from "./graph";
+import { arrayAt, dictAt, key, nameAt, streamAt, valueAt } from "./objects";
 import { isPageNode } from "./pageTree";
 
 const DRAWN_CATEGORIES = ["XObject", "Font", "Pattern", "ExtGState"];
@@ -17,9 +17,11 @@ export class Holdings {
   /** Images that are the transparency of another. */
   readonly masks = new Set<PDFStream>();
   readonly fonts = new Set<PDFDict>();
+  /** Those among the fonts that are written inside another object, and so cannot be replaced. */
+  readonly directFonts = new Set<PDFDict>();
   hasXObject = false;
 
-  note({ object, via }: Pick<Reached, "object" | "via">): void {
+  note({ object, ref, via }: Reached): void {
     this.hasXObject ||= via === "XObject";
     if (object instanceof PDFStream && nameAt(object.dict, "Subtype") === "Image") {
       this.images.add(object);
@@ -36,6 +38,9 @@ export class Holdings {
       ["BaseFont", "FontDescriptor", "DescendantFonts"].some((name) => object.has(key(name)));
     if (isFont) {
       this.fonts.add(object);
+      if (!ref) {
+        this.directFonts.add(object);
+      }
     }
   }
 
@@ -48,6 +53,9 @@ export class Holdings {
     }
     for (const font of other.fonts) {
       this.fonts.add(font);
+    }
+    for (const font of other.directFonts) {
+      this.directFonts.add(font);
     }
     this.hasXObject ||= other.hasXObject;
   }
@@ -63,9 +71,11 @@ export class HoldingsFinder {
   async inResourcesOf(holder: PDFDict): Promise<Holdings> {
     const all = new Holdings();
     for (const via of DRAWN_CATEGORIES) {
-      for (const object of valuesOf(dictAt(dictAt(holder, "Resources"), via))) {
+      for (const value of dictAt(dictAt(holder, "Resources"), via)?.values() ?? []) {
+        const object = holder.context.lookup(value);
+        all.hasXObject ||= via === "XObject";
         if (object) {
-          all.include(this.known.get(object) ?? (await this.under(object, via)));
+          all.include(this.known.get(object) ?? (await this.under(object, value)));
         }
         if (this.pdf.pacer.isDue) {
           await this.pdf.pacer.rest();
@@ -121,10 +131,9 @@ export class HoldingsFinder {
     return holdings;
   }
 
-  private async under(object: PDFObject, via: string): Promise<Holdings> {
+  private async under(object: PDFObject, value: PDFObject): Promise<Holdings> {
     const holdings = new Holdings();
-    holdings.note({ object, via });
-    await walkArtwork(this.pdf, [dictOf(object)], { visit: (reached) => holdings.note(reached) });
+    await walkArtwork(this.pdf, [value], { visit: (reached) => holdings.note(reached) });
     this.known.set(object, holdings);
     return holdings;
   }

@@ -33,6 +33,8 @@ export interface Usage {
   shownCodes: Map<PDFDict, Set<string>>;
   /** Every other font. What it shares with the fonts above has to stay as it is. */
   wholeFonts: Set<PDFDict>;
+  /** Fonts that are written inside another object, and so cannot be replaced. */
+  directFonts: Set<PDFDict>;
 }
 
 /** Changes nothing. Unused resources should be pruned first, or their pages are followed in vain. */
@@ -54,6 +56,7 @@ export async function findUsage(pdf: PdfDocument): Promise<Usage> {
     images: new Map(),
     shownCodes: new Map(),
     wholeFonts: unknown.fonts,
+    directFonts: new Set([...byPage.values()].flatMap(({ directFonts }) => [...directFonts])),
   };
 
   for (const [page, holdings] of byPage) {
