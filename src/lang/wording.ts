@@ -7,7 +7,7 @@ import { fr } from "./fr/messages";
 
 const LANGUAGES: Record<string, Messages> = { en, fr };
 /** D:YYYYMMDDHHmm, then seconds and a time zone. It is shown in the time of whoever wrote it. */
-const PDF_DATE = /^D:(\d{4})(\d\d)(\d\d)(\d\d)(\d\d).*$/;
+const PDF_DATE = /^D:(\d{4})(\d\d)(\d\d)(\d\d)(\d\d)/;
 
 const DATE_AND_TIME = {
   year: "numeric",
@@ -42,6 +42,36 @@ export interface Wording {
   };
 }
 
+/** On a phone, a new formatter is a round of calls into the system, and a list needs hundreds. */
+function remembered<Options, Formatter>(
+  create: (tag: string | undefined, options: Options) => Formatter,
+): typeof create {
+  const formatters = new Map<string, Formatter>();
+  return (tag, options) => {
+    // A formatter keeps the time zone that it was made in.
+    const key = JSON.stringify([tag, options, new Date().getTimezoneOffset()]);
+    const formatter = formatters.get(key) ?? create(tag, options);
+    formatters.set(key, formatter);
+    return formatter;
+  };
+}
+
+const numberFormat = remembered(
+  (tag, options?: Intl.NumberFormatOptions) => new Intl.NumberFormat(tag, options),
+);
+const dateFormat = remembered(
+  (tag, timeZone?: string) => new Intl.DateTimeFormat(tag, { ...DATE_AND_TIME, timeZone }),
+);
+
+/** The written day and time, as if in UTC. Null for one that no calendar has. */
+function pdfDate(value: string): Date | null {
+  const [, year, month, day, hour, minute] = PDF_DATE.exec(value) ?? [];
+  const iso = `${year}-${month}-${day}T${hour}:${minute}:00.000Z`;
+  const date = new Date(iso);
+  // Hermes refuses no month or hour: it reads "D:00000000000000" as a day before the year 0.
+  return date.toJSON() === iso ? date : null;
+}
+
 /** `locales` is in the order of the user's preference. */
 export function wordingFor(locales: readonly Locale[], limits: SizeLimits): Wording {
   const spoken = locales.find(({ languageCode }) => languageCode && languageCode in LANGUAGES);
@@ -51,7 +81,7 @@ export function wordingFor(locales: readonly Locale[], limits: SizeLimits): Word
   const { units, onPage } = words.shell;
 
   const number = (value: number, style?: Intl.NumberFormatOptions): string =>
-    new Intl.NumberFormat(tag, style).format(value);
+    numberFormat(tag, style).format(value);
   const limit = (key: keyof SizeLimits): string => `${number(limits[key])}\u00a0${units.MB}`;
 
   const format: Wording["format"] = {
@@ -66,10 +96,10 @@ export function wordingFor(locales: readonly Locale[], limits: SizeLimits): Word
       return `${number(value, { minimumFractionDigits: decimals })}\u00a0${units[unit]}`;
     },
     percent: (whole) => number(whole / 100, { style: "percent" }).replace("-", "−"),
-    date: (iso) => new Intl.DateTimeFormat(tag, DATE_AND_TIME).format(new Date(iso)),
+    date: (iso) => dateFormat(tag, undefined).format(new Date(iso)),
     property(value) {
-      const iso = value.replace(PDF_DATE, "$1-$2-$3T$4:$5");
-      return iso === value || Number.isNaN(Date.parse(iso)) ? value : format.date(iso);
+      const date = pdfDate(value);
+      return date ? dateFormat(tag, "UTC").format(date) : value;
     },
     choice({ preset, keepSmallerPages }) {
       const { name } = words.presets[preset];
