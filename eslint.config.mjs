@@ -5,29 +5,16 @@ import reactHooks from "eslint-plugin-react-hooks";
 import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
 import typescript from "typescript-eslint";
+import { hermes } from "./scripts/lint/hermes.mjs";
+import { layers } from "./scripts/lint/layers.mjs";
 
-const PLATFORM = [
-  "react",
-  "react-*",
-  "@react-*/*",
-  "@reduxjs/*",
-  "expo",
-  "expo-*",
-  "@expo/*",
-  "node:*",
+const SOURCES = ["src/**/*.{ts,tsx}"];
+const NEVER_ON_A_PHONE = [
+  "src/cli/**",
+  "src/platform/{node,web}/**",
+  "src/platform/pdfium.ts",
+  "**/*.web.*",
 ];
-const folders = (...names) => names.flatMap((name) => [`@/${name}`, `@/${name}/**`]);
-const SCREEN_SIDE = folders("app", "screens", "components", "theme");
-const ABOVE_ENGINE = [...SCREEN_SIDE, ...folders("store", "platform", "cli", "lang")];
-
-/** Imports point one way: screens → store → engine → steps → pdf. */
-function layer(files, forbidden) {
-  const patterns = [
-    { group: forbidden, message: "Imports point one way: see docs/architecture.md." },
-  ];
-  if (forbidden.includes("expo")) patterns.push({ group: ["../**"], message: "Use the @/ alias." });
-  return { files, rules: { "no-restricted-imports": ["error", { patterns }] } };
-}
 
 export default defineConfig(
   globalIgnores(["dist", ".expo", "ios", "android", "coverage", "expo-env.d.ts"]),
@@ -59,15 +46,15 @@ export default defineConfig(
       "@typescript-eslint/no-non-null-assertion": "off",
     },
   },
-  layer(["src/{screens,components}/**"], folders("app", "engine", "cli")),
-  layer(["src/{store,platform,cli}/**"], SCREEN_SIDE),
-  layer(["src/engine/**"], [...PLATFORM, ...ABOVE_ENGINE]),
-  layer(
-    ["src/engine/steps/**"],
-    [...PLATFORM, ...ABOVE_ENGINE, "@/engine/*", "!@/engine/pdf", "!@/engine/steps"],
-  ),
-  layer(["src/engine/pdf/**"], [...PLATFORM, ...ABOVE_ENGINE, "@/engine/*", "!@/engine/pdf"]),
-  layer(["src/rules/**"], [...PLATFORM, ...ABOVE_ENGINE, ...folders("engine")]),
-  layer(["src/types/**"], [...PLATFORM, ...ABOVE_ENGINE, ...folders("engine", "rules")]),
+  { plugins: { local: { rules: { hermes, layers } } } },
+  { files: SOURCES, rules: { "local/layers": "error" } },
+  {
+    files: SOURCES,
+    ignores: NEVER_ON_A_PHONE,
+    languageOptions: {
+      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
+    },
+    rules: { "local/hermes": "error" },
+  },
   prettier,
 );
