@@ -5,7 +5,7 @@ import { defineConfig } from "vitest/config";
 export default defineConfig({
   resolve: { alias: { "@": fileURLToPath(new URL("src", import.meta.url)) } },
   test: {
-    include: ["tests/{rules,engine,platform,cli,project,corpus,browser}/**/*.test.ts"],
+    include: ["tests/{rules,engine,platform,cli,project,corpus,browser,hermes}/**/*.test.ts"],
     globalSetup: "tests/support/temporaryFolder.ts",
     testTimeout: 180_000,
     hookTimeout: 180_000,

@@ -1,5 +1,6 @@
 /** `npm test`: builds the command and the web app, runs both test runners, and adds them up. */
 import { existsSync, readFileSync, rmSync } from "node:fs";
+import { NO_VM, vm } from "../tests/hermes/support/vm";
 import { findProgram, installMissing } from "./setup/programs.mjs";
 import { runOrExit, succeeds } from "./setup/run.mjs";
 
@@ -33,5 +34,8 @@ runOrExit("npm", "run", "build:web");
 runTests("vitest", "run", "--reporter=default", "--reporter=json");
 runTests("jest", "--json");
 
+if (!vm) {
+  console.log(`\n${NO_VM}`);
+}
 console.log(`\n${total.passed} passed, ${total.failed} failed, ${total.skipped} skipped`);
 process.exitCode = total.failed > 0 ? 1 : 0;

@@ -26,7 +26,7 @@ describe("output names", () => {
       const first = outputName(source, suffix, "signingReady", []);
       const second = outputName(source, suffix, "signingReady", [first]);
       expect(second).toMatch(/^[^./\\][^/\\:*?"<>|\p{Cc}]*-signingReady-2\.pdf$/u);
-      expect(Buffer.byteLength(second)).toBeLessThanOrEqual(255);
+      expect(new TextEncoder().encode(second).length).toBeLessThanOrEqual(255);
     });
     fc.assert(property, SEEDED);
   });
