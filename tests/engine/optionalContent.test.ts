@@ -1,7 +1,10 @@
+import { PDFRef, PDFStream } from "@cantoo/pdf-lib";
 import { expect, test } from "vitest";
-import { run } from "../support/engine";
+import { imageAsPixels } from "@/engine/steps/rasterize/staging";
+import { openWorkbench, withScratch } from "@/engine/steps/workbench";
+import { NEVER, ports, run } from "../support/engine";
 import { scanImage } from "../support/fixtures";
-import { form, jpegImage, onePage } from "../support/rawPdf";
+import { form, jpegImage, onePage, stream } from "../support/rawPdf";
 import { colourAt, render } from "../support/readers";
 
 const photo = jpegImage(await scanImage(1, 900, 900).jpeg({ quality: 95 }).toBuffer(), 900, 900);
@@ -66,4 +69,18 @@ test("a picture shows what a viewer shows of each layer, in content, forms and m
     [25, 85, 145].map((x) => colourAt(page, x / 200, 1 - ((row + 0.5) * ROW) / 300)[1] < 128),
   );
   expect(shown).toEqual(CONDITIONS.map(([, shows]) => [shows, shows, shows]));
+});
+
+test("an image on its own gives its pixels, though its layer is off", async () => {
+  const red = "/Subtype/Image/Width 1/Height 1/BitsPerComponent 8/ColorSpace/DeviceRGB";
+  const path = onePage({
+    catalog: `/OCProperties<</OCGs[${OFF}]/D<</OFF[${OFF}]>>>>`,
+    objects: { 10: stream("\xff\0\0", `${red}/OC ${OFF}`), 21: layer() },
+  });
+  const pixels = await withScratch(ports, NEVER, async (scratch) => {
+    const bench = await openWorkbench(ports, scratch, { path });
+    const image = bench.pdf.context.lookup(PDFRef.of(10), PDFStream);
+    return imageAsPixels(bench, image, { width: 4, height: 4 }, NEVER);
+  });
+  expect([...pixels.subarray(0, 3)]).toEqual([255, 0, 0]);
 });
