@@ -29,6 +29,7 @@ interface Recoding {
 export async function compressRawStreams({ pdf, scratch, report }: Workbench): Promise<void> {
   const todo: { stream: PDFStream; recoding: Recoding }[] = [];
   await walk(pdf, [pdf.catalog], {
+    pass() {},
     enter({ object, via }) {
       const recoding = object instanceof PDFStream && !isXmp(object, via) && recodingOf(object);
       if (recoding) {
