@@ -13,7 +13,7 @@ const showing = (operand: string, font = "Helv") =>
 describe("text fields", () => {
   test.each([
     ["another value", showing("(old)"), "/V(new)", "drawn"],
-    ["the start of its value", showing("(new)"), "/V(new and more)", "stored"],
+    ["the start of its value", showing("(new)"), "/V(new and more)", "drawn"],
     ["nothing", EMPTY, "/V(new)", "drawn"],
     ["nothing, for Chinese", EMPTY, `/V${unicode("上海")}`, "undrawable"],
     ["nothing, for a zero that a script hides", EMPTY, `/V(0)${FORMATTED}`, "stored"],

@@ -114,7 +114,7 @@ describe("flattening", () => {
 
   test.each([
     ["/V(NEW 500)", "OLD 100", "NEW 500"],
-    ["/V(A long line that scrolls)", "A long", "A long"],
+    ["/V(A long line that scrolls)", "A long", "A long line that scrolls"],
     ["", "Your name", "Your name"],
   ])("a field with %j that shows %j gives %j", async (entries, shown, baked) => {
     expect(textOf((await run(field(entries, shown), "flatten")).path).trim()).toBe(baked);

@@ -48,7 +48,7 @@ describe("Flatten", () => {
     expect(worstDifference(marked(), copy.path)).toBe(0);
     expect(laidBare(copy.path)).toContain("example.com/kept");
     expect(laidBare(copy.path)).not.toMatch(/Is this right|Popup/);
-    expect(copy.limitations).toEqual(["markupsFlattened", "commentsLost"]);
+    expect(copy.limitations).toEqual(["markupsFlattened", "commentsLost", "notRedaction"]);
   });
 
   test("leaves markups alone when told to", async () => {

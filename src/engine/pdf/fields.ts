@@ -32,6 +32,12 @@ export interface Field {
   ancestors: PDFDict[];
 }
 
+/** One of the places where a field shows. */
+export interface Widget {
+  dict: PDFDict;
+  field: Field;
+}
+
 export function acroFormOf(pdf: PdfDocument): PDFDict | undefined {
   return dictAt(pdf.catalog, "AcroForm");
 }
@@ -41,8 +47,12 @@ export async function listedFields(pdf: PdfDocument): Promise<Field[]> {
   const fields: Field[] = [];
   const seen = new Set<PDFDict>();
   async function visit(dict: PDFDict, ancestors: PDFDict[]): Promise<void> {
-    if (seen.has(dict) || pdf.discarded.has(dict) || isPageNode(dict)) return;
-    if (ancestors.length >= LIMITS.nesting) throw new PrepError("NestedTooDeep");
+    if (seen.has(dict) || pdf.discarded.has(dict) || isPageNode(dict)) {
+      return;
+    }
+    if (ancestors.length >= LIMITS.nesting) {
+      throw new PrepError("NestedTooDeep");
+    }
     seen.add(dict);
     const widgets: PDFDict[] = [];
     let hasSubfields = false;
@@ -50,14 +60,20 @@ export async function listedFields(pdf: PdfDocument): Promise<Field[]> {
       if (kid.has(key("T")) || kid.has(key("Kids"))) {
         hasSubfields = true;
         await visit(kid, [dict, ...ancestors]);
-      } else if (!isPageNode(kid)) widgets.push(kid);
+      } else if (!isPageNode(kid)) {
+        widgets.push(kid);
+      }
     }
     if (widgets.length > 0 || !hasSubfields) {
       fields.push({ dict, widgets: widgets.length > 0 ? widgets : [dict], ancestors });
     }
-    if (pdf.pacer.isDue) await pdf.pacer.rest();
+    if (pdf.pacer.isDue) {
+      await pdf.pacer.rest();
+    }
   }
-  for (const root of eachDictAt(acroFormOf(pdf), "Fields")) await visit(root, []);
+  for (const root of eachDictAt(acroFormOf(pdf), "Fields")) {
+    await visit(root, []);
+  }
   return fields;
 }
 
@@ -67,38 +83,61 @@ export async function allFields(pdf: PdfDocument): Promise<Field[]> {
   const listed = new Set(fields.flatMap(({ widgets }) => widgets));
   const strays = new Map<PDFDict, Field>();
   for (const widget of await allAnnotations(pdf)) {
-    if (pdf.pacer.isDue) await pdf.pacer.rest();
-    if (listed.has(widget) || kindOf(widget) !== "widget") continue;
-    const dict = holderOf(widget, "T") ?? widget;
-    const field = strays.get(dict) ?? { dict, widgets: [], ancestors: [] };
-    field.widgets.push(widget);
-    strays.set(dict, field);
+    if (pdf.pacer.isDue) {
+      await pdf.pacer.rest();
+    }
+    if (listed.has(widget) || kindOf(widget) !== "widget") {
+      continue;
+    }
+    const revealed = unlistedField(widget);
+    const known = strays.get(revealed.dict);
+    known?.widgets.push(widget);
+    strays.set(revealed.dict, known ?? revealed);
   }
   return [...fields, ...strays.values()];
 }
 
-function holder({ dict, widgets, ancestors }: Field, name: string): PDFDict | undefined {
+/** The field of a widget that the form does not list. */
+export function unlistedField(widget: PDFDict): Field {
+  return { dict: holderOf(widget, "T") ?? widget, widgets: [widget], ancestors: [] };
+}
+
+export function fieldsByWidget(fields: Field[]): Map<PDFDict, Field> {
+  return new Map(fields.flatMap((field) => field.widgets.map((widget) => [widget, field])));
+}
+
+/**
+ * The dictionary from which a field, or one widget of it, takes an entry: the nearest that has it.
+ * Files link their tree by Kids, by Parent or by both, and some leave a field's entries on its widgets.
+ */
+export function holderOfEntry(field: Field, name: string, widget?: PDFDict): PDFDict | undefined {
+  const hasEntry = (node: PDFDict): boolean => valueAt(node, name) !== undefined;
+  const nearest = widget ?? field.dict;
   return (
-    [dict, ...ancestors, ...widgets].find((node) => valueAt(node, name)) ?? holderOf(dict, name)
+    [nearest, field.dict, ...field.ancestors].find(hasEntry) ??
+    holderOf(nearest, name) ??
+    (widget ? undefined : field.widgets.find(hasEntry))
   );
 }
 
 export function isSignatureField(field: Field): boolean {
-  return nameAt(holder(field, "FT"), "FT") === "Sig";
+  return nameAt(holderOfEntry(field, "FT"), "FT") === "Sig";
 }
 
 export function signatureOf(field: Field): PDFDict | undefined {
-  return isSignatureField(field) ? dictAt(holder(field, "V"), "V") : undefined;
+  return isSignatureField(field) ? dictAt(holderOfEntry(field, "V"), "V") : undefined;
 }
 
 export function isPushButton(field: Field): boolean {
-  const flags = numberAt(holder(field, "Ff"), "Ff") ?? 0;
-  return nameAt(holder(field, "FT"), "FT") === "Btn" && (flags & PUSH_BUTTON) !== 0;
+  const flags = numberAt(holderOfEntry(field, "Ff"), "Ff") ?? 0;
+  return nameAt(holderOfEntry(field, "FT"), "FT") === "Btn" && (flags & PUSH_BUTTON) !== 0;
 }
 
 export function hasValue(field: Field): boolean {
-  const value = valueAt(holder(field, "V"), "V");
-  if (value instanceof PDFArray) return value.size() > 0;
+  const value = valueAt(holderOfEntry(field, "V"), "V");
+  if (value instanceof PDFArray) {
+    return value.size() > 0;
+  }
   const state = asName(value);
   return value instanceof PDFStream || (state ? state !== "Off" : !!asText(value)?.trim());
 }
@@ -116,9 +155,13 @@ export function labelOf(field: Field): string {
 }
 
 export function shellOf(pdf: PdfDocument): Shell | null {
-  if (dictAt(pdf.catalog, "Collection")) return "portfolio";
+  if (dictAt(pdf.catalog, "Collection")) {
+    return "portfolio";
+  }
   const form = acroFormOf(pdf);
-  if (!valueAt(form, "XFA")) return null;
+  if (!valueAt(form, "XFA")) {
+    return null;
+  }
   const hasNoFields = !arrayAt(form, "Fields")?.size();
   return boolAt(pdf.catalog, "NeedsRendering") || (hasNoFields && pdf.pages.length === 1)
     ? "dynamicXfa"

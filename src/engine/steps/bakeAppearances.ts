@@ -1,10 +1,9 @@
 /** Turns how fields and markups look into a form that is drawn over the page (ISO 32000-2, 12.5.5). */
 import { type PDFDict, type PDFRef, PDFStream } from "@cantoo/pdf-lib";
 import { annotationsOf } from "@/engine/pdf/annotations";
-import { collect } from "@/engine/pdf/bytes";
 import type { Page, PdfDocument } from "@/engine/pdf/document";
-import { acroFormOf } from "@/engine/pdf/fields";
-import { decodedChunks, UndecodableStream } from "@/engine/pdf/filters";
+import { listedFields } from "@/engine/pdf/fields";
+import { UndecodableStream } from "@/engine/pdf/filters";
 import {
   type Box,
   boxAt,
@@ -21,11 +20,8 @@ import {
 } from "@/engine/pdf/geometry";
 import { key, nameAt, numberAt, numbersAt } from "@/engine/pdf/objects";
 import type { FieldChangeKind } from "@/types/fieldChanges";
-import {
-  type Appearance,
-  type AppearancePainter,
-  createAppearancePainter,
-} from "./appearances/painter";
+import { type Appearance, BLANK, fileToolsOf, UNDRAWABLE } from "./appearances/appearance";
+import { type AppearancePainter, createAppearancePainter } from "./appearances/painter";
 import { newPrintLayer } from "./printLayer";
 import type { Workbench } from "./workbench";
 
@@ -53,6 +49,8 @@ export interface Overlay {
   live: PDFDict[];
   /** Those that stay live, or will not look as they do now. */
   changes: Map<PDFDict, FieldChangeKind>;
+  /** The form of each annotation that shows. */
+  looks: Map<PDFDict, PDFRef>;
 }
 
 interface Baking {
@@ -69,11 +67,9 @@ export async function planOverlays(
   let layer: PDFRef | undefined;
   const printLayer = baking.keepsPrintOnly ? () => (layer ??= newPrintLayer(pdf)) : undefined;
   const painter = createAppearancePainter({
-    context: pdf.context,
-    acroForm: acroFormOf(pdf),
-    pacer: pdf.pacer,
+    ...fileToolsOf(pdf),
+    fields: await listedFields(pdf),
     loadFont: () => ports.loadFont(),
-    readStream: (stream) => collect(decodedChunks(stream), pdf.pacer),
   });
   const overlays = new Map<Page, Overlay>();
   for (const page of pages) {
@@ -93,7 +89,13 @@ async function planOverlay(
   }: Baking & { painter: AppearancePainter; printLayer?: () => PDFRef },
 ): Promise<Overlay> {
   const { context } = pdf;
-  const overlay: Overlay = { form: undefined, baked: [], live: [], changes: new Map() };
+  const overlay: Overlay = {
+    form: undefined,
+    baked: [],
+    live: [],
+    changes: new Map(),
+    looks: new Map(),
+  };
   const [forms, layers] = [context.obj({}), context.obj({})];
   const lines: string[] = [];
   for (const annotation of annotationsOf(pdf, page)) {
@@ -108,8 +110,8 @@ async function planOverlay(
     const isHidden = !isPrintOnly && (flags & (HIDDEN | NO_VIEW)) !== 0;
     const appearance = await appearanceOf(annotation, isHidden, painter);
     (appearance.kind === "undrawable" ? overlay.live : overlay.baked).push(annotation);
-    if (appearance.kind === "undrawable") {
-      overlay.changes.set(annotation, "staysLive");
+    if (appearance.change) {
+      overlay.changes.set(annotation, appearance.change);
     }
     if (!("form" in appearance)) {
       continue;
@@ -122,6 +124,7 @@ async function planOverlay(
     }
 
     const name = key(`A${lines.length}`);
+    overlay.looks.set(annotation, appearance.form);
     forms.set(name, appearance.form);
     const drawing = `q ${concatenate(matrix)} ${name} Do Q`;
     if (isPrintOnly) {
@@ -151,16 +154,16 @@ async function appearanceOf(
   painter: AppearancePainter,
 ): Promise<Appearance> {
   if (MORE_THAN_A_LOOK.includes(nameAt(annotation, "Subtype") ?? "")) {
-    return { kind: "undrawable" };
+    return UNDRAWABLE;
   }
   if (isHidden) {
-    return { kind: "blank" };
+    return BLANK;
   }
   try {
     return await painter.appearanceOf(annotation);
   } catch (error) {
     if (error instanceof UndecodableStream) {
-      return { kind: "undrawable" };
+      return UNDRAWABLE;
     }
     throw error;
   }

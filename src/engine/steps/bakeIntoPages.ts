@@ -1,5 +1,5 @@
 import type { PDFDict } from "@cantoo/pdf-lib";
-import { planOverlays } from "./bakeAppearances";
+import { type Overlay, planOverlays } from "./bakeAppearances";
 import { drawOverPage } from "./drawOverPage";
 import { listPrintLayer } from "./printLayer";
 import type { Workbench } from "./workbench";
@@ -8,7 +8,7 @@ import type { Workbench } from "./workbench";
 export async function bakeIntoPages(
   bench: Workbench,
   isWanted: (annotation: PDFDict) => boolean,
-): Promise<{ baked: PDFDict[]; live: PDFDict[] }> {
+): Promise<Pick<Overlay, "baked" | "live" | "looks">> {
   const { pdf } = bench;
   const overlays = await planOverlays(bench, pdf.pages, { isWanted, keepsPrintOnly: true });
   for (const [page, { form }] of overlays) {
@@ -22,5 +22,9 @@ export async function bakeIntoPages(
   if (printLayer) {
     listPrintLayer(pdf, printLayer);
   }
-  return { baked: all.flatMap(({ baked }) => baked), live: all.flatMap(({ live }) => live) };
+  return {
+    baked: all.flatMap(({ baked }) => baked),
+    live: all.flatMap(({ live }) => live),
+    looks: new Map(all.flatMap(({ looks }) => [...looks])),
+  };
 }

@@ -1,6 +1,6 @@
 /** Plans the baking of every field, as a run does, and lists those that will not look as they do. */
 import { kindOf } from "@/engine/pdf/annotations";
-import { allFields, type Field, labelOf, signatureOf } from "@/engine/pdf/fields";
+import { allFields, type Field, fieldsByWidget, labelOf, signatureOf } from "@/engine/pdf/fields";
 import type { BakeTarget, FieldChange } from "@/types/fieldChanges";
 import { planOverlays } from "./bakeAppearances";
 import type { Workbench } from "./workbench";
@@ -11,7 +11,7 @@ export async function findFieldChanges(
 ): Promise<FieldChange[]> {
   // Every run takes the signatures out first.
   const fields = (await allFields(bench.pdf)).filter((field) => !signatureOf(field));
-  const owners = new Map(fields.flatMap((field) => field.widgets.map((dict) => [dict, field])));
+  const owners = fieldsByWidget(fields);
   const overlays = await planOverlays(bench, bench.pdf.pages, {
     isWanted: (annotation) => kindOf(annotation) === "widget" && owners.has(annotation),
     keepsPrintOnly: target === "pageContent",

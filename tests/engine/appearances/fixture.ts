@@ -16,7 +16,8 @@ import {
   createAppearancePainter,
 } from "@/engine/steps/appearances/painter";
 
-const FONT = "node_modules/@expo-google-fonts/montserrat/400Regular/Montserrat_400Regular.ttf";
+export const FONT =
+  "node_modules/@expo-google-fonts/montserrat/400Regular/Montserrat_400Regular.ttf";
 const STANDARD_FONTS = { Helv: "Helvetica", TiRo: "Times-Roman", ZaDb: "ZapfDingbats" };
 
 /** In points. At 72 dpi a point is a pixel. */
@@ -55,7 +56,9 @@ export class Fixture {
   stream(entries: string, content: string | Uint8Array): PDFRef {
     const { context } = this.document;
     const stream = context.stream(content);
-    for (const [name, value] of this.parse(entries).entries()) stream.dict.set(name, value);
+    for (const [name, value] of this.parse(entries).entries()) {
+      stream.dict.set(name, value);
+    }
     return context.register(stream);
   }
 
@@ -98,6 +101,7 @@ export class Fixture {
       context: this.document.context,
       acroForm: dictAt(this.document.catalog, "AcroForm"),
       pacer: new Pacer(),
+      fields: [],
       readStream: (stream) => collect(decodedChunks(stream), new Pacer()),
       loadFont: async () => {
         this.fontLoads++;

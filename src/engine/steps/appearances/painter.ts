@@ -1,30 +1,34 @@
 /** Finds what an annotation looks like, and draws it where the file does not say (ISO 32000-2, 12.5.5). */
 import type { PDFDict } from "@cantoo/pdf-lib";
 import { kindOf } from "@/engine/pdf/annotations";
+import { type Field, fieldsByWidget, unlistedField } from "@/engine/pdf/fields";
+import type { Appearance, DrawingTools, FileTools } from "./appearance";
 import { widgetAppearance } from "./fields/widgetAppearance";
 import { markupAppearance } from "./markups/markup";
-import type { Appearance, DrawingTools } from "./appearance";
 import { Typefaces } from "./text/typefaces";
-
-export type { Appearance };
 
 export interface AppearancePainter {
   appearanceOf(annotation: PDFDict): Promise<Appearance>;
-  /** Embeds the bundled font's subset, if any drawing used it. Call it once, before writing. */
+  /** Writes the fonts that the drawings used. Call it once, before the document is written. */
   finish(): Promise<void>;
 }
 
-type Materials = Omit<DrawingTools, "typefaces"> & { loadFont(): Promise<Uint8Array> };
-
-export function createAppearancePainter(materials: Materials): AppearancePainter {
-  const { context, loadFont, pacer } = materials;
-  const tools: DrawingTools = { ...materials, typefaces: new Typefaces(context, loadFont, pacer) };
+export function createAppearancePainter({
+  fields,
+  loadFont,
+  ...file
+}: FileTools & { fields: Field[]; loadFont(): Promise<Uint8Array> }): AppearancePainter {
+  const owners = fieldsByWidget(fields);
+  const typefaces = new Typefaces({ ...file, loadFont, widgets: [...owners.keys()] });
+  const tools: DrawingTools = { ...file, typefaces };
   return {
-    async appearanceOf(annotation) {
-      await pacer.rest();
-      const isWidget = kindOf(annotation) === "widget";
-      return (isWidget ? widgetAppearance : markupAppearance)(annotation, tools);
+    async appearanceOf(dict) {
+      await file.pacer.rest();
+      if (kindOf(dict) !== "widget") {
+        return markupAppearance(dict, tools);
+      }
+      return widgetAppearance({ dict, field: owners.get(dict) ?? unlistedField(dict) }, tools);
     },
-    finish: () => tools.typefaces.finish(),
+    finish: () => typefaces.finish(),
   };
 }

@@ -4,6 +4,7 @@ import { isEmpty } from "@/engine/pdf/geometry";
 import { asName, dictAt, key, nameAt } from "@/engine/pdf/objects";
 import { boxIn } from "./drawing/shapes";
 import type { Appearance, DrawingTools } from "./appearance";
+import type { Span } from "./reading/readLook";
 import { nearestStandardFont } from "./text/style";
 
 export interface StoredForm {
@@ -38,10 +39,16 @@ export function storedForm(
   return { ref, stream };
 }
 
+export type StoredAppearance = Extract<Appearance, { kind: "stored" }>;
+
+const SPACE = 0x20;
+
 interface Amendments {
   /** The fonts that the stream names and its own resources lack. */
   missingFonts?: string[];
   dropsGroup?: boolean;
+  /** Operators to leave out. */
+  erased?: Span[];
 }
 
 /**
@@ -51,15 +58,15 @@ interface Amendments {
 export async function asStored(
   { ref, stream }: StoredForm,
   tools: DrawingTools,
-  { missingFonts = [], dropsGroup }: Amendments = {},
-): Promise<Appearance> {
+  { missingFonts = [], dropsGroup, erased = [] }: Amendments = {},
+): Promise<StoredAppearance> {
   const { context } = tools;
   // Viewers lend the form's resources to an appearance, but not to page content.
   const defaults = dictAt(tools.acroForm, "DR");
   const own = dictAt(stream.dict, "Resources");
   // Some writers leave Subtype out. An annotation does without it, but the Do operator does not.
   const standsAlone = nameAt(stream.dict, "Subtype") === "Form" && (own || !defaults);
-  if (standsAlone && missingFonts.length === 0 && !dropsGroup) {
+  if (standsAlone && missingFonts.length + erased.length === 0 && !dropsGroup) {
     return { kind: "stored", form: ref };
   }
 
@@ -70,7 +77,11 @@ export async function asStored(
     fonts.set(key(name), lent ?? tools.typefaces.standard(nearestStandardFont(name)).ref);
   }
   resources.set(key("Font"), fonts);
-  const copy = context.stream(await tools.readStream(stream), {
+  const content = new Uint8Array(await tools.readStream(stream));
+  for (const [start, end] of erased) {
+    content.fill(SPACE, start, end);
+  }
+  const copy = context.stream(content, {
     Subtype: "Form",
     Resources: resources,
   });

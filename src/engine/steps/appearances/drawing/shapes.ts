@@ -54,6 +54,12 @@ export function boxIn(dict: PDFDict, name: string): Box {
   return boxAt(dict, name) ?? [0, 0, 0, 0];
 }
 
+export function holds(outer: Box, inner: Box): boolean {
+  return (
+    outer[0] <= inner[0] && outer[1] <= inner[1] && outer[2] >= inner[2] && outer[3] >= inner[3]
+  );
+}
+
 /** Negative margins grow the box. It shrinks no further than to its middle. */
 export function inset(box: Box, sideways: number, upright = sideways): Box {
   const dx = Math.min(sideways, widthOf(box) / 2);

@@ -1,6 +1,7 @@
 /** Draws check boxes, radio buttons and push buttons (ISO 32000-2, 12.7.5.2). */
-import { type PDFDict, StandardFonts } from "@cantoo/pdf-lib";
+import { StandardFonts } from "@cantoo/pdf-lib";
 import { heightOf, widthOf } from "@/engine/pdf/geometry";
+import type { Widget } from "@/engine/pdf/fields";
 import { dictAt, textAt, valueAt } from "@/engine/pdf/objects";
 import {
   type Appearance,
@@ -30,10 +31,10 @@ const MARKS = new Map(
 const DOT = "●";
 const TICK = "✔";
 
-export function drawToggle(widget: PDFDict, isOn: boolean, tools: DrawingTools): Appearance {
+export function drawToggle(widget: Widget, isOn: boolean, tools: DrawingTools): Appearance {
   const isRadio = hasFlag(widget, "radio");
-  const mark = MARKS.get(textAt(dictAt(widget, "MK"), "CA") ?? "") ?? (isRadio ? DOT : TICK);
-  const frame = drawFrame(widget, isRadio && mark === DOT ? "round" : "square");
+  const mark = MARKS.get(textAt(dictAt(widget.dict, "MK"), "CA") ?? "") ?? (isRadio ? DOT : TICK);
+  const frame = drawFrame(widget.dict, isRadio && mark === DOT ? "round" : "square");
   if (!isOn) {
     return frame.finish();
   }
@@ -49,12 +50,12 @@ export function drawToggle(widget: PDFDict, isOn: boolean, tools: DrawingTools):
   return frame.finish();
 }
 
-export async function drawPushButton(widget: PDFDict, tools: DrawingTools): Promise<Appearance> {
-  const looks = dictAt(widget, "MK");
+export async function drawPushButton(widget: Widget, tools: DrawingTools): Promise<Appearance> {
+  const looks = dictAt(widget.dict, "MK");
   if (valueAt(looks, "I")) {
     return UNDRAWABLE;
   }
-  const frame = drawFrame(widget);
+  const frame = drawFrame(widget.dict);
   const caption = printable(textAt(looks, "CA") ?? "");
   if (!caption.trim()) {
     return frame.finish();

@@ -1,8 +1,8 @@
 /** Tells whether a check box or a radio button is on (ISO 32000-2, 12.7.5.2.3 and 12.7.5.2.4). */
 import type { PDFDict } from "@cantoo/pdf-lib";
-import { asName, asText, dictsAt, holderOf, nameAt } from "@/engine/pdf/objects";
+import { holderOfEntry, type Widget } from "@/engine/pdf/fields";
+import { asName, asText, dictsAt, nameAt, valueAt } from "@/engine/pdf/objects";
 import { statesOf } from "@/engine/steps/appearances/stored";
-import { inherited } from "./entries";
 
 export const OFF = "Off";
 
@@ -13,15 +13,16 @@ const SURELY_ON = /^(yes|on|true|1)$/i;
  * The state to show: AS, unless a program has set the field's value and left the states behind.
  * Undefined when nothing tells whether the value means this button.
  */
-export function stateOf(widget: PDFDict): string | undefined {
+export function stateOf({ dict: widget, field }: Widget): string | undefined {
   const stated = currentState(widget);
-  const storedValue = inherited(widget, "V");
+  const holder = holderOfEntry(field, "V", widget);
+  const storedValue = valueAt(holder, "V");
   const value = asName(storedValue) ?? asText(storedValue);
   if (!value || value === OFF || value === stated) {
     return stated ?? OFF;
   }
 
-  const kids = dictsAt(holderOf(widget, "V"), "Kids");
+  const kids = dictsAt(holder, "Kids");
   const group = kids.includes(widget) ? kids : [widget];
   // Buttons may share a state's name, and then only AS tells which of them is on.
   if (stated && group.some((button) => currentState(button) === value)) {
@@ -43,7 +44,7 @@ export function stateOf(widget: PDFDict): string | undefined {
 }
 
 /** Some programs write the value into every button's AS. One that has no such state is off. */
-function currentState(button: PDFDict): string | undefined {
+export function currentState(button: PDFDict): string | undefined {
   const stated = nameAt(button, "AS");
   if (stated === undefined) {
     return undefined;

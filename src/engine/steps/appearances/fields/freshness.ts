@@ -1,54 +1,50 @@
-/** Judges whether a stored appearance shows its field's value (ISO 32000-2, 12.7.4.3). */
+/** Judges whether the text of a stored appearance is a given text (ISO 32000-2, 12.7.4.3). */
+import { UNKNOWN_LETTER } from "@/engine/steps/appearances/reading/fontReader";
+import { isReordered } from "@/engine/steps/appearances/text/scripts";
 
-export type Freshness = "current" | "stale" | "unknown";
+/** The last two are for a font that does not tell all its letters: their number fits, or does not. */
+export type Freshness = "current" | "stale" | "likely" | "doubtful";
 
-const squeezed = (text: string): string => text.normalize("NFKC").replace(/\s/g, "");
-const digitsOf = (text: string): string => text.replace(/\D/g, "").replace(/^0+/, "");
+/** Writers drop vowel points, stretch letters and mirror brackets in right-to-left text. */
+const NOT_A_LETTER = /[\u0591-\u05c7]|[\u064b-\u065f]|[\u0640()[\]{}<>«»]/g;
 
-/**
- * `shown` is undefined when its font does not tell what its codes mean. A field with a format
- * script shows "1,234.50" for 1234.5, which we cannot draw again, so it is stale only when its
- * figures disagree.
- */
-export function freshnessOf(
-  shown: string | undefined,
-  value: string,
-  isFormatted: boolean,
-): Freshness {
-  if (shown === undefined) return isFormatted ? "current" : "unknown";
-  if (squeezed(shown) === squeezed(value)) return "current";
-  return isFormatted && couldBeFormatted(shown, value) ? "current" : "stale";
+const squeezed = (text: string): string =>
+  text.normalize("NFKC").replace(/[\s\u00ad\u200b-\u200f\u202a-\u202e\ufeff]/g, "");
+
+export function freshnessOf(shown: string, wanted: string): Freshness {
+  const [seen, held] = [squeezed(shown), squeezed(wanted)];
+  if (seen === held) {
+    return "current";
+  }
+  const isLegible = !seen.includes(UNKNOWN_LETTER);
+  if (isReordered(held)) {
+    return !isLegible ? "likely" : hasSameLetters(seen, wanted) ? "current" : "stale";
+  }
+  if (isLegible || !held) {
+    return "stale";
+  }
+  // An unknown letter may be a space.
+  const spellings = [held, wanted.replace(/\n/g, "")];
+  if (spellings.some((spelling) => fits([...seen], [...spelling]))) {
+    return "likely";
+  }
+  const known = [...seen].filter((letter) => letter !== UNKNOWN_LETTER);
+  return known.every((letter) => held.includes(letter)) ? "doubtful" : "stale";
 }
 
-/** One is a part of the other, as when a long value is scrolled, or an empty field shows a prompt. */
-export function overlaps(shown: string | undefined, value: string): boolean {
-  const [seen, held] = [squeezed(shown ?? ""), squeezed(value)];
-  return seen.includes(held) || held.includes(seen);
-}
-
-function couldBeFormatted(shown: string, value: string): boolean {
-  // Scripts show a prompt or "0.00" in an empty field.
-  if (!value.trim()) return digitsOf(shown) === "";
-  if (!/\d/.test(value))
-    return squeezed(shown).toLowerCase().includes(squeezed(value).toLowerCase());
-  const number = Number(value.replace(",", "."));
-  if (!Number.isFinite(number))
-    return digitsOf(shown) === digitsOf(value) || isSameDate(shown, value);
-
-  const decimals = /[.,](\d{1,20})\D*$/.exec(shown)?.[1]?.length ?? 0;
-  const amount = Math.abs(number) * (shown.includes("%") ? 100 : 1);
-  // The last separator may as well part thousands. Scripts differ in how they round a half.
-  return [decimals, 0].some(
-    (places) => Math.abs(Number(digitsOf(shown)) - amount * 10 ** places) <= 0.5001,
+function fits(seen: string[], held: string[]): boolean {
+  return (
+    seen.length === held.length &&
+    seen.every((letter, at) => letter === UNKNOWN_LETTER || letter === held[at])
   );
 }
 
-/** A date format reorders the parts, and may shorten the year or spell out the month. */
-function isSameDate(shown: string, value: string): boolean {
-  const partsOf = (date: string): number[] =>
-    (date.match(/\d+/g) ?? []).map((part) => Number(part) % 100);
-  const isWithin = (few: number[], many: number[]): boolean =>
-    few.length > 0 && few.every((part) => many.includes(part));
-  const [ofShown, ofValue] = [partsOf(shown), partsOf(value)];
-  return ofShown.length <= ofValue.length ? isWithin(ofShown, ofValue) : isWithin(ofValue, ofShown);
+/** Glyphs are stored as they stand, not as they are read. Only numbers keep their order. */
+function hasSameLetters(seen: string, wanted: string): boolean {
+  const sorted = (text: string): string =>
+    [...text.normalize("NFKD").replace(NOT_A_LETTER, "")].sort().join("");
+  const numbers: string[] = wanted.match(/\d+/g) ?? [];
+  return (
+    sorted(seen) === sorted(squeezed(wanted)) && numbers.every((number) => seen.includes(number))
+  );
 }

@@ -1,25 +1,29 @@
-/** A widget's stored appearance, made to stand without its form (ISO 32000-2, 12.7.4.3). */
-import type { PDFDict } from "@cantoo/pdf-lib";
-import { asStored, storedForm } from "@/engine/steps/appearances/stored";
-import type { Appearance, DrawingTools } from "@/engine/steps/appearances/appearance";
-import { type LookContent, inspectForm } from "./inspectForm";
+/** A widget's stored appearance, and what it shows (ISO 32000-2, 12.7.4.3). */
+import type { Widget } from "@/engine/pdf/fields";
+import type { DrawingTools } from "@/engine/steps/appearances/appearance";
+import { type LookContent, readLook, type Span } from "@/engine/steps/appearances/reading/readLook";
+import { asStored, type StoredAppearance, storedForm } from "@/engine/steps/appearances/stored";
 
 export interface StoredLook extends LookContent {
-  keep(): Promise<Appearance>;
+  /** It shows nothing, not even a border. */
+  isBare: boolean;
+  /** As a page can draw it, less any operators that are named. */
+  keep(erased?: Span[]): Promise<StoredAppearance>;
 }
 
 export async function storedLook(
-  widget: PDFDict,
+  widget: Widget,
   tools: DrawingTools,
   state?: string,
 ): Promise<StoredLook | undefined> {
-  const form = storedForm(widget, state);
+  const form = storedForm(widget.dict, state);
   if (!form) {
     return undefined;
   }
-  const content = await inspectForm(form.stream, tools);
+  const content = await readLook(form.stream, tools);
   return {
     ...content,
-    keep: () => asStored(form, tools, { missingFonts: [...content.missingFonts] }),
+    isBare: content.lines.length === 0 && !content.hasImage && !content.paintsPath,
+    keep: (erased) => asStored(form, tools, { missingFonts: [...content.missingFonts], erased }),
   };
 }

@@ -1,35 +1,33 @@
 /** Draws text fields, combo boxes and list boxes (ISO 32000-2, 12.7.5.3 and 12.7.5.4). */
-import { type PDFDict, rgb } from "@cantoo/pdf-lib";
+import { rgb } from "@cantoo/pdf-lib";
 import { type Box, heightOf, widthOf } from "@/engine/pdf/geometry";
-import { holderOf, numbersAt } from "@/engine/pdf/objects";
+import type { Widget } from "@/engine/pdf/fields";
+import type { Formatted } from "@/engine/steps/appearances/formats/numbers";
 import { inset, rectangle } from "@/engine/steps/appearances/drawing/shapes";
 import {
   type Appearance,
   type DrawingTools,
   UNDRAWABLE,
+  withChange,
 } from "@/engine/steps/appearances/appearance";
 import { type Flow, layOut, LINE_HEIGHT, USUAL_SIZE } from "@/engine/steps/appearances/text/layout";
-import {
-  type ListOption,
-  optionsOf,
-  hasFlag,
-  inheritedNumber,
-  styleOf,
-  fieldValues,
-} from "./entries";
+import { hasFlag, inheritedNumber, readList, styleOf } from "./entries";
 import { drawDividers, drawFrame, type Frame } from "./frame";
 
 /** Between the border and the text, in points. */
 const PADDING = 2;
 /** Acrobat's colour for the chosen rows of a list. */
 const SELECTION = rgb(0.6, 0.757, 0.855);
+const NEGATIVE = rgb(1, 0, 0);
+/** Type that keeps more of its size than this looks the same. */
+const NOTICEABLY = 0.95;
 
 export async function drawTextField(
-  widget: PDFDict,
-  text: string,
+  widget: Widget,
+  { text, isRed }: Formatted,
   tools: DrawingTools,
 ): Promise<Appearance> {
-  const frame = drawFrame(widget);
+  const frame = drawFrame(widget.dict);
   const flow = flowOf(widget);
   if (typeof flow === "object") {
     drawDividers(frame, flow.cells);
@@ -42,12 +40,13 @@ export async function drawTextField(
   if (!block) {
     return UNDRAWABLE;
   }
-  frame.drawing.write(block, style.color);
-  return frame.finish();
+  frame.drawing.write(block, isRed ? NEGATIVE : style.color);
+  const isShrunk = block.size < NOTICEABLY * Math.min(style.size, heightOf(frame.inner));
+  return isShrunk ? withChange(frame.finish(), "shrunk") : frame.finish();
 }
 
-export async function drawListBox(widget: PDFDict, tools: DrawingTools): Promise<Appearance> {
-  const frame = drawFrame(widget);
+export async function drawListBox(widget: Widget, tools: DrawingTools): Promise<Appearance> {
+  const frame = drawFrame(widget.dict);
   const { inner, drawing } = frame;
   const style = styleOf(widget, tools);
   const { options, chosen } = await readList(widget, tools);
@@ -76,27 +75,7 @@ export async function drawListBox(widget: PDFDict, tools: DrawingTools): Promise
   return frame.finish();
 }
 
-/** The value decides what is chosen. I only tells apart the options that share a value. */
-async function readList(
-  widget: PDFDict,
-  tools: DrawingTools,
-): Promise<{ options: ListOption[]; chosen: number[] }> {
-  const options = await optionsOf(widget, tools);
-  const indices = numbersAt(holderOf(widget, "I"), "I");
-  const values = (await fieldValues(widget, tools)).filter(Boolean);
-  const chosen = values.flatMap((value) => {
-    const indexed = indices.filter((at) => options[at]?.value === value);
-    if (indexed.length > 0) {
-      return indexed;
-    }
-    const at = options.findIndex((option) => option.value === value || option.label === value);
-    // A value that is no option gets a row, so that it is not lost.
-    return at < 0 ? options.push({ value, label: value }) - 1 : at;
-  });
-  return { options, chosen };
-}
-
-function flowOf(widget: PDFDict): Flow {
+function flowOf(widget: Widget): Flow {
   if (hasFlag(widget, "multiline")) {
     return "paragraphs";
   }

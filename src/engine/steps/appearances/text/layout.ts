@@ -6,8 +6,9 @@
 import { type Box, heightOf, widthOf } from "@/engine/pdf/geometry";
 import type { Position } from "@/engine/steps/appearances/drawing/shapes";
 import type { DrawingTools } from "@/engine/steps/appearances/appearance";
+import { inVisualOrder, withJoinedLetters } from "./scripts";
 import type { TextStyle } from "./style";
-import type { Typeface } from "./typefaces";
+import type { Typeface } from "./typeface";
 
 export interface TextBlock {
   typeface: Typeface;
@@ -31,7 +32,7 @@ const SHRINK_STEP = 0.94;
 /** Several pages of print, which no box holds. */
 const LONGEST_TEXT = 20_000;
 
-/** Undefined when a letter is in no font of ours, or the text would be too small to read. */
+/** Undefined when a letter is in no font at hand, or the text would be too small to read. */
 export async function layOut(
   text: string,
   flow: Flow,
@@ -42,20 +43,38 @@ export async function layOut(
   if (text.length > LONGEST_TEXT) {
     return undefined;
   }
-  const line = text.replace(/\n/g, " ");
-  const typeface = await tools.typefaces.choose(style.font, line);
-  if (!typeface) {
+  const found = await findTypeface(text, style, tools);
+  if (!found) {
     return undefined;
   }
+  const { typeface, spelling } = found;
   if (flow === "paragraphs") {
-    return setParagraphs(text.trimEnd(), box, style, typeface, tools);
+    return setParagraphs(spelling.trimEnd(), box, style, typeface, tools);
   }
+  const line = inVisualOrder(spelling.replace(/\n/g, " "));
   const letters = [...line];
   // Programs that fill forms pay no heed to MaxLen.
   if (flow === "line" || letters.length > flow.cells) {
     return setCells([line], 1, box, style, typeface);
   }
   return setCells(letters, flow.cells, box, style, typeface, 0.5);
+}
+
+/** Arabic is set in joined letters, or in plain ones where the form's font has no others. */
+async function findTypeface(
+  text: string,
+  style: TextStyle,
+  { typefaces }: DrawingTools,
+): Promise<{ typeface: Typeface; spelling: string } | undefined> {
+  for (const spelling of new Set([withJoinedLetters(text), text])) {
+    const line = spelling.replace(/\n/g, " ");
+    // Brackets are mirrored in right-to-left text.
+    const typeface = await typefaces.choose(style, line + inVisualOrder(line));
+    if (typeface) {
+      return { typeface, spelling };
+    }
+  }
+  return undefined;
 }
 
 function isLegible(size: number, style: TextStyle): boolean {
@@ -113,7 +132,11 @@ async function setParagraphs(
       if (pacer.isDue) {
         await pacer.rest();
       }
-      lines.push(...wrap(paragraph, widthOf(box) / size, typeface));
+      lines.push(
+        ...wrap(paragraph, widthOf(box) / size, typeface).map((line) =>
+          inVisualOrder(line, paragraph),
+        ),
+      );
     }
     // Lines close up before the letters shrink.
     const step = Math.min(LINE_HEIGHT * size, heightOf(box) / lines.length);

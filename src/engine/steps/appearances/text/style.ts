@@ -5,6 +5,8 @@ import { BLACK, colorOf } from "@/engine/steps/appearances/drawing/pen";
 
 export interface TextStyle {
   font: StandardFonts;
+  /** The font that is really named, for which `font` stands in. */
+  ownFont?: PDFDict;
   /** Zero asks for the size that suits the box. */
   size: number;
   color: Color;
@@ -45,11 +47,16 @@ export function readStyle(
         .map(Number)
         .filter(Number.isFinite);
     const colorOperands = COLOR_OPERANDS.get(token);
-    if (colorOperands) style.color = colorOf(operands(colorOperands)) ?? style.color;
-    if (token !== "Tf") return;
+    if (colorOperands) {
+      style.color = colorOf(operands(colorOperands)) ?? style.color;
+    }
+    if (token !== "Tf") {
+      return;
+    }
     const resourceName = tokens[at - 2]?.slice(1) ?? "";
     const font = dictAt(dictAt(resources, "Font"), resourceName);
     style.font = nearestStandardFont(nameAt(font, "BaseFont") ?? resourceName);
+    style.ownFont = font;
     style.size = Math.abs(operands(1)[0] ?? 0);
   });
   return style;
@@ -78,7 +85,9 @@ export function withCss(style: TextStyle, css: string | undefined): TextStyle {
 
 /** Knows Acrobat's four-letter resource names too, since forms use them without defining them. */
 export function nearestStandardFont(name: string): StandardFonts {
-  if (/dingbats|^ZaDb$/i.test(name)) return StandardFonts.ZapfDingbats;
+  if (/dingbats|^ZaDb$/i.test(name)) {
+    return StandardFonts.ZapfDingbats;
+  }
   const isMono = /cour|mono(?!type)|consol|^Co(Bo|Ob)$/i.test(name);
   const isSerif = /times|georgia|garamond|minion|cambria|(?<!sans.?)serif|^Ti(Ro|Bo|It|BI)$/i.test(
     name,
@@ -86,6 +95,8 @@ export function nearestStandardFont(name: string): StandardFonts {
   const isBold = /bold|black|^(He|Ti|Co)B[oi]$/i.test(name);
   const isItalic = /[Ii]talic|[Oo]blique|^(He|Ti|Co)(Ob|It|BO|BI)$/.test(name);
   const [regular, bold, italic, both] = FAMILIES[isMono ? "mono" : isSerif ? "serif" : "sans"];
-  if (isBold) return StandardFonts[isItalic ? both : bold];
+  if (isBold) {
+    return StandardFonts[isItalic ? both : bold];
+  }
   return StandardFonts[isItalic ? italic : regular];
 }

@@ -1,90 +1,138 @@
-/** Chooses a font that has every letter of a text: a standard one (ISO 32000-2, 9.6.2.2), or ours. */
+/** Chooses a font that has every letter of a text: the form's own, a standard one, or ours. */
 import {
-  type PDFContext,
-  type PDFHexString,
+  PDFDict,
   type PDFRef,
-  StandardFontEmbedder,
+  type StandardFontEmbedder,
   type StandardFonts,
 } from "@cantoo/pdf-lib";
-import type { Pacer } from "@/engine/pdf/pacer";
-import { type BundledFont, openBundledFont } from "./bundledFont";
-
-export interface Typeface {
-  ref: PDFRef;
-  has(letter: string): boolean;
-  /** At size 1, without kerning, as the Tj operator advances. */
-  widthOf(text: string): number;
-  encode(text: string): PDFHexString;
-}
+import { appearancesOf } from "@/engine/pdf/annotations";
+import { dictAt, valuesOf } from "@/engine/pdf/objects";
+import type { FileTools } from "@/engine/steps/appearances/appearance";
+import { type OwnTypeface, typefacesOf } from "./ownFonts";
+import { openBundledFont } from "./fontFile";
+import { needsShaper } from "./scripts";
+import { standardEmbedder } from "./standardFonts";
+import type { TextStyle } from "./style";
+import { type Typeface, typefaceOf } from "./typeface";
 
 type Embedder = Pick<StandardFontEmbedder, "encodeText" | "widthOfTextAtSize">;
-type FontName = Parameters<typeof StandardFontEmbedder.for>[0];
+
+export interface FontSources extends FileTools {
+  /** Their appearances may hold fonts that the form does not list. */
+  widgets: PDFDict[];
+  loadFont(): Promise<Uint8Array>;
+}
 
 export class Typefaces {
   private readonly standardFaces = new Map<StandardFonts, Typeface>();
-  private bundled: Promise<{ font: BundledFont; face: Typeface }> | undefined;
-  private usesBundled = false;
+  private readonly ownFaces = new Map<PDFDict, OwnTypeface[]>();
+  private readonly used = new Set<Typeface>();
+  private bundled: Typeface | undefined;
+  private formFonts: Set<PDFDict> | undefined;
 
-  constructor(
-    private readonly context: PDFContext,
-    private readonly loadFont: () => Promise<Uint8Array>,
-    private readonly pacer: Pacer,
-  ) {}
+  constructor(private readonly sources: FontSources) {}
 
-  /** Undefined when no font of ours has all of the text's letters. */
-  async choose(preferred: StandardFonts, text: string): Promise<Typeface | undefined> {
-    const letters = [...new Set(text)].filter((letter) => letter !== "\n");
-    const standard = this.standard(preferred);
-    // The first use of a standard font unpacks its metrics.
-    await this.pacer.rest();
-    if (letters.every(standard.has)) return standard;
-    const { face } = await (this.bundled ??= this.openBundled());
-    if (!letters.every(face.has)) return undefined;
-    this.usesBundled = true;
+  /** Undefined when no font has all of the text's letters. */
+  async choose(style: TextStyle, text: string): Promise<Typeface | undefined> {
+    const letters = [...new Set(text)];
+    const face = needsShaper(text)
+      ? undefined
+      : await this.find(style, (one) => letters.every(one.has));
+    if (face) {
+      this.used.add(face);
+    }
     return face;
   }
 
   standard(name: StandardFonts): Typeface {
-    const known = this.standardFaces.get(name);
-    if (known) return known;
-    // pdf-lib has two enums of the same fourteen names, and exports only one.
-    const embedder = StandardFontEmbedder.for(name as string as FontName);
-    const ref = embedder.embedIntoContext(this.context);
-    const face = typefaceOf(embedder, ref, embedder.encoding.canEncodeUnicodeCodePoint);
-    this.standardFaces.set(name, face);
+    let face = this.standardFaces.get(name);
+    if (!face) {
+      const embedder = standardEmbedder(name);
+      const ref = embedder.embedIntoContext(this.sources.context);
+      face = fromEmbedder(embedder, ref, embedder.encoding.canEncodeUnicodeCodePoint);
+      this.standardFaces.set(name, face);
+    }
     return face;
   }
 
   async finish(): Promise<void> {
-    if (!this.bundled || !this.usesBundled) return;
-    const { font, face } = await this.bundled;
-    await this.pacer.rest();
-    await font.embedIntoContext(this.context, face.ref);
+    for (const face of this.used) {
+      await this.sources.pacer.rest();
+      await face.finish?.();
+    }
   }
 
-  private async openBundled(): Promise<{ font: BundledFont; face: Typeface }> {
-    const font = await openBundledFont(await this.loadFont(), this.pacer);
+  /** Each font is opened only once those before it have failed. */
+  private async find(
+    { font, ownFont }: TextStyle,
+    suits: (face: Typeface) => boolean,
+  ): Promise<Typeface | undefined> {
+    const own = ownFont ? await this.facesOf(ownFont) : [];
+    const preferred = own.find((face) => face.isChecked && suits(face)) ?? this.standard(font);
+    await this.sources.pacer.rest();
+    if (suits(preferred)) {
+      return preferred;
+    }
+    this.bundled ??= await this.openBundled();
+    const fallback = [this.bundled, ...own].find(suits);
+    if (fallback) {
+      return fallback;
+    }
+    this.formFonts ??= await this.listFormFonts();
+    for (const other of this.formFonts) {
+      const face = (await this.facesOf(other)).find(suits);
+      if (face) {
+        return face;
+      }
+    }
+    return undefined;
+  }
+
+  private async facesOf(font: PDFDict): Promise<OwnTypeface[]> {
+    const faces = this.ownFaces.get(font) ?? (await typefacesOf(font, this.sources));
+    this.ownFaces.set(font, faces);
+    await this.sources.pacer.rest();
+    return faces;
+  }
+
+  private async listFormFonts(): Promise<Set<PDFDict>> {
+    const { acroForm, widgets, pacer } = this.sources;
+    const fonts = new Set<PDFDict>();
+    function addFrom(resources: PDFDict | undefined): void {
+      for (const font of valuesOf(dictAt(resources, "Font"))) {
+        if (font instanceof PDFDict) {
+          fonts.add(font);
+        }
+      }
+    }
+    addFrom(dictAt(acroForm, "DR"));
+    for (const widget of widgets) {
+      appearancesOf(widget).forEach(({ dict }) => addFrom(dictAt(dict, "Resources")));
+      if (pacer.isDue) {
+        await pacer.rest();
+      }
+    }
+    return fonts;
+  }
+
+  private async openBundled(): Promise<Typeface> {
+    const { context, loadFont, pacer } = this.sources;
+    const embedder = await openBundledFont(await loadFont(), pacer);
     // Glyph 0 is the box that stands for a missing letter.
-    const hasCode = (code: number): boolean => Boolean(font.font.glyphForCodePoint(code)?.id);
-    return { font, face: typefaceOf(font, this.context.nextRef(), hasCode) };
+    const hasCode = (code: number): boolean => Boolean(embedder.font.glyphForCodePoint(code)?.id);
+    const face = fromEmbedder(embedder, context.nextRef(), hasCode);
+    return { ...face, finish: () => embedder.embedIntoContext(context, face.ref) };
   }
 }
 
-function typefaceOf(embedder: Embedder, ref: PDFRef, hasCode: (code: number) => boolean): Typeface {
-  const widths = new Map<string, number>();
-  return {
-    ref,
+function fromEmbedder(
+  embedder: Embedder,
+  ref: PDFRef,
+  hasCode: (code: number) => boolean,
+): Typeface {
+  return typefaceOf(ref, {
     has: (letter) => hasCode(letter.codePointAt(0) ?? 0),
     encode: (text) => embedder.encodeText(text),
-    widthOf(text) {
-      let total = 0;
-      for (const letter of text) {
-        let width = widths.get(letter);
-        if (width === undefined)
-          widths.set(letter, (width = embedder.widthOfTextAtSize(letter, 1)));
-        total += width;
-      }
-      return total;
-    },
-  };
+    widthOf: (letter) => embedder.widthOfTextAtSize(letter, 1),
+  });
 }
