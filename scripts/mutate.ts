@@ -1,39 +1,34 @@
 /** `npm run mutate -- [RUNS] [SEED]`: the long run of the test that damages our own fixtures. */
-import { writeFileSync } from "node:fs";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
-import fc from "fast-check";
-import { createPdfEngine } from "@/engine/pdfEngine";
-import { createNodePorts } from "@/platform/node/ports";
-import { encrypt, formPdf, signedPdf, textPdf, throughQpdf } from "../tests/support/fixtures";
-import { mutations } from "./mutation/mutations";
-import { outcomeOf } from "./mutation/outcome";
+import cluster from "node:cluster";
+import { once } from "node:events";
+import { availableParallelism } from "node:os";
+import { type Counts, runShare } from "./mutation/share";
 
-async function main(numRuns: number, seed: number): Promise<void> {
-  const ports = createNodePorts();
-  const engine = createPdfEngine(ports);
-  const plain = [await textPdf(), await formPdf(), await signedPdf()];
-  const originals = plain.flatMap((bytes) => [
-    bytes,
-    throughQpdf(bytes, "--qdf"),
-    throughQpdf(bytes, "--object-streams=generate"),
-    throughQpdf(bytes, "--linearize"),
-    encrypt(bytes, { bits: 128 }),
-  ]);
+const runs = Number(process.argv[2] ?? 5000);
+const seed = Number(process.argv[3] ?? 1);
+const shares = availableParallelism();
 
-  const counts: Record<string, number> = {};
-  for (const [run, mutation] of fc.sample(mutations(originals), { numRuns, seed }).entries()) {
-    const outcome = await outcomeOf(engine, mutation);
-    const [kind = ""] = outcome.split(":");
-    counts[kind] = (counts[kind] ?? 0) + 1;
-    if (kind !== "FAULT") continue;
-    const kept = join(tmpdir(), `mutation-${seed}-${run}.pdf`);
-    writeFileSync(kept, mutation.bytes);
-    console.error(`${kept} (${mutation.workflow}) ${outcome}`);
-    process.exitCode = 1;
-  }
-  console.table(counts);
-  await ports.dispose();
+async function runAllShares(): Promise<void> {
+  const total: Counts = {};
+  const exits = Array.from({ length: shares }, (_, share) => {
+    const worker = cluster.fork({ MUTATION_SHARE: share });
+    worker.on("message", (counts: Counts) => {
+      for (const [kind, count] of Object.entries(counts)) {
+        total[kind] = (total[kind] ?? 0) + count;
+      }
+    });
+    return once(worker, "disconnect");
+  });
+  await Promise.all(exits);
+  console.table(total);
+  const done = Object.values(total).reduce((sum, count) => sum + count, 0);
+  console.log(`${done} of ${runs} files on seed ${seed}, ${total.FAULT ?? 0} faults`);
+  process.exitCode = done === runs && !total.FAULT ? 0 : 1;
 }
 
-void main(Number(process.argv[2] ?? 5000), Number(process.argv[3] ?? 1));
+async function runOwnShare(): Promise<void> {
+  const counts = await runShare({ runs, seed, shares, share: Number(process.env.MUTATION_SHARE) });
+  process.send?.(counts, () => cluster.worker?.disconnect());
+}
+
+void (cluster.isPrimary ? runAllShares() : runOwnShare());

@@ -10,6 +10,7 @@ import type { Mutation } from "./mutations";
 
 /** These name a fault of ours, not of the file. */
 const OUR_FAULTS: ErrorName[] = ["Unexpected", "OutputInvalid"];
+const textsOfOriginals = new WeakMap<Uint8Array, string[]>();
 
 /** An error's name, "copied", or a line that starts with "FAULT". */
 export async function outcomeOf(
@@ -17,11 +18,10 @@ export async function outcomeOf(
   { original, bytes, workflow }: Mutation,
 ): Promise<string> {
   const folder = mkdtempSync(join(tmpdir(), "pdfprep-mutation-"));
-  const [whole, path, partialPath, outputPath] = ["whole", "source", "partial", "copy"].map(
-    (name) => join(folder, name),
-  ) as [string, string, string, string];
+  const [path, partialPath, outputPath] = ["source", "partial", "copy"].map((name) =>
+    join(folder, name),
+  ) as [string, string, string];
   writeFileSync(path, bytes);
-  writeFileSync(whole, original);
   const options = {
     ...defaultOptions(workflow, DEFAULT_SETTINGS),
     preset: "best" as const,
@@ -35,36 +35,43 @@ export async function outcomeOf(
       new AbortController().signal,
     );
     const isSourceItself = outcome.state === "succeeded" && outcome.copy.sizeBytes === bytes.length;
-    return (isSourceItself ? undefined : faultOf(whole, path, outputPath)) ?? "copied";
+    return (isSourceItself ? undefined : faultOf(original, path, outputPath)) ?? "copied";
   } catch (thrown) {
     const { name, message } = PrepError.from(thrown);
-    if (readdirSync(folder).length > 2) return `FAULT: a file was left after ${name}`;
+    if (readdirSync(folder).length > 1) {
+      return `FAULT: a file was left after ${name}`;
+    }
     return OUR_FAULTS.includes(name) ? `FAULT: ${message}` : name;
   } finally {
     rmSync(folder, { recursive: true });
   }
 }
 
-function faultOf(whole: string, source: string, copy: string): string | undefined {
+function faultOf(original: Uint8Array, source: string, copy: string): string | undefined {
   const check = (path: string): ReturnType<typeof spawnSync> =>
     spawnSync("qpdf", ["--check", "--warning-exit-0", path]);
   const { status, stderr } = check(copy);
   // A stream that we never decode, such as a font, is copied with whatever flaw it came with.
-  if (status !== 0 && check(source).status === 0) return `FAULT: ${String(stderr).slice(0, 300)}`;
+  if (status !== 0 && check(source).status === 0) {
+    return `FAULT: ${String(stderr).slice(0, 300)}`;
+  }
 
-  const [all, before, after] = [whole, source, copy].map(pageTexts) as [
-    string[],
-    string[],
-    string[],
-  ];
-  if (after.length !== all.length && after.length !== before.length)
+  const all = textsOfOriginals.get(original) ?? pageTexts("-", original);
+  textsOfOriginals.set(original, all);
+  const after = pageTexts(copy);
+  if (after.length === all.length && !after.includes("")) {
+    return undefined;
+  }
+  const before = pageTexts(source);
+  if (after.length !== all.length && after.length !== before.length) {
     return `FAULT: ${after.length} pages`;
+  }
   const blank = after.findIndex((text, index) => text === "" && all[index] && before[index]);
   return blank < 0 ? undefined : `FAULT: page ${blank + 1} is blank`;
 }
 
-function pageTexts(path: string): string[] {
-  return String(spawnSync("pdftotext", [path, "-"]).stdout)
+function pageTexts(path: string, input?: Uint8Array): string[] {
+  return String(spawnSync("pdftotext", [path, "-"], { input }).stdout)
     .split("\f")
     .slice(0, -1)
     .map((text) => text.trim());
