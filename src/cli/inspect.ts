@@ -26,5 +26,12 @@ export async function forecast({ engine, source, file, signal }: Session): Promi
   const measured = await engine.forecast(source, signal);
   file.checkUnchanged();
   const outlook = { sourceBytes: file.sizeBytes, forecast: measured, limits: DEFAULT_SETTINGS };
-  return { json: { forecast: measured }, lines: () => forecastLines(outlook) };
+  const documented = Object.entries(measured).map(([preset, sizes]) => [
+    preset,
+    { ...sizes, bytesKeepingSmallerPages: sizes.keepingSmallerPages.bytes },
+  ]);
+  return {
+    json: { forecast: Object.fromEntries(documented) },
+    lines: () => forecastLines(outlook),
+  };
 }

@@ -2,9 +2,9 @@
 import type { PdfEngine, PdfSource } from "@/types/engine";
 import type { Ports } from "@/types/ports";
 import { analyze } from "./analyze";
-import { forecast } from "./forecast";
+import { openComparison } from "./comparison";
+import { forecast, forecastFit } from "./compress/forecast";
 import { runJob } from "./run";
-import { sample } from "./sample";
 import { findFieldChanges } from "./steps/findFieldChanges";
 import { reportMetadata } from "./steps/metadata/report";
 import { openWorkbench, withScratch, type Workbench } from "./steps/workbench";
@@ -23,8 +23,9 @@ export function createPdfEngine(ports: Ports): PdfEngine {
     analyze: (path, password) => inspect({ path, password }, undefined, ({ pdf }) => analyze(pdf)),
     run: (job, onProgress, signal) => runJob(ports, job, onProgress, signal),
     forecast: (source, signal) => inspect(source, signal, forecast),
-    sample: (source, subject, signal) =>
-      inspect(source, signal, (bench) => sample(bench, source, subject)),
+    forecastFit: (source, targetBytes, signal) =>
+      inspect(source, signal, (bench) => forecastFit(bench, targetBytes)),
+    openComparison: (...call) => openComparison(ports, ...call),
     findMetadata: (source, signal) => inspect(source, signal, ({ pdf }) => reportMetadata(pdf)),
     findFieldChanges: (source, target, signal) =>
       inspect(source, signal, (bench) => findFieldChanges(bench, target)),

@@ -4,13 +4,13 @@ import { isNoGain } from "@/rules/forecastAdvice";
 import type { EngineJob, Progress, RunOutcome, WrittenCopy } from "@/types/engine";
 import { PrepError } from "@/types/errors";
 import type { Ports, WritableFile } from "@/types/ports";
-import { type Limitation, LIMITATIONS } from "@/types/vocabulary";
+import { type Limitation, LIMITATIONS, PICTURE_LOSSES } from "@/types/vocabulary";
 import { checkCopy } from "./checkCopy";
+import { NoGain } from "./compress/compress";
 import { allFields, shellOf, signatureOf } from "./pdf/fields";
 import { rangeChunks } from "./pdf/streams";
 import { writeDocument } from "./pdf/writer";
 import { stageReporters } from "./progress";
-import { NoGain } from "./steps/rasterize/rasterize";
 import type { Scratch } from "./steps/scratch";
 import { limitationsOf, openWorkbench, withScratch, type Workbench } from "./steps/workbench";
 import { fateOf, recipeFor } from "./workflows";
@@ -59,7 +59,7 @@ async function writeCopy(
 
   try {
     const sizeBytes = await rewrite(bench, job, onProgress);
-    const { pageCount: picturePageCount, samplePage } = bench.pictures;
+    const { pageCount: picturePageCount, losses } = bench.pictures;
     const limitations = listed(fate, limitationsOf(bench));
     return {
       sizeBytes,
@@ -67,11 +67,19 @@ async function writeCopy(
       rasterized: picturePageCount > 0,
       limitations,
       picturePageCount,
-      samplePage,
+      pictureLosses: PICTURE_LOSSES.filter((loss) => losses.has(loss)),
+      samplePage: bench.mostChangedPage,
     };
   } catch (error) {
     if (!(error instanceof NoGain)) throw error;
     await ports.files.remove(job.partialPath);
+    // A source that needs repair is better handed back mended, where that is no larger.
+    if (pdf.wasRepaired && job.options.preset !== "best") {
+      const options = { ...job.options, preset: "best", fitsTarget: false } as const;
+      const mended = await writeCopy(ports, scratch, { ...job, options }, () => {});
+      onProgress({ fraction: 1, page: pageCount, pageCount });
+      return mended;
+    }
     const source = { file: await scratch.open(job.source.path), offset: 0, length: pdf.sizeBytes };
     const sizeBytes = await scratch.write(job.partialPath, (file) =>
       scratch.pour(rangeChunks(source), file),
@@ -83,6 +91,7 @@ async function writeCopy(
       rasterized: false,
       limitations: listed(fate),
       picturePageCount: 0,
+      pictureLosses: [],
       samplePage: null,
     };
   }

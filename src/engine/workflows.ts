@@ -1,28 +1,24 @@
 /** Each workflow as its list of steps. Whatever they leave is then written as one fresh revision. */
 import { type Plan, protectionFate, type ProtectionFate } from "@/rules/beforeRun";
-import { PRESET_RULES } from "@/rules/presets";
+import { DEFAULT_SETTINGS } from "@/rules/defaults";
+import { compressGoal } from "@/rules/target";
 import type { JobOptions } from "@/types/records";
+import { LOSSLESS_STEPS, shrink } from "./compress/compress";
 import type { PdfDocument } from "./pdf/document";
 import { allFields } from "./pdf/fields";
 import { compressRawStreams } from "./steps/compressRawStreams";
-import { refuseDamagedPages } from "./steps/damagedPages";
-import { deduplicate } from "./steps/deduplicate";
 import { flatten } from "./steps/flatten";
 import { forgetFileId } from "./steps/forgetFileId";
 import { keepArchivalLayout } from "./steps/keepArchivalLayout";
 import { noteActiveContent } from "./steps/metadata/noteActiveContent";
 import { stripMetadata } from "./steps/metadata/stripMetadata";
+import { OPENING_STEPS } from "./steps/opening";
 import { pruneResources } from "./steps/pruneResources";
-import { rasterize, rasterizeDamagedPages } from "./steps/rasterize/rasterize";
+import { rasterizeDamagedPages } from "./steps/rasterize/rasterizeDamagedPages";
 import { removeProtection } from "./steps/removeProtection";
-import { removeSignatureFields, removeSignatures } from "./steps/removeSignatures";
+import { removeSignatureFields } from "./steps/removeSignatures";
 import { withdrawBrokenClaims } from "./steps/withdrawBrokenClaims";
 import type { Step, Workbench } from "./steps/workbench";
-
-const OPEN = [keepArchivalLayout, pruneResources, refuseDamagedPages, removeSignatures];
-
-/** Best Quality, which every other preset includes. */
-export const LOSSLESS = [...OPEN, deduplicate, compressRawStreams];
 
 export interface Recipe {
   steps: Step[];
@@ -35,11 +31,13 @@ export function recipeFor(pdf: PdfDocument, plan: Plan): Recipe {
   const unprotect = fateOf(pdf, plan) === "protectionRemoved" ? [removeProtection] : [];
   switch (workflow) {
     case "compress":
-      return compress(pdf, options);
+      return compress(options);
     case "flatten":
-      return { steps: [...OPEN, flatten(options), withdrawBrokenClaims, compressRawStreams] };
+      return {
+        steps: [...OPENING_STEPS, flatten(options), withdrawBrokenClaims, compressRawStreams],
+      };
     case "metadata":
-      return { steps: [...OPEN, stripMetadata({ keepsInvoice: false })] };
+      return { steps: [...OPENING_STEPS, stripMetadata({ keepsInvoice: false })] };
     case "signingReady": {
       const flattening = options.flatten ? [flatten(options)] : [];
       const stripping = options.stripMetadata
@@ -47,7 +45,7 @@ export function recipeFor(pdf: PdfDocument, plan: Plan): Recipe {
         : noteActiveContent;
       return {
         steps: [
-          ...OPEN,
+          ...OPENING_STEPS,
           ...unprotect,
           ...flattening,
           stripping,
@@ -72,15 +70,12 @@ export function recipeFor(pdf: PdfDocument, plan: Plan): Recipe {
   }
 }
 
-function compress(pdf: PdfDocument, { preset, keepSmallerPages }: JobOptions): Recipe {
-  const rule = preset && PRESET_RULES[preset].picture;
-  if (!rule) return { steps: LOSSLESS };
-  const slowStep = rasterize({ rule, keepSmallerPages, budgetBytes: pdf.sizeBytes });
-  // Deflating a page is wasted on one that becomes a picture, unless the two are to be compared.
-  const steps = keepSmallerPages
-    ? [...LOSSLESS, slowStep]
-    : [...OPEN, deduplicate, slowStep, compressRawStreams];
-  return { steps, slowStep };
+function compress(options: JobOptions): Recipe {
+  if (options.preset === "best") {
+    return { steps: LOSSLESS_STEPS };
+  }
+  const slowStep = shrink(compressGoal(options, DEFAULT_SETTINGS));
+  return { steps: [...LOSSLESS_STEPS, slowStep], slowStep };
 }
 
 export function fateOf({ security }: PdfDocument, plan: Plan): ProtectionFate {

@@ -3,7 +3,7 @@ import type { Inspection } from "@/types/engine";
 import type { ErrorName } from "@/types/errors";
 import type { JobOptions } from "@/types/records";
 import type { Shell, Workflow } from "@/types/vocabulary";
-import { PRESET_RULES } from "./presets";
+import { presetSettings } from "./presets";
 
 export interface Plan {
   workflow: Workflow;
@@ -15,7 +15,7 @@ export function mayRasterize({ workflow, options }: Plan): boolean {
   return (
     workflow === "compress" &&
     options.preset !== null &&
-    PRESET_RULES[options.preset].picture !== null
+    presetSettings({ preset: options.preset, keepSmallerPages: false }).pictures !== "none"
   );
 }
 

@@ -1,11 +1,9 @@
 /** What the measured forecast says: whether a choice fits, and which one to take instead. */
-import type { Forecast } from "@/types/forecast";
+import type { ChoiceForecast, Forecast } from "@/types/forecast";
 import { type Preset, PRESETS } from "@/types/vocabulary";
 import { recommendedPreset } from "./sizeAdvisor";
 import { exceeds, type SizeLimits, tighterLimit } from "./sizes";
 
-/** A sampled forecast this close to a limit could fall on either side of it. */
-const SAMPLING_MARGIN = 0.1;
 /** A smaller saving is not worth a suggestion. */
 const WORTHWHILE_GAIN = 0.1;
 
@@ -22,9 +20,16 @@ export interface Outlook {
 
 export type Fit = "fits" | "mayFit" | "over";
 
+export function forecastFor(
+  forecast: Forecast,
+  { preset, keepSmallerPages }: Choice,
+): ChoiceForecast {
+  return keepSmallerPages ? forecast[preset].keepingSmallerPages : forecast[preset];
+}
+
 /** What the choice would write; a run hands back the source's bytes when that is no smaller. */
-export function forecastBytes(forecast: Forecast, { preset, keepSmallerPages }: Choice): number {
-  return keepSmallerPages ? forecast[preset].bytesKeepingSmallerPages : forecast[preset].bytes;
+export function forecastBytes(forecast: Forecast, choice: Choice): number {
+  return forecastFor(forecast, choice).bytes;
 }
 
 export function isNoGain(sourceBytes: number, outputBytes: number): boolean {
@@ -36,8 +41,7 @@ export function forecastFit(
   choice: Choice,
   limitMB: number,
 ): Fit {
-  const bytes = forecastBytes(forecast, choice);
-  const margin = forecast[choice.preset].isExact ? 0 : bytes * SAMPLING_MARGIN;
+  const { bytes, marginBytes: margin } = forecastFor(forecast, choice);
   if (!exceeds(Math.min(bytes + margin, sourceBytes), limitMB)) return "fits";
   return exceeds(bytes - margin, limitMB) ? "over" : "mayFit";
 }
@@ -53,8 +57,8 @@ export function keepingSmallerPagesHelps(
   { sourceBytes, forecast }: Outlook,
   preset: Preset,
 ): boolean {
-  const { bytes, bytesKeepingSmallerPages } = forecast[preset];
-  return isWorthwhile(Math.min(bytes, sourceBytes), bytesKeepingSmallerPages);
+  const { bytes, keepingSmallerPages } = forecast[preset];
+  return isWorthwhile(Math.min(bytes, sourceBytes), keepingSmallerPages.bytes);
 }
 
 function isWorthwhile(fromBytes: number, toBytes: number): boolean {

@@ -1,24 +1,62 @@
+/** What compress can be told to do. A preset is one value of those settings. */
+import type { PresetChoice } from "@/types/compressGoal";
 import type { Preset } from "@/types/vocabulary";
+import type { LayerRule } from "./layers";
 
-export interface PictureRule {
+export interface ImageRule {
   dpi: number;
+  /** JPEG quality, from 0 to 1. */
   quality: number;
-  pages: "image" | "all";
+  /** Set where a scan may be stored in layers. */
+  layers?: LayerRule;
 }
 
-/** `picture` is null where no page is rasterized. */
-export const PRESET_RULES: Record<Preset, { estimateFactor: number; picture: PictureRule | null }> =
-  {
-    best: { estimateFactor: 0.9, picture: null },
-    balanced: { estimateFactor: 0.5, picture: { dpi: 150, quality: 0.75, pages: "image" } },
-    smallLegible: { estimateFactor: 0.3, picture: { dpi: 110, quality: 0.6, pages: "all" } },
-    smallest: { estimateFactor: 0.15, picture: { dpi: 72, quality: 0.45, pages: "all" } },
-  };
+export interface CompressSettings {
+  trimsFonts: boolean;
+  /** For images, and for pages that become pictures. Null leaves every pixel as it is. */
+  images: ImageRule | null;
+  /** `imagesOnly` pages have no text, link, field, markup or tag. They too must come out smaller. */
+  pictures: "none" | "imagesOnly" | "whereSmaller" | "all";
+}
+
+export const LOSSLESS_SETTINGS: CompressSettings = {
+  trimsFonts: false,
+  images: null,
+  pictures: "none",
+};
+
+/** Balanced's, and that of a page which Correction Copy cannot copy. */
+export const BALANCED_IMAGES: ImageRule = { dpi: 150, quality: 0.75 };
+
+const PRESET_SETTINGS: Record<Preset, CompressSettings> = {
+  best: LOSSLESS_SETTINGS,
+  balanced: { trimsFonts: true, images: BALANCED_IMAGES, pictures: "imagesOnly" },
+  smallLegible: { trimsFonts: true, images: { dpi: 110, quality: 0.6 }, pictures: "all" },
+  smallest: { trimsFonts: true, images: { dpi: 72, quality: 0.45 }, pictures: "all" },
+};
+
+const ESTIMATE_FACTORS: Record<Preset, number> = {
+  best: 0.9,
+  balanced: 0.5,
+  smallLegible: 0.3,
+  smallest: 0.15,
+};
+
+export function presetSettings({ preset, keepSmallerPages }: PresetChoice): CompressSettings {
+  const settings = PRESET_SETTINGS[preset];
+  return keepSmallerPages && settings.pictures === "all"
+    ? { ...settings, pictures: "whereSmaller" }
+    : settings;
+}
 
 /** Shown at once and labelled "estimate". It is often far off, so nothing is derived from it. */
 export function estimateBytes(sourceBytes: number, preset: Preset): number {
-  return Math.round(sourceBytes * PRESET_RULES[preset].estimateFactor);
+  return Math.round(sourceBytes * ESTIMATE_FACTORS[preset]);
 }
 
-/** For a page that Correction Copy cannot copy: Balanced's picture, whatever is on the page. */
-export const DAMAGED_PAGE_RULE: PictureRule = { dpi: 150, quality: 0.75, pages: "all" };
+/** A smaller saving is not worth the detail that it costs. */
+const LEAST_SAVING = 0.15;
+
+export function isWorthTheLoss(fromBytes: number, toBytes: number): boolean {
+  return toBytes <= fromBytes * (1 - LEAST_SAVING);
+}

@@ -1,9 +1,10 @@
 /** The one interface behind which all PDF work sits. Every failure is a PrepError. */
+import type { ComparedCopy, Comparison } from "./comparison";
 import type { BakeTarget, FieldChange } from "./fieldChanges";
-import type { Forecast } from "./forecast";
+import type { FitForecast, Forecast } from "./forecast";
 import type { MetadataReport } from "./metadataReport";
 import type { Analysis, JobOptions, OutputFile, SourceDocument } from "./records";
-import type { Preset, Workflow } from "./vocabulary";
+import type { Workflow } from "./vocabulary";
 
 export interface PdfSource {
   path: string;
@@ -39,20 +40,6 @@ export interface Progress {
 export type WrittenCopy = Omit<OutputFile, "jobId" | "path" | "name">;
 export type RunOutcome = { state: "succeeded"; copy: WrittenCopy } | { state: "cancelled" };
 
-/** What to hold beside the original: a preset's result in advance, or a page of a real output. */
-export type SampleSubject =
-  { preset: Preset; keepSmallerPages: boolean } | { outputPath: string; page: number };
-
-/** The same enlarged piece of a page twice, as JPEGs of one size. */
-export interface Sample {
-  /** From 1. */
-  pageNumber: number;
-  width: number;
-  height: number;
-  before: Uint8Array;
-  after: Uint8Array;
-}
-
 /** Calls other than `run` reject with Cancelled when their signal aborts. None leaves a file. */
 export interface PdfEngine {
   /** Throws PasswordRequired when the file needs a password and none is given. */
@@ -62,10 +49,11 @@ export interface PdfEngine {
     onProgress: (progress: Progress) => void,
     signal: AbortSignal,
   ): Promise<RunOutcome>;
-  /** Measures each preset's size on a few really rendered pages. */
+  /** Measures each preset's size on a sample of the images and pages. */
   forecast(source: PdfSource, signal: AbortSignal): Promise<Forecast>;
-  /** Null when the preset would turn no page into a picture. */
-  sample(source: PdfSource, subject: SampleSubject, signal: AbortSignal): Promise<Sample | null>;
+  forecastFit(source: PdfSource, targetBytes: number, signal: AbortSignal): Promise<FitForecast>;
+  /** Its scratch files go when it is closed. */
+  openComparison(source: PdfSource, copy: ComparedCopy, signal: AbortSignal): Promise<Comparison>;
   findMetadata(source: PdfSource, signal: AbortSignal): Promise<MetadataReport>;
   /** The fields that will stay live or look different once baked, in the order of their pages. */
   findFieldChanges(

@@ -4,6 +4,7 @@ import {
   CONTENT_TYPES,
   JOB_STATES,
   LIMITATIONS,
+  PICTURE_LOSSES,
   PRESETS,
   SHELLS,
   SIZE_HINTS,
@@ -106,7 +107,9 @@ export const outputFileSchema = z.object({
   limitations: z.array(z.enum(LIMITATIONS)),
   /** How many pages this job turned into pictures. */
   picturePageCount: count,
-  /** The index of one of those pages, for the before-and-after sample. */
+  /** What pages really had to lose as pictures, an earlier job's too. Null where 1.0.0 made the copy. */
+  pictureLosses: z.array(z.enum(PICTURE_LOSSES)).nullable().default(null),
+  /** The index of the page that changed most, where "Before and after" starts. */
   samplePage: count.nullable(),
 });
 export type OutputFile = z.infer<typeof outputFileSchema>;

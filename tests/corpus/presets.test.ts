@@ -1,9 +1,9 @@
 import { statSync } from "node:fs";
 import { describe, expect, test } from "vitest";
 import { PICTURE_LOSSES } from "@/types/vocabulary";
-import { ports, run } from "../support/engine";
+import { withBallast } from "../support/ballast";
+import { run } from "../support/engine";
 import { checksum } from "../support/fixtures";
-import { pictured } from "../support/pictured";
 import { encryptionOf, imagesOf, qpdfSeverity, textOf, worstDifference } from "../support/readers";
 import { corpus, isAbsent } from "./corpus";
 
@@ -39,7 +39,10 @@ describe.skipIf(isAbsent)("the corpus", () => {
   test.each(corpus.filter(({ file }) => /^(form|annotated|signed|scan|geometry)\//.test(file)))(
     "the pictures of $file look like its pages",
     async ({ path, password }) => {
-      const copy = await pictured(ports, { path, password }, "smallLegible");
+      const copy = await run(withBallast(path, 20_000_000), "compress", {
+        preset: "smallLegible",
+        password,
+      });
       // Poppler and PDFium weigh thin lines and stand-in fonts differently.
       expect(worstDifference(path, copy.path, { password, size: 600, tile: 15 })).toBeLessThan(45);
     },

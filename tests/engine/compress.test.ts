@@ -1,7 +1,9 @@
+import { randomBytes } from "node:crypto";
+import { readFileSync } from "node:fs";
 import { deflateSync } from "node:zlib";
-import sharp from "sharp";
 import { describe, expect, test, vi } from "vitest";
-import { PICTURE_LOSSES, PRESETS } from "@/types/vocabulary";
+import { PICTURE_LOSSES } from "@/types/vocabulary";
+import { withBallast } from "../support/ballast";
 import { engine, jobFor, NEVER, ports, run } from "../support/engine";
 import {
   checksum,
@@ -12,8 +14,10 @@ import {
   scanPdf,
   signedPdf,
   textPdf,
+  throughQpdf,
 } from "../support/fixtures";
-import { form, HELVETICA, jpegImage, onePage, rawPdf, stream } from "../support/rawPdf";
+import { jpegQualities } from "../support/jpegQualities";
+import { edited, form, HELVETICA, jpegImage, onePage, rawPdf, stream } from "../support/rawPdf";
 import {
   encryptionOf,
   fieldsOf,
@@ -123,14 +127,16 @@ describe("Best Quality", () => {
 
 describe("the presets that make pictures", () => {
   test.each([
-    ["balanced", 1240, 1754],
-    ["smallLegible", 909, 1286],
-    ["smallest", 595, 842],
-  ])("%s makes an A4 page %i by %i", async (preset, width, height) => {
+    ["balanced", 1240, 1754, 75],
+    ["smallLegible", 909, 1286, 60],
+    ["smallest", 595, 842, 45],
+  ])("%s makes an A4 page %i by %i, at quality %i", async (preset, width, height, quality) => {
     const copy = await run(scan, "compress", { preset });
     expect(imagesOf(copy.path)).toMatchObject(Array(3).fill({ width, height, encoding: "jpeg" }));
+    expect(jpegQualities(copy.path)).toEqual([quality, quality, quality]);
     expect(copy).toMatchObject({
       rasterized: true,
+      pictureLosses: [],
       picturePageCount: 3,
       limitations: PICTURE_LOSSES,
     });
@@ -138,19 +144,23 @@ describe("the presets that make pictures", () => {
     expect(qpdfSeverity(copy.path)).toBe(0);
   });
 
-  test("Balanced takes a page with a small but heavy photo, and leaves text as text", async () => {
+  test("Balanced shrinks a small but heavy photo where it stands, and leaves text as text", async () => {
     const source = sharingResources(
       ["BT /F 9 Tf 9 9 Td (Words) Tj ET", "99 0 0 99 0 0 cm /A Do", `${WHOLE} /B Do`],
       await photo(1),
       await photo(2),
     );
     const copy = await run(source, "compress");
-    expect(imagesOf(copy.path).map(({ page }) => page)).toEqual([2, 3]);
+    expect(imagesOf(copy.path)).toMatchObject([
+      { page: 2, width: 206 },
+      { page: 3, width: 1240 },
+    ]);
+    expect(copy.picturePageCount).toBe(1);
     expect(textOf(copy.path)).toContain("Words");
     expect(copy.sizeBytes).toBeLessThan(500_000);
   });
 
-  test("Balanced takes a page whose heavy photo is a stamp", async () => {
+  test("Balanced shrinks a heavy photo that is a stamp", async () => {
     const stamp = form("/I Do", "0 0 1 1", "/Resources<</XObject<</I 11 0 R>>>>");
     const source = onePage({
       page: "/Annots[<</Subtype/Stamp/Rect[0 0 99 99]/AP<</N 10 0 R>>>>]",
@@ -176,6 +186,63 @@ describe("the presets that make pictures", () => {
     expect([all.picturePageCount, keeping.picturePageCount]).toEqual([8, 2]);
     expect(textOf(all.path).trim()).toBe("");
     expect(textOf(keeping.path)).toBe(textOf(report));
+  });
+
+  test("what pages lose is judged on all of them", async () => {
+    const draws = Array.from({ length: 21 }, () => `${WHOLE} /A Do`);
+    const source = sharingResources(
+      [...draws, "BT /F 9 Tf 9 9 Td (Late words) Tj ET"],
+      await photo(1),
+      "null",
+    );
+    const forecast = await engine.forecast({ path: source }, NEVER);
+    expect([forecast.balanced.losses, forecast.smallest.losses]).toEqual([[], ["textLost"]]);
+    const copy = await run(source, "compress", { preset: "smallest" });
+    expect(copy).toMatchObject({ pictureLosses: ["textLost"], samplePage: 21 });
+  });
+
+  describe("a stream's weight is shared among its pages", () => {
+    const corner = (number: number) =>
+      `q 280 0 0 396 0 0 cm /A Do Q BT /F 9 Tf 9 800 Td (Page ${number}) Tj ET`;
+    const keeping = (path: string) =>
+      run(withBallast(path), "compress", { preset: "smallest", keepSmallerPages: true });
+    // Noise under a colour key cannot be shrunk where it stands.
+    const heavy = (bytes: number) =>
+      stream(
+        randomBytes(bytes),
+        `/Subtype/Image/Width 100/Height ${bytes / 100}/BitsPerComponent 8/ColorSpace/DeviceGray/Mask[0 0]`,
+      );
+
+    test("so two pages become pictures to be rid of it, and twelve do not", async () => {
+      const pages = (count: number) =>
+        sharingResources(
+          Array.from({ length: count }, (_, number) => corner(number)),
+          heavy(200_000),
+          "null",
+        );
+      expect((await keeping(pages(2))).picturePageCount).toBe(2);
+      expect((await keeping(pages(12))).picturePageCount).toBe(0);
+    });
+
+    test("and is no saving while one page that stays still needs it", async () => {
+      const source = sharingResources(
+        [corner(1), `${corner(2)} BT /Missing 9 Tf <0001> Tj ET`],
+        heavy(200_000),
+        "null",
+      );
+      const lacking = edited(
+        readFileSync(source),
+        "/F 3 0 R",
+        "/F 3 0 R/Missing<</Subtype/Type0/BaseFont/SimSun>>",
+      );
+      expect(
+        (
+          await keeping(
+            save(throughQpdf(lacking, "--warning-exit-0", "--no-warn", "--stream-data=preserve")),
+          )
+        ).picturePageCount,
+      ).toBe(0);
+    });
   });
 
   test("a form's values are in the picture, and its fields are gone", async () => {
@@ -218,72 +285,14 @@ describe("no gain", () => {
     expect(copy).toMatchObject({ rasterized: false, limitations: [], picturePageCount: 0 });
   });
 
+  test("mends a source whose index is broken, so that the copy needs no repair", async () => {
+    const source = save(edited(await textPdf({ pages: 20 }), /startxref\s+\d+/, "startxref\n9"));
+    const copy = await run(source, "compress", { preset: "smallest" });
+    expect([qpdfSeverity(source), qpdfSeverity(copy.path), copy.rasterized]).toEqual([1, 0, false]);
+  });
+
   test("holds for a file that Best has already been through", async () => {
     const once = await best(scan);
     expect(checksum((await best(once.path)).path)).toBe(checksum(once.path));
-  });
-});
-
-describe("the forecast", () => {
-  test.each(PRESETS)("of %s is within a tenth of the real size", async (preset) => {
-    const forecast = (await engine.forecast({ path: report }, NEVER))[preset];
-    const all = await run(report, "compress", { preset });
-    const keeping = await run(report, "compress", { preset, keepSmallerPages: true });
-    expect(Math.abs(forecast.bytes / all.sizeBytes - 1)).toBeLessThan(0.1);
-    expect(Math.abs(forecast.bytesKeepingSmallerPages / keeping.sizeBytes - 1)).toBeLessThan(0.1);
-    expect(forecast.picturePageCount).toBe(all.picturePageCount);
-  });
-
-  test("counts pages that are alike once, as the run does", async () => {
-    const source = sharingResources(
-      Array(12).fill(`${WHOLE} /A Do`),
-      await photo(1),
-      await photo(2),
-    );
-    const { smallest } = await engine.forecast({ path: source }, NEVER);
-    const copy = await run(source, "compress", { preset: "smallest" });
-    expect(smallest).toMatchObject({ isExact: true, picturePageCount: 12 });
-    expect(Math.abs(smallest.bytes - copy.sizeBytes)).toBeLessThan(100);
-  });
-});
-
-describe("the sample", () => {
-  test("shows in advance just what the output will show", async () => {
-    const choice = { preset: "smallest", keepSmallerPages: false };
-    const promised = await engine.sample({ path: report }, choice, NEVER);
-    const copy = await run(report, "compress", choice);
-    const real = await engine.sample(
-      { path: report },
-      { outputPath: copy.path, page: copy.samplePage },
-      NEVER,
-    );
-    expect(promised.pageNumber).toBeGreaterThan(2);
-    expect(promised.after).not.toEqual(promised.before);
-    expect(real).toEqual(promised);
-  });
-
-  test("shows the words of a page, not its photo", async () => {
-    const content = "q 595 0 0 600 0 0 cm /A Do Q BT /F 9 Tf 80 755 Td (Small print) Tj ET";
-    const { before } = await engine.sample(
-      { path: sharingResources([content], await photo(1), await photo(2)) },
-      { preset: "balanced", keepSmallerPages: false },
-      NEVER,
-    );
-    const [red] = (await sharp(before).stats()).channels;
-    expect(red.mean).toBeGreaterThan(240);
-    expect(red.min).toBeLessThan(60);
-  });
-
-  test("is absent where no page changes", async () => {
-    expect(
-      await engine.sample({ path: report }, { preset: "best", keepSmallerPages: false }, NEVER),
-    ).toBeNull();
-    expect(
-      await engine.sample(
-        { path: save(await textPdf()) },
-        { preset: "balanced", keepSmallerPages: false },
-        NEVER,
-      ),
-    ).toBeNull();
   });
 });

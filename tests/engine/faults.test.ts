@@ -89,10 +89,13 @@ describe.each(Object.entries(FAULTS))("%s, at every stage", (_, fault) => {
     expect(checksum(path)).toBe(before);
   });
 
-  test("of the forecast and the sample leaves no file", async () => {
+  test("of the forecast and the comparison leaves no file", async () => {
     for (const call of [
       (faulty, signal) => faulty.forecast({ path: source }, signal),
-      (faulty, signal) => faulty.sample({ path: source }, SMALLEST, signal),
+      (faulty, signal) =>
+        faulty
+          .openComparison({ path: source }, SMALLEST, signal)
+          .then(({ draw, close }) => draw(0, "copy", signal).finally(close)),
     ]) {
       await atEveryStage(async (faulty, signal) => {
         const end = await call(faulty, signal).then(

@@ -116,12 +116,14 @@ it("forecasts, and draws a sample", () =>
     const { signal } = new AbortController();
     const { best, smallest } = await device.engine.forecast({ path: "scan.pdf" }, signal);
     expect(smallest.bytes).toBeLessThan(best.bytes / 5);
-    const sample = await device.engine.sample(
+    const comparison = await device.engine.openComparison(
       { path: "scan.pdf" },
       { preset: "smallest", keepSmallerPages: false },
       signal,
     );
-    expect([...sample!.after.subarray(0, 2)]).toEqual([0xff, 0xd8]);
+    const { jpeg } = await comparison.draw(0, "copy", signal);
+    await comparison.close();
+    expect([...jpeg.subarray(0, 2)]).toEqual([0xff, 0xd8]);
   }));
 
 describe("leaves no file", () => {

@@ -14,7 +14,12 @@ function outlook(source, sizes, limits = {}) {
   const entries = PRESETS.map((preset, index) => {
     const [plain, keeping = plain] = [sizes[index]].flat();
     const sampled = { picturePageCount: index && 9, isExact: index === 0 };
-    return [preset, { bytes: plain * 1e6, bytesKeepingSmallerPages: keeping * 1e6, ...sampled }];
+    const sized = (megabytes) => ({
+      bytes: megabytes * 1e6,
+      marginBytes: index && megabytes * 1e5,
+      ...sampled,
+    });
+    return [preset, { ...sized(plain), keepingSmallerPages: sized(keeping) }];
   });
   return {
     sourceBytes: source * 1e6,

@@ -14,7 +14,7 @@ describe("choiceVerdict", () => {
     [45, "larger"],
   ])("a 30 MB file forecast at %s MB: %s", (megabytes, verdict) => {
     const bytes = megabytes * MB;
-    const each = { bytes, bytesKeepingSmallerPages: bytes, picturePageCount: 9, isExact: false };
+    const each = { bytes, marginBytes: bytes / 10, picturePageCount: 9, isExact: false };
     const forecast = { best: each, balanced: each, smallLegible: each, smallest: each };
     const outlook = { sourceBytes: 30 * MB, forecast, limits: DEFAULT_SETTINGS };
     expect(choiceVerdict(outlook, { preset: "balanced", keepSmallerPages: false })).toBe(verdict);

@@ -11,7 +11,7 @@ import {
 import { optionsChanged } from "@/store/slices/draft";
 import { selectSettings } from "@/store/slices/preferences";
 import { useAppDispatch, useAppSelector } from "@/store/store";
-import { forecastOf, sampleOf } from "@/store/thunks/questions";
+import { forecastOf } from "@/store/thunks/questions";
 import { useAnswer } from "@/store/useAnswer";
 import { type Preset, PRESETS } from "@/types/vocabulary";
 import { Comparison } from "../Comparison";
@@ -52,14 +52,11 @@ function CanItBeRead({
   keepSmallerPages,
 }: Choice & { sourceId: string }): ReactNode {
   const { words } = useWording();
-  const question = useMemo(
-    () => sampleOf(sourceId, { preset, keepSmallerPages }),
-    [sourceId, preset, keepSmallerPages],
-  );
+  const copy = useMemo(() => ({ preset, keepSmallerPages }), [preset, keepSmallerPages]);
   return (
     <Topic icon="search-outline" title={words.compress.sample.title}>
       <Card>
-        <Comparison reply={useAnswer(question)} />
+        <Comparison sourceId={sourceId} copy={copy} />
       </Card>
     </Topic>
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { type AnalysedSource, inspectionOf } from "@/rules/analysis";
 import { lossesThatMatter } from "@/rules/contentAdvisor";
 import { bestIsSmaller, type Choice, type Outlook } from "@/rules/forecastAdvice";
-import { estimateBytes, PRESET_RULES } from "@/rules/presets";
+import { estimateBytes, presetSettings } from "@/rules/presets";
 import { tighterLimit } from "@/rules/sizes";
 import { choiceVerdict } from "@/rules/verdicts";
 import { RADIUS, SIZE } from "@/theme";
@@ -55,8 +55,8 @@ function Sizes({ analysed, choice, outlook }: Subject): ReactNode {
 /** What the preset gives up for this very file. */
 function Cost({ analysed, choice, outlook }: Subject): ReactNode {
   const text = useWording().words.compress;
-  const { picture } = PRESET_RULES[choice.preset];
-  if (!picture) return null;
+  const { pictures } = presetSettings(choice);
+  if (pictures === "none") return null;
   if (outlook?.forecast[choice.preset].picturePageCount === 0) {
     return (
       <Text variant="caption" ink="muted">
@@ -64,8 +64,7 @@ function Cost({ analysed, choice, outlook }: Subject): ReactNode {
       </Text>
     );
   }
-  const givesUp =
-    picture.pages === "all" && !choice.keepSmallerPages ? text.givesUp : text.picturePagesGiveUp;
+  const givesUp = pictures === "all" ? text.givesUp : text.picturePagesGiveUp;
   const losses = lossesThatMatter(inspectionOf(analysed)).map((loss) => text.losses[loss]);
   return (
     <>

@@ -5,8 +5,6 @@ import { selectSettings } from "@/store/slices/preferences";
 import type { FinishedRecord } from "@/store/storage";
 import { useAppSelector } from "@/store/store";
 import { compressOutput } from "@/store/thunks/followUps";
-import { sampleOf } from "@/store/thunks/questions";
-import { useAnswer } from "@/store/useAnswer";
 import { Comparison } from "../Comparison";
 import { useWording } from "../hooks/useWording";
 import { LimitGauges } from "../size/LimitGauges";
@@ -53,13 +51,10 @@ function BeforeAndAfter({
   outputPath: string;
   page: number;
 }): ReactNode {
-  const question = useMemo(
-    () => sampleOf(sourceId, { outputPath, page }),
-    [sourceId, outputPath, page],
-  );
+  const copy = useMemo(() => ({ outputPath, mostChangedPage: page }), [outputPath, page]);
   return (
     <Card>
-      <Comparison reply={useAnswer(question)} />
+      <Comparison sourceId={sourceId} copy={copy} />
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import { PDFArray, type PDFObject, PDFStream } from "@cantoo/pdf-lib";
 import type { PdfDocument } from "./document";
 import { asName, dictsAt, key, numberAt, streamAt } from "./objects";
 
+const COMPONENTS = new Map(Object.entries({ DeviceRGB: 3, CalRGB: 3, Lab: 3, DeviceCMYK: 4 }));
 /** The white, gamma and primaries of sRGB. */
 const CALIBRATED_RGB = {
   WhitePoint: [0.9505, 1, 1.089],
@@ -19,16 +20,27 @@ export function rgbSpace({ catalog, context }: PdfDocument): PDFObject {
 }
 
 /** A space's family, and then its parameters. */
-export function partsOfSpace({ context }: PdfDocument, space: PDFObject | undefined): (PDFObject | undefined)[] {
+export function partsOfSpace(
+  { context }: PdfDocument,
+  space: PDFObject | undefined,
+): (PDFObject | undefined)[] {
   const value = context.lookup(space);
   return value instanceof PDFArray ? value.asArray().map((part) => context.lookup(part)) : [value];
 }
 
+export function componentsOf(pdf: PdfDocument, space: PDFObject | undefined): number {
+  const [family, parameter] = partsOfSpace(pdf, space);
+  if (parameter instanceof PDFStream && asName(family) === "ICCBased") {
+    return numberAt(parameter.dict, "N") ?? 1;
+  }
+  if (parameter instanceof PDFArray && asName(family) === "DeviceN") {
+    return parameter.size();
+  }
+  return COMPONENTS.get(asName(family) ?? "") ?? 1;
+}
+
 /** Its samples are red, green and blue, so a codec can scale them without knowing the space. */
 export function isRgb(pdf: PdfDocument, space: PDFObject | undefined): boolean {
-  const [family, profile] = partsOfSpace(pdf, space);
-  if (asName(family) === "ICCBased") {
-    return profile instanceof PDFStream && numberAt(profile.dict, "N") === 3;
-  }
-  return asName(family) === "DeviceRGB" || asName(family) === "CalRGB";
+  const family = asName(partsOfSpace(pdf, space)[0]) ?? "";
+  return ["DeviceRGB", "CalRGB", "ICCBased"].includes(family) && componentsOf(pdf, space) === 3;
 }

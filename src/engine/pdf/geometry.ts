@@ -12,6 +12,7 @@ const LETTER: Box = [0, 0, 612, 792];
 
 export const widthOf = (box: Box): number => box[2] - box[0];
 export const heightOf = (box: Box): number => box[3] - box[1];
+export const areaOf = (box: Box): number => widthOf(box) * heightOf(box);
 export const isEmpty = (box: Box): boolean => !(widthOf(box) > 0 && heightOf(box) > 0);
 
 /** Applies `first`, then `second`. */

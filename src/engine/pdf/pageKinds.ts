@@ -1,7 +1,7 @@
 /** What a survey says of a page: how much of it is image, and whether it is one plain photo. */
 import type { PDFStream } from "@cantoo/pdf-lib";
 import type { Page } from "./document";
-import { heightOf, pageBox, pageInches, widthOf } from "./geometry";
+import { areaOf, heightOf, pageBox, pageInches, widthOf } from "./geometry";
 import { isJpeg } from "./jpeg";
 import { numberAt } from "./objects";
 import type { PlacedImage, Survey } from "./survey";
@@ -10,7 +10,10 @@ const GRID = 64;
 const A3_INCHES = { short: 297 / 25.4, long: 420 / 25.4 };
 /** A scanner's A3 is often a few millimetres over. */
 const PAPER_TOLERANCE = 1.02;
+const A4_WIDTH_INCHES = 210 / 25.4;
 const CAMERA_PAGE_DPI = 100;
+/** The rest may be a margin, or a strip for a caption. */
+const CAMERA_SHARE_OF_PAGE = 0.75;
 
 /** Images cover half of the visible page or more. Strips and overlaps are counted on a grid. */
 export function isImagePage(page: Page, images: PlacedImage[]): boolean {
@@ -41,18 +44,22 @@ export function soleJpeg({ images, isOnlyImages }: Survey): SoleJpeg | undefined
 }
 
 /**
- * The resolution of a camera photo that was given a page of its own at about a point per pixel,
- * which makes that page larger than A3. Undefined for any other page.
+ * How long a unit of the page is on paper. Cameras' photos are often given a page at about a point a
+ * pixel, which makes it larger than A3: such a page counts as A4, whatever else is on it.
  */
-export function cameraPhotoDpi(page: Page, survey: Survey): number | undefined {
-  const photo = soleJpeg(survey);
+export function paperInchesPerUnit(page: Page, survey: Survey | undefined): number {
+  const area = pageBox(page.dict);
   const inches = pageInches(page.dict);
+  const unit = inches[0] / widthOf(area);
   const isOverA3 =
     Math.min(...inches) > A3_INCHES.short * PAPER_TOLERANCE ||
     Math.max(...inches) > A3_INCHES.long * PAPER_TOLERANCE;
-  if (!photo || !isOverA3) return undefined;
-  const drawnInches =
-    (Math.hypot(photo.matrix[0], photo.matrix[1]) * inches[0]) / widthOf(pageBox(page.dict));
-  const dpi = (numberAt(photo.stream.dict, "Width") ?? 0) / drawnInches;
-  return dpi > 0 && Math.round(dpi) <= CAMERA_PAGE_DPI ? dpi : undefined;
+  const isCameraPhoto = ({ stream, matrix, box }: PlacedImage): boolean => {
+    const dpi = (numberAt(stream?.dict, "Width") ?? 0) / (Math.hypot(matrix[0], matrix[1]) * unit);
+    const fillsPage = areaOf(box) >= CAMERA_SHARE_OF_PAGE * areaOf(area);
+    return !!stream && fillsPage && Math.round(dpi) <= CAMERA_PAGE_DPI && isJpeg(stream);
+  };
+  return isOverA3 && survey?.images.some(isCameraPhoto)
+    ? unit * Math.min(1, A4_WIDTH_INCHES / Math.min(...inches))
+    : unit;
 }

@@ -6,7 +6,7 @@ import { readDocument } from "@/engine/pdf/reader";
 import type { PdfSource } from "@/types/engine";
 import { PrepError } from "@/types/errors";
 import type { Ports } from "@/types/ports";
-import type { Limitation } from "@/types/vocabulary";
+import type { Limitation, PictureLoss } from "@/types/vocabulary";
 import { Scratch } from "./scratch";
 
 export interface Workbench {
@@ -19,7 +19,9 @@ export interface Workbench {
   leftLive: Set<PDFDict>;
   /** Found by `pruneResources`. */
   damagedPages: Page[];
-  pictures: { pageCount: number; samplePage: number | null };
+  /** The pages that became pictures, and what they really had to lose. */
+  pictures: { pageCount: number; losses: Set<PictureLoss> };
+  mostChangedPage: number | null;
   /** How far the current step is, from 0 to 1, and on which page if it goes page by page. */
   report(fraction: number, page?: Page): void;
 }
@@ -55,7 +57,8 @@ export async function openWorkbench(
     limitations: new Set(),
     leftLive: new Set(),
     damagedPages: [],
-    pictures: { pageCount: 0, samplePage: null },
+    pictures: { pageCount: 0, losses: new Set() },
+    mostChangedPage: null,
     report() {},
   };
 }

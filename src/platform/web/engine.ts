@@ -1,12 +1,28 @@
 /** The engine as the page sees it: each call goes to the worker. */
-import { proxy } from "comlink";
+import { proxy, releaseProxy, type Remote } from "comlink";
+import type { Comparison } from "@/types/comparison";
 import type { PdfEngine, Progress, RunOutcome } from "@/types/engine";
 import { inWorker } from "./connection";
 
 export const webEngine: PdfEngine = {
   analyze: (...call) => inWorker((_, engine) => engine.analyze(...call)),
   forecast: (...call) => inWorker((_, engine) => engine.forecast(...call)),
-  sample: (...call) => inWorker((_, engine) => engine.sample(...call)),
+  forecastFit: (...call) => inWorker((_, engine) => engine.forecastFit(...call)),
+  async openComparison(...call) {
+    const { remote, ...pages } = await inWorker(async (_, engine) => {
+      const remote = (await engine.openComparison(...call)) as unknown as Remote<Comparison>;
+      return {
+        remote,
+        pageCount: await remote.pageCount,
+        mostChangedPage: await remote.mostChangedPage,
+      };
+    });
+    return {
+      ...pages,
+      draw: (...drawing) => inWorker(() => remote.draw(...drawing)),
+      close: () => inWorker(() => remote.close()).finally(() => remote[releaseProxy]()),
+    };
+  },
   findMetadata: (...call) => inWorker((_, engine) => engine.findMetadata(...call)),
   findFieldChanges: (...call) => inWorker((_, engine) => engine.findFieldChanges(...call)),
   run(job, onProgress, signal) {

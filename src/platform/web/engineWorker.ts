@@ -34,15 +34,17 @@ function claimFiles(): Promise<void> {
 async function launch({ pictureScript, wasm, font }: Downloads): Promise<PdfEngine & ProxyMarked> {
   await claimFiles();
   await webFiles.remove(SCRATCH_FOLDER);
-  return proxy(
-    createPdfEngine({
-      files: webFiles,
-      rasterizer: createWebRasterizer(pictureScript, wasm),
-      scratchFolder: SCRATCH_FOLDER,
-      randomBytes: (length) => crypto.getRandomValues(new Uint8Array(length)),
-      loadFont: async () => new Uint8Array(await font.arrayBuffer()),
-    }),
-  );
+  const engine = createPdfEngine({
+    files: webFiles,
+    rasterizer: createWebRasterizer(pictureScript, wasm),
+    scratchFolder: SCRATCH_FOLDER,
+    randomBytes: (length) => crypto.getRandomValues(new Uint8Array(length)),
+    loadFont: async () => new Uint8Array(await font.arrayBuffer()),
+  });
+  return proxy({
+    ...engine,
+    openComparison: (...call) => engine.openComparison(...call).then(proxy),
+  } satisfies PdfEngine);
 }
 
 const api = { ...webFiles, blobAt, saveBlob, launch };

@@ -1,5 +1,6 @@
 /** What screens ask of a document while they are open. Of the answers, only a forecast is kept. */
-import type { PdfSource, Sample, SampleSubject } from "@/types/engine";
+import type { ComparedCopy, PageImage } from "@/types/comparison";
+import type { PdfSource } from "@/types/engine";
 import type { BakeTarget, FieldChange } from "@/types/fieldChanges";
 import type { MetadataReport } from "@/types/metadataReport";
 import type { Forecast } from "@/types/forecast";
@@ -27,10 +28,20 @@ export function forecastOf(sourceId: string, jobId?: string): Question<Forecast>
     };
 }
 
-export function sampleOf(sourceId: string, subject: SampleSubject): Question<Sample | null> {
+export function firstChangeOf(sourceId: string, copy: ComparedCopy): Question<PageImage | null> {
   return (signal) =>
-    (_, __, { device, passwords }) =>
-      device.engine.sample(pdfSource(sourceId, passwords), subject, signal);
+    async (_, __, { device, passwords }) => {
+      const { mostChangedPage, draw, close } = await device.engine.openComparison(
+        pdfSource(sourceId, passwords),
+        copy,
+        signal,
+      );
+      try {
+        return mostChangedPage === null ? null : await draw(mostChangedPage, "copy", signal);
+      } finally {
+        await close();
+      }
+    };
 }
 
 export function metadataOf(sourceId: string): Question<MetadataReport> {

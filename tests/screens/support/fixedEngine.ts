@@ -1,9 +1,9 @@
 /** The PdfEngine of the screen tests: fixed numbers, and no rendering. */
-import { PRESET_RULES } from "@/rules/presets";
+import { presetSettings } from "@/rules/presets";
 import type { PdfEngine, PdfSource } from "@/types/engine";
 import { PrepError } from "@/types/errors";
 import type { FieldChange } from "@/types/fieldChanges";
-import type { Forecast, PresetForecast } from "@/types/forecast";
+import type { Forecast } from "@/types/forecast";
 import { PICTURE_LOSSES, type Preset, PRESETS } from "@/types/vocabulary";
 import type { FakePdf } from "./documents";
 import { phone } from "./phone";
@@ -24,16 +24,20 @@ function open({ path, password }: PdfSource): FakeForm {
   return pdf;
 }
 
-function measure({ inspection, shares }: FakePdf, preset: Preset): PresetForecast {
-  const pages = PRESET_RULES[preset].picture?.pages;
-  const share = pages === "all" ? 1 : pages === "image" ? inspection.imagePageRatio : 0;
+function measure({ inspection, shares }: FakePdf, preset: Preset): Forecast[Preset] {
+  const { pictures } = presetSettings({ preset, keepSmallerPages: false });
+  const share = { all: 1, imagesOnly: inspection.imagePageRatio, none: 0 }[pictures];
   const bytes = Math.round(inspection.sizeBytes * shares[preset]);
-  return {
+  const plain = {
     bytes,
-    bytesKeepingSmallerPages: pages ? Math.min(bytes, inspection.sizeBytes * shares.best) : bytes,
+    marginBytes: share === 0 ? 0 : Math.round(bytes / 10),
     picturePageCount: inspection.pageCount * share,
     isExact: share === 0,
+    losses: share > 0 && inspection.textCharsPerPage > 0 ? ["textLost"] : [],
+    shrinksImages: false,
   };
+  const keeping = pictures === "none" ? bytes : Math.min(bytes, inspection.sizeBytes * shares.best);
+  return { ...plain, keepingSmallerPages: { ...plain, bytes: keeping } };
 }
 
 export const fixedEngine: PdfEngine = {
@@ -47,7 +51,7 @@ export const fixedEngine: PdfEngine = {
     if (phone.stalled.has("run")) return aborted(signal).then(() => ({ state: "cancelled" }));
 
     const measured = options.preset && measure(pdf, options.preset);
-    const bytes = options.keepSmallerPages ? measured?.bytesKeepingSmallerPages : measured?.bytes;
+    const bytes = options.keepSmallerPages ? measured?.keepingSmallerPages.bytes : measured?.bytes;
     const sizeBytes = Math.min(bytes ?? sourceBytes, sourceBytes);
     const picturePageCount =
       measured && sizeBytes < sourceBytes && !options.keepSmallerPages
@@ -60,7 +64,15 @@ export const fixedEngine: PdfEngine = {
       ...(pdf.password ? (["passwordKept"] as const) : []),
     ];
     const samplePage = rasterized ? 0 : null;
-    const copy = { sizeBytes, pageCount, rasterized, limitations, picturePageCount, samplePage };
+    const copy = {
+      sizeBytes,
+      pageCount,
+      rasterized,
+      limitations,
+      picturePageCount,
+      pictureLosses: rasterized ? measured.losses : [],
+      samplePage,
+    };
     return { state: "succeeded", copy };
   },
 
@@ -74,15 +86,18 @@ export const fixedEngine: PdfEngine = {
     return Object.fromEntries(PRESETS.map((preset) => [preset, measure(pdf, preset)])) as Forecast;
   },
 
-  async sample(source, subject) {
+  async openComparison(source, copy) {
     const pdf = open(source);
-    if ("preset" in subject && measure(pdf, subject.preset).picturePageCount === 0) return null;
+    const isUnchanged = "preset" in copy && measure(pdf, copy.preset).picturePageCount === 0;
     return {
-      pageNumber: 3,
-      width: 4,
-      height: 2,
-      before: Uint8Array.of(1),
-      after: Uint8Array.of(2),
+      pageCount: pdf.inspection.pageCount,
+      mostChangedPage: isUnchanged ? null : 2,
+      draw: async (page, side) => ({
+        width: 4,
+        height: 6,
+        jpeg: Uint8Array.of(page, side === "copy" ? 1 : 0),
+      }),
+      async close() {},
     };
   },
 

@@ -1,0 +1,90 @@
+/** Opens a document and its copy once, and draws their pages on demand. */
+import type { ComparedCopy, Comparison } from "@/types/comparison";
+import type { PdfSource } from "@/types/engine";
+import { PrepError } from "@/types/errors";
+import type { Ports } from "@/types/ports";
+import { type CopyPages, previewCopy } from "./compress/preview";
+import type { Page } from "./pdf/document";
+import { Pacer } from "./pdf/pacer";
+import { pruneResources } from "./steps/pruneResources";
+import { drawWholePage } from "./steps/rasterize/wholePage";
+import { Scratch } from "./steps/scratch";
+import { openWorkbench, type Workbench } from "./steps/workbench";
+
+/** `signal` cancels the opening. After that, `close` ends it. */
+export async function openComparison(
+  ports: Ports,
+  source: PdfSource,
+  subject: ComparedCopy,
+  signal: AbortSignal,
+): Promise<Comparison> {
+  const lifetime = new AbortController();
+  const scratch = new Scratch(ports, new Pacer(lifetime.signal));
+  let queue: Promise<unknown> = Promise.resolve();
+  /** A draft changes the document for a moment, so one thing is done at a time. */
+  function inTurn<Result>(turnSignal: AbortSignal, work: () => Promise<Result>): Promise<Result> {
+    const isCancelled = (): boolean => turnSignal.aborted || lifetime.signal.aborted;
+    const result = queue
+      .then(() => (isCancelled() ? Promise.reject(new PrepError("Cancelled")) : work()))
+      .catch((error: unknown) => {
+        throw isCancelled() ? new PrepError("Cancelled") : PrepError.from(error);
+      });
+    queue = Promise.allSettled([result]);
+    return result;
+  }
+  async function close(): Promise<void> {
+    lifetime.abort();
+    await queue;
+    await scratch.clear();
+  }
+
+  const stop = (): void => lifetime.abort();
+  signal.addEventListener("abort", stop);
+  try {
+    const original = await inTurn(signal, () => openWorkbench(ports, scratch, source));
+    const copy = await inTurn(signal, () =>
+      "outputPath" in subject
+        ? openOutput(original, { ...source, path: subject.outputPath }, subject.mostChangedPage)
+        : previewCopy(original, subject),
+    );
+    return {
+      pageCount: original.pdf.pages.length,
+      mostChangedPage: copy.mostChangedPage,
+      draw: (index, side, drawSignal) =>
+        inTurn(drawSignal, () => {
+          const page = pageAt(original, index);
+          return side === "copy"
+            ? copy.draw(page, lifetime.signal)
+            : drawWholePage(original, page, lifetime.signal);
+        }),
+      close,
+    };
+  } catch (error) {
+    await close();
+    throw error;
+  } finally {
+    signal.removeEventListener("abort", stop);
+  }
+}
+
+async function openOutput(
+  original: Workbench,
+  output: PdfSource,
+  mostChangedPage: number | null,
+): Promise<CopyPages> {
+  // Pages often share their resources, and each would be staged with all of them.
+  await pruneResources(original);
+  const copy = await openWorkbench(original.ports, original.scratch, output);
+  return {
+    mostChangedPage,
+    draw: ({ index }, signal) => drawWholePage(copy, pageAt(copy, index), signal),
+  };
+}
+
+function pageAt({ pdf }: Workbench, index: number): Page {
+  const page = pdf.pages[index];
+  if (!page) {
+    throw new PrepError("PageMissing", String(index + 1));
+  }
+  return page;
+}

@@ -1,0 +1,128 @@
+/**
+ * The one pipeline of compress. A run encodes every unit, a forecast a sample of them, a comparison
+ * those of one page, and Fit a sample at several settings. All four then select and count alike.
+ */
+import type { Page } from "@/engine/pdf/document";
+import { writeDocument } from "@/engine/pdf/writer";
+import type { Workbench } from "@/engine/steps/workbench";
+import type { CompressSettings, ImageRule } from "@/rules/presets";
+import type { ChoiceForecast } from "@/types/forecast";
+import { PICTURE_LOSSES } from "@/types/vocabulary";
+import { withDraft } from "./draft";
+import { type Encoded, Encoder } from "./encoder";
+import { predictEncodings } from "./sampling";
+import { apply, select, type Selection } from "./selection";
+import type { Encodings, Unit } from "./unit";
+import { type Scope, Units } from "./units";
+
+/** A selection made partly of predictions. It can be counted, but not written. */
+export interface Prediction extends Selection {
+  encodings: Encodings;
+}
+
+type Count = Pick<ChoiceForecast, "bytes" | "picturePageCount" | "losses">;
+
+const unitsOf = ({ images, pages }: Scope): Unit[] => [...images, ...pages];
+
+/** Works on a document that has been through the lossless steps, and leaves it as it is. */
+export class Compressor {
+  private readonly units: Units;
+  private readonly encoder: Encoder;
+  /** Of selections with no image or picture, by whether they trim a font. Most settings give one of these on text. */
+  private readonly plainCounts = new Map<boolean, Count>();
+
+  constructor(private readonly bench: Workbench) {
+    this.units = new Units(bench);
+    this.encoder = new Encoder(bench);
+  }
+
+  async encodeAll(
+    settings: CompressSettings,
+    onEncoded: (encoded: Encoded) => void,
+  ): Promise<Selection> {
+    const scope = await this.units.scopeOf(settings);
+    const inPageOrder = unitsOf(scope).sort(
+      (a, b) => (a.pages[0]?.index ?? 0) - (b.pages[0]?.index ?? 0),
+    );
+    return select(this.units, scope, await this.encode(inPageOrder, settings.images, onEncoded));
+  }
+
+  /** Several settings are sampled side by side, and those with one rule share their samples. */
+  async predict<const All extends CompressSettings[]>(
+    ...all: All
+  ): Promise<{ [Index in keyof All]: Prediction }> {
+    const scopes: Scope[] = [];
+    const wanted = new Map<ImageRule, Set<Unit>>();
+    for (const settings of all) {
+      const scope = await this.units.scopeOf(settings);
+      scopes.push(scope);
+      if (settings.images) {
+        wanted.set(
+          settings.images,
+          new Set([...(wanted.get(settings.images) ?? []), ...unitsOf(scope)]),
+        );
+      }
+    }
+    const predicted = await predictEncodings(this.encoder, wanted);
+    const predictions: Prediction[] = [];
+    for (const scope of scopes) {
+      const encodings =
+        (scope.settings.images && predicted.get(scope.settings.images)) ?? new Map();
+      predictions.push({ ...(await select(this.units, scope, encodings)), encodings });
+    }
+    return predictions as { [Index in keyof All]: Prediction };
+  }
+
+  /** The prediction again, with all that this page shows really encoded. */
+  async encodePage({ scope, encodings }: Prediction, page: Page): Promise<Selection> {
+    const shown = unitsOf(scope).filter(({ pages }) => pages.includes(page));
+    const real = await this.encode(shown, scope.settings.images);
+    return select(this.units, scope, new Map([...encodings, ...real]));
+  }
+
+  /** What the copy would be: the writer counts its bytes on a draft. */
+  async measure(selection: Selection): Promise<ChoiceForecast> {
+    const { scope, taken, pictures, shrinksImages } = selection;
+    const isPlain = taken.size + pictures.size === 0;
+    const count =
+      (isPlain && this.plainCounts.get(scope.fonts.size > 0)) || (await this.count(selection));
+    if (isPlain) {
+      this.plainCounts.set(scope.fonts.size > 0, count);
+    }
+    const rule = scope.settings.images;
+    return {
+      ...count,
+      shrinksImages,
+      marginBytes: Math.ceil(
+        [...taken.values()].reduce((sum, { marginBytes }) => sum + marginBytes, 0),
+      ),
+      isExact: !rule || unitsOf(scope).every((unit) => this.encoder.at(rule).has(unit)),
+    };
+  }
+
+  private count(selection: Selection): Promise<Count> {
+    return withDraft(this.bench, async (draft) => {
+      await apply(draft, selection);
+      return {
+        bytes: await writeDocument(draft.pdf, undefined),
+        picturePageCount: draft.pictures.pageCount,
+        losses: PICTURE_LOSSES.filter((loss) => draft.pictures.losses.has(loss)),
+      };
+    });
+  }
+
+  private async encode(
+    units: Unit[],
+    rule: ImageRule | null,
+    onEncoded?: (encoded: Encoded) => void,
+  ): Promise<Encodings> {
+    if (!rule) {
+      return new Map();
+    }
+    await this.encoder.encode(
+      units.map((unit) => ({ unit, rule })),
+      onEncoded,
+    );
+    return this.encoder.at(rule);
+  }
+}

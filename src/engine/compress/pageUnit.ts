@@ -1,0 +1,55 @@
+/** A page that may become a picture. */
+import type { PDFStream } from "@cantoo/pdf-lib";
+import { isImagePage } from "@/engine/pdf/pageKinds";
+import { storeImages, weightOf } from "@/engine/steps/images/imageSet";
+import { sizeOf } from "@/engine/steps/images/findImages";
+import type { Candidate } from "@/engine/steps/rasterize/candidates";
+import { drawPicture, picturePixels } from "@/engine/steps/rasterize/picture";
+import type { Workbench } from "@/engine/steps/workbench";
+import type { ImageRule } from "@/rules/presets";
+import { streamOfWeight, type Unit } from "./unit";
+
+const IMAGE_ENTRIES = {
+  Subtype: "Image",
+  Width: 1000,
+  Height: 1000,
+  BitsPerComponent: 8,
+  Filter: "DCTDecode",
+  ColorSpace: "DeviceRGB",
+};
+
+export interface PageUnit extends Unit {
+  candidate: Candidate;
+}
+
+export function pageUnit(bench: Workbench, candidate: Candidate, weight: number): PageUnit {
+  const { pdf } = bench;
+  const { page, survey, alike } = candidate;
+  const extent = ({ dpi }: ImageRule): number => {
+    const { width, height } = picturePixels(candidate, dpi);
+    return width * height;
+  };
+  return {
+    candidate,
+    pages: [...alike.keys()],
+    weight,
+    kind: isImagePage(page, survey?.images ?? []) ? "image page" : "page",
+    density: weight / alike.size,
+    sourcePixels: (survey?.images ?? []).reduce(
+      (sum, { stream }) => sum + (stream ? pixelCount(stream) : 0),
+      0,
+    ),
+    extent,
+    async encode(rule, append, signal) {
+      const encoded = await drawPicture(bench, candidate, rule, signal);
+      const object = await storeImages(pdf, encoded, append);
+      return { object, bytes: weightOf(encoded), marginBytes: 0, isLayered: false };
+    },
+    standIn: (bytes) => streamOfWeight(pdf.context.obj(IMAGE_ENTRIES), bytes),
+  };
+}
+
+function pixelCount({ dict }: PDFStream): number {
+  const { width, height } = sizeOf(dict);
+  return width * height;
+}

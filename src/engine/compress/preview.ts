@@ -1,0 +1,55 @@
+/** Shows the pages of a copy that has not been made yet, by encoding only the page that is asked for. */
+import type { Page } from "@/engine/pdf/document";
+import { showPicture } from "@/engine/steps/rasterize/replacePages";
+import { drawWholePage } from "@/engine/steps/rasterize/wholePage";
+import type { Workbench } from "@/engine/steps/workbench";
+import { isNoGain } from "@/rules/forecastAdvice";
+import { presetSettings } from "@/rules/presets";
+import type { PageImage } from "@/types/comparison";
+import type { CompressGoal } from "@/types/compressGoal";
+import { prepare } from "./compress";
+import { withDraft } from "./draft";
+import { Fitter } from "./fit";
+import { mostChangedPage } from "./selection";
+
+export interface CopyPages {
+  mostChangedPage: number | null;
+  /** Takes the original's page. */
+  draw(page: Page, signal: AbortSignal): Promise<PageImage>;
+}
+
+export async function previewCopy(bench: Workbench, goal: CompressGoal): Promise<CopyPages> {
+  const compressor = await prepare(bench);
+  const prediction =
+    "targetBytes" in goal
+      ? (await new Fitter(bench, compressor, goal.targetBytes).search()).prediction
+      : (await compressor.predict(presetSettings(goal)))[0];
+  const changed = mostChangedPage(prediction);
+  if (
+    changed === null ||
+    isNoGain(bench.pdf.sizeBytes, (await compressor.measure(prediction)).bytes)
+  ) {
+    return { mostChangedPage: null, draw: (page, signal) => drawWholePage(bench, page, signal) };
+  }
+  return {
+    mostChangedPage: changed,
+    async draw(page, signal) {
+      const { images, pictures } = await compressor.encodePage(prediction, page);
+      const picture = [...pictures].find(([{ alike }]) => alike.has(page));
+      return withDraft(bench, (draft) => {
+        for (const [{ image, pages }, { object }] of images) {
+          if (pages.includes(page)) {
+            draft.pdf.replace(image.stream, object);
+          }
+        }
+        if (picture) {
+          showPicture(draft.pdf, page, picture[1]);
+          for (const annotation of picture[0].alike.get(page)?.baked ?? []) {
+            draft.pdf.discarded.add(annotation);
+          }
+        }
+        return drawWholePage(draft, page, signal);
+      });
+    },
+  };
+}

@@ -1,0 +1,189 @@
+/**
+ * Predicts the encodings of many units from a few. The units of a kind are put in order of density;
+ * both ends are encoded, then the middle of whichever gap is least certain, until the gaps are small
+ * or the samples are used up. A unit in a gap is predicted from the samples on either side.
+ */
+import type { ImageRule } from "@/rules/presets";
+import type { Encoder } from "./encoder";
+import type { Encoding, Encodings, Unit } from "./unit";
+
+const SAMPLES_A_ROUND = 4;
+const MAX_SAMPLES = 24;
+/** About sixteen pages scanned at 300 dpi. */
+const MAX_SAMPLED_PIXELS = 140_000_000;
+/** Of a kind's bytes: a margin this small needs no more samples. */
+const SETTLED_MARGIN = 0.06;
+/** Samples that happen to agree prove little. */
+const LEAST_MARGIN = 0.04;
+const MARGIN_IN_SPREADS = 2;
+
+interface Gap {
+  /** Places in the order, both sampled. */
+  from: number;
+  to: number;
+  bytes: number;
+  /** How far `bytes` is likely to be off. */
+  spread: number;
+}
+
+class Sample {
+  private readonly units: Unit[];
+  private readonly extents: number[];
+  private places: number[] = [];
+
+  constructor(
+    units: Unit[],
+    readonly rule: ImageRule,
+    private readonly encoded: Encodings,
+  ) {
+    this.units = [...units].sort((a, b) => a.density - b.density);
+    this.extents = this.units.map((unit) => unit.extent(rule));
+  }
+
+  /** The units to encode next: none once the sample is large enough. */
+  grow(): Unit[] {
+    const added = this.places.length === 0 ? this.firstPlaces() : this.nextPlaces();
+    this.places = [...this.places, ...added].sort((a, b) => a - b);
+    return added.flatMap((place) => this.units[place] ?? []);
+  }
+
+  predictInto(encodings: Encodings): void {
+    const gaps = this.gaps();
+    const marginShare = marginOf(gaps) / sum(gaps.map(({ bytes }) => bytes));
+    for (const { from, to } of gaps) {
+      const isLayered = [from, to].some((end) => this.encodingAt(end)?.isLayered);
+      for (const [offset, unit] of this.units.slice(from + 1, to).entries()) {
+        const bytes = this.predict(from, to, from + 1 + offset);
+        const object = unit.standIn(bytes);
+        encodings.set(
+          unit,
+          object && { object, bytes, marginBytes: bytes * marginShare, isLayered },
+        );
+      }
+    }
+    for (const unit of this.places.flatMap((place) => this.units[place] ?? [])) {
+      encodings.set(unit, this.encoded.get(unit));
+    }
+  }
+
+  private firstPlaces(): number[] {
+    const last = this.units.length - 1;
+    const places = Array.from({ length: SAMPLES_A_ROUND }, (_, index) =>
+      Math.round((index * last) / (SAMPLES_A_ROUND - 1)),
+    );
+    return [...new Set(places)];
+  }
+
+  private nextPlaces(): number[] {
+    const gaps = this.gaps();
+    const total = sum([
+      ...this.places.map((place) => this.bytesAt(place)),
+      ...gaps.map(({ bytes }) => bytes),
+    ]);
+    const pixels = sum(this.places.map((place) => this.units[place]?.sourcePixels ?? 0));
+    if (
+      marginOf(gaps) <= SETTLED_MARGIN * total ||
+      this.places.length >= MAX_SAMPLES ||
+      pixels >= MAX_SAMPLED_PIXELS
+    ) {
+      return [];
+    }
+    return gaps
+      .sort((a, b) => b.spread - a.spread)
+      .slice(0, SAMPLES_A_ROUND)
+      .map((gap) => this.middleOf(gap));
+  }
+
+  /** By extent, so that a large unit is the likelier to be encoded. */
+  private middleOf({ from, to }: Gap): number {
+    let left = sum(this.extents.slice(from + 1, to)) / 2;
+    let place = from + 1;
+    while (place < to - 1 && (left -= this.extents[place] ?? 0) > 0) {
+      place++;
+    }
+    return place;
+  }
+
+  private gaps(): Gap[] {
+    const pairs = this.places.slice(1).map((to, index) => {
+      const from = this.places[index] ?? 0;
+      const [a, b] = [this.ratioAt(from), this.ratioAt(to)];
+      return { from, to, difference: Math.abs(a - b) / (a + b) };
+    });
+    const typical = Math.sqrt(sum(pairs.map(({ difference }) => difference ** 2)) / pairs.length);
+    return pairs
+      .filter(({ from, to }) => to > from + 1)
+      .map(({ from, to, difference }) => {
+        let bytes = 0;
+        for (let place = from + 1; place < to; place++) {
+          bytes += this.predict(from, to, place);
+        }
+        return {
+          from,
+          to,
+          bytes,
+          spread: bytes * (Math.max(difference, typical) + Number.EPSILON),
+        };
+      });
+  }
+
+  private predict(from: number, to: number, place: number): number {
+    const along = (place - from) / (to - from);
+    return (
+      (this.ratioAt(from) * (1 - along) + this.ratioAt(to) * along) * (this.extents[place] ?? 0)
+    );
+  }
+
+  private ratioAt(place: number): number {
+    return this.bytesAt(place) / (this.extents[place] ?? 1);
+  }
+
+  private bytesAt(place: number): number {
+    return this.encodingAt(place)?.bytes ?? this.units[place]?.weight ?? 0;
+  }
+
+  private encodingAt(place: number): Encoding | undefined {
+    const unit = this.units[place];
+    return unit && this.encoded.get(unit);
+  }
+}
+
+const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
+
+function marginOf(gaps: Gap[]): number {
+  const spread = Math.sqrt(sum(gaps.map((gap) => gap.spread ** 2)));
+  return MARGIN_IN_SPREADS * spread + LEAST_MARGIN * sum(gaps.map(({ bytes }) => bytes));
+}
+
+/** For each rule, an encoding of each of its units: real, or predicted. */
+export async function predictEncodings(
+  encoder: Encoder,
+  wanted: Map<ImageRule, Set<Unit>>,
+): Promise<Map<ImageRule, Encodings>> {
+  const samples = [...wanted].flatMap(([rule, units]) =>
+    [...new Set([...units].map(({ kind }) => kind))].map(
+      (kind) =>
+        new Sample(
+          [...units].filter((unit) => unit.kind === kind),
+          rule,
+          encoder.at(rule),
+        ),
+    ),
+  );
+  for (;;) {
+    const requests = samples.flatMap((sample) =>
+      sample.grow().map((unit) => ({ unit, rule: sample.rule })),
+    );
+    if (requests.length === 0) {
+      break;
+    }
+    await encoder.encode(requests);
+  }
+  const predictions = new Map<ImageRule, Encodings>();
+  for (const sample of samples) {
+    const encodings = predictions.get(sample.rule) ?? new Map();
+    sample.predictInto(encodings);
+    predictions.set(sample.rule, encodings);
+  }
+  return predictions;
+}

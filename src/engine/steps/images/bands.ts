@@ -1,0 +1,46 @@
+/** What is too large for one JPEG, such as a screenshot of a whole web page, is drawn in bands. */
+import { type Box, concatenate, fit, type Matrix, UNIT_SQUARE } from "@/engine/pdf/geometry";
+import type { PixelSize } from "@/types/ports";
+import type { ImageSet, NewImage } from "./imageSet";
+
+/** Browsers' canvases end here. */
+export const MAX_PIXELS = 16_000_000;
+const MAX_SIDE = 16_384;
+/** Without it, a viewer that smooths edges shows a hairline between two bands. */
+const OVERLAP_PIXELS = 8;
+
+export interface Band extends PixelSize {
+  /** From the unit square to the band's own pixels. */
+  matrix: Matrix;
+}
+
+export function needsBands({ width, height }: PixelSize): boolean {
+  return width * height > MAX_PIXELS || Math.max(width, height) > MAX_SIDE;
+}
+
+export async function drawInBands(
+  size: PixelSize,
+  render: (band: Band) => Promise<NewImage>,
+): Promise<ImageSet> {
+  const { width, height } = size;
+  if (!needsBands(size)) {
+    return { images: [await render({ ...size, matrix: [width, 0, 0, height, 0, 0] })] };
+  }
+  const isTall = height >= width;
+  const [length, breadth] = isTall ? [height, width] : [width, height];
+  const longest = Math.floor(Math.min(MAX_SIDE, MAX_PIXELS / breadth)) - OVERLAP_PIXELS;
+  const step = Math.ceil(length / Math.ceil(length / longest));
+  const encoded = { images: [] as NewImage[], content: "" };
+  for (let start = 0; start < length; start += step) {
+    const end = Math.min(length, start + step + OVERLAP_PIXELS);
+    const part: Box = isTall
+      ? [0, start / length, 1, end / length]
+      : [start / length, 0, end / length, 1];
+    const pixels = isTall ? { width, height: end - start } : { width: end - start, height };
+    encoded.content += `q ${concatenate(fit(UNIT_SQUARE, part))} /L${encoded.images.length} Do Q\n`;
+    encoded.images.push(
+      await render({ ...pixels, matrix: fit(part, [0, 0, pixels.width, pixels.height]) }),
+    );
+  }
+  return encoded;
+}

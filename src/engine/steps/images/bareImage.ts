@@ -1,0 +1,48 @@
+/** An image as the rasterizer is given it: opaque, on no layer, and in plain RGB where it can be. */
+import { type PDFDict, type PDFObject, PDFRawStream, type PDFStream } from "@cantoo/pdf-lib";
+import { isRgb } from "@/engine/pdf/colour";
+import type { PdfDocument } from "@/engine/pdf/document";
+import { filtersOf } from "@/engine/pdf/filters";
+import { arrayAt, asName, key, removeEntries, valueAt } from "@/engine/pdf/objects";
+import { FileStream } from "@/engine/pdf/streams";
+
+export interface BareImage {
+  stream: PDFStream;
+  /**
+   * Set when the samples pass through the rasterizer unconverted: these entries then give the result
+   * its colours, so that every reader shows it as it showed the source.
+   */
+  colours?: { ColorSpace: PDFObject | undefined; Decode?: PDFObject | undefined };
+}
+
+/** In its own colours. */
+export function opaqueImage(image: PDFStream): PDFStream {
+  const dict = image.dict.clone();
+  removeEntries(dict, "SMask", "Mask", "Matte", "OC", "Alternates", "Metadata");
+  return withDict(image, dict);
+}
+
+export function bareImage(pdf: PdfDocument, image: PDFStream): BareImage {
+  const stream = opaqueImage(image);
+  const { dict } = stream;
+  const space = dict.get(key("ColorSpace"));
+  const [family, base, ...palette] = arrayAt(dict, "ColorSpace")?.asArray() ?? [];
+  if (asName(family) === "Indexed" && isRgb(pdf, base)) {
+    dict.set(key("ColorSpace"), pdf.context.obj(["Indexed", "DeviceRGB", ...palette]));
+    return { stream, colours: { ColorSpace: base } };
+  }
+  if (!isRgb(pdf, space)) {
+    return { stream };
+  }
+  // JPEG 2000 ignores Decode, and a JPEG would obey it.
+  const Decode = filtersOf(dict).at(-1)?.name === "JPXDecode" ? undefined : valueAt(dict, "Decode");
+  removeEntries(dict, "Decode");
+  dict.set(key("ColorSpace"), key("DeviceRGB"));
+  return { stream, colours: { ColorSpace: space, Decode } };
+}
+
+function withDict(stream: PDFStream, dict: PDFDict): PDFStream {
+  return stream instanceof FileStream
+    ? new FileStream(dict, stream.range, stream.encryption)
+    : PDFRawStream.of(dict, stream.getContents());
+}

@@ -1,0 +1,25 @@
+/** "Before and after": any page of a document and of its copy. */
+import type { CompressGoal } from "./compressGoal";
+import type { PixelSize } from "./ports";
+
+/** The copy: one that compress would make, or a real output and the page that its job changed most. */
+export type ComparedCopy = CompressGoal | { outputPath: string; mostChangedPage: number | null };
+
+export type Side = "original" | "copy";
+
+export interface PageImage extends PixelSize {
+  jpeg: Uint8Array;
+}
+
+export interface ComparedPages {
+  pageCount: number;
+  /** From 0. Null when every page looks as it did. */
+  mostChangedPage: number | null;
+}
+
+/** Holds both documents open until it is closed. */
+export interface Comparison extends ComparedPages {
+  /** A whole page, from 0. Both sides come at one size. Calls are answered in turn. */
+  draw(page: number, side: Side, signal: AbortSignal): Promise<PageImage>;
+  close(): Promise<void>;
+}

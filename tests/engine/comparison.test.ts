@@ -1,0 +1,95 @@
+import { readdirSync } from "node:fs";
+import sharp from "sharp";
+import { afterEach, expect, test, vi } from "vitest";
+import { album } from "../support/album";
+import { engine, NEVER, ports, run } from "../support/engine";
+import { formPdf, save, scanPdf, textPdf } from "../support/fixtures";
+import { onePage } from "../support/rawPdf";
+import { difference, render } from "../support/readers";
+
+const photos = await album([300, 900, 500]);
+const report = save(await scanPdf({ pages: 1, textPages: 2 }));
+const choice = (preset: string, keepSmallerPages = false) => ({ preset, keepSmallerPages });
+
+afterEach(() => {
+  vi.restoreAllMocks();
+  expect(readdirSync(ports.scratchFolder)).toEqual([]);
+});
+
+async function allPages(path: string, copy) {
+  const { pageCount, mostChangedPage, draw, close } = await engine.openComparison(
+    { path },
+    copy,
+    NEVER,
+  );
+  const side = (name) =>
+    Promise.all(
+      Array.from({ length: pageCount }, async (_, page) =>
+        Buffer.from((await draw(page, name, NEVER)).jpeg),
+      ),
+    );
+  const [original, copied] = await Promise.all([side("original"), side("copy")]).finally(close);
+  return {
+    mostChangedPage,
+    copied,
+    changed: copied.map((jpeg, page) => !jpeg.equals(original[page])),
+  };
+}
+
+test.each([
+  ["photos at Balanced", photos, choice("balanced"), 1, [true, true, true]],
+  ["text as pictures", report, choice("smallest"), 1, [true, true, true]],
+  ["text that is smaller as it is", report, choice("smallest", true), 0, [true, false, false]],
+  ["photos that are fitted", photos, { targetBytes: 60_000 }, 1, [true, true, true]],
+])("shows in advance just what the output will show: %s", async (_, path, goal, first, changed) => {
+  const options = goal.preset
+    ? goal
+    : { preset: null, fitsTarget: true, target: { kind: "custom", bytes: goal.targetBytes } };
+  const copy = await run(path, "compress", options);
+  const promised = await allPages(path, goal);
+  const real = await allPages(path, { outputPath: copy.path, mostChangedPage: copy.samplePage });
+  expect(promised.changed).toEqual(changed);
+  expect(promised.mostChangedPage).toBeGreaterThanOrEqual(first);
+  expect(real.mostChangedPage).toBe(promised.mostChangedPage);
+  expect(real.copied.map((jpeg, page) => jpeg.equals(promised.copied[page]))).not.toContain(false);
+});
+
+test.each([
+  ["at Best", photos, "best"],
+  ["on text at Balanced", save(await textPdf()), "balanced"],
+  ["where there is no gain", save(await textPdf()), "smallest"],
+])("no page changes %s", async (_, path, preset) => {
+  expect(await allPages(path, choice(preset))).toMatchObject({
+    mostChangedPage: null,
+    changed: [false, false, false],
+  });
+});
+
+test.each([
+  ["a form's values", save(await formPdf())],
+  [
+    "a turned and cropped page",
+    onePage({ page: "/Rotate 90/CropBox[0 100 200 300]", content: "0 200 90 90 re f" }),
+  ],
+])("draws %s as a viewer does", async (_, path) => {
+  const [seen] = render(path);
+  const { copied } = await allPages(path, choice("best"));
+  const rgb = await sharp(copied[0])
+    .resize(seen.width, seen.height, { fit: "fill" })
+    .raw()
+    .toBuffer();
+  expect(difference(seen, { ...seen, rgb }, 20)).toBeLessThan(25);
+});
+
+test("opens the document once, and skips a page that is no longer wanted", async () => {
+  const opening = vi.spyOn(ports.files, "openRead");
+  const comparison = await engine.openComparison({ path: photos }, choice("balanced"), NEVER);
+  const rendering = vi.spyOn(ports.rasterizer, "renderPage");
+  await expect(comparison.draw(0, "original", AbortSignal.abort())).rejects.toThrow("Cancelled");
+  await comparison.draw(1, "original", NEVER);
+  await comparison.draw(2, "copy", NEVER);
+  await comparison.close();
+  expect(rendering).toHaveBeenCalledTimes(2);
+  expect(opening.mock.calls.filter(([path]) => path === photos)).toHaveLength(1);
+  await expect(comparison.draw(0, "copy", NEVER)).rejects.toThrow("Cancelled");
+});

@@ -1,0 +1,118 @@
+import { existsSync, readFileSync, statSync } from "node:fs";
+import { describe, expect, test } from "vitest";
+import { album } from "../support/album";
+import { engine, jobFor, NEVER, run } from "../support/engine";
+import { checksum, encrypt, save, textPdf } from "../support/fixtures";
+import { encryptionOf, imagesOf, qpdfSeverity, textOf, worstDifference } from "../support/readers";
+
+const photos = await album([900, 800, 700, 750, 850, 650]);
+const to = (bytes: number, more = {}) => ({
+  preset: null,
+  fitsTarget: true,
+  target: { kind: "custom", bytes },
+  ...more,
+});
+const fit = (path: string, bytes: number, more?) => run(path, "compress", to(bytes, more));
+const leastOf = (path: string, bytes: number, more?) =>
+  fit(path, bytes, more).then(
+    () => expect.unreachable(),
+    ({ name, detail }) => (expect(name).toBe("CannotFit"), Number(detail)),
+  );
+
+test("a copy is never over its target, keeps its text, and is no worse for a larger target", async () => {
+  const widths = [];
+  for (const target of [25_000, 40_000, 70_000, 100_000, 150_000, 300_000, 600_000]) {
+    const copy = await fit(photos, target);
+    expect(statSync(copy.path).size).toBeLessThanOrEqual(target);
+    expect(copy).toMatchObject({ rasterized: false, limitations: ["imagesShrunk"] });
+    expect([textOf(copy.path), qpdfSeverity(copy.path)]).toEqual([textOf(photos), 0]);
+    widths.push(imagesOf(copy.path)[0].width);
+  }
+  expect(widths).toEqual(widths.toSorted((a, b) => a - b));
+  expect(new Set(widths).size).toBeGreaterThan(3);
+  expect(widths.at(-1)).toBe(600);
+});
+
+test("it takes the mildest rung: one byte less than a copy needs the next", async () => {
+  const first = await fit(photos, 150_000);
+  expect((await fit(photos, first.sizeBytes - 1)).sizeBytes).toBeLessThan(first.sizeBytes * 0.95);
+});
+
+test("a file that fits losslessly is not degraded, even exactly at the target", async () => {
+  const best = await run(photos, "compress", { preset: "best" });
+  for (const target of [best.sizeBytes, 10_000_000]) {
+    const copy = await fit(photos, target);
+    expect([checksum(copy.path), copy.limitations]).toEqual([checksum(best.path), []]);
+  }
+  expect(checksum((await fit(best.path, best.sizeBytes)).path)).toBe(checksum(best.path));
+});
+
+describe("below the last rung", () => {
+  test("there is no copy, and the least size that is named then works", async () => {
+    const job = jobFor(photos, "compress", to(5000));
+    await expect(engine.run(job, () => {}, NEVER)).rejects.toThrow(/^CannotFit: \d+000$/);
+    expect([existsSync(job.outputPath), existsSync(job.partialPath)]).toEqual([false, false]);
+    const least = await leastOf(photos, 5000);
+    const copy = await fit(photos, least);
+    expect(copy.sizeBytes).toBeGreaterThan(least - 1000);
+    expect(imagesOf(copy.path)[0].width).toBe(144);
+    expect(worstDifference(photos, copy.path)).toBeLessThan(15);
+  });
+
+  test("so it does in a protected file, which keeps its protection", async () => {
+    const source = save(encrypt(readFileSync(photos), { user: "open" }));
+    const least = await leastOf(source, 5000, { password: "open" });
+    const copy = await fit(source, least, { password: "open" });
+    expect(copy.sizeBytes).toBeLessThanOrEqual(least);
+    expect(encryptionOf(copy.path, "open")).toBe(encryptionOf(source, "open"));
+  });
+
+  test("text is never made a picture", async () => {
+    const source = save(await textPdf({ pages: 40 }));
+    const best = await run(source, "compress", { preset: "best" });
+    expect(await leastOf(source, 20_000)).toBe(Math.ceil(best.sizeBytes / 1000) * 1000);
+  });
+});
+
+describe("Fit's forecast", () => {
+  const forecast = (target: number) => engine.forecastFit({ path: photos }, target, NEVER);
+
+  test("says what the copy will cost", async () => {
+    expect(await forecast(10_000_000)).toMatchObject({
+      verdict: "fits",
+      imageDpi: null,
+      leastBytes: null,
+    });
+    const { verdict, imageDpi, bytes } = await forecast(100_000);
+    const copy = await fit(photos, 100_000);
+    expect([verdict, imageDpi! * 2]).toEqual(["fits", imagesOf(copy.path)[0].width]);
+    expect(Math.abs(bytes / copy.sizeBytes - 1)).toBeLessThan(0.1);
+  });
+
+  test("names a least size that works", async () => {
+    const { verdict, leastBytes } = await forecast(5000);
+    expect(verdict).toBe("over");
+    expect((await fit(photos, leastBytes!)).sizeBytes).toBeLessThanOrEqual(leastBytes!);
+  });
+});
+
+test("progress never falls, and Cancel leaves no file", async () => {
+  const fractions = [];
+  await engine.run(
+    jobFor(photos, "compress", to(70_000)),
+    ({ fraction }) => fractions.push(fraction),
+    NEVER,
+  );
+  expect(fractions).toEqual(fractions.toSorted((a, b) => a - b));
+  expect(fractions.filter((fraction) => fraction > 0.1 && fraction < 0.9).length).toBeGreaterThan(
+    2,
+  );
+
+  const [job, stop] = [jobFor(photos, "compress", to(70_000)), new AbortController()];
+  const outcome = await engine.run(
+    job,
+    ({ fraction }) => fraction > 0.1 && stop.abort(),
+    stop.signal,
+  );
+  expect([outcome.state, existsSync(job.outputPath)]).toEqual(["cancelled", false]);
+});
