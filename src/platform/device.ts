@@ -4,14 +4,15 @@ import { Asset } from "expo-asset";
 import { getRandomValues } from "expo-crypto";
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File } from "expo-file-system";
+import { addEventListener, clearInitialURL, getLinkingURL } from "expo-linking";
 import { shareAsync } from "expo-sharing";
 import { createPdfEngine } from "@/engine/pdfEngine";
-import { type Device, type PickedFile, SCRATCH_FOLDER } from "@/types/device";
+import { type Device, type OfferedFile, SCRATCH_FOLDER } from "@/types/device";
 import { PrepError } from "@/types/errors";
 import { namingFailures } from "./failures";
 import { existingFile, phoneFiles, receive, uriOf } from "./phone/files";
 import { phoneRasterizer } from "./phone/rasterizer";
-import { system } from "./phone/system";
+import { type OutsideFile, system } from "./phone/system";
 
 const { later } = namingFailures((thrown) => PrepError.from(thrown, "FileAccessFailed"));
 
@@ -23,24 +24,41 @@ async function loadFont(): Promise<Uint8Array> {
 async function prepare(): Promise<void> {
   const appFolder = new Directory(uriOf(""));
   appFolder.create({ intermediates: true, idempotent: true });
-  await system.prepare(appFolder.uri);
+  await system.prepare(appFolder.uri, getLinkingURL());
   await phoneFiles.remove(SCRATCH_FOLDER);
 }
 
-async function pickPdf(): Promise<PickedFile | null> {
+function offered({ uri, name, size }: OutsideFile): OfferedFile {
+  return {
+    name,
+    sizeBytes: size ?? null,
+    copyTo: (path) => receive(path, (target) => system.importFile(uri, target)),
+    discard: () => system.discardFile(uri),
+  };
+}
+
+async function pickPdf(): Promise<OfferedFile | null> {
   // A copy to the cache would be made before the size could be checked.
   const { assets } = await getDocumentAsync({
     type: "application/pdf",
     copyToCacheDirectory: false,
   });
   const picked = assets?.[0];
-  if (!picked) return null;
-  return {
-    name: picked.name,
-    sizeBytes: picked.size ?? null,
-    copyTo: (path) => receive(path, (target) => system.importPicked(picked.uri, target)),
-    discard: () => system.discardPicked(picked.uri),
+  return picked ? offered(picked) : null;
+}
+
+function watchArrivals(onArrival: (arriving: Promise<OfferedFile>) => void): () => void {
+  const follow = (link: string | null): void => {
+    // Android keeps the last link for as long as the process lives, and would bring its file again.
+    clearInitialURL();
+    for (const uri of system.takeArrivals(link)) {
+      onArrival(later(() => system.holdArrival(uri)).then(offered));
+    }
   };
+  // The router gives up on the first link after 150 ms on Android, so it is read here.
+  follow(getLinkingURL());
+  const subscription = addEventListener("url", ({ url }) => follow(url));
+  return () => subscription.remove();
 }
 
 /** Android rejects a second tap that comes while its share sheet opens, and that is no failure. */
@@ -68,6 +86,7 @@ export const device: Device = {
   },
   prepare: () => later(prepare),
   pickPdf: () => later(pickPdf),
+  watchArrivals,
   share,
   preview: share,
   tap: system.tap,

@@ -1,7 +1,8 @@
 /** The browser as a device: files stay in its private file system, and the engine in a worker. */
 import { getDocumentAsync } from "expo-document-picker";
-import type { Device } from "@/types/device";
+import type { Device, OfferedFile } from "@/types/device";
 import { inWorker } from "./web/connection";
+import { watchDrops } from "./web/drops";
 import { webEngine } from "./web/engine";
 
 /** The address stays valid for the page's life: it holds no bytes, and a preview can be reloaded. */
@@ -11,11 +12,19 @@ async function follow(path: string, link: Partial<HTMLAnchorElement>): Promise<v
   Object.assign(document.createElement("a"), link, { href }).click();
 }
 
+function offered(file: File): OfferedFile {
+  return {
+    name: file.name,
+    sizeBytes: file.size,
+    copyTo: (path) => inWorker((files) => files.saveBlob(file, path)),
+    async discard() {},
+  };
+}
+
 export const device: Device = {
   engine: webEngine,
 
   files: {
-    move: (from, to) => inWorker((files) => files.move(from, to)),
     copy: (from, to) => inWorker(async (files) => files.saveBlob(await files.blobAt(from), to)),
     remove: (path) => inWorker((files) => files.remove(path)),
     list: (folder) => inWorker((files) => files.list(folder)),
@@ -28,15 +37,14 @@ export const device: Device = {
   async pickPdf() {
     const { assets } = await getDocumentAsync({ type: "application/pdf", base64: false });
     const { file, uri } = assets?.[0] ?? {};
-    if (!file || !uri) return null;
+    if (!file || !uri) {
+      return null;
+    }
     URL.revokeObjectURL(uri);
-    return {
-      name: file.name,
-      sizeBytes: file.size,
-      copyTo: (path) => inWorker((files) => files.saveBlob(file, path)),
-      async discard() {},
-    };
+    return offered(file);
   },
+
+  watchArrivals: (onArrival) => watchDrops((file) => onArrival(Promise.resolve(offered(file)))),
 
   share: (path) => follow(path, { download: path.slice(path.lastIndexOf("/") + 1) }),
   preview: (path) => follow(path, { target: "_blank" }),

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { Platform } from "react-native";
 import { useLook } from "@/components/hooks/useLook";
 import { useWording } from "@/components/hooks/useWording";
 import { Page } from "@/components/page/Page";
@@ -43,6 +44,9 @@ export function HomeScreen(): ReactNode {
             disabled={isBusy}
             onPress={choosePdf}
           />
+          <Text variant="caption" ink="onBrand" centred>
+            {Platform.OS === "web" ? words.home.dropHint : words.home.shareHint}
+          </Text>
         </Card>
         <Column>
           <Text variant="strong" ink="muted" headingLevel={2}>

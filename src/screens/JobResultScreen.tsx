@@ -16,6 +16,7 @@ import { reopenJob } from "@/store/thunks/followUps";
 import { handOver } from "@/store/thunks/handOver";
 import { isFileMissing } from "@/store/thunks/questions";
 import { useAnswer } from "@/store/useAnswer";
+import { WaitingFiles } from "./arrivals/WaitingFiles";
 
 export function JobResultScreen(): ReactNode {
   const dispatch = useAppDispatch();
@@ -54,6 +55,7 @@ export function JobResultScreen(): ReactNode {
     <Page title={text.title} floating={floating} footer={footer}>
       <Scroller>
         {output ? <Report {...record} output={output} /> : <NoCopy {...record} />}
+        <WaitingFiles />
       </Scroller>
     </Page>
   );

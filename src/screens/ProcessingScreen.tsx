@@ -19,6 +19,7 @@ import { selectJob } from "@/store/slices/jobs";
 import type { JobRecord } from "@/store/storage";
 import { useAppDispatch, useAppSelector } from "@/store/store";
 import { cancelJob } from "@/store/thunks/running";
+import { WaitingFiles } from "./arrivals/WaitingFiles";
 
 /** A screen reader hears the progress in steps of this many percent, not at every page. */
 const SPOKEN_STEP = 25;
@@ -71,6 +72,7 @@ function RunningJob({ record: { job, source }, run }: { record: JobRecord; run: 
         <Text variant="caption" ink="muted" centred>
           {text.stay}
         </Text>
+        <WaitingFiles />
       </Scroller>
     </Page>
   );

@@ -20,7 +20,7 @@ const binding = readFileSync("src/platform/phone/pageRenderer.ts", "utf8");
 
 describe.each([
   ["swift", ["renderPage", "renderPixels", "encodeBlankJpeg", "excludeFromBackup"]],
-  ["kotlin", ["renderPage", "renderPixels"]],
+  ["kotlin", ["renderPage", "renderPixels", "describeContent"]],
 ] as const)("the %s source", (language, functions) => {
   const source = SOURCES[language];
   const faultsIn = (text: string) =>

@@ -39,6 +39,26 @@ describe("Android", () => {
     expect(new Set(asked)).toEqual(new Set(removedIn(manifest("release"))));
   });
 
+  it("offers itself for a PDF under Open with and Share, in its one running task", () => {
+    const filters = all(manifest("main"), /<intent-filter(.*?)<\/intent-filter>/gs);
+    const typed = filters.filter((filter) => filter!.includes("mimeType"));
+    // The development client adds its own "exp+" scheme to every VIEW filter.
+    const values = (filter?: string) =>
+      all(filter!, /android:(?:name|scheme|mimeType)="(?!exp\+)(.+?)"/g);
+    const common = ["application/pdf", "android.intent.category.DEFAULT"];
+    expect(typed.map((filter) => values(filter).sort())).toEqual(
+      expect.arrayContaining([
+        [...common, "android.intent.action.VIEW", "content"].sort(),
+        [...common, "android.intent.action.SEND"].sort(),
+      ]),
+    );
+    expect(typed).toHaveLength(2);
+    expect(manifest("main")).toContain('android:launchMode="singleTask"');
+    expect(read("android/app/src/main/res/values/strings.xml")).toMatch(
+      /"share_into_scheme".*>pdfprep</,
+    );
+  });
+
   it("lets a debug build reach Metro", () => {
     expect(permissionsIn(manifest("main"))).toContain("android.permission.INTERNET");
     expect(removedIn(manifest("main") + manifest("debug"))).toEqual([]);
@@ -73,6 +93,19 @@ describe("iOS", () => {
     expect(infoPlist()).toMatch(/<key>RCTAsyncStorageExcludeFromBackup<\/key>\s*<true\/>/);
     expect(infoPlist()).not.toContain("UIFileSharingEnabled");
     expect(read("ios/PDFPrep/PDFPrep.entitlements")).not.toMatch(/icloud/i);
+  });
+
+  it("has the scene life cycle, without which the iOS 27 SDK stops it at launch", () => {
+    expect(infoPlist()).toMatch(
+      /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</,
+    );
+    expect(read("ios/PDFPrep/AppDelegate.swift")).toContain("ExpoReactNativeFactoryProvider");
+  });
+
+  it("offers to open a copy of a PDF, with no extension or app group", () => {
+    expect(infoPlist()).toMatch(/LSItemContentTypes<\/key>\s*<array>\s*<string>com\.adobe\.pdf</);
+    expect(infoPlist()).toMatch(/LSSupportsOpeningDocumentsInPlace<\/key>\s*<false\/>/);
+    expect(read("ios/PDFPrep/PDFPrep.entitlements")).not.toContain("application-groups");
   });
 
   it("speaks English and French", () => {

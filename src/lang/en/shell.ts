@@ -13,12 +13,19 @@ export const shell = {
   onPage: (page: string) => `Page ${page}`,
   notLaunched: "The app could not open its files",
   unsaved: "This change could not be saved, and may be gone when the app is next opened.",
+  waiting: {
+    duringJob: "This file will wait until the job is over.",
+    afterJob: "This file is waiting. It opens when you are done here.",
+    open: "Open it now",
+  },
 };
 
 export const home = {
   pitch: "Get a PDF ready to sign, e‑mail or upload",
   promise: "It stays on this device, and your original is never changed.",
   choose: "Choose PDF",
+  dropHint: "Or drop a PDF on this page",
+  shareHint: "Or share a PDF to PDF Prep from another app",
   opening: "Opening…",
   workflows: "Or start with a goal",
 };

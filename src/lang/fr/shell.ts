@@ -14,12 +14,19 @@ export const shell: Messages["shell"] = {
   notLaunched: "L’application n’a pas pu ouvrir ses fichiers",
   unsaved:
     "Ce changement n’a pas pu être enregistré et risque de disparaître à la prochaine ouverture.",
+  waiting: {
+    duringJob: "Ce fichier attendra la fin du traitement.",
+    afterJob: "Ce fichier attend. Il s’ouvrira quand vous aurez terminé ici.",
+    open: "L’ouvrir maintenant",
+  },
 };
 
 export const home: Messages["home"] = {
   pitch: "Un PDF prêt à signer, à envoyer ou à déposer",
   promise: "Il reste sur cet appareil, et l’original n’est jamais modifié.",
   choose: "Choisir un PDF",
+  dropHint: "Ou déposez un PDF sur cette page",
+  shareHint: "Ou partagez un PDF vers PDF Prep depuis une autre application",
   opening: "Ouverture…",
   workflows: "Ou partez d’un objectif",
 };

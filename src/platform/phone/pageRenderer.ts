@@ -5,6 +5,8 @@ interface PageRenderer {
   /** `quality` is on the scale of the system's own encoder. */
   renderPage(uri: string, width: number, height: number, quality: number): Promise<Uint8Array>;
   renderPixels(uri: string, width: number, height: number): Promise<Uint8Array>;
+  /** Android only: what a provider tells of a file, whose address seldom holds its name. */
+  describeContent(uri: string): Promise<{ name?: string | null; size?: number | null }>;
   /** iOS only: a tiny picture from the encoder that `renderPage` uses. */
   encodeBlankJpeg(quality: number): Promise<Uint8Array>;
   /** iOS only: Android's manifest keeps the whole app out of backups. */

@@ -14,6 +14,7 @@ import { useLook } from "@/components/hooks/useLook";
 import { useAppDispatch, useAppSelector } from "@/store/store";
 import { launch } from "@/store/thunks/launch";
 import { FONTS } from "@/theme";
+import { ArrivalWatcher } from "../arrivals/ArrivalWatcher";
 import { LaunchFailureScreen } from "../LaunchFailureScreen";
 import { BareStack } from "./BareStack";
 
@@ -49,6 +50,7 @@ export function AppFrame(): ReactNode {
         <StatusBar style="auto" />
         <NavigationBar style="auto" />
         {stage === "ready" ? <BareStack /> : <LaunchFailureScreen />}
+        {stage === "ready" && <ArrivalWatcher />}
       </ThemeProvider>
     </GestureHandlerRootView>
   );

@@ -4,7 +4,7 @@ import { outputFolder, OUTPUTS_FOLDER, sourcePath, SOURCES_FOLDER } from "../pat
 import { jobRemoved, jobsReplaced, selectClaims, selectJob, selectJobs } from "../slices/jobs";
 import { eraseAllJobs, eraseJob, type JobKey } from "../storage";
 import type { AppThunk } from "../store";
-import { reported, saving, step } from "./guards";
+import { reported, saving, unlessBusy } from "./guards";
 import { cancelJob } from "./running";
 
 /** Removes a source's copy and forgets its password, unless a job or the draft still needs it. */
@@ -29,7 +29,7 @@ export function deleteJob(job: JobKey): AppThunk {
 
 /** Clears files and History, and keeps Settings. */
 export function clearAppFiles(): AppThunk<boolean | undefined> {
-  return step(async (dispatch, _, { device, passwords }) => {
+  return unlessBusy(async (dispatch, _, { device, passwords }) => {
     await dispatch(cancelJob());
     if (!(await dispatch(saving(eraseAllJobs)))) return false;
     dispatch(jobsReplaced({ records: [], unreadable: [] }));

@@ -2,6 +2,7 @@
 import { randomUUID } from "expo-crypto";
 import { defaultOptions } from "@/rules/defaults";
 import { checkSourceSize } from "@/rules/limits";
+import type { OfferedFile } from "@/types/device";
 import { PrepError } from "@/types/errors";
 import type { JobOptions } from "@/types/records";
 import type { Workflow } from "@/types/vocabulary";
@@ -10,7 +11,7 @@ import { type Draft, draftChanged, draftClosed, draftOpened } from "../slices/dr
 import { selectSettings } from "../slices/preferences";
 import type { AppThunk } from "../store";
 import { releaseSource } from "./cleanUp";
-import { reported, step } from "./guards";
+import { reported, unlessBusy } from "./guards";
 import { chooseWorkflow } from "./preferences";
 
 export interface DraftSeed extends Pick<Draft, "identity" | "workflow"> {
@@ -69,29 +70,39 @@ export function openDraft({
   };
 }
 
-/** Without a workflow, the one that was chosen last is preselected. */
-export function importPdf(workflow?: Workflow): AppThunk<Draft | undefined> {
-  return step(async (dispatch, getState, { device }) => {
-    const picked = await device.pickPdf();
-    if (!picked) return undefined;
-    if (workflow) await dispatch(chooseWorkflow(workflow));
-    const identity = newIdentity(picked.name);
+/** Opens a draft on the app's own copy of a file. The workflow that was chosen last is preselected. */
+export function receivePdf(file: OfferedFile): AppThunk<Draft> {
+  return (dispatch, getState, { device }) => {
+    const identity = newIdentity(file.name);
     const bring = async (): Promise<void> => {
       try {
-        checkSourceSize(picked.sizeBytes ?? 0);
-        await picked.copyTo(identity.sandboxPath);
+        checkSourceSize(file.sizeBytes ?? 0);
+        await file.copyTo(identity.sandboxPath);
         // Some providers tell no size beforehand.
         checkSourceSize((await device.files.size(identity.sandboxPath)) ?? 0);
       } finally {
-        await picked.discard();
+        await file.discard();
       }
     };
     return dispatch(openDraft({ identity, workflow: getState().preferences.workflow, bring }));
+  };
+}
+
+export function importPdf(workflow?: Workflow): AppThunk<Draft | undefined> {
+  return unlessBusy(async (dispatch, _, { device }) => {
+    const picked = await device.pickPdf();
+    if (!picked) {
+      return undefined;
+    }
+    if (workflow) {
+      await dispatch(chooseWorkflow(workflow));
+    }
+    return dispatch(receivePdf(picked));
   });
 }
 
 export function unlockDraft(password: string): AppThunk<"incorrect" | undefined> {
-  return step(async (dispatch, getState, { device, passwords }) => {
+  return unlessBusy(async (dispatch, getState, { device, passwords }) => {
     const identity = getState().draft?.identity;
     if (!identity) return undefined;
     try {

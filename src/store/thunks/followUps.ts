@@ -7,7 +7,7 @@ import { selectSettings } from "../slices/preferences";
 import type { FinishedRecord, JobRecord } from "../storage";
 import type { AppThunk } from "../store";
 import { type DraftSeed, newIdentity, openDraft } from "./drafts";
-import { step } from "./guards";
+import { unlessBusy } from "./guards";
 
 type Plan = Pick<DraftSeed, "workflow" | "options">;
 
@@ -36,12 +36,14 @@ export function reopenJob(
   change: Partial<JobOptions> = {},
 ): AppThunk<Draft | undefined> {
   const { parentJobId, workflow, options } = record.job;
-  return step(fromSource(record, parentJobId, { workflow, options: { ...options, ...change } }));
+  return unlessBusy(
+    fromSource(record, parentJobId, { workflow, options: { ...options, ...change } }),
+  );
 }
 
 export function compressOutput(record: FinishedRecord): AppThunk<Draft | undefined> {
   const { job, source, output } = record;
-  return step((dispatch, getState) => {
+  return unlessBusy((dispatch, getState) => {
     const preset = presetAfter(job, selectSettings(getState()).defaultPreset);
     const plan: Plan = { workflow: "compress", options: { preset } };
     const usesSource = compressesFromSource(job.workflow, source.sizeBytes, output);
@@ -50,5 +52,5 @@ export function compressOutput(record: FinishedRecord): AppThunk<Draft | undefin
 }
 
 export function continueWithOutput(record: FinishedRecord): AppThunk<Draft | undefined> {
-  return step(fromOutput(record, { workflow: null }));
+  return unlessBusy(fromOutput(record, { workflow: null }));
 }

@@ -23,7 +23,7 @@ export function saving(write: () => Promise<void>): AppThunk<true | undefined> {
 }
 
 /** A step that the user asks for. One that comes during another, as by a double tap, is dropped. */
-export function step<Value>(work: AppThunk<Value>): AppThunk<Value | undefined> {
+export function unlessBusy<Value>(work: AppThunk<Value>): AppThunk<Value | undefined> {
   return async (dispatch, getState) => {
     if (getState().activity.isBusy) return undefined;
     dispatch(stepStarted());

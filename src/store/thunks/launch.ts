@@ -5,7 +5,7 @@ import { preferencesChanged } from "../slices/preferences";
 import { readJobs, readPreferences } from "../storage";
 import type { AppThunk } from "../store";
 import { sweepOrphans } from "./cleanUp";
-import { reported, step } from "./guards";
+import { reported, unlessBusy } from "./guards";
 import { recordJob } from "./running";
 
 const failInterruptedJobs: AppThunk = async (dispatch, getState) => {
@@ -32,6 +32,6 @@ const restore: AppThunk<true> = async (dispatch, getState, { device }) => {
 /** Without its records the app does not open: it would take their files for orphans. */
 export function launch(): AppThunk {
   return async (dispatch) => {
-    dispatch(launchEnded((await dispatch(step(restore))) ?? false));
+    dispatch(launchEnded((await dispatch(unlessBusy(restore))) ?? false));
   };
 }

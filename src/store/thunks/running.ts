@@ -15,7 +15,7 @@ import { jobRecorded, selectJobs } from "../slices/jobs";
 import { selectSettings } from "../slices/preferences";
 import { type JobRecord, writeJob } from "../storage";
 import type { AppThunk } from "../store";
-import { reported, saving, step } from "./guards";
+import { reported, saving, unlessBusy } from "./guards";
 
 /** Drawing shares a thread with the engine, so a fast job is not drawn at every page. */
 const PROGRESS_INTERVAL_MS = 100;
@@ -96,7 +96,7 @@ function carryOut(record: JobRecord, signal: AbortSignal): AppThunk {
 /** Resolves to true as soon as the job is under way. A refusal makes no job. */
 export function startJob(request: Omit<Draft, "jobId">): AppThunk<boolean | undefined> {
   const { identity, inspection, workflow, options, parentJobId, inherited, forecast } = request;
-  return step(async (dispatch, getState, services) => {
+  return unlessBusy(async (dispatch, getState, services) => {
     if (services.runningJob || !workflow || !inspection) {
       return false;
     }

@@ -56,6 +56,15 @@ export class Visitor {
     await picker.setFiles(file);
   }
 
+  /** Drags a file in from outside the browser. */
+  async drop(file: string): Promise<void> {
+    const devTools = await this.page.context().newCDPSession(this.page);
+    const data = { items: [], files: [file], dragOperationsMask: 1 };
+    for (const type of ["dragEnter", "dragOver", "drop"] as const) {
+      await devTools.send("Input.dispatchDragEvent", { type, x: 200, y: 300, data });
+    }
+  }
+
   /** From Home to Options. */
   async openOptions(workflow: string, file: string): Promise<void> {
     await this.pick(new RegExp(`^${workflow}`), file);

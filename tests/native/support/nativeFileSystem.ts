@@ -15,7 +15,7 @@ export const container = fs.mkdtempSync(join(tmpdir(), "phone-"));
 /** iOS can free `purgeableBytes` for a write, and does so when it must. */
 export const disk = { freeBytes: 10e9 as number | null, purgeableBytes: 0, openHandles: 0 };
 /** Android's providers: a content address, and the file behind it. A pipe has no length. */
-export const providers = new Map<string, { path: string; isPipe?: boolean }>();
+export const providers = new Map<string, { path: string; isPipe?: boolean; name?: string }>();
 
 export function pathOf(uri: string): string {
   if (isAndroid && !JAVA_URI.test(uri)) {

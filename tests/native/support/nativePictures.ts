@@ -1,6 +1,7 @@
 /** Stands in for the phone's PDF renderer and JPEG encoder, with poppler. */
 import { execFileSync } from "node:child_process";
-import { fromNative, pathOf } from "./nativeFileSystem";
+import { statSync } from "node:fs";
+import { fromNative, pathOf, providers } from "./nativeFileSystem";
 
 const isAndroid = process.env.EXPO_OS === "android";
 const BLANK_PAGE = `%PDF-1.4
@@ -33,5 +34,12 @@ export const nativePageRenderer = {
     return fromNative(pixels);
   }),
   encodeBlankJpeg: jest.fn(async (quality: number) => fromNative(draw("-", 8, 8, quality))),
+  describeContent: jest.fn(async (uri: string) => {
+    const file = providers.get(uri);
+    if (!file) {
+      throw new Error(`java.lang.SecurityException: Permission Denial: reading ${uri}`);
+    }
+    return { name: file.name ?? null, size: file.isPipe ? null : statSync(file.path).size };
+  }),
   excludeFromBackup: jest.fn(async () => {}),
 };

@@ -1,7 +1,7 @@
-import type { Device } from "@/types/device";
+import type { Device, OfferedFile } from "@/types/device";
 import { PrepError } from "@/types/errors";
 import { fixedEngine } from "./fixedEngine";
-import { phone } from "./phone";
+import { type Offer, phone } from "./phone";
 
 const files: Device["files"] = {
   async copy(from, to) {
@@ -9,7 +9,6 @@ const files: Device["files"] = {
     if (!pdf) throw new PrepError("FileMissing");
     phone.files.set(to, pdf);
   },
-  move: (from, to) => files.copy(from, to).then(() => files.remove(from)),
   async remove(path) {
     for (const gone of [path, ...phone.paths(`${path}/`)]) phone.files.delete(gone);
   },
@@ -20,22 +19,28 @@ const files: Device["files"] = {
   freeBytes: async () => phone.freeBytes,
 };
 
+function offered({ name, pdf, tellsSize }: Offer): OfferedFile {
+  return {
+    name,
+    sizeBytes: tellsSize ? pdf.inspection.sizeBytes : null,
+    async copyTo(path) {
+      phone.copiedFromPicker++;
+      phone.files.set(path, pdf);
+    },
+    discard: async () => {},
+  };
+}
+
 export const memoryDevice: Device = {
   engine: fixedEngine,
   files,
   prepare: () => files.remove("scratch"),
-  async pickPdf() {
-    if (!phone.picked) return null;
-    const { name, pdf, tellsSize } = phone.picked;
-    return {
-      name,
-      sizeBytes: tellsSize ? pdf.inspection.sizeBytes : null,
-      async copyTo(path) {
-        phone.copiedFromPicker++;
-        phone.files.set(path, pdf);
-      },
-      discard: async () => {},
-    };
+  pickPdf: async () => phone.picked && offered(phone.picked),
+  watchArrivals(onArrival) {
+    phone.handOver = (offer) =>
+      onArrival(offer instanceof Error ? Promise.reject(offer) : Promise.resolve(offered(offer)));
+    phone.startedWith.splice(0).forEach(phone.handOver);
+    return () => {};
   },
   share: async (path) => void phone.handedOver.push(`share ${path}`),
   preview: async (path) => void phone.handedOver.push(`preview ${path}`),

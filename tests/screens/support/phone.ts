@@ -2,12 +2,22 @@
 import type { ErrorName } from "@/types/errors";
 import type { FakePdf } from "./documents";
 
+export interface Offer {
+  name: string;
+  pdf: FakePdf;
+  tellsSize: boolean;
+}
+
 class Phone {
   locales = [{ languageCode: "en", languageTag: "en-US" }];
   files = new Map<string, FakePdf>();
   freeBytes: number | null = null;
   /** What the picker hands over next; null closes it. */
-  picked: { name: string; pdf: FakePdf; tellsSize: boolean } | null = null;
+  picked: Offer | null = null;
+  /** The file from another app that the next launch is for. */
+  startedWith: Offer[] = [];
+  /** Another app gives the running app a file, or fails to. */
+  handOver: (offer: Offer | Error) => void = () => {};
   copiedFromPicker = 0;
   handedOver: string[] = [];
   taps = 0;
