@@ -24,6 +24,8 @@ export interface NewImage {
   dict: PDFDict;
   bytes: Uint8Array;
   softMask?: NewImage | undefined;
+  /** One bit a pixel: the image shows only through it. */
+  mask?: NewImage | undefined;
 }
 
 export interface ImageSet {
@@ -35,7 +37,7 @@ export interface ImageSet {
 
 export function weightOf({ images, content }: ImageSet): number {
   return images
-    .flatMap((image) => (image.softMask ? [image, image.softMask] : [image]))
+    .flatMap((image) => [image, image.softMask ?? [], image.mask ?? []].flat())
     .reduce(
       (sum, { bytes }) => sum + bytes.length + OBJECT_BYTES,
       content ? content.length + OBJECT_BYTES : 0,
@@ -78,7 +80,7 @@ export async function storeImages(
   original: PDFDict = context.obj({}),
 ): Promise<PDFStream> {
   async function store(
-    { dict, bytes, softMask }: NewImage,
+    { dict, bytes, softMask, mask }: NewImage,
     base: PDFDict = context.obj({}),
   ): Promise<PDFStream> {
     const merged = base.clone();
@@ -88,6 +90,9 @@ export async function storeImages(
     }
     if (softMask) {
       merged.set(key("SMask"), context.register(await store(softMask)));
+    }
+    if (mask) {
+      merged.set(key("Mask"), context.register(await store(mask)));
     }
     return new FileStream(merged, await append([bytes]));
   }
