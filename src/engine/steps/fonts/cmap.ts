@@ -11,7 +11,7 @@ const ENTRY = {
   notdef: "(\\d+)",
   bf: "(<[^<>]*>|\\[[^\\]]*\\])",
 };
-const CODE = "<([\\da-fA-F]{2,8})>\\s*";
+const CODE = "<([\\da-fA-F]{2,8})\\s*>\\s*";
 const GAP = "(?:\\s|%[^\\r\\n]*[\\r\\n])*";
 
 interface Entry {

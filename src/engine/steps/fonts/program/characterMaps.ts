@@ -14,7 +14,7 @@ export interface CharacterMap {
 
 type Run = [first: number, last: number, firstGlyph: number];
 
-const [BYTES, SEGMENTS, ARRAY, GROUPS, VARIATIONS] = [0, 4, 6, 12, 14];
+const [BYTES, HIGH_BYTES, SEGMENTS, ARRAY, GROUPS, VARIATIONS] = [0, 2, 4, 6, 12, 14];
 const [LAST_OF_TWO_BYTES, LAST_OF_UNICODE] = [0xffff, 0x10ffff];
 const MAX_MAPS = 32;
 /** Where a map may have the 256 codes of a simple font (ISO 32000-2, 9.6.5.4). */
@@ -34,7 +34,9 @@ export async function readCharacterMaps(table: Uint8Array, pacer: Pacer): Promis
     if (!map) {
       const length =
         format === GROUPS ? numberIn(table, offset + 4, 4) : numberIn(table, offset + 2, 2);
-      map = { labels: new Map(), format, bytes: partOf(table, offset, length), glyphs: new Map() };
+      // Distiller overstates the length of a map of segments, and readers let that pass.
+      const bytes = format === SEGMENTS ? table.subarray(offset, offset + length) : partOf(table, offset, length);
+      map = { labels: new Map(), format, bytes, glyphs: new Map() };
       byOffset.set(offset, map);
       await fill(map, pacer);
     }
@@ -65,8 +67,25 @@ function* stretchesOf({
   bytes,
 }: CharacterMap): Iterable<{ first: number; last: number; glyphOf(character: number): number }> {
   const word = (at: number): number => numberIn(bytes, at, 2);
+  /** The number at `pointer` is the distance from there to a list of glyphs. */
+  function listedGlyph(pointer: number, index: number, delta: number): number {
+    const listed = word(pointer + word(pointer) + index * 2);
+    return listed && (listed + delta) & 0xffff;
+  }
+
   if (format === BYTES) {
     yield { first: 0, last: 255, glyphOf: (code) => numberIn(bytes, 6 + code, 1) };
+  } else if (format === HIGH_BYTES) {
+    for (let high = 0; high <= 0xff; high++) {
+      // Codes of one byte are under the first header, and no others are.
+      const header = high === 0 ? 0 : word(6 + high * 2);
+      const at = 518 + header;
+      const first = high * 256 + word(at);
+      if (high === 0 || header > 0) {
+        const glyphOf = (code: number): number => listedGlyph(at + 6, code - first, word(at + 4));
+        yield { first, last: first + word(at + 2) - 1, glyphOf };
+      }
+    }
   } else if (format === ARRAY) {
     const first = word(6);
     yield { first, last: first + word(8) - 1, glyphOf: (code) => word(10 + (code - first) * 2) };
@@ -88,10 +107,7 @@ function* stretchesOf({
       if (first === LAST_OF_TWO_BYTES) {
         return;
       }
-      const glyphOf = (code: number): number => {
-        const listed = distance ? word(listAt + distance + (code - first) * 2) : code;
-        return distance && !listed ? 0 : (listed + delta) & 0xffff;
-      };
+      const glyphOf = (code: number): number => distance ? listedGlyph(listAt, code - first, delta) : (code + delta) & 0xffff;
       yield { first, last: word(at - 2), glyphOf };
     }
   }
