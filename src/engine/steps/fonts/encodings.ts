@@ -32,11 +32,11 @@ const STANDARD_CODES = [
   [248, 251],
 ].flatMap(([first = 0, last = 0]) => numbersFrom(first, last));
 
-/** Names that neither WinAnsi nor Symbol has, each after its character. */
+/** Names that pdf-lib's lists lack, or have wrong as with "ydieresis", each after its character. */
 const MORE_NAMES =
-  "˘breve ˇcaron ˙dotaccent ıdotlessi ﬀff ﬁfi ﬂfl ﬃffi ﬄffl ˝hungarumlaut ŁLslash łlslash ˛ogonek ˚ring " +
+  "˘breve ˇcaron ˙dotaccent ıdotlessi ﬀff ﬁfi ﬂfl ﬃffi ﬄffl ˝hungarumlaut ˛ogonek ˚ring " +
   "\xa0nbspace \xa0nonbreakingspace \xadsfthyphen \xadsofthyphen ·middot µmu1 ¯overscore \uf8ffapple ₣franc " +
-  "ĞGbreve ğgbreve İIdotaccent ŞScedilla şscedilla ĆCacute ćcacute ČCcaron čccaron đdcroat";
+  "İIdotaccent ŸYdieresis ÿydieresis";
 /** Viewers and fonts take the characters of each group for one another. */
 const ALIKE = [
   " \xa0",
@@ -50,16 +50,25 @@ const ALIKE = [
   "ﬁ\uf001",
   "ﬂ\uf002",
   "¤€",
+"ŞȘ\uf6c1","şș\uf6c2","ŢȚ","ţț",
 ];
-/** Where the characters lie that some families of names stand for. */
-const NAME_FAMILIES: [names: RegExp, first: number, last: number][] = [
-  [
-    /^[A-Za-z](acute|bar|breve|caron|cedilla|circumflex|commaaccent|croat|dblacute|dot|dotaccent|hungarumlaut|macron|ogonek|ring|slash|tilde)$/,
-    0xa0,
-    0x2ff,
-  ],
-  [/^afii10\d{3}$/, 0x400, 0x4ff],
-];
+/** The accented letters of Central Europe and Turkey: each capital, and the same with this accent. */
+const ACCENTED = {
+  acute: "CĆ LĹ NŃ RŔ SŚ ZŹ",
+  breve: "AĂ GĞ",
+  caron: "CČ DĎ EĚ LĽ NŇ RŘ TŤ",
+  cedilla: "SŞ TŢ",
+  commaaccent: "GĢ KĶ LĻ NŅ RŖ SȘ TŢ",
+  croat: "DĐ",
+  dotaccent: "EĖ ZŻ",
+  hungarumlaut: "OŐ UŰ",
+  macron: "AĀ EĒ IĪ OŌ UŪ",
+  ogonek: "AĄ EĘ IĮ UŲ",
+  ring: "UŮ",
+  slash: "LŁ",
+};
+const CYRILLIC_NAME = /^afii10\d{3}$/;
+const CYRILLIC = [...numbersFrom(0x400, 0x4ff), ...numbersFrom(0xf6c4, 0xf6c8)];
 const BULLET = 0x2022;
 
 let charactersByName: Map<string, number> | undefined;
@@ -83,6 +92,7 @@ export function characterNamed(name: string): number | undefined {
     ...[...standardGlyphs("Symbol"), ...standardGlyphs("Helvetica")].map(
       (glyph) => [glyph.name, glyph.character] as const,
     ),
+    ...accentedLetters(),
     ...MORE_NAMES.split(" ").map((entry) => [entry.slice(1), entry.charCodeAt(0)] as const),
   ]);
   const [stem = ""] = name.split(".");
@@ -99,15 +109,13 @@ export function charactersPossiblyNamed(name: string): number[] | undefined {
   if (name === ".notdef") {
     return [];
   }
-  const [, first, last = 0] = NAME_FAMILIES.find(([names]) => names.test(name)) ?? [];
-  if (first === undefined) {
-    return undefined;
-  }
-  return [
-    ...numbersFrom(first, last),
-    ...numbersFrom(0x1e00, 0x1eff),
-    ...numbersFrom(0xf6c3, 0xf6c8),
-  ];
+  return CYRILLIC_NAME.test(name) ? CYRILLIC : undefined;
+}
+
+function accentedLetters(): [name: string, character: number][] {
+  return Object.entries(ACCENTED).flatMap(([accent, capitals]) =>
+    `${capitals} ${capitals.toLowerCase()}`.split(" ").map((pair): [string, number] => [pair.charAt(0) + accent, pair.charCodeAt(1)]),
+  );
 }
 
 export function numbersFrom(first: number, last: number): number[] {

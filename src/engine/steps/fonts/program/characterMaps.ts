@@ -35,7 +35,10 @@ export async function readCharacterMaps(table: Uint8Array, pacer: Pacer): Promis
       const length =
         format === GROUPS ? numberIn(table, offset + 4, 4) : numberIn(table, offset + 2, 2);
       // Distiller overstates the length of a map of segments, and readers let that pass.
-      const bytes = format === SEGMENTS ? table.subarray(offset, offset + length) : partOf(table, offset, length);
+      const bytes =
+        format === SEGMENTS
+          ? table.subarray(offset, offset + length)
+          : partOf(table, offset, length);
       map = { labels: new Map(), format, bytes, glyphs: new Map() };
       byOffset.set(offset, map);
       await fill(map, pacer);
@@ -107,7 +110,8 @@ function* stretchesOf({
       if (first === LAST_OF_TWO_BYTES) {
         return;
       }
-      const glyphOf = (code: number): number => distance ? listedGlyph(listAt, code - first, delta) : (code + delta) & 0xffff;
+      const glyphOf = (code: number): number =>
+        distance ? listedGlyph(listAt, code - first, delta) : (code + delta) & 0xffff;
       yield { first, last: word(at - 2), glyphOf };
     }
   }
