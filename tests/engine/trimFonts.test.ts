@@ -86,7 +86,10 @@ describe("a simple TrueType font draws as before, and is small,", () => {
     ["in MacRoman", { text: "(\\216\\317\\322\\336\\377)", font: "/Encoding/MacRomanEncoding" }],
     [
       "with names of its own",
-      { text: "(abcde)", font: "/Encoding<</Differences[97/Lslash/uni0416/eth/eogonek/ydieresis]>>" },
+      {
+        text: "(abcde)",
+        font: "/Encoding<</Differences[97/Lslash/uni0416/eth/eogonek/ydieresis]>>",
+      },
     ],
     [
       "with a symbol map",

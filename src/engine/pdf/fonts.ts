@@ -3,6 +3,7 @@ import { type PDFDict, type PDFStream, StandardFontEmbedder } from "@cantoo/pdf-
 import { asName, dictAt, dictsAt, itemsAt, nameAt, numberAt, streamAt, valueAt } from "./objects";
 
 export const FONT_FILE_KEYS = ["FontFile", "FontFile2", "FontFile3"];
+export const SUBSET_TAG = /^[A-Z]{6}\+/;
 const SYMBOLIC = 1 << 2;
 /** The standard fonts, which every renderer brings. */
 const BUILT_IN_SYMBOLS = /^(Symbol|ZapfDingbats)/;
@@ -86,14 +87,14 @@ function judge(font: PDFDict): boolean {
 /** A renderer's own fonts stop at Western Europe: they have no "ę", "ő" or "ş". */
 function isWestern(glyph: string): boolean {
   latinGlyphs ??= new Set([
-    ...standardGlyphs("Helvetica").map(({ name }) => name),
+    ...standardGlyphs("Courier").map(({ name }) => name),
     ...MORE_LATIN_GLYPHS.split(" "),
   ]);
   return latinGlyphs.has(glyph) || /^uni00[\dA-F]{2}$/.test(glyph);
 }
 
-/** The glyphs of the WinAnsi encoding, which is Helvetica's, or of one of the two symbol fonts. */
-export function standardGlyphs(font: "Helvetica" | "Symbol" | "ZapfDingbats"): StandardGlyph[] {
+/** The glyphs of a symbol font, or of WinAnsi: of the fonts that have it, Courier loads quickest. */
+export function standardGlyphs(font: "Courier" | "Symbol" | "ZapfDingbats"): StandardGlyph[] {
   let glyphs = glyphsByStandardFont.get(font);
   if (!glyphs) {
     const { encoding } = StandardFontEmbedder.for(

@@ -4,7 +4,6 @@ import { glyphSourceOf, isComposite } from "@/engine/pdf/fonts";
 import { nameAt, streamAt } from "@/engine/pdf/objects";
 import type { Pacer } from "@/engine/pdf/pacer";
 import { type CompositeText, readCompositeText } from "./compositeText";
-import { numbersFrom } from "./encodings";
 import { readFontStream } from "./fontStreams";
 import { numberIn } from "./program/binary";
 import type { FontProgram, GlyphChoice } from "./program/program";
@@ -44,7 +43,8 @@ export async function chooseGlyphs(
     const needed = text
       ? await compositeGlyphs(font, text.cids, program, pacer)
       : await simpleGlyphs(font, pieces, program, pacer);
-    for (const glyph of needed ?? numbersFrom(0, glyphCount - 1)) {
+    for (let index = 0; index < (needed?.length ?? glyphCount); index++) {
+      const glyph = needed?.[index] ?? index;
       if (glyph >= 0 && glyph < glyphCount) {
         glyphs.add(glyph);
       }

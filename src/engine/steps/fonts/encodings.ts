@@ -50,7 +50,10 @@ const ALIKE = [
   "ﬁ\uf001",
   "ﬂ\uf002",
   "¤€",
-"ŞȘ\uf6c1","şș\uf6c2","ŢȚ","ţț",
+  "ŞȘ\uf6c1",
+  "şș\uf6c2",
+  "ŢȚ",
+  "ţț",
 ];
 /** The accented letters of Central Europe and Turkey: each capital, and the same with this accent. */
 const ACCENTED = {
@@ -89,7 +92,7 @@ export const standardEncodingStringId = (code: number): number => STANDARD_CODES
 /** What follows a full stop only names a variant. */
 export function characterNamed(name: string): number | undefined {
   charactersByName ??= new Map([
-    ...[...standardGlyphs("Symbol"), ...standardGlyphs("Helvetica")].map(
+    ...[...standardGlyphs("Symbol"), ...standardGlyphs("Courier")].map(
       (glyph) => [glyph.name, glyph.character] as const,
     ),
     ...accentedLetters(),
@@ -114,7 +117,9 @@ export function charactersPossiblyNamed(name: string): number[] | undefined {
 
 function accentedLetters(): [name: string, character: number][] {
   return Object.entries(ACCENTED).flatMap(([accent, capitals]) =>
-    `${capitals} ${capitals.toLowerCase()}`.split(" ").map((pair): [string, number] => [pair.charAt(0) + accent, pair.charCodeAt(1)]),
+    `${capitals} ${capitals.toLowerCase()}`
+      .split(" ")
+      .map((pair): [string, number] => [pair.charAt(0) + accent, pair.charCodeAt(1)]),
   );
 }
 
@@ -125,7 +130,7 @@ export function numbersFrom(first: number, last: number): number[] {
 /** What the code stands for in any encoding that a viewer may assume for a font of this name. */
 export function charactersOfCode(code: number, fontName: string): number[] {
   const fonts = (["Symbol", "ZapfDingbats"] as const).filter((name) => fontName.includes(name));
-  const listed = [...fonts, "Helvetica" as const]
+  const listed = [...fonts, "Courier" as const]
     .flatMap(standardGlyphs)
     .filter((glyph) => glyph.code === code);
   const others = [

@@ -2,10 +2,9 @@
 import { type PDFDict, PDFName, type PDFObject, PDFRef, type PDFStream } from "@cantoo/pdf-lib";
 import { sha256 } from "@noble/hashes/sha2.js";
 import { utf8ToBytes } from "@noble/hashes/utils.js";
-import { descriptorOf, glyphSourceOf, isComposite } from "@/engine/pdf/fonts";
+import { descriptorOf, glyphSourceOf, isComposite, SUBSET_TAG } from "@/engine/pdf/fonts";
 import { arrayAt, key, nameAt, removeEntries, valueAt } from "@/engine/pdf/objects";
 
-const SUBSET_TAG = /^[A-Z]{6}\+/;
 const STANDARD_LETTERS = /^(Arial|Helvetica|Times|Courier)/;
 const STANDARD_SYMBOLS = /^(Symbol|ZapfDingbats)$/;
 
