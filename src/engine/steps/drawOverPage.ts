@@ -43,16 +43,25 @@ async function countOpenSaves(content: string, pacer: Pacer): Promise<number | u
   let [saves, blocks, reachesEnd] = [0, 0, false];
   for (const operation of operations(text)) {
     const { operator, isSound, start } = operation;
-    if (operator === "q") saves++;
-    else if (operator === "Q") saves--;
-    else if (OPENS.has(operator)) blocks++;
-    else if (CLOSES.has(operator)) blocks--;
+    if (operator === "q") {
+      saves++;
+    } else if (operator === "Q") {
+      saves--;
+    } else if (OPENS.has(operator)) {
+      blocks++;
+    } else if (CLOSES.has(operator)) {
+      blocks--;
+    }
     const lacksOperands =
       numbersOf(operation).length < (NUMBER_COUNTS.get(operator) ?? 0) ||
       (operator === "Tf" && !operation.name);
-    if (!isSound || lacksOperands || saves < 0) return undefined;
+    if (!isSound || lacksOperands || saves < 0) {
+      return undefined;
+    }
     reachesEnd = start === text.length - 1;
-    if (pacer.isDue) await pacer.rest();
+    if (pacer.isDue) {
+      await pacer.rest();
+    }
   }
   return reachesEnd && blocks === 0 ? saves : undefined;
 }

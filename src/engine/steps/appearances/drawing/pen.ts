@@ -50,7 +50,9 @@ export function borderPen(annotation: PDFDict, color: Color | undefined): Pen {
 }
 
 export function numbersIn(array: PDFObject | undefined): number[] {
-  if (!(array instanceof PDFArray)) return [];
+  if (!(array instanceof PDFArray)) {
+    return [];
+  }
   return array.asArray().flatMap((_, at) => {
     const item = array.lookup(at);
     return item instanceof PDFNumber ? [item.asNumber()] : [];

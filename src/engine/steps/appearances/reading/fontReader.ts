@@ -1,21 +1,7 @@
 /** Tells what letter each code of a font stands for, and how wide it is (ISO 32000-2, 9.6, 9.7 and 9.10). */
-import {
-  PDFArray,
-  type PDFDict,
-  pdfDocEncodingDecode,
-  PDFNumber,
-  StandardFonts,
-} from "@cantoo/pdf-lib";
-import { bytesPerCharacter } from "@/engine/pdf/fonts";
-import {
-  asName,
-  dictAt,
-  dictsAt,
-  itemsAt,
-  nameAt,
-  numberAt,
-  numbersAt,
-} from "@/engine/pdf/objects";
+import { PDFArray, type PDFDict, pdfDocEncodingDecode, PDFNumber } from "@cantoo/pdf-lib";
+import { glyphSourceOf, isComposite, standardGlyphs } from "@/engine/pdf/fonts";
+import { asName, dictAt, itemsAt, nameAt, numberAt, numbersAt } from "@/engine/pdf/objects";
 import type { FileTools } from "@/engine/steps/appearances/appearance";
 import { numbersIn } from "@/engine/steps/appearances/drawing/pen";
 import { standardEmbedder } from "@/engine/steps/appearances/text/standardFonts";
@@ -45,10 +31,9 @@ export async function readFont(font: PDFDict, tools: FileTools): Promise<FontRea
   let reader = readers.get(font);
   if (!reader) {
     const toUnicode = await readToUnicode(font, tools);
-    reader =
-      bytesPerCharacter(font) === 2
-        ? await compositeReader(font, toUnicode, tools)
-        : simpleReader(font, toUnicode);
+    reader = isComposite(font)
+      ? await compositeReader(font, toUnicode, tools)
+      : simpleReader(font, toUnicode);
     readers.set(font, reader);
   }
   return reader;
@@ -108,7 +93,7 @@ async function compositeReader(
   tools: FileTools,
 ): Promise<FontReader> {
   const cmap = nameAt(font, "Encoding") ?? "";
-  const [descendant] = dictsAt(font, "DescendantFonts");
+  const descendant = glyphSourceOf(font);
   const isMixed = MIXED_WIDTH.test(cmap);
   const isUnicode = /UCS2|UTF16/.test(cmap);
   const isSingle = (byte: number): boolean =>
@@ -137,10 +122,7 @@ async function compositeReader(
 }
 
 /** W holds a first CID and its list of widths, or a first and a last CID and their one width. */
-async function readWidths(
-  descendant: PDFDict | undefined,
-  { pacer }: FileTools,
-): Promise<Map<number, number>> {
+async function readWidths(descendant: PDFDict, { pacer }: FileTools): Promise<Map<number, number>> {
   const widths = new Map<number, number>();
   let numbers: number[] = [];
   for (const item of itemsAt(descendant, "W")) {
@@ -164,11 +146,9 @@ async function readWidths(
 
 function winAnsiLetter(codeOrName: string | number): string | undefined {
   if (!winAnsi) {
-    const { encoding } = standardEmbedder(StandardFonts.Helvetica);
     winAnsi = new Map();
-    for (const point of encoding.supportedCodePoints) {
-      const { code, name } = encoding.encodeUnicodeCodePoint(point);
-      const letter = String.fromCharCode(point);
+    for (const { character, code, name } of standardGlyphs("Helvetica")) {
+      const letter = String.fromCharCode(character);
       winAnsi.set(code, letter).set(name, winAnsi.get(name) ?? letter);
     }
   }

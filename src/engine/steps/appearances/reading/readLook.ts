@@ -12,7 +12,6 @@ import { numbersOf, operations } from "@/engine/pdf/content";
 import {
   type Box,
   heightOf,
-  IDENTITY,
   intersect,
   isEmpty,
   type Matrix,
@@ -23,15 +22,14 @@ import {
 } from "@/engine/pdf/geometry";
 import { parseOrUndefined } from "@/engine/pdf/indirectObject";
 import { ObjectParser } from "@/engine/pdf/parser";
-import { dictAt, isString, nameAt, numberAt, numbersAt, streamAt } from "@/engine/pdf/objects";
+import { dictAt, isString, nameAt, numbersAt, streamAt } from "@/engine/pdf/objects";
 import { PAINTS_PATH, SHOWS_TEXT } from "@/engine/pdf/operators";
 import type { FileTools } from "@/engine/steps/appearances/appearance";
 import { boxIn, holds, inset } from "@/engine/steps/appearances/drawing/shapes";
 import { type FontReader, readFont } from "./fontReader";
+import { applyToState, firstState, type GraphicsState, isDark, isRed } from "./graphicsState";
 import { PathTracer } from "./pathTracer";
-import { FIRST_TEXT_STATE, TextCursor, type TextState } from "./textCursor";
-
-type Rgb = [red: number, green: number, blue: number];
+import { TextCursor } from "./textCursor";
 
 /** Where an operator and its operands lie in a stream. */
 export type Span = [start: number, end: number];
@@ -52,7 +50,7 @@ export interface ShownLine {
 }
 
 /** A filled area, or a broad stroke. */
-export interface Patch {
+interface Patch {
   box: Box;
   isDark: boolean;
   isOpaque: boolean;
@@ -71,38 +69,15 @@ export interface LookContent {
   missingFonts: Set<string>;
 }
 
-interface GraphicsState extends TextState {
-  matrix: Matrix;
-  clip: Box;
-  font: FontReader | undefined;
-  fill: Rgb;
-  stroke: Rgb;
-  lineWidth: number;
-  isOpaque: boolean;
-  isValue: boolean;
-}
-
 /** Writers wrap a field's text in a form or two. More than this is artwork, or a cycle. */
 const MOST_FORMS = 8;
 const INVISIBLE_TEXT = 3;
 /** The narrowest stroke that can hide a line of small print. */
 const BROAD_STROKE = 5;
-const SETS_FILL = new Set(["g", "rg", "k", "sc", "scn"]);
-const SETS_STROKE = new Set(["G", "RG", "K", "SC", "SCN"]);
 
 export async function readLook(form: PDFStream, tools: FileTools): Promise<LookContent> {
   const reader = new LookReader(form, tools);
-  await reader.read(form, dictAt(form.dict, "Resources"), {
-    ...FIRST_TEXT_STATE,
-    matrix: IDENTITY,
-    clip: reader.content.box,
-    font: undefined,
-    fill: [0, 0, 0],
-    stroke: [0, 0, 0],
-    lineWidth: 1,
-    isOpaque: true,
-    isValue: false,
-  });
+  await reader.read(form, dictAt(form.dict, "Resources"), firstState(reader.content.box));
   return reader.content;
 }
 
@@ -273,14 +248,12 @@ class LookReader {
       if (!isInk) {
         return;
       }
-      const [red, green, blue] = state.fill;
-      const isRed = red > 0.5 && green < 0.4 && blue < 0.4;
       lines.push(
         (line = {
           text: "",
           start: core,
           isCut: false,
-          isRed,
+          isRed: isRed(state.fill),
           isValue: state.isValue,
           spans: [],
           isNested: false,
@@ -295,38 +268,4 @@ class LookReader {
     }
     line.isCut ||= isInk && !(holds(state.clip, core) && heightOf(core) > 0);
   }
-}
-
-function applyToState(
-  state: GraphicsState,
-  operator: string,
-  numbers: number[],
-  resources: PDFDict | undefined,
-  name: string,
-): void {
-  if (operator === "cm") {
-    state.matrix = multiply(toMatrix(numbers), state.matrix);
-  } else if (operator === "w") {
-    state.lineWidth = numbers[0] ?? 1;
-  } else if (SETS_FILL.has(operator)) {
-    state.fill = rgbOf(numbers);
-  } else if (SETS_STROKE.has(operator)) {
-    state.stroke = rgbOf(numbers);
-  } else if (operator === "gs") {
-    const parameters = dictAt(dictAt(resources, "ExtGState"), name);
-    const opacity = Math.min(numberAt(parameters, "ca") ?? 1, numberAt(parameters, "CA") ?? 1);
-    state.isOpaque &&= opacity > 0.9 && (nameAt(parameters, "BM") ?? "Normal") === "Normal";
-  }
-}
-
-function rgbOf(components: number[]): Rgb {
-  const [first = 0, second = first, third = first, black] = components;
-  const fromInk = (ink: number): number => (1 - ink) * (1 - (black ?? 0));
-  return black === undefined
-    ? [first, second, third]
-    : [fromInk(first), fromInk(second), fromInk(third)];
-}
-
-function isDark(color: Rgb): boolean {
-  return Math.max(...color) < 0.35;
 }

@@ -24,6 +24,15 @@ export async function openFontFile(bytes: Uint8Array, pacer: Pacer): Promise<Fon
   return font;
 }
 
+/** Any other table of letters may be keyed by a subset's own codes. */
+export function hasUnicodeTable(font: FontFile): boolean {
+  const { cmap } = font as { cmap?: { tables: { platformID: number; encodingID: number }[] } };
+  return (cmap?.tables ?? []).some(
+    ({ platformID, encodingID }) =>
+      platformID === 0 || (platformID === 3 && [1, 10].includes(encodingID)),
+  );
+}
+
 export async function openBundledFont(
   bytes: Uint8Array,
   pacer: Pacer,

@@ -1,11 +1,11 @@
 /** Writes new text in a font of the file's own, which may be a subset (ISO 32000-2, 9.9). */
 import { type PDFDict, PDFHexString, PDFString } from "@cantoo/pdf-lib";
-import { bytesPerCharacter, FONT_FILE_KEYS } from "@/engine/pdf/fonts";
-import { dictAt, dictsAt, key, nameAt, streamAt } from "@/engine/pdf/objects";
+import { bytesPerCharacter, descriptorOf, FONT_FILE_KEYS, glyphSourceOf } from "@/engine/pdf/fonts";
+import { key, nameAt, streamAt } from "@/engine/pdf/objects";
 import type { FileTools } from "@/engine/steps/appearances/appearance";
 import { readFont } from "@/engine/steps/appearances/reading/fontReader";
 import { eastAsianTypeface } from "./eastAsianFonts";
-import { type FontFile, openFontFile } from "./fontFile";
+import { type FontFile, hasUnicodeTable, openFontFile } from "./fontFile";
 import { isArabicLetter } from "./scripts";
 import { hexOf, writeToUnicode } from "./toUnicode";
 import { type Typeface, typefaceOf } from "./typeface";
@@ -17,17 +17,20 @@ export interface OwnTypeface extends Typeface {
 
 /** The ways of writing in a font: by its own codes, and by its program's table of letters. */
 export async function typefacesOf(font: PDFDict, tools: FileTools): Promise<OwnTypeface[]> {
-  const program = dictsAt(font, "DescendantFonts")[0] ?? font;
-  const descriptor = dictAt(program, "FontDescriptor");
+  const [program, descriptor] = [glyphSourceOf(font), descriptorOf(font)];
   const isEmbedded = FONT_FILE_KEYS.some((name) => streamAt(descriptor, name));
   if (!isEmbedded && nameAt(font, "Subtype") !== "Type3") {
     const named = eastAsianTypeface(font);
     return named ? [{ ...named, isChecked: false }] : [];
   }
   const trueType = streamAt(descriptor, "FontFile2");
+  // A flawed font program is only one font less to choose from.
   const file =
     trueType &&
-    (await openFontFile(await tools.readStream(trueType), tools.pacer).catch(() => undefined));
+    (await tools
+      .readStream(trueType)
+      .then((bytes) => openFontFile(bytes, tools.pacer))
+      .catch(() => undefined));
   if (trueType && !file) {
     return [];
   }
@@ -36,7 +39,8 @@ export async function typefacesOf(font: PDFDict, tools: FileTools): Promise<OwnT
     /^[A-Z]{6}\+/.test(nameAt(font, "BaseFont") ?? "") &&
     program === font &&
     streamAt(font, "ToUnicode");
-  const byTable = file && !isRenumbered ? [byLetterTable(program, file, tools)] : [];
+  const byTable =
+    file && !isRenumbered && hasUnicodeTable(file) ? [byLetterTable(program, file, tools)] : [];
   const isWritable = program === font || nameAt(font, "Encoding") === "Identity-H";
   return isWritable ? [...byTable, await byOwnCodes(font, program, file, tools)] : byTable;
 }
