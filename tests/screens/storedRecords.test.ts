@@ -37,7 +37,7 @@ test("every job of release 1.0.0 opens whole, but for its forecast", async () =>
       ...rest,
       job: { ...job, options: { ...job.options, target: null, fitsTarget: false } },
       forecast: null,
-      outputs: output ? [output] : [],
+      outputs: output ? [{ ...output, pictureLosses: null }] : [],
     })),
   });
 });
