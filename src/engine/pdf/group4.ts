@@ -69,10 +69,14 @@ export async function encodeGroup4(
   const rowBytes = Math.ceil(width / 8);
   const rowsBetweenRests = Math.ceil(PIXELS_BETWEEN_RESTS / width);
   const writer = new CodeWriter();
-  let above = new Int32Array(rowBytes * 8 + END_MARKS).fill(width);
+  // Blank stretches are passed over 32 pixels at a time.
+  const words = new Int32Array(Math.ceil(width / 32));
+  const row = new Uint8Array(words.buffer);
+  let above = new Int32Array(words.length * 32 + END_MARKS).fill(width);
   let changes = new Int32Array(above.length);
   for (let y = 0; y < height; y++) {
-    findChanges(rows.subarray(y * rowBytes, (y + 1) * rowBytes), width, changes);
+    row.set(rows.subarray(y * rowBytes, (y + 1) * rowBytes));
+    findChanges(words, width, changes);
     writeRow(writer, changes, above, width);
     const done = above;
     above = changes;
@@ -87,22 +91,23 @@ export async function encodeGroup4(
 }
 
 /** Those at even places turn black, and those at odd places white. */
-function findChanges(row: Uint8Array, width: number, changes: Int32Array): void {
+function findChanges(row: Int32Array, width: number, changes: Int32Array): void {
   const { clz32 } = Math;
   let count = 0;
   let unchanged = 0;
   for (let at = 0, end = row.length; at < end; at++) {
-    const byte = row[at];
-    if (byte === unchanged) {
+    const word = row[at] as number;
+    if (word === unchanged) {
       continue;
     }
-    const bits = byte ?? 0;
-    for (let flips = bits ^ ((bits >> 1) | (unchanged & 0x80)); flips !== 0;) {
-      const bit = clz32(flips) - 24;
-      changes[count++] = at * 8 + bit;
-      flips ^= 0x80 >> bit;
+    // The first pixel's byte is the lowest, on every processor that the app runs on.
+    const bits = (word << 24) | ((word & 0xff00) << 8) | ((word >> 8) & 0xff00) | (word >>> 24);
+    for (let flips = bits ^ ((bits >>> 1) | (unchanged << 31)); flips !== 0;) {
+      const bit = clz32(flips);
+      changes[count++] = at * 32 + bit;
+      flips ^= 1 << (31 - bit);
     }
-    unchanged = bits & 1 ? 0xff : 0;
+    unchanged = (bits << 31) >> 31;
   }
   // The padding may hold anything.
   while (count > 0 && (changes[count - 1] ?? 0) >= width) {

@@ -1,8 +1,8 @@
 /** The one look at the whole page: a few pixels of each block tell where there is more to see. */
 import type { Pacer } from "@/engine/pdf/pacer";
-import { type Bitmap, BLOCK, CELL, eachRow, type Grid, newGrid } from "./grid";
+import { type Bitmap, BLOCK, CELL, eachRow, type Grid, newGrid, type Pixels } from "./grid";
 
-/** One pixel in each row and each column of a block, which no dot of 3 by 3 escapes. */
+/** Places in a block, row by row. No dot of 3 by 3 pixels escapes these, one to a row and column. */
 const SPARSE_SAMPLES = [1, 7, 8, 14];
 /** A checkerboard, which no dot of two pixels escapes. */
 const DENSE_SAMPLES = [0, 2, 5, 7, 8, 10, 13, 15];
@@ -13,8 +13,8 @@ export interface Cells {
   lightest: Grid;
   darkest: Grid;
   mean: Grid;
-  /** The mean colour of each block, three bytes each. */
-  blocks: Uint8Array;
+  /** The mean colour of each block. */
+  blocks: Pixels;
 }
 
 /** As distances from a block's first pixel. There are 4 or 8. */
@@ -24,11 +24,12 @@ export function samplesOf({ width, dpi }: Bitmap): number[] {
 }
 
 export async function surveyCells(bitmap: Bitmap, pacer: Pacer): Promise<Cells> {
+  const size = { width: bitmap.width / BLOCK, height: bitmap.height / BLOCK };
   const cells: Cells = {
     lightest: newGrid(bitmap, CELL),
     darkest: newGrid(bitmap, CELL),
     mean: newGrid(bitmap, CELL),
-    blocks: new Uint8Array((bitmap.pixels.length / BLOCK ** 2) * 3),
+    blocks: { ...size, pixels: new Int32Array(size.width * size.height) },
   };
   const samples = samplesOf(bitmap);
   await eachRow(cells.mean.height, pacer, (row) => surveyRow(bitmap, samples, row, cells));
@@ -36,43 +37,47 @@ export async function surveyCells(bitmap: Bitmap, pacer: Pacer): Promise<Cells> 
 }
 
 function surveyRow({ pixels, width }: Bitmap, samples: number[], row: number, cells: Cells): void {
-  const { blocks } = cells;
-  const [lightest, darkest, mean] = [
-    cells.lightest.values,
-    cells.darkest.values,
-    cells.mean.values,
-  ];
+  const blocks = cells.blocks.pixels;
+  const lightest = cells.lightest.values;
+  const darkest = cells.darkest.values;
+  const mean = cells.mean.values;
   const columns = cells.mean.width;
-  const count = samples.length;
-  const shift = Math.log2(count) | 0;
+  const [a = 0, b = 0, c = 0, d = 0] = samples;
+  // The checkerboard's lower half is like its upper one.
+  const again = samples.length > 4 ? 2 * width : 0;
+  const shift = again ? 3 : 2;
   for (let column = 0; column < columns; column++) {
     let most = 0;
     let least = 510;
     let total = 0;
     for (let corner = 0; corner < 4; corner++) {
-      const blockX = column * 2 + (corner & 1);
-      const blockY = row * 2 + (corner >> 1);
-      const first = (blockY * width + blockX) * BLOCK;
+      const x = column * 2 + (corner & 1);
+      const y = row * 2 + (corner >> 1);
       let redAndBlue = 0;
       let greens = 0;
-      for (let index = 0; index < count; index++) {
-        const pixel = pixels[first + (samples[index] as number)] as number;
-        const green = (pixel >> 8) & 255;
-        const twiceTone = (pixel & 255) + green;
-        redAndBlue += pixel & 0xff00ff;
-        greens += green;
-        if (twiceTone > most) {
-          most = twiceTone;
-        }
-        if (twiceTone < least) {
-          least = twiceTone;
-        }
+      for (let at = (y * width + x) * BLOCK, last = at + again; at <= last; at += 2 * width) {
+        const p = pixels[at + a] as number;
+        const q = pixels[at + b] as number;
+        const r = pixels[at + c] as number;
+        const s = pixels[at + d] as number;
+        redAndBlue += (p & 0xff00ff) + (q & 0xff00ff) + (r & 0xff00ff) + (s & 0xff00ff);
+        greens += (p & 0xff00) + (q & 0xff00) + (r & 0xff00) + (s & 0xff00);
+        let tone = (p & 255) + ((p >> 8) & 255);
+        most = tone > most ? tone : most;
+        least = tone < least ? tone : least;
+        tone = (q & 255) + ((q >> 8) & 255);
+        most = tone > most ? tone : most;
+        least = tone < least ? tone : least;
+        tone = (r & 255) + ((r >> 8) & 255);
+        most = tone > most ? tone : most;
+        least = tone < least ? tone : least;
+        tone = (s & 255) + ((s >> 8) & 255);
+        most = tone > most ? tone : most;
+        least = tone < least ? tone : least;
       }
-      const at = (blockY * columns * 2 + blockX) * 3;
-      blocks[at] = redAndBlue >> shift;
-      blocks[at + 1] = greens >> shift;
-      blocks[at + 2] = redAndBlue >> (16 + shift);
-      total += (redAndBlue & 0xffff) + greens;
+      blocks[y * columns * 2 + x] =
+        ((redAndBlue >> shift) & 0xff00ff) | ((greens >> shift) & 0xff00);
+      total += (redAndBlue & 0xffff) + (greens >> 8);
     }
     const cell = row * columns + column;
     lightest[cell] = most >> 1;

@@ -14,8 +14,11 @@ export const CELL = 8;
 export const TILE = 16;
 
 /** One number a pixel, with red in its lowest byte, then green and blue. */
-export interface Bitmap extends PixelSize {
+export interface Pixels extends PixelSize {
   pixels: Int32Array;
+}
+
+export interface Bitmap extends Pixels {
   dpi: number;
 }
 
@@ -29,6 +32,21 @@ export interface Area {
   top: number;
   right: number;
   bottom: number;
+}
+
+export function sizeOfAreas(areas: Area[]): number {
+  return areas.reduce(
+    (sum, { left, top, right, bottom }) => sum + (right - left) * (bottom - top),
+    0,
+  );
+}
+
+export function enlarged({ left, top, right, bottom }: Area, times: number): Area {
+  return { left: left * times, top: top * times, right: right * times, bottom: bottom * times };
+}
+
+export function touch(a: Area, b: Area): boolean {
+  return a.left <= b.right && b.left <= a.right && a.top <= b.bottom && b.top <= a.bottom;
 }
 
 export function newGrid({ width, height }: PixelSize, side = 1): Grid {
@@ -49,7 +67,9 @@ export async function eachRow(
   }
 }
 
-type Extreme = "lightest" | "darkest";
+/** With its bits flipped by this, the extreme of some tones is the largest. */
+const FLIPS = { lightest: 0, darkest: 255 };
+type Extreme = keyof typeof FLIPS;
 
 /**
  * Each place takes the extreme of the 2 by 2 places that start at it (`step` 1) or end at it (-1).
@@ -67,14 +87,33 @@ export async function spread(
     const to = new Uint8Array(from.length);
     await eachRow(height, pacer, (y) => {
       const other = Math.max(0, Math.min(height - 1, y + step));
-      spreadRow(from, to, y * width, other * width, width, step, extreme === "lightest" ? 0 : 255);
+      spreadRow(from, to, y * width, other * width, width, step, FLIPS[extreme]);
     });
     from = to;
   }
   return { width, height, values: from };
 }
 
-/** `flip` is 255 to turn the darkest into the largest. */
+/** One place for each 2 by 2, with their extreme. */
+export async function halved(grid: Grid, extreme: Extreme, pacer: Pacer): Promise<Grid> {
+  const half = newGrid(grid, 2);
+  await eachRow(half.height, pacer, (y) => halveRow(grid, half, y, FLIPS[extreme]));
+  return half;
+}
+
+function halveRow({ values, width }: Grid, half: Grid, y: number, flip: number): void {
+  const halves = half.values;
+  for (let at = 2 * y * width, end = at + width, to = y * half.width; at < end; at += 2, to++) {
+    const a = (values[at] as number) ^ flip;
+    const b = (values[at + 1] as number) ^ flip;
+    const c = (values[at + width] as number) ^ flip;
+    const d = (values[at + width + 1] as number) ^ flip;
+    const upper = a > b ? a : b;
+    const lower = c > d ? c : d;
+    halves[to] = (upper > lower ? upper : lower) ^ flip;
+  }
+}
+
 function spreadRow(
   from: Uint8Array,
   to: Uint8Array,

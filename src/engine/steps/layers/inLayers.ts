@@ -4,12 +4,11 @@
  */
 import type { PDFStream } from "@cantoo/pdf-lib";
 import { type Box, concatenate, fit, UNIT_SQUARE } from "@/engine/pdf/geometry";
-import { imageAsJpeg, imageAsPixels } from "@/engine/steps/rasterize/staging";
 import type { Workbench } from "@/engine/steps/workbench";
 import type { LayerRule } from "@/rules/layers";
 import type { PixelSize } from "@/types/ports";
-import { type Area, type Bitmap, CELL, type Grid, TILE } from "./grid";
-import { imageDict, inkLayer, jpegLayer, type LayerImage } from "./layerImages";
+import { type Area, type Bitmap, CELL, TILE } from "./grid";
+import { drawPixels, inkLayer, type LayerImage, paperLayer, photoLayer } from "./layerImages";
 import { separate } from "./separate";
 import { isTruerThanJpeg, SAMPLE_SIDE } from "./trial";
 
@@ -18,7 +17,6 @@ const MAX_ENLARGEMENT = 2;
 const LEAST_DPI = 140;
 const MAX_PIXELS = 16_000_000;
 const MAX_SIDE = 16_384;
-const PAPER_QUALITY = 0.5;
 
 export interface Scan extends PixelSize {
   /** Opaque. */
@@ -50,24 +48,32 @@ export async function inLayers(
 
   const paper = await paperLayer(bench, separation.paper, signal);
   const images = [paper];
-  let inkBytes = 0;
+  const draws = ["/L0 Do"];
   for (const ink of separation.inks) {
-    const image = await inkLayer(pdf, ink, bitmap);
-    images.push(image);
-    inkBytes += image.bytes.length + image.mask.bytes.length;
+    draws.push(`/L${images.length} Do`);
+    images.push(await inkLayer(pdf, ink, bitmap));
   }
-  const weights = { paperBytes: paper.bytes.length, inkBytes };
-  if (!(await isTruerThanJpeg(bench, bitmap, separation, weights, signal))) {
-    return undefined;
+  const photoScale = Math.min(rule.photo.dpi, scan.dpi) / bitmap.dpi;
+  for (const area of separation.photos) {
+    draws.push(`q ${concatenate(fit(UNIT_SQUARE, boxOf(area, bitmap)))} /L${images.length} Do Q`);
+    images.push(
+      await photoLayer(
+        bench,
+        bitmap,
+        area,
+        { scale: photoScale, quality: rule.photo.quality },
+        signal,
+      ),
+    );
   }
 
-  const draws = images.map((_, index) => `/L${index} Do`);
-  for (const area of separation.photos) {
-    const box = boxOf(area, bitmap);
-    draws.push(`q ${concatenate(fit(UNIT_SQUARE, box))} /L${images.length} Do Q`);
-    images.push(await photoLayer(bench, scan, box, rule, signal));
-  }
-  return { images, content: draws.join("\n") };
+  const allBytes = images.reduce(
+    (sum, { bytes, mask }) => sum + bytes.length + (mask?.bytes.length ?? 0),
+    0,
+  );
+  const weights = { paperBytes: paper.bytes.length, markBytes: allBytes - paper.bytes.length };
+  const isTruer = await isTruerThanJpeg(bench, bitmap, separation, weights, signal);
+  return isTruer ? { images, content: draws.join("\n") } : undefined;
 }
 
 /** Undefined for a scan too coarse, too large or too small to be taken apart. */
@@ -89,49 +95,11 @@ async function bitmapOf(
   if (!(dpi >= LEAST_DPI && Math.min(size.width, size.height) >= SAMPLE_SIDE)) {
     return undefined;
   }
-  const { buffer, byteOffset } = await imageAsPixels(bench, scan.image, size, signal);
-  return { ...size, dpi, pixels: new Int32Array(buffer, byteOffset, size.width * size.height) };
-}
-
-async function paperLayer(bench: Workbench, paper: Grid, signal: AbortSignal): Promise<LayerImage> {
-  const { width, height, values } = paper;
-  const image = bench.pdf.context.stream(values, {
-    ...imageDict(paper, 8),
-    ColorSpace: "DeviceRGB",
-  });
-  return jpegLayer(
-    bench.pdf,
-    await imageAsJpeg(bench, image, { width, height, quality: PAPER_QUALITY }, signal),
-  );
+  return { ...(await drawPixels(bench, scan.image, size, signal)), dpi };
 }
 
 /** Its place on the unit square, whose rows count from the bottom. */
 function boxOf({ left, top, right, bottom }: Area, { width, height }: PixelSize): Box {
   const [across, down] = [CELL / width, CELL / height];
   return [left * across, 1 - bottom * down, right * across, 1 - top * down];
-}
-
-async function photoLayer(
-  bench: Workbench,
-  scan: Scan,
-  box: Box,
-  { photo }: LayerRule,
-  signal: AbortSignal,
-): Promise<LayerImage> {
-  const { context } = bench.pdf;
-  const scale = Math.min(1, photo.dpi / scan.dpi);
-  const settings = {
-    width: Math.ceil((box[2] - box[0]) * scan.width * scale),
-    height: Math.ceil((box[3] - box[1]) * scan.height * scale),
-    quality: photo.quality,
-  };
-  const Scan = context.register(scan.image);
-  const part = context.stream(`${concatenate(fit(box, UNIT_SQUARE))} /Scan Do`, {
-    Subtype: "Form",
-    BBox: UNIT_SQUARE,
-    Resources: { XObject: { Scan } },
-  });
-  const jpeg = await imageAsJpeg(bench, part, settings, signal);
-  context.delete(Scan);
-  return jpegLayer(bench.pdf, jpeg);
 }

@@ -15,7 +15,13 @@ const CORE = 0.75;
 const LEEWAY = 0.04;
 /** Ink is pale under this share of the paper's tone, or of the depth of the ink nearby. */
 const PALE_ALONE = 0.35;
-const PALE_BESIDE = 0.42;
+const PALE_BESIDE = 0.4;
+/** In a cell with darker ink it is more likely a letter's hairline. */
+const PALE_WITHIN = 0.28;
+/** Fewer pale pixels than this, in a cell with dark ink, are its ripples. */
+const LEAST_PALE_PIXELS = 5;
+/** Of the faintest ink's depth, as a cell's few samples may miss the middle of a stroke. */
+const SAMPLED_DEPTH = 0.74;
 /** A JPEG leaves ripples around print, up to this share of its depth. */
 const RIPPLE = 0.11;
 
@@ -53,7 +59,7 @@ export async function findInks(
   const around = [2, -2, 2 * width, -2 * width, width + 1, -width - 1, width - 1, 1 - width];
   await eachRow(darkest.height, pacer, (row) => {
     const [paper, least, skip] = [levels.paper.values, darkest.values, skipped.values];
-    const contrast = levels.faintest * EDGE * 1.6;
+    const contrast = levels.faintest * SAMPLED_DEPTH;
     for (let column = 0, cell = row * darkest.width; column < darkest.width; column++, cell++) {
       if ((paper[cell] as number) - (least[cell] as number) >= contrast && !skip[cell]) {
         inks.marked.values[cell] = 1;
@@ -77,16 +83,18 @@ function separateCell(
   const columns = width / CELL;
   const cell = row * columns + column;
   const paper = 2 * (levels.paper.values[cell] as number);
-  const deepest = paper - 2 * (levels.ink.values[cell] as number);
+  const tile = (row >> 1) * (columns >> 1) + (column >> 1);
+  const deepest = paper - 2 * (levels.ink.values[tile] as number);
   const faintest = Math.max(2 * levels.faintest, deepest * RIPPLE);
-  const paleUnder = deepest < paper * PALE_ALONE ? Infinity : deepest * PALE_BESIDE;
-  const surelyPaper = faintest * (EDGE - LEEWAY);
-  const surelyInk = Math.max(faintest, deepest * (EDGE + LEEWAY));
   const ownDepth = paper - 2 * darkest;
-  const tile = ((row >> 1) * (columns >> 1) + (column >> 1)) * 4;
+  const paleShare = ownDepth > deepest * CORE ? PALE_WITHIN : PALE_BESIDE;
+  const paleUnder = deepest < paper * PALE_ALONE ? Infinity : deepest * paleShare;
+  const surelyPaper = (faintest * (EDGE - LEEWAY)) | 0;
+  const surelyInk = Math.max(faintest, deepest * (EDGE + LEEWAY)) | 0;
   let redAndBlue = 0;
   let greens = 0;
   let cores = 0;
+  let palePixels = 0;
 
   for (let y = row * CELL, end = y + CELL; y < end; y++) {
     const byte = y * columns + column;
@@ -129,15 +137,21 @@ function separateCell(
         }
       } else {
         paleBits |= bit;
+        palePixels++;
         if (depth >= stroke * CORE) {
-          addColours(pale.sums, tile, pixel & 0xff00ff, (pixel >> 8) & 255, 1);
+          addColours(pale.sums, tile * 4, pixel & 0xff00ff, (pixel >> 8) & 255, 1);
         }
       }
     }
     dark.mask[byte] = darkBits;
     pale.mask[byte] = paleBits;
   }
-  addColours(dark.sums, tile, redAndBlue, greens, cores);
+  addColours(dark.sums, tile * 4, redAndBlue, greens, cores);
+  if (cores > 0 && palePixels > 0 && palePixels < LEAST_PALE_PIXELS) {
+    for (let y = row * CELL, end = y + CELL; y < end; y++) {
+      pale.mask[y * columns + column] = 0;
+    }
+  }
 }
 
 function addColours(

@@ -4,6 +4,13 @@ import { eachRow, type Grid, newGrid, TILE } from "./grid";
 import type { Ink } from "./ink";
 
 const MAX_COLOURS = 255;
+/** Against a change of tone. */
+const HUE_WEIGHT = 1.5;
+/** A tile with this many cores is a filled area, where a step in colour shows far more than in print. */
+const FILLED_CORES = TILE ** 2 / 2;
+const FILLED_TOLERANCE = 5;
+/** The rest of the palette is kept for print, so that no pen loses its colour. */
+const MAX_FILLED_COLOURS = 128;
 
 export interface InkColours extends Grid {
   /** Three bytes for each of the values. */
@@ -18,7 +25,7 @@ interface Shade {
   sums: [red: number, green: number, blue: number, count: number];
 }
 
-/** Tiles within `tolerance` in each channel may share a colour. Undefined when there is no ink. */
+/** Tiles within `tolerance` may share a colour. Undefined when there is no ink. */
 export async function inkColours(
   ink: Ink,
   tolerance: number,
@@ -36,7 +43,8 @@ export async function inkColours(
         const red = (sums[tile * 4] as number) / count;
         const green = (sums[tile * 4 + 1] as number) / count;
         const blue = (sums[tile * 4 + 2] as number) / count;
-        last = shadeFor(shades, last, red, green, blue, tolerance);
+        const isFilled = count >= FILLED_CORES && shades.length < MAX_FILLED_COLOURS;
+        last = shadeFor(shades, last, red, green, blue, isFilled ? FILLED_TOLERANCE : tolerance);
         const total = (shades[last] as Shade).sums;
         total[0] += red * count;
         total[1] += green * count;
@@ -84,13 +92,12 @@ function shadeFor(
 }
 
 function distance(shade: Shade | undefined, red: number, green: number, blue: number): number {
-  return shade
-    ? Math.max(
-        Math.abs(shade.red - red),
-        Math.abs(shade.green - green),
-        Math.abs(shade.blue - blue),
-      )
-    : Infinity;
+  if (!shade) {
+    return Infinity;
+  }
+  const lighter = shade.green - green;
+  const hue = Math.max(Math.abs(shade.red - red - lighter), Math.abs(shade.blue - blue - lighter));
+  return Math.max(Math.abs(lighter), hue * HUE_WEIGHT);
 }
 
 /** Readers blend each tile with those around it, so an empty one takes a neighbour's colour. */

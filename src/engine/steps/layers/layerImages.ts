@@ -1,5 +1,5 @@
 /** The layers as images. Ink is an image with a mask (ISO 32000-2, 8.9.6.3), as scanners write it. */
-import { type PDFDict, PDFHexString } from "@cantoo/pdf-lib";
+import { type PDFDict, PDFHexString, type PDFStream } from "@cantoo/pdf-lib";
 import { bytesToHex } from "@noble/hashes/utils.js";
 import { collect } from "@/engine/pdf/bytes";
 import { rgbSpace } from "@/engine/pdf/colour";
@@ -7,15 +7,35 @@ import type { PdfDocument } from "@/engine/pdf/document";
 import { deflated } from "@/engine/pdf/filters";
 import { encodeGroup4 } from "@/engine/pdf/group4";
 import { frameOf } from "@/engine/pdf/jpeg";
+import { imageAsJpeg, imageAsPixels } from "@/engine/steps/rasterize/staging";
+import type { Workbench } from "@/engine/steps/workbench";
 import { PrepError } from "@/types/errors";
 import type { PixelSize } from "@/types/ports";
+import { type Area, CELL, eachRow, enlarged, type Pixels } from "./grid";
 import type { InkLayer } from "./separate";
+
+const PAPER_QUALITY = 0.5;
 
 export interface LayerImage {
   dict: PDFDict;
   bytes: Uint8Array;
   /** To be stored too, and named as this image's /Mask. Without it the image hides the page. */
   mask?: LayerImage;
+}
+
+interface JpegSettings {
+  scale: number;
+  quality: number;
+}
+
+export async function drawPixels(
+  bench: Workbench,
+  image: PDFStream,
+  { width, height }: PixelSize,
+  signal: AbortSignal,
+): Promise<Pixels> {
+  const { buffer, byteOffset } = await imageAsPixels(bench, image, { width, height }, signal);
+  return { width, height, pixels: new Int32Array(buffer, byteOffset, width * height) };
 }
 
 export function imageDict(
@@ -37,11 +57,69 @@ export function jpegLayer(pdf: PdfDocument, bytes: Uint8Array): LayerImage {
   };
 }
 
+export function paperLayer(
+  bench: Workbench,
+  paper: Pixels,
+  signal: AbortSignal,
+): Promise<LayerImage> {
+  const all = { left: 0, top: 0, right: paper.width, bottom: paper.height };
+  return cutAsJpeg(bench, paper, all, { scale: 1, quality: PAPER_QUALITY }, signal);
+}
+
+/** Cut from the pixels at hand, as drawing the scan again would decode all of it for each photograph. */
+export function photoLayer(
+  bench: Workbench,
+  bitmap: Pixels,
+  cells: Area,
+  settings: JpegSettings,
+  signal: AbortSignal,
+): Promise<LayerImage> {
+  return cutAsJpeg(bench, bitmap, enlarged(cells, CELL), settings, signal);
+}
+
+/** The area's width is a multiple of 4. */
+async function cutAsJpeg(
+  bench: Workbench,
+  source: Pixels,
+  { left, top, right, bottom }: Area,
+  { scale, quality }: JpegSettings,
+  signal: AbortSignal,
+): Promise<LayerImage> {
+  const { pdf } = bench;
+  const [width, height] = [right - left, bottom - top];
+  const rowWords = (width / 4) * 3;
+  const words = new Int32Array(rowWords * height);
+  await eachRow(height, pdf.pacer, (y) => {
+    packRgb(
+      source.pixels,
+      (top + y) * source.width + left,
+      words.subarray(y * rowWords, (y + 1) * rowWords),
+    );
+  });
+  const image = pdf.context.stream(new Uint8Array(words.buffer), {
+    ...imageDict({ width, height }, 8),
+    ColorSpace: "DeviceRGB",
+  });
+  const size = { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
+  return jpegLayer(pdf, await imageAsJpeg(bench, image, { ...size, quality }, signal));
+}
+
+/** Four pixels fill three words. */
+function packRgb(pixels: Int32Array, first: number, words: Int32Array): void {
+  for (let from = first, to = 0, end = words.length; to < end; from += 4, to += 3) {
+    const second = pixels[from + 1] as number;
+    const third = pixels[from + 2] as number;
+    words[to] = ((pixels[from] as number) & 0xffffff) | (second << 24);
+    words[to + 1] = ((second >> 8) & 0xffff) | (third << 16);
+    words[to + 2] = ((third >> 16) & 0xff) | ((pixels[from + 3] as number) << 8);
+  }
+}
+
 export async function inkLayer(
   pdf: PdfDocument,
   { mask, colours }: InkLayer,
   size: PixelSize,
-): Promise<Required<LayerImage>> {
+): Promise<LayerImage> {
   const { context, pacer } = pdf;
   const { palette } = colours;
   return {

@@ -1,76 +1,73 @@
 /** Takes the ink and its blurred rim out of the blocks' colours, which leaves the paper. */
 import type { Pacer } from "@/engine/pdf/pacer";
 import { samplesOf } from "./cells";
-import { type Bitmap, BLOCK, eachRow, type Grid } from "./grid";
+import { type Area, type Bitmap, BLOCK, CELL, eachRow, type Grid, type Pixels } from "./grid";
 import type { Levels } from "./levels";
 
-/** Ink is never further than this many blocks from paper that shows. */
+/** A pixel is bare paper down to this share of the faintest ink's depth. */
+const BARE_DEPTH = 0.7;
+/** Ink is seldom more blocks than this from paper that shows. Further in, its own colour stays. */
 const MAX_ROUNDS = 6;
+/** In place of a round's number, for a block that ink hides and that has no colour yet. */
 const HIDDEN = 255;
+const BLOCKS_BETWEEN_RESTS = 512;
+const PALE_GREY = 0xebebeb;
+/** In cells. */
+const RIPPLE_RIM = 2;
 
 export async function clearPaper(
   bitmap: Bitmap,
-  blocks: Uint8Array,
+  paper: Pixels,
   levels: Levels,
   marked: Grid,
   pacer: Pacer,
 ): Promise<void> {
   const samples = samplesOf(bitmap);
-  const width = bitmap.width / BLOCK;
-  /** The round in which a block got its colour. */
-  const rounds = new Uint8Array(blocks.length / 3);
+  const { width, pixels } = paper;
+  const rounds = new Uint8Array(pixels.length);
   let hidden: number[] = [];
   await eachRow(marked.height, pacer, (row) => {
-    for (let column = 0, cell = row * marked.width; column < marked.width; column++, cell++) {
-      if (marked.values[cell]) {
-        const darkest = (levels.paper.values[cell] as number) - levels.faintest * 0.7;
-        for (let corner = 0; corner < 4; corner++) {
-          const y = row * 2 + (corner >> 1);
-          const x = column * 2 + (corner & 1);
-          if (
-            !takeBarePixels(
-              bitmap.pixels,
-              (y * bitmap.width + x) * BLOCK,
-              samples,
-              darkest,
-              blocks,
-              (y * width + x) * 3,
-            )
-          ) {
-            rounds[y * width + x] = HIDDEN;
-            hidden.push(y * width + x);
-          }
+    const { values, width: columns } = marked;
+    for (let column = 0, cell = row * columns; column < columns; column++, cell++) {
+      if (!values[cell]) {
+        continue;
+      }
+      const darkest = ((levels.paper.values[cell] as number) - levels.faintest * BARE_DEPTH) | 0;
+      for (let corner = 0; corner < 4; corner++) {
+        const x = column * 2 + (corner & 1);
+        const y = row * 2 + (corner >> 1);
+        const colour = bareColour(bitmap.pixels, (y * bitmap.width + x) * BLOCK, samples, darkest);
+        if (colour < 0) {
+          rounds[y * width + x] = HIDDEN;
+          hidden.push(y * width + x);
+        } else {
+          pixels[y * width + x] = colour;
         }
       }
     }
   });
 
-  const around = [-1, 1, -width, width];
-  const batch = 512;
   for (let round = 1; round <= MAX_ROUNDS; round++) {
     const waiting = hidden;
     hidden = [];
-    await eachRow(waiting.length / batch, pacer, (index) => {
-      for (const block of waiting.slice(index * batch, (index + 1) * batch)) {
-        if (takeNeighbours(blocks, block, around, rounds, round)) {
-          rounds[block] = round;
-        } else {
-          hidden.push(block);
-        }
-      }
+    await eachRow(waiting.length / BLOCKS_BETWEEN_RESTS, pacer, (index) => {
+      const some = waiting.slice(index * BLOCKS_BETWEEN_RESTS, (index + 1) * BLOCKS_BETWEEN_RESTS);
+      hidden.push(...some.filter((block) => !takesNeighbour(paper, block, rounds, round)));
     });
   }
 }
 
-/** False when too few of the block's pixels are paper. */
-function takeBarePixels(
-  pixels: Int32Array,
-  first: number,
-  samples: number[],
-  darkest: number,
-  blocks: Uint8Array,
-  at: number,
-): boolean {
+/** What a photograph covers costs least as one colour. A rim stays, for the JPEG to ripple in. */
+export function blankUnder({ pixels, width }: Pixels, { left, top, right, bottom }: Area): void {
+  const blocks = CELL / BLOCK;
+  for (let y = (top + RIPPLE_RIM) * blocks; y < (bottom - RIPPLE_RIM) * blocks; y++) {
+    const row = y * width;
+    pixels.fill(PALE_GREY, row + (left + RIPPLE_RIM) * blocks, row + (right - RIPPLE_RIM) * blocks);
+  }
+}
+
+/** The mean of a block's samples that are lighter than `darkest`, or -1 when none is. */
+function bareColour(pixels: Int32Array, first: number, samples: number[], darkest: number): number {
   let redAndBlue = 0;
   let greens = 0;
   let count = 0;
@@ -83,28 +80,25 @@ function takeBarePixels(
       count++;
     }
   }
-  if (count === 0) {
-    return false;
-  }
-  blocks[at] = (redAndBlue & 0xffff) / count;
-  blocks[at + 1] = greens / count;
-  blocks[at + 2] = (redAndBlue >> 16) / count;
-  return true;
+  return count === 0
+    ? -1
+    : ((redAndBlue & 0xffff) / count) |
+        ((greens / count) << 8) |
+        (((redAndBlue >> 16) / count) << 16);
 }
 
-function takeNeighbours(
-  blocks: Uint8Array,
+/** Gives a hidden block the colour of one beside it that had its own before this round. */
+function takesNeighbour(
+  { pixels, width }: Pixels,
   block: number,
-  around: number[],
   rounds: Uint8Array,
   round: number,
 ): boolean {
-  for (let index = 0; index < 4; index++) {
-    const other = block + (around[index] as number);
+  for (let side = 0; side < 4; side++) {
+    const other = block + (side & 1 ? 1 : -1) * (side & 2 ? width : 1);
     if ((rounds[other] ?? HIDDEN) < round) {
-      blocks[block * 3] = blocks[other * 3] as number;
-      blocks[block * 3 + 1] = blocks[other * 3 + 1] as number;
-      blocks[block * 3 + 2] = blocks[other * 3 + 2] as number;
+      pixels[block] = pixels[other] as number;
+      rounds[block] = round;
       return true;
     }
   }

@@ -1,133 +1,100 @@
-/**
- * Finds photographs on a page. Without its print a document is flat, or lit unevenly, or changes
- * along the straight edges of its boxes. A photograph bends both across and down, over an area.
- */
+/** Finds the parts of a page that are not ink on paper, and so stay a JPEG. */
 import type { Pacer } from "@/engine/pdf/pacer";
-import { type Area, CELL, eachRow, type Grid, newGrid } from "./grid";
+import { areasOf, countCell, inCells, newTally, type Tally } from "./areas";
+import type { Cells } from "./cells";
+import { type Area, eachRow, type Grid } from "./grid";
+import { DISTINCT, type Levels } from "./levels";
 
 const BEND_REACH_INCHES = 0.075;
-/** The least difference between a tone and the mean of those on either side. */
-const LEAST_BEND = 4;
-const SQUARE_INCHES = 0.16;
-/** Shares of a square's cells that bend: over 3 by 3 squares to start a photograph, and to go on. */
-const STARTING_SHARE = 0.42;
-const JOINING_SHARE = 0.2;
+/** How far the tones on either side must be from in line with the one between, added up. */
+const LEAST_BEND = 6;
+/** On grainy paper it is this share of the faintest ink's depth. */
+const BEND_OVER_FAINTEST = 0.4;
+const PHOTO_SHARES = { starting: 0.38, joining: 0.2 };
+const LIGHT_PRINT_SHARES = { starting: 0.045, joining: 0.08 };
 
 /** In cells. No two overlap. */
 export async function findPhotos(
-  ground: Grid,
+  cells: Cells,
+  { ground, faintest }: Levels,
   dpi: number,
-  faintest: number,
   pacer: Pacer,
 ): Promise<Area[]> {
-  const inCells = (inches: number): number => Math.max(1, Math.round((inches * dpi) / CELL));
-  const side = inCells(SQUARE_INCHES);
-  const bends = newGrid(ground, side);
-  const reach = inCells(BEND_REACH_INCHES);
-  const least = Math.max(LEAST_BEND, faintest / 4);
-  await eachRow(ground.height - 2 * reach, pacer, (row) =>
-    countBends(ground, row + reach, reach, least, side, bends),
-  );
-
-  let photos: Area[] = [];
-  const seen = new Uint8Array(bends.values.length);
-  await eachRow(bends.height - 2, pacer, (row) => {
-    for (let at = (row + 1) * bends.width + 1, end = at + bends.width - 2; at < end; at++) {
-      if (!seen[at] && meanAround(bends, at) >= STARTING_SHARE * side ** 2) {
-        photos = withArea(photos, extentFrom(bends, at, JOINING_SHARE * side ** 2, seen));
-      }
-    }
+  const { width, height } = ground;
+  const bends = newTally(ground, dpi, PHOTO_SHARES);
+  const lightPrint = newTally(ground, dpi, LIGHT_PRINT_SHARES);
+  const reach = inCells(BEND_REACH_INCHES, dpi);
+  await eachRow(height - 2 * reach, pacer, (row) => {
+    countBends(
+      ground,
+      row + reach,
+      reach,
+      Math.max(LEAST_BEND, faintest * BEND_OVER_FAINTEST),
+      bends,
+    );
+    countLightPrint(cells, row + reach, Math.max(DISTINCT, faintest), lightPrint);
   });
-  return photos.map(({ left, top, right, bottom }) => ({
-    left: left * side,
-    top: top * side,
-    right: Math.min(ground.width, right * side),
-    bottom: Math.min(ground.height, bottom * side),
+  return (await areasOf([bends, lightPrint], pacer)).map((area) => ({
+    ...area,
+    right: Math.min(width, area.right),
+    bottom: Math.min(height, area.bottom),
   }));
 }
 
+/**
+ * Without its print a document is flat, or lit unevenly, or changes along the straight edges of its
+ * boxes. A photograph's tones bend both across and down.
+ */
 function countBends(
   { values, width }: Grid,
   y: number,
   reach: number,
   least: number,
-  side: number,
-  bends: Grid,
+  tally: Tally,
 ): void {
-  const firstSquare = Math.floor(y / side) * bends.width;
   const down = reach * width;
-  const limit = 2 * least;
-  for (let x = reach, at = y * width + reach; x < width - reach; x++, at++) {
+  for (let x = reach, at = y * width + reach, end = width - reach; x < end; x++, at++) {
     const twice = 2 * (values[at] as number);
     const across = (values[at - reach] as number) + (values[at + reach] as number) - twice;
-    if (across < limit && across > -limit) {
-      continue;
-    }
-    const along = (values[at - down] as number) + (values[at + down] as number) - twice;
-    if (along >= limit || along <= -limit) {
-      const square = firstSquare + Math.floor(x / side);
-      bends.values[square] = (bends.values[square] as number) + 1;
-    }
-  }
-}
-
-function meanAround({ values, width }: Grid, at: number): number {
-  let sum = 0;
-  for (let middle = at - width; middle <= at + width; middle += width) {
-    sum +=
-      (values[middle - 1] as number) + (values[middle] as number) + (values[middle + 1] as number);
-  }
-  return sum / 9;
-}
-
-/** Around all the squares that join up with this one, with a margin of one. */
-function extentFrom(
-  { values, width, height }: Grid,
-  start: number,
-  least: number,
-  seen: Uint8Array,
-): Area {
-  const extent = { left: width, top: height, right: 0, bottom: 0 };
-  seen[start] = 1;
-  for (let waiting = [start], at; (at = waiting.pop()) !== undefined;) {
-    const [x, y] = [at % width, Math.floor(at / width)];
-    const around = {
-      left: Math.max(0, x - 1),
-      top: Math.max(0, y - 1),
-      right: Math.min(width, x + 2),
-      bottom: Math.min(height, y + 2),
-    };
-    Object.assign(extent, union(extent, around));
-    for (let row = around.top; row < around.bottom; row++) {
-      for (let next = row * width + around.left; next < row * width + around.right; next++) {
-        if (!seen[next] && (values[next] as number) >= least) {
-          seen[next] = 1;
-          waiting.push(next);
-        }
+    if (across >= least || -across >= least) {
+      const along = (values[at - down] as number) + (values[at + down] as number) - twice;
+      if (along >= least || -along >= least) {
+        countCell(tally, x, y);
       }
     }
   }
-  return extent;
 }
 
-function withArea(areas: Area[], added: Area): Area[] {
-  const touched = areas.find(
-    ({ left, top, right, bottom }) =>
-      left <= added.right && added.left <= right && top <= added.bottom && added.top <= bottom,
-  );
-  return touched
-    ? withArea(
-        areas.filter((area) => area !== touched),
-        union(touched, added),
-      )
-    : [...areas, added];
-}
-
-function union(a: Area, b: Area): Area {
-  return {
-    left: Math.min(a.left, b.left),
-    top: Math.min(a.top, b.top),
-    right: Math.max(a.right, b.right),
-    bottom: Math.max(a.bottom, b.bottom),
-  };
+/**
+ * Print that is lighter than its ground, which no mask holds. A cell of it has the bare ground on one
+ * side and more of that ground on the other, where the edge of a box has paper, or darker print.
+ */
+function countLightPrint(cells: Cells, y: number, contrast: number, tally: Tally): void {
+  const { values: lightest, width } = cells.lightest;
+  const darkest = cells.darkest.values;
+  const mean = cells.mean.values;
+  const sides = [1, -1, width, -width];
+  for (let x = 1, at = y * width + 1, end = width - 1; x < end; x++, at++) {
+    const light = lightest[at] as number;
+    if (light - (mean[at] as number) < contrast / 4) {
+      continue;
+    }
+    for (let index = 0; index < 4; index++) {
+      const side = sides[index] as number;
+      if (light - (lightest[at + side] as number) < contrast) {
+        continue;
+      }
+      const ground = mean[at + side] as number;
+      const partlyGround = light - (light - ground) / 4;
+      if (
+        (lightest[at + side] as number) - ground < (light - ground) / 4 &&
+        (mean[at] as number) < partlyGround &&
+        (mean[at - side] as number) < partlyGround &&
+        (darkest[at - side] as number) > ground - contrast
+      ) {
+        countCell(tally, x, y);
+        break;
+      }
+    }
+  }
 }

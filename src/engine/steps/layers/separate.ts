@@ -1,11 +1,11 @@
 /** Takes a scan's pixels apart: its paper, its inks and its photographs. */
 import type { Pacer } from "@/engine/pdf/pacer";
 import { surveyCells } from "./cells";
-import { type Area, type Bitmap, BLOCK, type Grid, newGrid } from "./grid";
+import { type Area, type Bitmap, type Grid, newGrid, type Pixels, sizeOfAreas } from "./grid";
 import { findInks } from "./ink";
 import { inkColours, type InkColours } from "./inkColours";
 import { findLevels } from "./levels";
-import { clearPaper } from "./paper";
+import { blankUnder, clearPaper } from "./paper";
 import { findPhotos } from "./photos";
 
 /** With more, the page is a photograph. */
@@ -19,8 +19,8 @@ export interface InkLayer {
 }
 
 export interface Separation {
-  /** Three bytes a block. */
-  paper: Grid;
+  /** One pixel a block. */
+  paper: Pixels;
   /** In the order of drawing. There is at least one. */
   inks: InkLayer[];
   /** In cells. No ink is inside them. */
@@ -33,16 +33,14 @@ export interface Separation {
 export async function separate(bitmap: Bitmap, pacer: Pacer): Promise<Separation | undefined> {
   const cells = await surveyCells(bitmap, pacer);
   const levels = await findLevels(cells, pacer);
-  const photos = await findPhotos(levels.ground, bitmap.dpi, levels.faintest, pacer);
+  const photos = await findPhotos(cells, levels, bitmap.dpi, pacer);
   const inPhoto = newGrid(levels.ground);
-  let photoCells = 0;
   for (const { left, top, right, bottom } of photos) {
     for (let y = top; y < bottom; y++) {
       inPhoto.values.fill(1, y * inPhoto.width + left, y * inPhoto.width + right);
-      photoCells += right - left;
     }
   }
-  if (photoCells > MAX_PHOTO_SHARE * inPhoto.values.length) {
+  if (sizeOfAreas(photos) > MAX_PHOTO_SHARE * inPhoto.values.length) {
     return undefined;
   }
 
@@ -58,10 +56,9 @@ export async function separate(bitmap: Bitmap, pacer: Pacer): Promise<Separation
     return undefined;
   }
   await clearPaper(bitmap, cells.blocks, levels, found.marked, pacer);
-  const paper = {
-    width: bitmap.width / BLOCK,
-    height: bitmap.height / BLOCK,
-    values: cells.blocks,
-  };
+  const paper = cells.blocks;
+  for (const area of photos) {
+    blankUnder(paper, area);
+  }
   return { paper, inks, photos, marked: found.marked };
 }

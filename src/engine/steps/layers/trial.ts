@@ -2,13 +2,26 @@
  * Holds the layers against a JPEG of the same bytes. Squares are cut from where the ink is, stacked,
  * and made a real JPEG that weighs what their share of the layers does. The smaller error wins.
  */
-import { PDFRawStream } from "@cantoo/pdf-lib";
+import { PDFBool, PDFRawStream } from "@cantoo/pdf-lib";
 import { isScan, segments } from "@/engine/pdf/jpeg";
-import { imageAsJpeg, imageAsPixels } from "@/engine/steps/rasterize/staging";
+import { key } from "@/engine/pdf/objects";
+import type { Pacer } from "@/engine/pdf/pacer";
+import { imageAsJpeg } from "@/engine/steps/rasterize/staging";
 import type { Workbench } from "@/engine/steps/workbench";
 import type { PixelSize } from "@/types/ports";
-import { type Bitmap, BLOCK, CELL, eachRow, type Grid, newGrid, TILE } from "./grid";
-import { imageDict, jpegLayer } from "./layerImages";
+import {
+  type Area,
+  type Bitmap,
+  BLOCK,
+  CELL,
+  eachRow,
+  type Grid,
+  newGrid,
+  sizeOfAreas,
+  TILE,
+  touch,
+} from "./grid";
+import { drawPixels, imageDict, jpegLayer } from "./layerImages";
 import type { Separation } from "./separate";
 
 export const SAMPLE_SIDE = 96;
@@ -19,55 +32,65 @@ const RIVAL_QUALITY = 0.45;
 const GUESSED_BYTES_A_PIXEL = 0.2;
 const GROWTH = 1.6;
 
-interface Square {
-  x: number;
-  y: number;
+/** Of the JPEG's error. On a tie, as on a blurred carbon copy, a JPEG reads better. */
+const WINNING_SHARE = 0.9;
+/** What a JPEG spends on a cell of a photograph, against one of print. */
+const PHOTO_CELL_COST = 0.5;
+
+interface Square extends Area {
   markedCells: number;
 }
 
 export interface Weights {
   paperBytes: number;
-  inkBytes: number;
+  /** Of the inks and the photographs. */
+  markBytes: number;
 }
 
 export async function isTruerThanJpeg(
   bench: Workbench,
   bitmap: Bitmap,
   separation: Separation,
-  { paperBytes, inkBytes }: Weights,
+  { paperBytes, markBytes }: Weights,
   signal: AbortSignal,
 ): Promise<boolean> {
   const { pacer } = bench.pdf;
-  const all = await squaresOf(separation.marked, bench);
-  const squares = spreadOverInk(all);
+  const all = await squaresOf(separation.marked, pacer);
+  const { photos } = separation;
+  const squares = spreadOverInk(
+    all.filter((square) => !photos.some((photo) => touch(photo, square))),
+  );
+  if (squares.length === 0) {
+    return false;
+  }
   const size = { width: SAMPLE_SIDE, height: SAMPLE_SIDE * squares.length };
   const tones = newGrid(size);
-  let layersError = 0;
+  const layered = newGrid(size);
   await eachRow(size.height, pacer, (row) => {
-    const { x, y } = squares[Math.floor(row / SAMPLE_SIDE)] as Square;
-    const line = tones.values.subarray(row * SAMPLE_SIDE, (row + 1) * SAMPLE_SIDE);
-    layersError += sampleLine(bitmap, separation, x, y + (row % SAMPLE_SIDE), line);
+    const { left, top } = squares[Math.floor(row / SAMPLE_SIDE)] as Square;
+    const [x, y] = [left * CELL, top * CELL + (row % SAMPLE_SIDE)];
+    copyTones(bitmap.pixels, y * bitmap.width + x, lineOf(tones, row));
+    drawLayers(separation, x, y, lineOf(layered, row));
   });
 
+  const marks = markedIn(all) + PHOTO_CELL_COST * sizeOfAreas(photos);
   const bytes =
-    (inkBytes * markedIn(squares)) / markedIn(all) +
+    (markBytes * markedIn(squares)) / marks +
     (paperBytes * tones.values.length) / bitmap.pixels.length;
   const rival = await throughJpeg(bench, tones, bytes, signal);
-  let jpegError = 0;
-  await eachRow(size.height, pacer, (row) => {
-    jpegError += lineError(tones.values, rival, row * SAMPLE_SIDE);
-  });
-  return layersError < jpegError;
+  const layersError = await errorOf(layered, tones, pacer);
+  const jpegError = await errorOf(rival, tones, pacer);
+  return layersError < jpegError * WINNING_SHARE;
 }
 
 const markedIn = (squares: Square[]): number =>
   squares.reduce((sum, { markedCells }) => sum + markedCells, 0);
 
 /** They cover the page. The last of a row or column is moved back to fit in it. */
-async function squaresOf({ width, height, values }: Grid, { pdf }: Workbench): Promise<Square[]> {
+async function squaresOf({ width, height, values }: Grid, pacer: Pacer): Promise<Square[]> {
   const side = SAMPLE_SIDE / CELL;
   const squares: Square[] = [];
-  await eachRow(height / side, pdf.pacer, (row) => {
+  await eachRow(height / side, pacer, (row) => {
     const top = Math.min(row * side, height - side);
     for (let start = 0; start < width; start += side) {
       const left = Math.min(start, width - side);
@@ -77,7 +100,7 @@ async function squaresOf({ width, height, values }: Grid, { pdf }: Workbench): P
           markedCells += values[at] as number;
         }
       }
-      squares.push({ x: left * CELL, y: top * CELL, markedCells });
+      squares.push({ left, top, right: left + side, bottom: top + side, markedCells });
     }
   });
   return squares;
@@ -92,59 +115,64 @@ function spreadOverInk(squares: Square[]): Square[] {
   );
 }
 
-/** Fills `line` with the scan's tones, and returns the squared error of the layers along it. */
-function sampleLine(
-  { pixels, width }: Bitmap,
-  { paper, inks }: Separation,
-  left: number,
-  y: number,
-  line: Uint8Array,
-): number {
-  const toneAt = (colours: Uint8Array, index: number): number =>
-    ((colours[index * 3] as number) + (colours[index * 3 + 1] as number)) >> 1;
-  const shown = new Uint8Array(CELL);
-  let error = 0;
-  for (let x = left; x < left + SAMPLE_SIDE; x += CELL) {
-    const first = y * width + x;
-    const block = Math.floor(y / BLOCK) * paper.width + x / BLOCK;
-    shown.fill(toneAt(paper.values, block)).fill(toneAt(paper.values, block + 1), BLOCK);
-    for (const { mask, colours } of inks) {
-      const bits = mask[first / 8] as number;
-      const tile = Math.floor(y / TILE) * colours.width + Math.floor(x / TILE);
-      const tone = bits && toneAt(colours.palette, colours.values[tile] as number);
-      for (let index = 0; (bits << index) & 255; index++) {
-        if ((bits << index) & 0x80) {
-          shown[index] = tone;
+const lineOf = ({ values, width }: Grid, y: number): Uint8Array =>
+  values.subarray(y * width, (y + 1) * width);
+
+function copyTones(pixels: Int32Array, first: number, line: Uint8Array): void {
+  for (let x = 0, end = line.length; x < end; x++) {
+    const pixel = pixels[first + x] as number;
+    line[x] = ((pixel & 255) + ((pixel >> 8) & 255)) >> 1;
+  }
+}
+
+/** The tones that a reader shows from this pixel on. */
+function drawLayers({ paper, inks }: Separation, left: number, y: number, line: Uint8Array): void {
+  const blocks = new Uint8Array(SAMPLE_SIDE / BLOCK);
+  copyTones(paper.pixels, Math.floor(y / BLOCK) * paper.width + left / BLOCK, blocks);
+  for (let x = 0; x < SAMPLE_SIDE; x++) {
+    line[x] = blocks[(x / BLOCK) | 0] as number;
+  }
+  for (const { mask, colours } of inks) {
+    const { values, width, palette } = colours;
+    const firstTile = Math.floor(y / TILE) * width;
+    for (let x = 0, byte = (y * width * TILE + left) / 8; x < SAMPLE_SIDE; x += 8, byte++) {
+      const colour = 3 * (values[firstTile + (((left + x) / TILE) | 0)] as number);
+      const tone = ((palette[colour] as number) + (palette[colour + 1] as number)) >> 1;
+      for (let bits = mask[byte] as number, at = x + 7; bits > 0; bits >>= 1, at--) {
+        if (bits & 1) {
+          line[at] = tone;
         }
       }
     }
-    for (let index = 0; index < CELL; index++) {
-      const pixel = pixels[first + index] as number;
-      const tone = ((pixel & 255) + ((pixel >> 8) & 255)) >> 1;
-      const off = tone - (shown[index] as number);
-      line[x - left + index] = tone;
-      error += off * off;
-    }
   }
-  return error;
 }
 
-function lineError(tones: Uint8Array, rgba: Uint8Array, first: number): number {
+/** Squared, over 2 by 2 pixels at a time: like an eye, it forgives a mask its lack of grey edges. */
+async function errorOf(copy: Grid, scan: Grid, pacer: Pacer): Promise<number> {
   let error = 0;
-  for (let at = first; at < first + SAMPLE_SIDE; at++) {
-    const off = (tones[at] as number) - (rgba[at * 4 + 1] as number);
-    error += off * off;
-  }
+  await eachRow(scan.height / 2, pacer, (pair) => {
+    const [shown, tones, width] = [copy.values, scan.values, scan.width];
+    let before = 0;
+    for (let at = 2 * pair * width, end = at + width; at < end; at++) {
+      const off =
+        (shown[at] as number) -
+        (tones[at] as number) +
+        (shown[at + width] as number) -
+        (tones[at + width] as number);
+      error += (off + before) * (off + before);
+      before = off;
+    }
+  });
   return error;
 }
 
-/** The tones as a JPEG of about these bytes shows them, four bytes a pixel. */
+/** The tones as a JPEG of about these bytes shows them. */
 async function throughJpeg(
   bench: Workbench,
   tones: Grid,
   bytes: number,
   signal: AbortSignal,
-): Promise<Uint8Array> {
+): Promise<Grid> {
   const { pdf } = bench;
   const source = pdf.context.stream(tones.values, {
     ...imageDict(tones, 8),
@@ -160,7 +188,14 @@ async function throughJpeg(
   const miss = bytes / codedBytes(await encode(guess));
   const final = await encode(scaled((guess.width / SAMPLE_SIDE) * miss ** (1 / GROWTH)));
   const jpeg = jpegLayer(pdf, final);
-  return imageAsPixels(bench, PDFRawStream.of(jpeg.dict, final), tones, signal);
+  // Enlarged without it, a JPEG would be blamed for the renderer's square pixels.
+  jpeg.dict.set(key("Interpolate"), PDFBool.True);
+  const { pixels } = await drawPixels(bench, PDFRawStream.of(jpeg.dict, final), tones, signal);
+  const shown = newGrid(tones);
+  await eachRow(shown.height, pdf.pacer, (y) =>
+    copyTones(pixels, y * shown.width, lineOf(shown, y)),
+  );
+  return shown;
 }
 
 /** Without the tables, which a whole page pays for only once. */
