@@ -95,6 +95,8 @@ function separateCell(
   let greens = 0;
   let cores = 0;
   let palePixels = 0;
+  // A stroke's rim mostly has the stroke on the same side as the pixel before had.
+  let likelySide = 0;
 
   for (let y = row * CELL, end = y + CELL; y < end; y++) {
     const byte = y * columns + column;
@@ -113,11 +115,12 @@ function separateCell(
       let stroke = depth;
       if (depth < surelyInk) {
         const tooDeep = depth / (inkAt === at - 1 ? EDGE - LEEWAY : EDGE + LEEWAY);
-        for (let index = 0; index < 8; index++) {
-          const other = pixels[at + (around[index] as number)] ?? pixel;
+        for (let side = likelySide, last = side + 7; side <= last; side++) {
+          const other = pixels[at + (around[side & 7] as number)] ?? pixel;
           const otherDepth = paper - (other & 255) - ((other >> 8) & 255);
           if (otherDepth > stroke) {
             if (otherDepth > tooDeep) {
+              likelySide = side & 7;
               continue nextPixel;
             }
             stroke = otherDepth;

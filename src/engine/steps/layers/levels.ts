@@ -8,6 +8,9 @@ const FAINTEST_INK = 18;
 const INK_OVER_GRAIN = 1.7;
 /** At least this share of a page's cells are bare paper, whose range of tones is the grain. */
 const BARE_SHARE = 0.3;
+/** A crowded page has fewer, and its print must not pass for grain. */
+const CROWDED_BARE_SHARE = 0.05;
+const MAX_GRAIN = 24;
 /** A filled area this much darker than the paper beside it gets a sharp edge, as ink does. */
 const SOLID_CONTRAST = 70;
 /** Tones this far apart are two things, such as print and the colour that it is printed on. */
@@ -128,6 +131,14 @@ async function grainOf({ lightest, darkest }: Cells, pacer: Pacer): Promise<numb
       counts[range] = (counts[range] as number) + 1;
     }
   });
-  let left = BARE_SHARE * counts.reduce((sum, count) => sum + count);
-  return counts.findIndex((count) => (left -= count) <= 0);
+  const total = counts.reduce((sum, count) => sum + count);
+  const rangeAt = (share: number): number => {
+    let left = share * total;
+    return counts.findIndex((count) => (left -= count) <= 0);
+  };
+  return Math.min(
+    rangeAt(BARE_SHARE),
+    2 * rangeAt(CROWDED_BARE_SHARE) + FAINTEST_INK / 2,
+    MAX_GRAIN,
+  );
 }

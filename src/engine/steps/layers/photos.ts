@@ -10,19 +10,22 @@ const BEND_REACH_INCHES = 0.075;
 const LEAST_BEND = 6;
 /** On grainy paper it is this share of the faintest ink's depth. */
 const BEND_OVER_FAINTEST = 0.4;
+/** A ground this deep, against the ink nearby, joins that ink's mask. */
+const BURYING_DEPTH = 0.28;
 const PHOTO_SHARES = { starting: 0.38, joining: 0.2 };
-const LIGHT_PRINT_SHARES = { starting: 0.045, joining: 0.08 };
+const ON_COLOUR_SHARES = { starting: 0.045, joining: 0.08 };
 
 /** In cells. No two overlap. */
 export async function findPhotos(
   cells: Cells,
-  { ground, faintest }: Levels,
+  levels: Levels,
   dpi: number,
   pacer: Pacer,
 ): Promise<Area[]> {
+  const { ground, faintest } = levels;
   const { width, height } = ground;
   const bends = newTally(ground, dpi, PHOTO_SHARES);
-  const lightPrint = newTally(ground, dpi, LIGHT_PRINT_SHARES);
+  const onColour = newTally(ground, dpi, ON_COLOUR_SHARES);
   const reach = inCells(BEND_REACH_INCHES, dpi);
   await eachRow(height - 2 * reach, pacer, (row) => {
     countBends(
@@ -32,9 +35,10 @@ export async function findPhotos(
       Math.max(LEAST_BEND, faintest * BEND_OVER_FAINTEST),
       bends,
     );
-    countLightPrint(cells, row + reach, Math.max(DISTINCT, faintest), lightPrint);
+    countLightPrint(cells, row + reach, Math.max(DISTINCT, faintest), onColour);
+    countBuriedPrint(cells, levels, row + reach, onColour);
   });
-  return (await areasOf([bends, lightPrint], pacer)).map((area) => ({
+  return (await areasOf([bends, onColour], pacer)).map((area) => ({
     ...area,
     right: Math.min(width, area.right),
     bottom: Math.min(height, area.bottom),
@@ -95,6 +99,30 @@ function countLightPrint(cells: Cells, y: number, contrast: number, tally: Tally
         countCell(tally, x, y);
         break;
       }
+    }
+  }
+}
+
+/**
+ * Print on a band so narrow that the band passes for a stroke, and would share a mask with it. Three
+ * cells in a line then have contrast in them, and yet no paper.
+ */
+function countBuriedPrint(cells: Cells, { paper, ink }: Levels, y: number, tally: Tally): void {
+  const { values: lightest, width } = cells.lightest;
+  const darkest = cells.darkest.values;
+  const papers = paper.values;
+  for (let x = 1, at = y * width + 1, end = width - 1; x < end; x++, at++) {
+    const light = lightest[at] as number;
+    const bare = papers[at] as number;
+    if (bare - light < DISTINCT || light - (darkest[at] as number) < DISTINCT) {
+      continue;
+    }
+    const limit =
+      bare - BURYING_DEPTH * (bare - (ink.values[(y >> 1) * ink.width + (x >> 1)] as number));
+    const across = Math.max(light, lightest[at - 1] as number, lightest[at + 1] as number);
+    const down = Math.max(light, lightest[at - width] as number, lightest[at + width] as number);
+    if (across < limit || down < limit) {
+      countCell(tally, x, y);
     }
   }
 }

@@ -1,0 +1,50 @@
+/** Puts a scan in layers, and writes the page that shows them. */
+import { PDFRawStream, type PDFRef, type PDFStream } from "@cantoo/pdf-lib";
+import { resourcesOf } from "@/engine/pdf/artwork";
+import { pageInches, UNIT_SQUARE } from "@/engine/pdf/geometry";
+import { dictAt, key, numberAt, streamAt } from "@/engine/pdf/objects";
+import { writeDocument } from "@/engine/pdf/writer";
+import { inLayers, type LayeredScan } from "@/engine/steps/layers/inLayers";
+import { openWorkbench, withScratch } from "@/engine/steps/workbench";
+import type { LayerRule } from "@/rules/layers";
+import type { Ports } from "@/types/ports";
+
+interface Request {
+  /** Its first page draws the image /Scan. */
+  path: string;
+  outputPath: string;
+  rule: LayerRule;
+}
+
+/** Gives the copy's size, or null where the scan is better left to a JPEG. */
+export function layeredCopy(
+  ports: Ports,
+  { path, outputPath, rule }: Request,
+  signal = new AbortController().signal,
+): Promise<number | null> {
+  return withScratch(ports, signal, async (scratch) => {
+    const bench = await openWorkbench(ports, scratch, { path });
+    const { context, pages } = bench.pdf;
+    const objects = dictAt(resourcesOf(pages[0]!), "XObject")!;
+    const image = streamAt(objects, "Scan") as PDFStream;
+    const [width, height] = [numberAt(image.dict, "Width")!, numberAt(image.dict, "Height")!];
+    const dpi = width / pageInches(pages[0]!.dict)[0];
+    const layered = await inLayers(bench, { image, width, height, dpi }, rule, signal);
+    if (!layered) {
+      return null;
+    }
+
+    function store({ dict, bytes, mask }: LayeredScan["images"][number]): PDFRef {
+      if (mask) {
+        dict.set(key("Mask"), store(mask));
+      }
+      return context.register(PDFRawStream.of(dict, bytes));
+    }
+    const XObject = Object.fromEntries(
+      layered.images.map((each, index) => [`L${index}`, store(each)]),
+    );
+    const form = { Subtype: "Form", BBox: UNIT_SQUARE, Resources: { XObject } };
+    objects.set(key("Scan"), context.register(context.stream(layered.content, form)));
+    return scratch.write(outputPath, (file) => writeDocument(bench.pdf, file));
+  });
+}
