@@ -110,13 +110,9 @@ export const SIZE = {
   swipeAction: 96,
   /** The narrowest that a column of text may get before its neighbour moves below it. */
   column: 112,
-  sample: 260,
   dialog: 400,
   content: 680,
 };
-
-/** A sample is cropped to a strip, so that a phone shows the original and the copy at once. */
-export const SAMPLE_ASPECT = 2.4;
 
 /** Bounds on what does not scroll, so that large type leaves room for what does. */
 export const PINNED = { typeScale: 1.3, messageHeightShare: 0.35 };

@@ -26,7 +26,7 @@ const ONE_GROUP = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** A bare number is in MB, and units count in thousands. No bounds are applied. */
 export function parseSize(typed: string): TypedSize<SizeProblem> {
-  const text = plain(typed);
+  const text = plainSpelling(typed);
   if (text === "") {
     return { problem: "sizeMissing" };
   }
@@ -54,7 +54,8 @@ export function parseTarget(typed: string): TypedSize<TargetProblem> {
   return size.bytes > TARGET_BYTES.most ? { problem: "targetTooLarge" } : size;
 }
 
-function plain(typed: string): string {
+/** With Western digits, and no unseen marks. */
+export function plainSpelling(typed: string): string {
   return typed
     .normalize("NFKC")
     .replace(DIRECTION_MARK, "")

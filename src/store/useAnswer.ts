@@ -10,6 +10,13 @@ export type Reply<Answer> =
   | { state: "answered"; answer: Answer }
   | { state: "failed"; error: PrepError };
 
+export function replyTo<Answer>(asked: Promise<Answer>): Promise<Reply<Answer>> {
+  return asked.then(
+    (answer) => ({ state: "answered", answer }),
+    (thrown: unknown) => ({ state: "failed", error: PrepError.from(thrown) }),
+  );
+}
+
 /**
  * Asks a memoized question while the screen is in front and nothing else is under way, so that it
  * never delays Run. A question that was cut short is asked again. Null asks nothing.
@@ -25,13 +32,11 @@ export function useAnswer<Answer>(question: Question<Answer> | null): Reply<Answ
   useEffect(() => {
     if (!question || !shouldAsk) return;
     const controller = new AbortController();
-    const settle = (settled: Reply<Answer>): void => {
-      if (!controller.signal.aborted) setLast({ question, reply: settled });
-    };
-    dispatch(question(controller.signal)).then(
-      (answer) => settle({ state: "answered", answer }),
-      (thrown: unknown) => settle({ state: "failed", error: PrepError.from(thrown) }),
-    );
+    void replyTo(dispatch(question(controller.signal))).then((settled) => {
+      if (!controller.signal.aborted) {
+        setLast({ question, reply: settled });
+      }
+    });
     return () => controller.abort();
   }, [dispatch, question, shouldAsk]);
 

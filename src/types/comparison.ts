@@ -8,17 +8,15 @@ export type ComparedCopy = CompressGoal | { outputPath: string; mostChangedPage:
 export type Side = "original" | "copy";
 
 export interface PageImage extends PixelSize {
-  jpeg: Uint8Array;
-}
-
-export interface ComparedPages {
-  pageCount: number;
-  /** From 0. Null when every page looks as it did. */
-  mostChangedPage: number | null;
+  /** A JPEG as a data address. */
+  uri: string;
 }
 
 /** Holds both documents open until it is closed. */
-export interface Comparison extends ComparedPages {
+export interface Comparison {
+  pageCount: number;
+  /** From 0. Null when every page looks as it did. */
+  mostChangedPage: number | null;
   /** A whole page, from 0. Both sides come at one size. Calls are answered in turn. */
   draw(page: number, side: Side, signal: AbortSignal): Promise<PageImage>;
   close(): Promise<void>;

@@ -1,5 +1,5 @@
 /** Real PDFs that live beside the project, in ../shared/corpus. Without them these tests are skipped. */
-import { existsSync, readFileSync } from "node:fs";
+import { existsSync, readdirSync, readFileSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 
 const FOLDER = fileURLToPath(new URL("../../../shared/corpus/", import.meta.url));
@@ -17,5 +17,17 @@ export const corpus = rows.map((row) => {
     isShell: facts.file.includes("xfa-dynamic"),
   };
 });
+
+const HEAVY = fileURLToPath(new URL("../../../shared/heavy/", import.meta.url));
+
+/** Real files whose weight is in their pictures or their fonts. */
+export const heavy = ["pictures", "fonts"].flatMap((kind) =>
+  (existsSync(HEAVY + kind) ? readdirSync(HEAVY + kind) : []).map((name) => ({
+    file: `heavy/${kind}/${name}`,
+    path: `${HEAVY}${kind}/${name}`,
+    password: undefined,
+    isShell: false,
+  })),
+);
 
 export const isAbsent = corpus.length === 0;

@@ -25,7 +25,7 @@ async function allPages(path: string, copy) {
   const side = (name) =>
     Promise.all(
       Array.from({ length: pageCount }, async (_, page) =>
-        Buffer.from((await draw(page, name, NEVER)).jpeg),
+        Buffer.from((await draw(page, name, NEVER)).uri.split(",")[1], "base64"),
       ),
     );
   const [original, copied] = await Promise.all([side("original"), side("copy")]).finally(close);

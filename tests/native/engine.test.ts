@@ -121,9 +121,9 @@ it("forecasts, and draws a sample", () =>
       { preset: "smallest", keepSmallerPages: false },
       signal,
     );
-    const { jpeg } = await comparison.draw(0, "copy", signal);
+    const { uri } = await comparison.draw(0, "copy", signal);
     await comparison.close();
-    expect([...jpeg.subarray(0, 2)]).toEqual([0xff, 0xd8]);
+    expect(uri).toMatch(/^data:image\/jpeg;base64,\/9j/);
   }));
 
 describe("leaves no file", () => {

@@ -85,8 +85,6 @@ test("Result gives both sizes, the change, the six losses and a comparison", asy
   );
   expectShown(/^Annotations/, /^Accessibility/, /^Digital signatures/);
   expectAbsent("Compress this output");
-  await press("Before and after", "radio");
-  expectShown("An enlarged piece of page 3");
 
   await press("Share/Save");
   await press("Open preview");

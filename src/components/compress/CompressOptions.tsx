@@ -14,7 +14,7 @@ import { useAppDispatch, useAppSelector } from "@/store/store";
 import { forecastOf } from "@/store/thunks/questions";
 import { useAnswer } from "@/store/useAnswer";
 import { type Preset, PRESETS } from "@/types/vocabulary";
-import { Comparison } from "../Comparison";
+import { CompareButton } from "../comparison/CompareButton";
 import { Failure } from "../Failure";
 import { useWording } from "../hooks/useWording";
 import { OptionToggles } from "../options/OptionToggles";
@@ -41,22 +41,6 @@ function WillItFit({ outlook, choice }: { outlook: Outlook; choice: Choice }): R
         <Fact label={wording.format.choice(choice)} value={value} />
         <LimitGauges bytes={bytes} fitFor={(limitMB) => forecastFit(outlook, choice, limitMB)} />
         <FoldedLimitFields />
-      </Card>
-    </Topic>
-  );
-}
-
-function CanItBeRead({
-  sourceId,
-  preset,
-  keepSmallerPages,
-}: Choice & { sourceId: string }): ReactNode {
-  const { words } = useWording();
-  const copy = useMemo(() => ({ preset, keepSmallerPages }), [preset, keepSmallerPages]);
-  return (
-    <Topic icon="search-outline" title={words.compress.sample.title}>
-      <Card>
-        <Comparison sourceId={sourceId} copy={copy} />
       </Card>
     </Topic>
   );
@@ -120,7 +104,7 @@ export function CompressOptions({
           <OptionToggles names={["keepSmallerPages"]} options={plan.options} />
         )}
       </Column>
-      {canRun && outlook && <CanItBeRead sourceId={sourceId} {...choice} />}
+      {canRun && outlook && <CompareButton />}
       {canRun && outlook && <WillItFit outlook={outlook} choice={choice} />}
     </>
   );

@@ -1,25 +1,22 @@
-import { type ReactNode, useMemo, useState } from "react";
+import type { ReactNode } from "react";
 import { offersCompression } from "@/rules/afterRun";
 import { choiceIn } from "@/rules/verdicts";
 import { selectSettings } from "@/store/slices/preferences";
 import type { FinishedRecord } from "@/store/storage";
 import { useAppSelector } from "@/store/store";
 import { compressOutput } from "@/store/thunks/followUps";
-import { Comparison } from "../Comparison";
+import { CompareButton } from "../comparison/CompareButton";
 import { useWording } from "../hooks/useWording";
 import { LimitGauges } from "../size/LimitGauges";
 import { WORKFLOW_ICONS } from "../symbols";
 import { Button } from "../ui/Button";
 import { Card, Fact, Topic } from "../ui/Card";
-import { Segments } from "../ui/Choices";
 import { Column, Row } from "../ui/Flex";
 import { CompressAdvice } from "./CompressAdvice";
 import { Limitations, UploadBlockers } from "./Limitations";
 import { NextSteps } from "./NextSteps";
 import { SizeChange, Verdict } from "./Outcome";
 import { useFollowUp } from "./useFollowUp";
-
-const VIEWS = ["summary", "comparison"] as const;
 
 function OutputFacts({ job, output }: FinishedRecord): ReactNode {
   const { words, format } = useWording();
@@ -42,29 +39,11 @@ function OutputFacts({ job, output }: FinishedRecord): ReactNode {
   );
 }
 
-function BeforeAndAfter({
-  sourceId,
-  outputPath,
-  page,
-}: {
-  sourceId: string;
-  outputPath: string;
-  page: number;
-}): ReactNode {
-  const copy = useMemo(() => ({ outputPath, mostChangedPage: page }), [outputPath, page]);
-  return (
-    <Card>
-      <Comparison sourceId={sourceId} copy={copy} />
-    </Card>
-  );
-}
-
 /** All that Result says of a job that made a copy. */
 export function Report(record: FinishedRecord): ReactNode {
   const text = useWording().words.result;
   const followUp = useFollowUp();
   const limits = useAppSelector(selectSettings);
-  const [view, setView] = useState<(typeof VIEWS)[number]>("summary");
   const { job, output } = record;
   const tried = choiceIn(job.options);
 
@@ -83,23 +62,10 @@ export function Report(record: FinishedRecord): ReactNode {
             onPress={() => followUp(compressOutput(record), "/options")}
           />
         )}
-        {output.samplePage !== null && (
-          <Segments
-            label={text.title}
-            segments={VIEWS.map((value) => ({ value, label: text.views[value] }))}
-            selected={view}
-            onSelect={(value) => setView(value)}
-          />
-        )}
+        {output.samplePage !== null && <CompareButton jobId={job.id} />}
       </Column>
-      {view === "comparison" && output.samplePage !== null ? (
-        <BeforeAndAfter sourceId={job.sourceId} outputPath={output.path} page={output.samplePage} />
-      ) : (
-        <>
-          <OutputFacts {...record} />
-          <Limitations {...record} />
-        </>
-      )}
+      <OutputFacts {...record} />
+      <Limitations {...record} />
       <NextSteps {...record} />
     </>
   );

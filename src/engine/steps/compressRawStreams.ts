@@ -1,6 +1,7 @@
 /** Deflates streams that are stored raw or under a weak filter. Deflating Flate again gains too little. */
 import { PDFStream } from "@cantoo/pdf-lib";
 import { type Chunks, head } from "@/engine/pdf/bytes";
+import type { PdfDocument } from "@/engine/pdf/document";
 import {
   deflated,
   type Filter,
@@ -10,7 +11,7 @@ import {
   withoutFilter,
 } from "@/engine/pdf/filters";
 import { walk } from "@/engine/pdf/graph";
-import { key, nameAt } from "@/engine/pdf/objects";
+import { key, nameAt, streamAt } from "@/engine/pdf/objects";
 import { hasPredictor } from "@/engine/pdf/predictor";
 import { FileStream, plainChunks } from "@/engine/pdf/streams";
 import type { Workbench } from "./workbench";
@@ -31,7 +32,8 @@ export async function compressRawStreams({ pdf, scratch, report }: Workbench): P
   await walk(pdf, [pdf.catalog], {
     pass() {},
     enter({ object, via }) {
-      const recoding = object instanceof PDFStream && !isXmp(object, via) && recodingOf(object);
+      const recoding =
+        object instanceof PDFStream && !staysReadable(pdf, object, via) && recodingOf(object);
       if (recoding) {
         todo.push({ stream: object, recoding });
       }
@@ -59,9 +61,13 @@ export async function compressRawStreams({ pdf, scratch, report }: Workbench): P
   });
 }
 
-/** XMP is there for programs that search a file's bytes and know nothing of PDF. */
-function isXmp({ dict }: PDFStream, via: string): boolean {
-  return via === "Metadata" || nameAt(dict, "Type") === "Metadata";
+/**
+ * The document's XMP is there for programs that search a file's bytes and know nothing of PDF. That
+ * of its images may be deflated, unless PDF/A-1 or the file's encryption keeps it in clear text.
+ */
+function staysReadable(pdf: PdfDocument, stream: PDFStream, via: string): boolean {
+  const isXmp = via === "Metadata" || nameAt(stream.dict, "Type") === "Metadata";
+  return isXmp && (pdf.isClassic || !!pdf.security || stream === streamAt(pdf.catalog, "Metadata"));
 }
 
 function recodingOf(stream: PDFStream): Recoding | undefined {

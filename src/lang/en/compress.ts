@@ -43,13 +43,4 @@ export const compress = {
   },
   choose: "Use this choice",
   chosen: "Selected",
-  sample: {
-    title: "Can it still be read?",
-    drawing: "Drawing a sample…",
-    unchanged: "Yes. No page becomes a picture, so each looks exactly as it does now.",
-    locked: "The comparison needs this file’s password, which is forgotten when the app closes.",
-    before: "Original",
-    after: "Copy",
-    caption: (page: number) => `An enlarged piece of page ${page}`,
-  },
 };

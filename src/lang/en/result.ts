@@ -16,7 +16,6 @@ export const result = {
   title: "Result",
   leave: "Close",
   send: "Share",
-  views: { summary: "Summary", comparison: "Before and after" },
   fitsBoth: "Fits both limits",
   originalSize: "Original size",
   outputSize: "Output size",

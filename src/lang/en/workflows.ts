@@ -1,4 +1,4 @@
-import type { Preset, Workflow } from "@/types/vocabulary";
+import type { Workflow } from "@/types/vocabulary";
 
 export const workflows: Record<Workflow, { name: string; purpose: string; done: string }> = {
   signingReady: {
@@ -25,18 +25,5 @@ export const workflows: Record<Workflow, { name: string; purpose: string; done: 
     name: "Remove Metadata",
     purpose: "Clear the author and hidden details",
     done: "Metadata removed",
-  },
-};
-
-export const presets: Record<Preset, { name: string; effect: string }> = {
-  best: { name: "Best Quality", effect: "Tidies the file. Pages stay as they are." },
-  balanced: { name: "Balanced", effect: "Shrinks picture pages. Text pages stay." },
-  smallLegible: {
-    name: "Small but Legible",
-    effect: "All pages as pictures. Small print is clear.",
-  },
-  smallest: {
-    name: "Smallest File",
-    effect: "All pages as pictures. Small print blurs.",
   },
 };

@@ -42,14 +42,4 @@ export const compress: Messages["compress"] = {
   },
   choose: "Suivre ce conseil",
   chosen: "Sélectionné",
-  sample: {
-    title: "Restera-t-il lisible\u00a0?",
-    drawing: "Préparation d’un extrait…",
-    unchanged: "Oui. Aucune page ne devient une image\u00a0: chacune garde exactement son aspect.",
-    locked:
-      "La comparaison demande le mot de passe du fichier, oublié à la fermeture de l’application.",
-    before: "Original",
-    after: "Copie",
-    caption: (page) => `Extrait agrandi de la page ${page}`,
-  },
 };

@@ -1,14 +1,16 @@
 import type { Messages } from "../en/messages";
 import { analysis, size } from "./analysis";
+import { comparison } from "./comparison";
 import { compress } from "./compress";
 import { errors, remedies } from "./errors";
 import { limitations } from "./limitations";
 import { metadata } from "./metadata";
 import { options } from "./options";
+import { presets } from "./presets";
 import { result } from "./result";
 import { aboutApp, settings } from "./settings";
 import { history, home, processing, shell } from "./shell";
-import { presets, workflows } from "./workflows";
+import { workflows } from "./workflows";
 
 export const fr: Messages = {
   shell,
@@ -18,6 +20,7 @@ export const fr: Messages = {
   options,
   metadata,
   compress,
+  comparison,
   processing,
   result,
   history,

@@ -4,7 +4,6 @@ export const result: Messages["result"] = {
   title: "Résultat",
   leave: "Fermer",
   send: "Partager",
-  views: { summary: "Résumé", comparison: "Avant et après" },
   fitsBoth: "Respecte les deux limites",
   originalSize: "Taille d’origine",
   outputSize: "Taille de la copie",

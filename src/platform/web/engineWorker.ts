@@ -1,6 +1,4 @@
 /** The worker that holds the engine and the files, since only a worker can read synchronously. */
-// The engine imports this on demand. A worker cannot fetch a chunk later, so it comes along now.
-import "@cantoo/fontkit";
 import { expose, proxy, type ProxyMarked } from "comlink";
 import { createPdfEngine } from "@/engine/pdfEngine";
 import { SCRATCH_FOLDER } from "@/types/device";

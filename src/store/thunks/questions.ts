@@ -1,9 +1,9 @@
 /** What screens ask of a document while they are open. Of the answers, only a forecast is kept. */
-import type { ComparedCopy, PageImage } from "@/types/comparison";
+import type { ComparedCopy, Comparison } from "@/types/comparison";
 import type { PdfSource } from "@/types/engine";
 import type { BakeTarget, FieldChange } from "@/types/fieldChanges";
 import type { MetadataReport } from "@/types/metadataReport";
-import type { Forecast } from "@/types/forecast";
+import type { FitForecast, Forecast } from "@/types/forecast";
 import { sourcePath } from "../paths";
 import { draftChanged } from "../slices/draft";
 import { selectJob } from "../slices/jobs";
@@ -28,20 +28,12 @@ export function forecastOf(sourceId: string, jobId?: string): Question<Forecast>
     };
 }
 
-export function firstChangeOf(sourceId: string, copy: ComparedCopy): Question<PageImage | null> {
-  return (signal) =>
-    async (_, __, { device, passwords }) => {
-      const { mostChangedPage, draw, close } = await device.engine.openComparison(
-        pdfSource(sourceId, passwords),
-        copy,
-        signal,
-      );
-      try {
-        return mostChangedPage === null ? null : await draw(mostChangedPage, "copy", signal);
-      } finally {
-        await close();
-      }
-    };
+export function fitForecastOf(sourceId: string, targetBytes: number): Question<FitForecast> {
+  return (signal) => (_, __, { device, passwords }) => device.engine.forecastFit(pdfSource(sourceId, passwords), targetBytes, signal);
+}
+
+export function openComparison(sourceId: string, copy: ComparedCopy, signal: AbortSignal): AppThunk<Comparison> {
+  return (_, __, { device, passwords }) => device.engine.openComparison(pdfSource(sourceId, passwords), copy, signal);
 }
 
 export function metadataOf(sourceId: string): Question<MetadataReport> {

@@ -56,11 +56,12 @@ export async function tour(
   await user.fillIn(words.settings.limits.emailLimitMB, "1");
   await at("Analysis", words.analysis.facts.title);
   await user.tap(words.analysis.proceed);
-  await at("compress Options", words.compress.sample.before);
+  await at("compress Options", words.comparison.title);
   await user.tap(words.options.run);
   await at("Result", workflows.compress.done);
-  await user.tap(result.views.comparison, "radio");
-  await at("before and after", words.compress.sample.before);
+  await user.tap(words.comparison.title);
+  await at("before and after", words.comparison.sides.original);
+  await user.tap(shell.goBack);
   await user.tap(result.next.done);
   await at("History", words.history.swipeHint);
   await user.tap(/^signed\.pdf/);

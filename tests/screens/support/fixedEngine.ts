@@ -95,9 +95,9 @@ export const fixedEngine: PdfEngine = {
       draw: async (page, side) => ({
         width: 4,
         height: 6,
-        jpeg: Uint8Array.of(page, side === "copy" ? 1 : 0),
+        uri: `data:,${side}-${page}`,
       }),
-      async close() {},
+      close: async () => void phone.closedComparisons++,
     };
   },
 

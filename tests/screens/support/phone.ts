@@ -24,6 +24,7 @@ class Phone {
   /** Engine calls that go on until their signal aborts. */
   stalled = new Set<"run" | "forecast">();
   stoppedForecasts = 0;
+  closedComparisons = 0;
   runFailure: ErrorName | null = null;
 
   reset(): void {

@@ -1,4 +1,5 @@
 /** Draws a page for the screen, as a viewer shows it: upright, cropped, with its fields and markups. */
+import { latin1 } from "@/engine/pdf/bytes";
 import type { Page } from "@/engine/pdf/document";
 import {
   areaOf,
@@ -41,5 +42,5 @@ export async function drawWholePage(
     { page, overlay, width, height, quality: QUALITY, matrix },
     signal,
   );
-  return { width, height, jpeg };
+  return { width, height, uri: `data:image/jpeg;base64,${btoa(latin1(jpeg))}` };
 }
