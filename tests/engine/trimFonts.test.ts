@@ -1,17 +1,11 @@
 import { execFileSync } from "node:child_process";
 import { readFileSync, statSync } from "node:fs";
 import { createRequire } from "node:module";
-import { join } from "node:path";
 import { create, type Font } from "@cantoo/fontkit";
 import { describe, expect, it } from "vitest";
-import { findUsage } from "@/engine/pdf/usage";
-import { writeDocument } from "@/engine/pdf/writer";
-import { trimFonts } from "@/engine/steps/fonts/trimFonts";
-import { openWorkbench, withScratch } from "@/engine/steps/workbench";
-import { LOSSLESS } from "@/engine/workflows";
 import { drawOnlyPage, startPdfium } from "@/platform/pdfium";
-import { ports } from "../support/engine";
-import { checksum, encrypt, newFolder, save } from "../support/fixtures";
+import { run } from "../support/engine";
+import { checksum, encrypt, save } from "../support/fixtures";
 import { form, stream } from "../support/rawPdf";
 import { laidBare, qpdfSeverity, render, textOf } from "../support/readers";
 import { cmapStream, hex, simpleFont, withCompositeFont, withSimpleFont } from "./fonts/documents";
@@ -31,19 +25,8 @@ const montserrat = create(MONTSERRAT) as Font;
 const glyphsOf = (text: string) => montserrat.glyphsForString(text).map(({ id }) => id);
 const WIN_ANSI = "/Encoding/WinAnsiEncoding";
 
-function compressed(path: string, password?: string): Promise<string> {
-  return withScratch(ports, undefined, async (scratch) => {
-    const bench = await openWorkbench(ports, scratch, { path, password });
-    for (const step of LOSSLESS) {
-      await step(bench);
-    }
-    for (const [object, successor] of await trimFonts(bench, await findUsage(bench.pdf))) {
-      bench.pdf.replace(object, successor);
-    }
-    const copy = join(newFolder(), "copy.pdf");
-    await scratch.write(copy, (file) => writeDocument(bench.pdf, file));
-    return copy;
-  });
+async function compressed(path: string, password?: string): Promise<string> {
+  return (await run(path, "compress", { preset: "balanced", password })).path;
 }
 
 function drawings(path: string): Buffer[] {

@@ -59,13 +59,18 @@ describe("an image's uses", () => {
 
   it("are found in a Type 3 glyph, at the text's size", async () => {
     const sizes = await sizesOf({
-      content: "BT /F 4 Tf 3 0 0 3 0 0 Tm (a) Tj ET",
+      content: "BT /F 4 Tf 3 0 0 3 0 0 Tm (a) Tj /F 8 Tf (a) Tj ET",
       objects: {
         5: `<</Subtype/Type3/FontMatrix[.5 0 0 .5 0 0]/CharProcs<</a 11 0 R>>/Resources<<${IMAGE}>>>>`,
         11: stream(`10 0 d0 ${DRAW}`),
       },
     });
-    expect(sizes).toEqual([[[60, 120]]]);
+    expect(sizes).toEqual([
+      [
+        [60, 120],
+        [120, 240],
+      ],
+    ]);
   });
 
   it("are found in every state of an appearance, stretched onto its Rect", async () => {

@@ -74,6 +74,8 @@ export interface Frame {
   state: State;
   /** The patterns, masks and glyphs that are noted already, each with the sizes that it had. */
   noted: Map<PDFObject, Set<string>>;
+  /** The fonts that were shown and have no image in any glyph, so that their size does not matter. */
+  plainFonts: Set<PDFDict>;
 }
 
 export const blankDrawing = (): Drawing => ({

@@ -120,7 +120,7 @@ export class Surveyor {
       textMode,
       hasOwnFont: false,
     };
-    const frame: Frame = { drawing, scopes, state, noted: new Map() };
+    const frame: Frame = { drawing, scopes, state, noted: new Map(), plainFonts: new Set() };
     let path: Operation | "none" | "complex" = "none";
     for (const operation of operations(text)) {
       if (pacer.isDue) {
@@ -137,7 +137,7 @@ export class Surveyor {
           continue;
         }
         this.shownText.add(state.font, text.slice(operation.operandsStart, operation.start));
-        if (nameAt(state.font, "Subtype") === "Type3") {
+        if (!frame.plainFonts.has(state.font)) {
           await this.noteGlyphs(frame, state.font);
         }
       } else if (operator === "Tm") {
@@ -224,8 +224,13 @@ export class Surveyor {
     include(frame, inner, multiply(ownMatrix(paint), matrix));
   }
 
-  /** Every glyph counts as shown, at the size that the text has and where its line began. */
+  /** Every glyph of a Type 3 font counts as shown, at the size that the text has and where its line began. */
   private async noteGlyphs(frame: Frame, font: PDFDict): Promise<void> {
+    const glyphs = dictAt(font, "CharProcs");
+    if (!glyphs) {
+      frame.plainFonts.add(font);
+      return;
+    }
     const { fontSize, textScale, textMatrix, matrix: current } = frame.state;
     const stretch = textScale ? (numbersOf(textScale)[0] ?? 100) / 100 : 1;
     const steps: Matrix[] = [
@@ -238,13 +243,17 @@ export class Surveyor {
       return;
     }
     const scopes = [dictAt(font, "Resources"), ...frame.scopes];
-    for (const glyph of valuesOf(dictAt(font, "CharProcs"))) {
+    const usesBefore = frame.drawing.uses.length;
+    for (const glyph of valuesOf(glyphs)) {
       if (glyph instanceof PDFStream) {
         include(frame, await this.followForm(glyph, scopes), matrix);
       }
       if (this.pdf.pacer.isDue) {
         await this.pdf.pacer.rest();
       }
+    }
+    if (frame.drawing.uses.length === usesBefore) {
+      frame.plainFonts.add(font);
     }
   }
 }
