@@ -135,6 +135,14 @@ describe("a composite TrueType font draws as before, and is small,", () => {
     expect(streamIn(copy, "ToUnicode").toString()).toContain(`${hex(space)} <0020>`);
   });
 
+  it("and a flawed list of texts stays as it is", async () => {
+    const entries = cids.map((cid) => `${hex(cid)} ${hex(0x4e00 + cid)}`);
+    const objects = { 12: cmapStream(`7 beginbfchar\n${entries.join("\n")}\nendbfchar`) };
+    const source = withCompositeFont({ text: hex(40), font: "/ToUnicode 12 0 R", objects });
+    const copy = await expectTrimmed(source, 20_000);
+    expect(streamIn(copy, "ToUnicode").equals(streamIn(source, "ToUnicode"))).toBe(true);
+  });
+
   it("through a map from CIDs to glyphs", async () => {
     const map = Buffer.from(hex(...cids.map((cid) => (cid * cid) % 1301)).slice(1, -1), "hex");
     const descendant = "/CIDToGIDMap 12 0 R";

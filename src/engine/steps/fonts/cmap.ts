@@ -27,6 +27,7 @@ interface Section {
   /** What follows "begin" and "end". */
   keyword: string;
   entries: Entry[];
+  statedCount: number;
   /** The text between the section before and this one's count of entries. */
   lead: string;
 }
@@ -49,10 +50,9 @@ export async function readCMap(stream: PDFStream, pacer: Pacer): Promise<CMap> {
       `${GAP}(?:end${kind}${form}|${codes}${ENTRY[kind as keyof typeof ENTRY]})`,
       "y",
     );
-    const lead = text
-      .slice(end, start.index)
-      .trimEnd()
-      .replace(/\d{1,6}$/, "");
+    const before = text.slice(end, start.index).trimEnd();
+    const count = /\d{0,6}$/.exec(before)?.[0] ?? "";
+    const lead = before.slice(0, before.length - count.length);
     const entries: Entry[] = [];
     for (pattern.lastIndex = starts.lastIndex; ;) {
       const match = pattern.exec(text);
@@ -67,7 +67,7 @@ export async function readCMap(stream: PDFStream, pacer: Pacer): Promise<CMap> {
       }
     }
     end = pattern.lastIndex;
-    sections.push({ kind, keyword: `${kind}${form}`, entries, lead });
+    sections.push({ kind, keyword: `${kind}${form}`, entries, statedCount: Number(count), lead });
   }
   return { sections, tail: text.slice(end) };
 }

@@ -3,6 +3,7 @@ import type { PDFStream } from "@cantoo/pdf-lib";
 import { fromHex } from "@/engine/pdf/content";
 import type { Pacer } from "@/engine/pdf/pacer";
 import { type CMap, codeOf, entriesOf, numberOf, readCMap } from "./cmap";
+import { ensure } from "./program/binary";
 import { SortedNumbers } from "./sortedNumbers";
 
 const SPACE = 0x20;
@@ -50,13 +51,18 @@ export class ToUnicode {
     return codes;
   }
 
-  /** Its text without the entries that none of the codes needs. All else is spelt as it was. */
+  /**
+   * Its text without the entries that none of the codes needs. Fails where PDFium would refuse a whole
+   * section, since the text that it extracts would change once the flaw is gone.
+   */
   async textFor(codes: Set<number>): Promise<string> {
     const sorted = new SortedNumbers(codes);
     let text = "";
-    for (const { kind, keyword, entries, lead } of this.cmap.sections) {
+    for (const { kind, keyword, entries, statedCount, lead } of this.cmap.sections) {
+      ensure(statedCount === entries.length, "a true count");
       const kept: string[] = [];
       for (const { low, high, spelling } of entries) {
+        ensure(numberOf(low) <= numberOf(high) && high.length <= 4, "codes of up to two bytes");
         if (kind !== "bf" || sorted.between(numberOf(low), numberOf(high)).length > 0) {
           kept.push(spelling);
         }
