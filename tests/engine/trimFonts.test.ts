@@ -278,6 +278,19 @@ describe("a program stays whole", () => {
     expect(streamIn(await compressed(source), "FontFile2").equals(MONTSERRAT)).toBe(true);
   });
 
+  it("when another font that shares it is on a page that cannot be followed", async () => {
+    const source = withSimpleFont({
+      ...shown,
+      objects: {
+        2: "<</Type/Pages/Count 2/Kids[3 0 R 13 0 R]>>",
+        12: simpleFont("TrueType", "/Encoding/MacRomanEncoding"),
+        13: "<</Type/Page/MediaBox[0 0 99 99]/Contents 14 0 R/Resources<</Font<</G 12 0 R>>>>>>",
+        14: stream("BT /G 9 Tf (more) TjET"),
+      },
+    });
+    expect(streamIn(await compressed(source), "FontFile2").equals(MONTSERRAT)).toBe(true);
+  });
+
   it("when its CMap is one that only viewers have", async () => {
     const source = withCompositeFont({ text: hex(0x41), encoding: "/UniJIS-UCS2-H" });
     expect(streamIn(await compressed(source), "FontFile2").equals(MONTSERRAT)).toBe(true);

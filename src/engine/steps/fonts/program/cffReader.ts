@@ -9,7 +9,7 @@ const HAS_SUPPLEMENTS = 0x80;
 const [EXPERT_ENCODING, LAST_EXPERT_CHARSET] = [1, 2];
 
 /** What a group of glyphs has in common. A font that is keyed by name has one, under its top dictionary. */
-export interface Subfont {
+interface Subfont {
   dict: Dict;
   privateDict: Dict;
   subroutines: Index | undefined;
