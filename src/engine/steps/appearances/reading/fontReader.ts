@@ -147,7 +147,7 @@ async function readWidths(descendant: PDFDict, { pacer }: FileTools): Promise<Ma
 function winAnsiLetter(codeOrName: string | number): string | undefined {
   if (!winAnsi) {
     winAnsi = new Map();
-    for (const { character, code, name } of standardGlyphs("Helvetica")) {
+    for (const { character, code, name } of standardGlyphs("Courier")) {
       const letter = String.fromCharCode(character);
       winAnsi.set(code, letter).set(name, winAnsi.get(name) ?? letter);
     }
