@@ -55,10 +55,10 @@ class Sample {
       for (const [offset, unit] of this.units.slice(from + 1, to).entries()) {
         const bytes = this.predict(from, to, from + 1 + offset);
         const object = unit.standIn(bytes);
-        encodings.set(
-          unit,
-          object && { object, bytes, marginBytes: bytes * marginShare, isLayered },
-        );
+        // A little more, and the encoding would not be worth taking: the unit would keep its weight.
+        const isBorderline = !unit.standIn(bytes * (1 + marginShare));
+        const marginBytes = isBorderline ? unit.weight - bytes : bytes * marginShare;
+        encodings.set(unit, object && { object, bytes, marginBytes, isLayered });
       }
     }
     for (const unit of this.places.flatMap((place) => this.units[place] ?? [])) {
