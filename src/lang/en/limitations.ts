@@ -21,6 +21,9 @@ export const limitations: Record<Limitation, string> = {
   invoiceRemoved: "The copy is no longer an e-invoice: its invoice data was removed",
   scriptsRemoved: "Scripts, and actions that run by themselves, were removed",
   localLinksCut: "Links to files on the author’s computer may no longer work",
+  linksBetweenPartsLost: "Links to pages in other parts no longer work",
+  calculationsStopped: "The form no longer calculates, since some of its fields are in other parts",
+  attachmentsInFirstPart: "Attached files are in the first part only",
   claimWithdrawn: "The copy no longer claims the original’s level of PDF/A or PDF/UA",
   notRedaction: "This is not redaction: whatever is on the pages is still there",
   damagedPagesPictured:

@@ -24,6 +24,10 @@ export const limitations: Messages["limitations"] = {
   scriptsRemoved: "Les scripts et les actions automatiques ont été retirés",
   localLinksCut:
     "Les liens vers des fichiers de l’ordinateur de l’auteur peuvent ne plus fonctionner",
+  linksBetweenPartsLost: "Les liens vers les pages des autres parties ne fonctionnent plus",
+  calculationsStopped:
+    "Le formulaire ne calcule plus, car certains de ses champs sont dans d’autres parties",
+  attachmentsInFirstPart: "Les pièces jointes ne sont que dans la première partie",
   claimWithdrawn: "La copie ne déclare plus le niveau PDF/A ou PDF/UA de l’original",
   notRedaction: "Ce n’est pas un caviardage\u00a0: tout ce qui figure sur les pages y est encore",
   passwordKept: "La copie s’ouvre avec le même mot de passe",
