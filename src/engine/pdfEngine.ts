@@ -5,6 +5,7 @@ import { analyze } from "./analyze";
 import { openComparison } from "./comparison";
 import { forecast, forecastFit } from "./compress/forecast";
 import { runJob } from "./run";
+import { splitJob } from "./split/splitJob";
 import { findFieldChanges } from "./steps/findFieldChanges";
 import { reportMetadata } from "./steps/metadata/report";
 import { openWorkbench, withScratch, type Workbench } from "./steps/workbench";
@@ -22,6 +23,7 @@ export function createPdfEngine(ports: Ports): PdfEngine {
   return {
     analyze: (path, password) => inspect({ path, password }, undefined, ({ pdf }) => analyze(pdf)),
     run: (job, onProgress, signal) => runJob(ports, job, onProgress, signal),
+    split: (job, onProgress, signal) => splitJob(ports, job, onProgress, signal),
     forecast: (source, signal) => inspect(source, signal, forecast),
     forecastFit: (source, targetBytes, signal) =>
       inspect(source, signal, (bench) => forecastFit(bench, targetBytes)),

@@ -4,6 +4,7 @@ import type { BakeTarget, FieldChange } from "./fieldChanges";
 import type { FitForecast, Forecast } from "./forecast";
 import type { MetadataReport } from "./metadataReport";
 import type { Analysis, JobOptions, OutputFile, SourceDocument } from "./records";
+import type { SplitJob, SplitOutcome } from "./split";
 import type { Workflow } from "./vocabulary";
 
 export interface PdfSource {
@@ -40,7 +41,7 @@ export interface Progress {
 export type WrittenCopy = Omit<OutputFile, "jobId" | "path" | "name">;
 export type RunOutcome = { state: "succeeded"; copy: WrittenCopy } | { state: "cancelled" };
 
-/** Calls other than `run` reject with Cancelled when their signal aborts. None leaves a file. */
+/** Calls other than `run` and `split` reject with Cancelled when their signal aborts. None leaves a file. */
 export interface PdfEngine {
   /** Throws PasswordRequired when the file needs a password and none is given. */
   analyze(path: string, password?: string): Promise<Inspection>;
@@ -49,6 +50,12 @@ export interface PdfEngine {
     onProgress: (progress: Progress) => void,
     signal: AbortSignal,
   ): Promise<RunOutcome>;
+  /** Throws PageTooLarge, with the page's number, where a page does not fit alone. */
+  split(
+    job: SplitJob,
+    onProgress: (progress: Progress) => void,
+    signal: AbortSignal,
+  ): Promise<SplitOutcome>;
   /** Measures each preset's size on a sample of the images and pages. */
   forecast(source: PdfSource, signal: AbortSignal): Promise<Forecast>;
   forecastFit(source: PdfSource, targetBytes: number, signal: AbortSignal): Promise<FitForecast>;

@@ -2,6 +2,7 @@
 import { proxy, releaseProxy, type Remote } from "comlink";
 import type { Comparison } from "@/types/comparison";
 import type { PdfEngine, Progress, RunOutcome } from "@/types/engine";
+import type { SplitOutcome } from "@/types/split";
 import { inWorker } from "./connection";
 
 export const webEngine: PdfEngine = {
@@ -25,14 +26,28 @@ export const webEngine: PdfEngine = {
   },
   findMetadata: (...call) => inWorker((_, engine) => engine.findMetadata(...call)),
   findFieldChanges: (...call) => inWorker((_, engine) => engine.findFieldChanges(...call)),
-  run(job, onProgress, signal) {
-    // Progress has its own channel, so its last message can arrive after the outcome.
-    let isRunning = true;
-    const report = proxy((progress: Progress) => {
-      if (isRunning) onProgress(progress);
-    });
-    return inWorker<RunOutcome>((_, engine) => engine.run(job, report, signal)).finally(() => {
-      isRunning = false;
-    });
-  },
+  run: (job, onProgress, signal) =>
+    withProgress(onProgress, (report) =>
+      inWorker<RunOutcome>((_, engine) => engine.run(job, report, signal)),
+    ),
+  split: (job, onProgress, signal) =>
+    withProgress(onProgress, (report) =>
+      inWorker<SplitOutcome>((_, engine) => engine.split(job, report, signal)),
+    ),
 };
+
+/** Progress has its own channel, so its last message can arrive after the outcome. */
+function withProgress<Outcome>(
+  onProgress: (progress: Progress) => void,
+  work: (report: (progress: Progress) => void) => Promise<Outcome>,
+): Promise<Outcome> {
+  let isRunning = true;
+  const report = proxy((progress: Progress) => {
+    if (isRunning) {
+      onProgress(progress);
+    }
+  });
+  return work(report).finally(() => {
+    isRunning = false;
+  });
+}

@@ -76,6 +76,40 @@ export const fixedEngine: PdfEngine = {
     return { state: "succeeded", copy };
   },
 
+  async split({ source, maxBytes, outputFolder }, onProgress, signal) {
+    const pdf = open(source);
+    const { pageCount, sizeBytes: sourceBytes } = pdf.inspection;
+    onProgress({ fraction: 0.36, page: 12, pageCount });
+    if (phone.runFailure) {
+      throw new PrepError(phone.runFailure, "7");
+    }
+    if (phone.stalled.has("run")) {
+      return aborted(signal).then(() => ({ state: "cancelled" }));
+    }
+    const pageBytes = Math.floor(sourceBytes / pageCount);
+    const perPart = Math.floor(maxBytes / pageBytes);
+    if (perPart === 0) {
+      throw new PrepError("PageTooLarge", "1");
+    }
+    const parts = Array.from({ length: Math.ceil(pageCount / perPart) }, (_, index) => {
+      const path = `${outputFolder}/${index + 1}.pdf`;
+      const [before, lastPage] = [index * perPart, Math.min((index + 1) * perPart, pageCount)];
+      const size = { pageCount: lastPage - before, sizeBytes: (lastPage - before) * pageBytes };
+      phone.files.set(path, { ...pdf, inspection: { ...pdf.inspection, ...size } });
+      const limitations = pdf.password ? ["passwordKept" as const] : [];
+      const copy = {
+        ...size,
+        limitations,
+        rasterized: false,
+        picturePageCount: 0,
+        pictureLosses: [],
+        samplePage: null,
+      };
+      return { path, copy, firstPage: before + 1, lastPage };
+    });
+    return { state: "succeeded", parts };
+  },
+
   async forecast(source, signal) {
     const pdf = open(source);
     if (phone.stalled.has("forecast")) {
