@@ -9,6 +9,8 @@ import { version } from "../../package.json";
 import { analyze, forecast } from "./inspect";
 import { runWorkflow } from "./runWorkflow";
 import { perform } from "./session";
+import { sizeArgument } from "./sizeArgument";
+import { split, type SplitFlags } from "./split";
 
 const EXIT_USAGE = 2;
 
@@ -20,6 +22,7 @@ interface WorkflowFlags extends Partial<JobOptions> {
   outDir?: string;
   annotations?: boolean;
   acceptSignatureWarning?: boolean;
+  fit?: number;
 }
 
 const program = new Command("pdfprep")
@@ -36,20 +39,24 @@ function verb(name: string, description: string): Command {
     .option("--json", "print one JSON object");
 }
 
-function workflowVerb(workflow: Workflow, description: string): Command {
-  return verb(workflow, description)
+function writingVerb(name: string, description: string): Command {
+  return verb(name, description)
     .option("--out-dir <dir>", "where the copy goes (default: beside the source)")
-    .option("--accept-signature-warning", "accept that signatures are not valid in a copy")
-    .action((file: string, flags: WorkflowFlags) => {
-      const { json, outDir, annotations = true, acceptSignatureWarning = false, ...named } = flags;
-      const options: JobOptions = {
-        ...defaultOptions(workflow, DEFAULT_SETTINGS),
-        ...named,
-        includeAnnotations: annotations,
-        signatureWarningAccepted: acceptSignatureWarning,
-      };
-      return perform(file, json, (session) => runWorkflow(session, { workflow, options }, outDir));
-    });
+    .option("--accept-signature-warning", "accept that signatures are not valid in a copy");
+}
+
+function workflowVerb(workflow: Workflow, description: string): Command {
+  return writingVerb(workflow, description).action((file: string, flags: WorkflowFlags) => {
+    const { json, outDir, fit, annotations = true, acceptSignatureWarning, ...named } = flags;
+    const options: JobOptions = {
+      ...defaultOptions(workflow, DEFAULT_SETTINGS),
+      ...named,
+      ...(fit && { preset: null, fitsTarget: true, target: { kind: "custom", bytes: fit } }),
+      includeAnnotations: annotations,
+      signatureWarningAccepted: !!acceptSignatureWarning,
+    };
+    return perform(file, json, (session) => runWorkflow(session, { workflow, options }, outDir));
+  });
 }
 
 verb("analyze", "say what a PDF is, and which preset suits it").action(
@@ -64,7 +71,17 @@ workflowVerb("compress", "make a smaller copy")
       .choices(PRESETS)
       .default(DEFAULT_SETTINGS.defaultPreset),
   )
-  .option("--keep-smaller-pages", "leave a page as it is where its picture would be larger");
+  .option("--keep-smaller-pages", "leave a page as it is where its picture would be larger")
+  .addOption(
+    new Option("--fit <size>", "lose no more than it takes to reach a size, such as 2MB or 500KB")
+      .argParser(sizeArgument)
+      .conflicts(["preset", "keepSmallerPages"]),
+  );
+writingVerb("split", "cut between pages into the fewest parts that each fit a size")
+  .requiredOption("--max <size>", "the largest that a part may be, such as 10MB", sizeArgument)
+  .action((file: string, flags: SplitFlags) =>
+    perform(file, flags.json, (session) => split(session, flags)),
+  );
 workflowVerb("flatten", "make form values and markups part of the page").option(
   "--no-annotations",
   "leave markups as they are",

@@ -7,8 +7,10 @@ import { outputName } from "@/rules/names";
 import { PrepError } from "@/types/errors";
 import type { Job, OutputFile } from "@/types/records";
 import { deliver } from "./destination";
+import { finishedJob } from "./finishedJob";
 import type { Answer, Session } from "./session";
-import { noGainLines, outputLines, overLimitLines } from "./text";
+import { noGainLines, outputLines } from "./text";
+import { overLimitLines } from "./tooLarge";
 
 async function writeCopy(
   session: Session,
@@ -60,24 +62,14 @@ async function adviceLines(
 export async function runWorkflow(session: Session, plan: Plan, outDir?: string): Promise<Answer> {
   const createdAt = new Date().toISOString();
   const copy = await writeCopy(session, plan, outDir);
-  const job: Job = {
-    id: crypto.randomUUID(),
-    sourceId: crypto.randomUUID(),
-    parentJobId: null,
-    ...plan,
-    state: "succeeded",
-    progress: 1,
-    error: null,
-    createdAt,
-    finishedAt: new Date().toISOString(),
-  };
+  const job: Job = finishedJob(plan, createdAt);
   const output: OutputFile = { jobId: job.id, ...copy };
   return {
     json: { job, output },
     lines: async () => [
       ...outputLines(session.file.sizeBytes, output),
       ...(await adviceLines(session, plan, output.sizeBytes)),
-      ...overLimitLines(output.sizeBytes),
+      ...overLimitLines(plan, session.source.path, output),
     ],
   };
 }

@@ -1,14 +1,14 @@
 /** What every verb shares: the source's checks, its password, Ctrl-C, clean-up and the answer. */
 import { constants, tmpdir } from "node:os";
 import { resolve } from "node:path";
-import { createPdfEngine } from "@/engine/pdfEngine";
 import { createNodePorts } from "@/platform/node/ports";
 import { sweepAbandoned } from "@/platform/node/privateFolders";
-import type { PdfEngine, PdfSource } from "@/types/engine";
+import type { PdfSource } from "@/types/engine";
 import { PrepError } from "@/types/errors";
+import { type CommandEngine, commandEngine } from "./engine";
 import { SourceFile } from "./sourceFile";
 import { askPassword } from "./terminal";
-import { errorText } from "./text";
+import { failureOf } from "./text";
 
 const EXIT_REFUSED = 1;
 /** Shells report a process that a signal ended as this plus the signal's number. */
@@ -16,7 +16,7 @@ const EXIT_SIGNALLED = 128;
 const STOP_SIGNALS = ["SIGINT", "SIGTERM", "SIGHUP"] as const;
 
 export interface Session {
-  engine: PdfEngine;
+  engine: CommandEngine;
   source: PdfSource;
   file: SourceFile;
   signal: AbortSignal;
@@ -73,7 +73,7 @@ async function answer(
   const ports = createNodePorts();
   try {
     const source = { path, password: process.env.PDFPREP_PASSWORD || undefined };
-    const session = { engine: createPdfEngine(ports), source, file, signal };
+    const session = { engine: commandEngine(ports), source, file, signal };
     const { json, lines } = await withPassword(session, verb);
     return asJson ? JSON.stringify(json) : (await lines()).join("\n");
   } catch (thrown) {
@@ -91,11 +91,11 @@ export async function perform(file: string, asJson = false, verb: Verb): Promise
     console.log(await answer(resolve(file), asJson, verb, signal));
   } catch (thrown) {
     const stop: Stop | undefined = signal.reason;
-    const error = stop?.error ?? PrepError.from(thrown);
+    const failure = failureOf(stop?.error ?? PrepError.from(thrown));
     if (asJson) {
-      console.log(JSON.stringify({ error: error.name, message: errorText(error) }));
+      console.log(JSON.stringify(failure));
     } else {
-      console.error(errorText(error));
+      console.error(failure.message);
     }
     // The files are gone by now, and work that cannot be stopped is not waited for.
     if (stop) {

@@ -14,14 +14,15 @@ import {
   type NoGainAdvice,
   type Outlook,
 } from "@/rules/forecastAdvice";
-import { exceeds, percentChange, roundSize } from "@/rules/sizes";
+import { percentChange, roundSize } from "@/rules/sizes";
 import { type ErrorName, PrepError } from "@/types/errors";
 import type { OutputFile } from "@/types/records";
-import { PRESETS, type SizeHint } from "@/types/vocabulary";
+import { type Limitation, LIMITATIONS, PRESETS, type SizeHint } from "@/types/vocabulary";
+import type { PartFile } from "./split";
 
 const { emailLimitMB, uploadLimitMB } = DEFAULT_SETTINGS;
-const EMAIL_LIMIT = sizeWords.limits.emailLimitMB(`${emailLimitMB} MB`);
-const UPLOAD_LIMIT = sizeWords.limits.uploadLimitMB(`${uploadLimitMB} MB`);
+export const EMAIL_LIMIT = sizeWords.limits.emailLimitMB(`${emailLimitMB} MB`);
+export const UPLOAD_LIMIT = sizeWords.limits.uploadLimitMB(`${uploadLimitMB} MB`);
 
 /** Where the app's wording points at a screen. */
 const COMMAND_ERRORS: Partial<Record<ErrorName, string>> = {
@@ -54,7 +55,23 @@ function table(rows: [label: string, value: string | number][]): string[] {
   return rows.map(([label, value]) => `${label.padEnd(width)}  ${value}`);
 }
 
-export function errorText({ name, detail }: PrepError): string {
+/** With --json, this is all of the answer. */
+export function failureOf(error: PrepError): {
+  error: ErrorName;
+  message: string;
+  leastBytes?: number;
+} {
+  const failure = { error: error.name, message: errorText(error) };
+  return error.name === "CannotFit" ? { ...failure, leastBytes: Number(error.detail) } : failure;
+}
+
+function errorText({ name, detail }: PrepError): string {
+  if (name === "CannotFit") {
+    return `${errors.CannotFit} The least it can reach is ${size(Number(detail))}: use --fit ${detail}B. Or cut it into parts with pdfprep split, or make pictures of its pages with --preset smallest.`;
+  }
+  if (name === "PageTooLarge") {
+    return `Page ${detail} is over that size by itself, so splitting cannot help. Make the file smaller first, with pdfprep compress --fit SIZE.`;
+  }
   const text = COMMAND_ERRORS[name] ?? errors[name];
   return detail ? `${text} (${detail})` : text;
 }
@@ -110,12 +127,23 @@ export function outputLines(sourceBytes: number, output: OutputFile): string[] {
   ];
 }
 
-export function overLimitLines(copyBytes: number): string[] {
-  const passed = [
-    ...(exceeds(copyBytes, emailLimitMB) ? [EMAIL_LIMIT] : []),
-    ...(exceeds(copyBytes, uploadLimitMB) ? [UPLOAD_LIMIT] : []),
+/** What holds for all parts is said once. */
+export function partLines(parts: PartFile[]): string[] {
+  const said = (limitation: Limitation): string[] => {
+    const numbers = parts.flatMap((part, index) =>
+      part.limitations.includes(limitation) ? [index + 1] : [],
+    );
+    const some = ` (${numbers.length === 1 ? "part" : "parts"} ${numbers.join(", ")})`;
+    const where = numbers.length < parts.length ? some : "";
+    return numbers.length > 0 ? [`- ${limitations[limitation]}${where}`] : [];
+  };
+  return [
+    ...parts.flatMap(({ path, sizeBytes, firstPage, lastPage }) => [
+      path,
+      `${size(sizeBytes)}, ${firstPage === lastPage ? "page" : `pages ${firstPage} to`} ${lastPage}`,
+    ]),
+    ...LIMITATIONS.flatMap(said),
   ];
-  return passed.length > 0 ? [`The copy is over the ${passed.join(" and the ")}.`] : [];
 }
 
 export function noGainLines(advice: NoGainAdvice | PrepError): string[] {

@@ -85,6 +85,8 @@ it("says which limits a copy is over", async () => {
     return (await pdfprep(["correction", path])).stdout;
   };
   expect(await said(9_900_000)).not.toContain("limit");
-  expect(await said(10_000_000)).toContain("The copy is over the 10 MB e-mail limit.");
+  expect(await said(10_000_000)).toMatch(
+    /The copy is over the 10 MB e-mail limit\..*\n +pdfprep compress \S+correction.pdf --fit 10MB/,
+  );
   expect(await said(20_000_000)).toContain("e-mail limit and the 20 MB upload limit.");
 });

@@ -1,0 +1,19 @@
+import type { Job } from "@/types/records";
+
+/** The record of a job that succeeded just now. The command keeps none, so its ids lead nowhere. */
+export function finishedJob<Plan>(
+  plan: Plan,
+  createdAt: string,
+): Omit<Job, "workflow" | "options"> & Plan {
+  return {
+    id: crypto.randomUUID(),
+    sourceId: crypto.randomUUID(),
+    parentJobId: null,
+    ...plan,
+    state: "succeeded",
+    progress: 1,
+    error: null,
+    createdAt,
+    finishedAt: new Date().toISOString(),
+  };
+}
