@@ -1,4 +1,5 @@
 /** The real engine on Hermes. Each answer and each copy must also equal Node's, byte for byte. */
+import { readFileSync } from "node:fs";
 import { describe, expect } from "vitest";
 import { PRESETS, WORKFLOWS } from "@/types/vocabulary";
 import { unicode } from "../engine/appearances/fixture";
@@ -9,17 +10,20 @@ import {
   protectedFile,
 } from "../engine/security/protectedFile";
 import { formPdf, save, scanPdf, signedPdf, textPdf, throughQpdf } from "../support/fixtures";
-import { edited, onePageBytes } from "../support/rawPdf";
+import { edited, onePageBytes, stream } from "../support/rawPdf";
 import {
   encryptionOf,
   fieldsOf,
   imagesOf,
   infoOf,
+  laidBare,
   qpdfSeverity,
   textOf,
   worstDifference,
 } from "../support/readers";
 import { engineOnHermes, job, SOURCE, testOnHermes as test } from "./support/suite";
+
+const FONT = "node_modules/@expo-google-fonts/montserrat/400Regular/Montserrat_400Regular.ttf";
 
 const onHermes = engineOnHermes();
 
@@ -132,6 +136,29 @@ test("draws fields and markups that have no appearance", async () => {
   for (const text of ["Київ", "Été 2,5", "Chosen", "A remark"]) {
     expect(textOf(copies.copy)).toContain(text);
   }
+});
+
+test("draws a value in the form's own font, and names a field that stays live", async () => {
+  const field = (name: string, top: number, value: string) =>
+    `<</Subtype/Widget/F 4/FT/Tx/T(${name})/Rect[10 ${top - 20} 190 ${top}]/V${unicode(value)}>>`;
+  const source = onePageBytes({
+    page: "/Annots[10 0 R 11 0 R]",
+    catalog: "/AcroForm<</Fields[10 0 R 11 0 R]/DA(/H 12 Tf)/DR<</Font<</H 12 0 R>>>>>>",
+    objects: {
+      10: field("city", 200, "Kyiv 12"),
+      11: field("other", 150, "서울"),
+      12: "<</Type/Font/Subtype/TrueType/BaseFont/House/FontDescriptor 13 0 R>>",
+      13: "<</Type/FontDescriptor/FontName/House/Flags 32/FontFile2 14 0 R>>",
+      14: stream(readFileSync(FONT)),
+    },
+  });
+  const { answers, copies } = await onHermes(source, [
+    ["findFieldChanges", { path: SOURCE }, "pageContent", "$signal"],
+    job("copy", "flatten"),
+  ]);
+  expect(answers[0]).toEqual([{ kind: "staysLive", name: "other", page: 1 }]);
+  expect(textOf(copies.copy)).toContain("Kyiv 12");
+  expect(laidBare(copies.copy)).not.toContain("PDFPRP+");
 });
 
 test("nests as deep as the limit allows, within Hermes's stack", async () => {

@@ -1,9 +1,8 @@
 /** The harness can fail, and is true to a phone. */
 import { expect, onTestFinished } from "vitest";
-import { textPdf } from "../support/fixtures";
 import { onePageBytes } from "../support/rawPdf";
 import { openHarness } from "./support/harness";
-import { engineOnHermes, job, scenariosIn, testOnHermes as test } from "./support/suite";
+import { scenariosIn, testOnHermes as test } from "./support/suite";
 import { vm } from "./support/vm";
 
 const run = scenariosIn("harness");
@@ -12,18 +11,8 @@ const files = {
   page: onePageBytes({ page: "/MediaBox[0 0 1654 1654]", content: "1 0 0 rg 0 800 800 854 re f" }),
 };
 
-/** Release 1.0.0 built its index with this call. */
-const withTypedArrayFrom = engineOnHermes({
-  edit: (path, source) =>
-    /engine.pdf./.test(path)
-      ? source.replaceAll(/new (\w+\d+Array)\(\[\.\.\.([^\]]+)\]\)/g, "$1.from($2)")
-      : source,
-});
-
-test("fails when the index is built by TypedArray.from", async () => {
-  await expect(withTypedArrayFrom(await textPdf(), [job("copy", "metadata")])).rejects.toThrow(
-    "Hermes against Node",
-  );
+test("fails on the call with which release 1.0.0 built its index", async () => {
+  await expect(run({ scenario: "sortedKeys" })).rejects.toThrow("Hermes against Node");
 });
 
 test("plays back megabytes of pixels, in whatever order they are asked for", async () => {

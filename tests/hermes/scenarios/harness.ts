@@ -6,6 +6,8 @@ const isHermes = "HermesInternal" in globalThis;
 
 export const suppliedNames = (): string[] => supplied;
 
+export const sortedKeys = (): unknown => Uint32Array.from(new Set([2, 1]).keys()).sort();
+
 /** Asks for a page's pixels at two sizes, on Hermes in the other order. Gives their corners. */
 export async function pixels({ rasterizer }: Ports, path: string): Promise<unknown> {
   const { signal } = new AbortController();
@@ -18,9 +20,9 @@ export async function pixels({ rasterizer }: Ports, path: string): Promise<unkno
   return corners;
 }
 
-export async function ownPicture({ rasterizer }: Ports, path: string): Promise<void> {
+export async function ownPicture({ rasterizer }: Ports, path: string): Promise<unknown> {
   const request = { path, width: isHermes ? 10 : 20, height: 10 };
-  await rasterizer.renderPixels(request, new AbortController().signal).catch(() => undefined);
+  return rasterizer.renderPixels(request, new AbortController().signal).catch((error) => error);
 }
 
 /** Holds the thread for each of these times, with a rest between them. */

@@ -7,6 +7,7 @@ import { createRequire } from "node:module";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 import { promisify } from "node:util";
+import { compileFunction } from "node:vm";
 import { type TransformCaller, transformAsync } from "@babel/core";
 import { build, type BuildOptions, type Plugin } from "esbuild";
 import type { Host, Outcome, Request } from "../vm/perform";
@@ -34,11 +35,6 @@ interface Program {
   /** The path of its bytecode. */
   bytecode: string;
   performInNode(request: Request, host: Host): Promise<Outcome>;
-}
-
-export interface BuildChoices {
-  /** Changes a source before Hermes's build alone, to show that a fault there is caught. */
-  edit?: (path: string, source: string) => string;
 }
 
 const digest = (...parts: string[]): string =>
@@ -71,7 +67,7 @@ async function bundle(contents: string, options: BuildOptions): Promise<string> 
 }
 
 /** The app's own Babel configuration, called as Metro calls it for a phone. */
-async function babelPlugin({ profile }: Vm, { edit }: BuildChoices): Promise<Plugin> {
+async function babelPlugin({ profile }: Vm): Promise<Plugin> {
   const inputs = await Promise.all(BABEL_INPUTS.map((file) => readFile(join(ROOT, file), "utf8")));
   const setting = digest(profile, ...inputs);
 
@@ -94,8 +90,7 @@ async function babelPlugin({ profile }: Vm, { edit }: BuildChoices): Promise<Plu
     name: "babel",
     setup({ onLoad }) {
       onLoad({ filter: /\.[cm]?[jt]sx?$/ }, async ({ path }) => {
-        const written = await readFile(path, "utf8");
-        const source = edit?.(path, written) ?? written;
+        const source = await readFile(path, "utf8");
         const file = await cached(`${digest(setting, path, source)}.js`, async (target) =>
           writeFile(target, await transform(path, source)),
         );
@@ -105,11 +100,11 @@ async function babelPlugin({ profile }: Vm, { edit }: BuildChoices): Promise<Plu
   };
 }
 
-async function compile(vm: Vm, scenarios: string, choices: BuildChoices): Promise<string> {
+async function compile(vm: Vm, scenarios: string): Promise<string> {
   const entry = `import "./vm/phoneGlobals"; import { main } from "./vm/main";
     import * as scenarios from ${scenarios}; main(scenarios);`;
   const code = await bundle(entry, {
-    plugins: [await babelPlugin(vm, choices)],
+    plugins: [await babelPlugin(vm)],
     // As Metro resolves for a phone. It keeps code that nothing uses, and runs it at load.
     platform: "neutral",
     conditions: ["react-native"],
@@ -132,24 +127,20 @@ async function loadInNode(scenarios: string): Promise<Program["performInNode"]> 
   const entry = `import { perform } from "./vm/perform"; import * as scenarios from ${scenarios};
     export default (request, host) => perform(scenarios, request, host);`;
   const code = await bundle(entry, { platform: "node", format: "cjs" });
-  const file = await cached(`${digest(code)}.cjs`, (target) => writeFile(target, code));
-  const require = createRequire(import.meta.url);
+  const load = compileFunction(code, ["module", "require"], { filename: scenarios });
   return (request, host) => {
     // Each run starts from nothing, as it does on Hermes.
-    Reflect.deleteProperty(require.cache, file);
-    return require(file).default(request, host);
+    const module = { exports: {} as { default: Program["performInNode"] } };
+    load(module, createRequire(import.meta.url));
+    return module.exports.default(request, host);
   };
 }
 
 /** `module` is a file in ../scenarios, without its extension. */
-export async function buildProgram(
-  vm: Vm,
-  module: string,
-  choices: BuildChoices,
-): Promise<Program> {
+export async function buildProgram(vm: Vm, module: string): Promise<Program> {
   const scenarios = JSON.stringify(`./scenarios/${module}`);
   const [bytecode, performInNode] = await Promise.all([
-    compile(vm, scenarios, choices),
+    compile(vm, scenarios),
     loadInNode(scenarios),
   ]);
   return { bytecode, performInNode };

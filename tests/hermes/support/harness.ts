@@ -9,7 +9,7 @@ import type { Timing } from "../vm/eventLoop";
 import type { VmInput, VmOutput } from "../vm/main";
 import { pack, unpack } from "../vm/packing";
 import { FONT_KEY, type Host, type Outcome, pictureKey, type Request } from "../vm/perform";
-import { type BuildChoices, buildProgram } from "./build";
+import { buildProgram } from "./build";
 import { NO_VM, vm } from "./vm";
 
 interface Comparison<Result> {
@@ -17,7 +17,10 @@ interface Comparison<Result> {
   hermes: Outcome<Result>;
   /** On Hermes. It leaves out the drawing of pictures, which a phone does natively. */
   timing: Timing;
-  /** Pictures that Hermes asked for, and Node did not: their staging files differ. */
+  /**
+   * Pictures that Hermes asked for, and Node did not. Either their staging files differ, or a job
+   * that ended early had got further ahead with its requests.
+   */
   unrecorded: string[];
 }
 
@@ -29,7 +32,10 @@ export interface Harness {
 let fileCount = 0;
 const newPath = (ports: NodePorts): string => join(ports.scratchFolder, String(++fileCount));
 
-function recorder(ports: NodePorts, recording: VmInput["recording"]): Host {
+function recorder(
+  ports: NodePorts,
+  recording: VmInput["recording"],
+): Host & { finish(): Promise<unknown> } {
   const { signal } = new AbortController();
   let last: Promise<unknown> = Promise.resolve();
 
@@ -43,6 +49,8 @@ function recorder(ports: NodePorts, recording: VmInput["recording"]): Host {
     return answer;
   }
   return {
+    // A job that ends early leaves requests under way.
+    finish: () => last,
     font: () => record(FONT_KEY, ports.loadFont),
     picture: (call, request, staged) =>
       record(pictureKey(call, request, staged), async () => {
@@ -76,18 +84,20 @@ async function runOnHermes(vmPath: string, file: string): Promise<VmOutput> {
 }
 
 /** `module` is a file in ../scenarios, without its extension. Builds are kept in dist/hermes. */
-export async function openHarness(module: string, choices: BuildChoices = {}): Promise<Harness> {
+export async function openHarness(module: string): Promise<Harness> {
   if (!vm) {
     throw new Error(NO_VM);
   }
   const { path } = vm;
-  const { bytecode, performInNode } = await buildProgram(vm, module, choices);
+  const { bytecode, performInNode } = await buildProgram(vm, module);
   const ports = createNodePorts();
 
   async function run<Result>(request: Request): Promise<Comparison<Result>> {
     // Both sides get their input, and give their outcome, through the same packing.
     const recording: VmInput["recording"] = {};
-    const node = await performInNode(unpack(pack(request)), recorder(ports, recording));
+    const host = recorder(ports, recording);
+    const node = await performInNode(unpack(pack(request)), host);
+    await host.finish();
 
     const file = newPath(ports);
     await copyFile(bytecode, file);

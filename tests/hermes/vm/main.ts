@@ -19,11 +19,13 @@ export interface VmOutput {
 }
 
 const LINE_BYTES = 8192;
+/** A job that is about to end early gets the time to drop a request that Node never reached. */
+const UNRECORDED_DELAY_MS = 3000;
 
 function playback({ recording }: VmInput, unrecorded: string[]): Host {
   async function answer(key: string): Promise<Uint8Array> {
-    await new Promise((resolve) => setTimeout(resolve, 0));
     const bytes = recording[key];
+    await new Promise((resolve) => setTimeout(resolve, bytes ? 0 : UNRECORDED_DELAY_MS));
     if (!bytes) {
       unrecorded.push(key);
       throw new Error(`Node did not ask for ${key}`);
