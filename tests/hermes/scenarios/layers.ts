@@ -1,10 +1,11 @@
 /** Puts a scan in layers, and writes the page that shows them. */
-import { PDFRawStream, type PDFRef, type PDFStream } from "@cantoo/pdf-lib";
+import type { PDFStream } from "@cantoo/pdf-lib";
 import { resourcesOf } from "@/engine/pdf/artwork";
-import { pageInches, UNIT_SQUARE } from "@/engine/pdf/geometry";
+import { pageInches } from "@/engine/pdf/geometry";
 import { dictAt, key, numberAt, streamAt } from "@/engine/pdf/objects";
 import { writeDocument } from "@/engine/pdf/writer";
-import { inLayers, type LayeredScan } from "@/engine/steps/layers/inLayers";
+import { storeImages } from "@/engine/steps/images/imageSet";
+import { inLayers } from "@/engine/steps/layers/inLayers";
 import { openWorkbench, withScratch } from "@/engine/steps/workbench";
 import type { LayerRule } from "@/rules/layers";
 import type { Ports } from "@/types/ports";
@@ -34,17 +35,9 @@ export function layeredCopy(
       return null;
     }
 
-    function store({ dict, bytes, mask }: LayeredScan["images"][number]): PDFRef {
-      if (mask) {
-        dict.set(key("Mask"), store(mask));
-      }
-      return context.register(PDFRawStream.of(dict, bytes));
-    }
-    const XObject = Object.fromEntries(
-      layered.images.map((each, index) => [`L${index}`, store(each)]),
-    );
-    const form = { Subtype: "Form", BBox: UNIT_SQUARE, Resources: { XObject } };
-    objects.set(key("Scan"), context.register(context.stream(layered.content, form)));
+    await scratch.spool(async (append) => {
+      objects.set(key("Scan"), context.register(await storeImages(bench.pdf, layered, append)));
+    });
     return scratch.write(outputPath, (file) => writeDocument(bench.pdf, file));
   });
 }

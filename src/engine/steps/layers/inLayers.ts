@@ -4,19 +4,19 @@
  */
 import type { PDFStream } from "@cantoo/pdf-lib";
 import { type Box, concatenate, fit, UNIT_SQUARE } from "@/engine/pdf/geometry";
+import { MAX_PIXELS, needsBands } from "@/engine/steps/images/bands";
+import { type NewImage, weightOf } from "@/engine/steps/images/imageSet";
 import type { Workbench } from "@/engine/steps/workbench";
 import type { LayerRule } from "@/rules/layers";
 import type { PixelSize } from "@/types/ports";
 import { type Area, type Bitmap, CELL, TILE } from "./grid";
-import { drawPixels, inkLayer, type LayerImage, paperLayer, photoLayer } from "./layerImages";
+import { drawPixels, inkLayer, paperLayer, photoLayer } from "./layerImages";
 import { separate } from "./separate";
 import { isTruerThanJpeg, SAMPLE_SIDE } from "./trial";
 
 /** A mask has no greys, so it needs more pixels than a coarse scan has to show the same shapes. */
 const MAX_ENLARGEMENT = 2;
 const LEAST_DPI = 140;
-const MAX_PIXELS = 16_000_000;
-const MAX_SIDE = 16_384;
 
 export interface Scan extends PixelSize {
   /** Opaque. */
@@ -26,8 +26,7 @@ export interface Scan extends PixelSize {
 }
 
 export interface LayeredScan {
-  /** Some have a `mask`, which must be stored with them. */
-  images: LayerImage[];
+  images: NewImage[];
   /** Draws them on the unit square, as /L0, /L1… */
   content: string;
 }
@@ -67,12 +66,15 @@ export async function inLayers(
     );
   }
 
-  const allBytes = images.reduce(
-    (sum, { bytes, mask }) => sum + bytes.length + (mask?.bytes.length ?? 0),
-    0,
+  const paperBytes = paper.bytes.length;
+  const markBytes = weightOf({ images: images.slice(1) });
+  const isTruer = await isTruerThanJpeg(
+    bench,
+    bitmap,
+    separation,
+    { paperBytes, markBytes },
+    signal,
   );
-  const weights = { paperBytes: paper.bytes.length, markBytes: allBytes - paper.bytes.length };
-  const isTruer = await isTruerThanJpeg(bench, bitmap, separation, weights, signal);
   return isTruer ? { images, content: draws.join("\n") } : undefined;
 }
 
@@ -87,12 +89,11 @@ async function bitmapOf(
     rule.dpi / scan.dpi,
     MAX_ENLARGEMENT,
     Math.sqrt(MAX_PIXELS / (scan.width * scan.height)),
-    MAX_SIDE / Math.max(scan.width, scan.height),
   );
   const inTiles = (pixels: number): number => Math.floor((pixels * scale) / TILE) * TILE;
   const size = { width: inTiles(scan.width), height: inTiles(scan.height) };
   const dpi = scan.dpi * scale;
-  if (!(dpi >= LEAST_DPI && Math.min(size.width, size.height) >= SAMPLE_SIDE)) {
+  if (!(dpi >= LEAST_DPI && Math.min(size.width, size.height) >= SAMPLE_SIDE) || needsBands(size)) {
     return undefined;
   }
   return { ...(await drawPixels(bench, scan.image, size, signal)), dpi };

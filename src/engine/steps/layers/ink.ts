@@ -59,11 +59,13 @@ export async function findInks(
   const around = [2, -2, 2 * width, -2 * width, width + 1, -width - 1, width - 1, 1 - width];
   await eachRow(darkest.height, pacer, (row) => {
     const [paper, least, skip] = [levels.paper.values, darkest.values, skipped.values];
+    // One index below zero would slow the loop for good, where there is a JIT.
+    const sides = row > 0 ? around : around.map(Math.abs);
     const contrast = levels.faintest * SAMPLED_DEPTH;
     for (let column = 0, cell = row * darkest.width; column < darkest.width; column++, cell++) {
       if ((paper[cell] as number) - (least[cell] as number) >= contrast && !skip[cell]) {
         inks.marked.values[cell] = 1;
-        separateCell(bitmap, around, levels, least[cell] as number, column, row, inks);
+        separateCell(bitmap, sides, levels, least[cell] as number, column, row, inks);
       }
     }
   });

@@ -108,7 +108,7 @@ function fillRow({ width, values }: Grid, sums: Int32Array, y: number): void {
       let source = tile - 1;
       for (let index = 0; index < 8; index++) {
         const other = tile + (around[index] as number);
-        if (sums[other * 4 + 3]) {
+        if (other >= 0 && sums[other * 4 + 3]) {
           source = other;
           break;
         }

@@ -1,27 +1,19 @@
 /** The layers as images. Ink is an image with a mask (ISO 32000-2, 8.9.6.3), as scanners write it. */
-import { type PDFDict, PDFHexString, type PDFStream } from "@cantoo/pdf-lib";
+import { PDFHexString, type PDFStream } from "@cantoo/pdf-lib";
 import { bytesToHex } from "@noble/hashes/utils.js";
 import { collect } from "@/engine/pdf/bytes";
 import { rgbSpace } from "@/engine/pdf/colour";
 import type { PdfDocument } from "@/engine/pdf/document";
 import { deflated } from "@/engine/pdf/filters";
 import { encodeGroup4 } from "@/engine/pdf/group4";
-import { frameOf } from "@/engine/pdf/jpeg";
+import { jpegImage, type NewImage } from "@/engine/steps/images/imageSet";
 import { imageAsJpeg, imageAsPixels } from "@/engine/steps/rasterize/staging";
 import type { Workbench } from "@/engine/steps/workbench";
-import { PrepError } from "@/types/errors";
 import type { PixelSize } from "@/types/ports";
 import { type Area, CELL, eachRow, enlarged, type Pixels } from "./grid";
 import type { InkLayer } from "./separate";
 
 const PAPER_QUALITY = 0.5;
-
-export interface LayerImage {
-  dict: PDFDict;
-  bytes: Uint8Array;
-  /** To be stored too, and named as this image's /Mask. Without it the image hides the page. */
-  mask?: LayerImage;
-}
 
 interface JpegSettings {
   scale: number;
@@ -45,23 +37,11 @@ export function imageDict(
   return { Subtype: "Image", Width: width, Height: height, BitsPerComponent: bits };
 }
 
-export function jpegLayer(pdf: PdfDocument, bytes: Uint8Array): LayerImage {
-  const frame = frameOf(bytes);
-  if (!frame) {
-    throw new PrepError("RasterizerFailed", "The renderer returned no JPEG");
-  }
-  const ColorSpace = frame.components === 1 ? "DeviceGray" : rgbSpace(pdf);
-  return {
-    dict: pdf.context.obj({ ...imageDict(frame, 8), ColorSpace, Filter: "DCTDecode" }),
-    bytes,
-  };
-}
-
 export function paperLayer(
   bench: Workbench,
   paper: Pixels,
   signal: AbortSignal,
-): Promise<LayerImage> {
+): Promise<NewImage> {
   const all = { left: 0, top: 0, right: paper.width, bottom: paper.height };
   return cutAsJpeg(bench, paper, all, { scale: 1, quality: PAPER_QUALITY }, signal);
 }
@@ -73,7 +53,7 @@ export function photoLayer(
   cells: Area,
   settings: JpegSettings,
   signal: AbortSignal,
-): Promise<LayerImage> {
+): Promise<NewImage> {
   return cutAsJpeg(bench, bitmap, enlarged(cells, CELL), settings, signal);
 }
 
@@ -84,7 +64,7 @@ async function cutAsJpeg(
   { left, top, right, bottom }: Area,
   { scale, quality }: JpegSettings,
   signal: AbortSignal,
-): Promise<LayerImage> {
+): Promise<NewImage> {
   const { pdf } = bench;
   const [width, height] = [right - left, bottom - top];
   const rowWords = (width / 4) * 3;
@@ -101,7 +81,7 @@ async function cutAsJpeg(
     ColorSpace: "DeviceRGB",
   });
   const size = { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
-  return jpegLayer(pdf, await imageAsJpeg(bench, image, { ...size, quality }, signal));
+  return jpegImage(pdf, await imageAsJpeg(bench, image, { ...size, quality }, signal));
 }
 
 /** Four pixels fill three words. */
@@ -119,7 +99,7 @@ export async function inkLayer(
   pdf: PdfDocument,
   { mask, colours }: InkLayer,
   size: PixelSize,
-): Promise<LayerImage> {
+): Promise<NewImage> {
   const { context, pacer } = pdf;
   const { palette } = colours;
   return {

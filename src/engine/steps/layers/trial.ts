@@ -6,6 +6,7 @@ import { PDFBool, PDFRawStream } from "@cantoo/pdf-lib";
 import { isScan, segments } from "@/engine/pdf/jpeg";
 import { key } from "@/engine/pdf/objects";
 import type { Pacer } from "@/engine/pdf/pacer";
+import { jpegImage } from "@/engine/steps/images/imageSet";
 import { imageAsJpeg } from "@/engine/steps/rasterize/staging";
 import type { Workbench } from "@/engine/steps/workbench";
 import type { PixelSize } from "@/types/ports";
@@ -21,7 +22,7 @@ import {
   TILE,
   touch,
 } from "./grid";
-import { drawPixels, imageDict, jpegLayer } from "./layerImages";
+import { drawPixels, imageDict } from "./layerImages";
 import type { Separation } from "./separate";
 
 export const SAMPLE_SIDE = 96;
@@ -187,7 +188,7 @@ async function throughJpeg(
   const guess = scaled(Math.sqrt(bytes / GUESSED_BYTES_A_PIXEL / tones.values.length));
   const miss = bytes / codedBytes(await encode(guess));
   const final = await encode(scaled((guess.width / SAMPLE_SIDE) * miss ** (1 / GROWTH)));
-  const jpeg = jpegLayer(pdf, final);
+  const jpeg = jpegImage(pdf, final);
   // Enlarged without it, a JPEG would be blamed for the renderer's square pixels.
   jpeg.dict.set(key("Interpolate"), PDFBool.True);
   const { pixels } = await drawPixels(bench, PDFRawStream.of(jpeg.dict, final), tones, signal);
