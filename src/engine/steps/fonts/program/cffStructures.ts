@@ -16,6 +16,7 @@ export type Dict = Map<number, { operands: number[]; spelling: Uint8Array }>;
 export const ESCAPE = 12;
 export const SHORT_INTEGER = 28;
 const [LAST_OPERATOR, LONG_INTEGER, REAL] = [21, 29, 30];
+const END_OF_REAL = 0x0f;
 const MAX_DICT_BYTES = 16_384;
 
 /** An operator of two bytes. */
@@ -113,7 +114,10 @@ export function readDict(bytes: Uint8Array): Dict {
       start = at += size;
       operands = [];
     } else if (first === REAL) {
-      while ((numberIn(bytes, at++, 1) & 0x0f) !== 0x0f) {}
+      while ((numberIn(bytes, at, 1) & END_OF_REAL) !== END_OF_REAL) {
+        at++;
+      }
+      at++;
       operands.push(NaN);
     } else if (first === LONG_INTEGER) {
       operands.push(numberIn(bytes, at + 1, 4) | 0);
