@@ -11,7 +11,7 @@ const characters = (first: number, count: number): string =>
 /** Each code page is its 256 characters in order. NUL stands in for a code that has none. */
 const LATIN_1 = characters(0, 256);
 const ASCII = LATIN_1.slice(0, 0x80);
-const PDF_DOC = pdfDocEncodingDecode(Uint8Array.from({ length: 256 }, (_, code) => code));
+const PDF_DOC = pdfDocEncodingDecode(new Uint8Array(256).map((_, code) => code));
 const WINDOWS_1252 = `${ASCII}€\0‚ƒ„…†‡ˆ‰Š‹Œ\0Ž\0\0‘’“”•–—˜™š›œ\0žŸ${LATIN_1.slice(0xa0)}`;
 const WINDOWS_1251 =
   `${ASCII}ЂЃ‚ѓ„…†‡€‰Љ‹ЊЌЋЏђ‘’“”•–—\0™љ›њќћџ` +
@@ -30,7 +30,7 @@ export function passwordEncodings(password: string, revision: number): Uint8Arra
   );
   const singleByte = [PDF_DOC, LATIN_1, WINDOWS_1252, WINDOWS_1251].flatMap((codePage) => {
     const codes = Array.from(composed, (character) => codePage.indexOf(character));
-    return codes.includes(-1) ? [] : [Uint8Array.from(codes)];
+    return codes.includes(-1) ? [] : [new Uint8Array(codes)];
   });
   const all = revision >= 5 ? [...unicode, ...singleByte] : [...singleByte, ...unicode];
   return [...new Map(all.map((bytes) => [bytes.join(), bytes])).values()];
