@@ -2,7 +2,7 @@
  * What a phone's Hermes has and hermes-engine-cli 0.12 lacks. Add to it as the code needs, and run
  * harness.test.ts on the phone's Hermes: there, nothing may be supplied.
  */
-import { toByteArray } from "base64-js";
+import { fromByteArray, toByteArray } from "base64-js";
 
 export const supplied = [];
 
@@ -55,6 +55,7 @@ supply(Promise, {
 
 supply(globalThis, {
   atob: (text) => Array.from(toByteArray(text), (byte) => String.fromCharCode(byte)).join(""),
+  btoa: (text) => fromByteArray(new Uint8Array(text.length).map((_, at) => text.charCodeAt(at))),
   TextEncoder: class {
     encode(text = "") {
       const whole = text.replace(/\p{Cs}/gu, "\ufffd");
