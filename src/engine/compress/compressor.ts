@@ -22,6 +22,9 @@ export interface Prediction extends Selection {
 
 type Count = Pick<ChoiceForecast, "bytes" | "picturePageCount" | "losses">;
 
+/** A prediction that is a little off can also tip a page into staying, or becoming a picture. */
+const LEAST_MARGIN = 0.025;
+
 const unitsOf = ({ images, pages }: Scope): Unit[] => [...images, ...pages];
 
 /** Works on a document that has been through the lossless steps, and leaves it as it is. */
@@ -90,12 +93,15 @@ export class Compressor {
       this.plainCounts.set(scope.fonts.size > 0, count);
     }
     const rule = scope.settings.images;
+    const marginBytes = [...taken.values()].reduce(
+      (sum, encoding) => sum + encoding.marginBytes,
+      0,
+    );
     return {
       ...count,
       shrinksImages,
-      marginBytes: Math.ceil(
-        [...taken.values()].reduce((sum, { marginBytes }) => sum + marginBytes, 0),
-      ),
+      marginBytes:
+        marginBytes > 0 ? Math.ceil(Math.max(marginBytes, count.bytes * LEAST_MARGIN)) : 0,
       isExact: !rule || unitsOf(scope).every((unit) => this.encoder.at(rule).has(unit)),
     };
   }
