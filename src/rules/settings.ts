@@ -1,8 +1,11 @@
 /** What a setting may hold. Each failure's message is a SettingProblem, which src/lang words. */
 import { z } from "zod";
 import { PRESETS } from "@/types/vocabulary";
+import { MB, megabytesToBytes } from "./sizes";
+import { parseSize } from "./typedSize";
 
-export type SettingProblem = "suffixLength" | "suffixSlash" | "limitNotANumber" | "limitRange";
+export type SettingProblem =
+  "suffixLength" | "suffixSlash" | "limitNotANumber" | "limitAmbiguous" | "limitRange";
 const problem = (name: SettingProblem): { error: string } => ({ error: name });
 
 export const suffixSchema = z
@@ -12,13 +15,21 @@ export const suffixSchema = z
 
 const limitSchema = z.number().min(1, problem("limitRange")).max(500, problem("limitRange"));
 
-/** A limit as people type it: "2,5", "2.5" or "10 MB". "1,000" could mean two things, so it fails. */
+/** A limit as people type it, in MB. It is cut to the three decimals that a screen shows. */
 export const typedLimitSchema = z
   .string()
-  .trim()
-  .regex(/^-?\d+([.,]\d{0,2})?\s*(MB|Mo)?$/i, problem("limitNotANumber"))
-  .transform((text) => parseFloat(text.replace(",", ".")))
-  .pipe(limitSchema);
+  .transform((text, context) => {
+    const unsigned = text.replace(/^\s*[-−]/, "");
+    const size = parseSize(unsigned);
+    if ("problem" in size) {
+      const name = size.problem === "sizeAmbiguous" ? "limitAmbiguous" : "limitNotANumber";
+      context.addIssue(problem(name).error);
+      return z.NEVER;
+    }
+    return (unsigned === text ? size.bytes : -size.bytes) / MB;
+  })
+  .pipe(limitSchema)
+  .transform((limitMB) => Math.floor(megabytesToBytes(limitMB) / 1_000) / 1_000);
 
 export const settingsSchema = z.object({
   suffix: suffixSchema,

@@ -1,5 +1,6 @@
-import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { router, useFocusEffect } from "expo-router";
+import { type ReactNode, useCallback, useState } from "react";
+import { useAnnouncement } from "@/components/hooks/useAnnouncement";
 import { useWording } from "@/components/hooks/useWording";
 import { Page } from "@/components/page/Page";
 import { Scroller } from "@/components/page/Scroller";
@@ -9,6 +10,7 @@ import { SettingField } from "@/components/settings/SettingField";
 import { Radio } from "@/components/ui/Choices";
 import { Column } from "@/components/ui/Flex";
 import { ActionRow, FormRow, Group } from "@/components/ui/Group";
+import { Point } from "@/components/ui/Notes";
 import { Text } from "@/components/ui/Text";
 import { outputName } from "@/rules/names";
 import { suffixSchema } from "@/rules/settings";
@@ -23,9 +25,17 @@ export function AppSettingsScreen(): ReactNode {
   const { words } = useWording();
   const text = words.settings;
   const { suffix, defaultPreset } = useAppSelector(selectSettings);
+  const [isCleared, setIsCleared] = useState(false);
+  useFocusEffect(useCallback(() => () => setIsCleared(false), []));
+  useAnnouncement(isCleared ? text.clear.done : null);
+  const cleared = isCleared && (
+    <Column role="status">
+      <Point tone="good" text={text.clear.done} />
+    </Column>
+  );
 
   return (
-    <Page title={words.shell.tabs.settings} ground="groupedScreen">
+    <Page title={words.shell.tabs.settings} ground="groupedScreen" footer={cleared}>
       <Scroller>
         <Column gap="l">
           <Group ground="group" hasIcons>
@@ -34,8 +44,9 @@ export function AppSettingsScreen(): ReactNode {
                 label={text.suffix}
                 hint={text.example(outputName(text.exampleDocument, suffix, "compress", []))}
                 stored={suffix}
+                show={String}
                 schema={suffixSchema}
-                onCommit={(typed) => dispatch(changeSettings({ suffix: typed }))}
+                onChange={(typed) => dispatch(changeSettings({ suffix: typed }))}
               />
             </FormRow>
             <FormRow icon="contract-outline">
@@ -62,7 +73,7 @@ export function AppSettingsScreen(): ReactNode {
               onPress={() => router.navigate("/settings/about")}
             />
           </Group>
-          <ClearFiles />
+          <ClearFiles onCleared={() => setIsCleared(true)} />
         </Column>
       </Scroller>
     </Page>

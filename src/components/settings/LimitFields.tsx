@@ -20,9 +20,10 @@ export function LimitFields(): ReactNode {
       key={key}
       label={words.settings.limits[key]}
       inputMode="decimal"
-      stored={format.number(limits[key])}
+      stored={limits[key]}
+      show={format.number}
       schema={typedLimitSchema}
-      onCommit={(limitMB) => dispatch(changeSettings({ [key]: limitMB }))}
+      onChange={(limitMB) => dispatch(changeSettings({ [key]: limitMB }))}
     />
   ));
 }

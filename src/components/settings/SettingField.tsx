@@ -1,46 +1,51 @@
-import { useIsFocused } from "expo-router";
-import { type ComponentProps, type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import { useFocusEffect } from "expo-router";
+import { type ComponentProps, type ReactNode, useCallback, useState } from "react";
 import type { z } from "zod";
 import type { SettingProblem } from "@/rules/settings";
 import { useWording } from "../hooks/useWording";
 import { Field } from "../ui/Field";
 
 interface Props<Value> extends Pick<ComponentProps<typeof Field>, "label" | "hint" | "inputMode"> {
-  stored: string;
+  stored: Value;
+  show(value: Value): string;
   schema: z.ZodType<Value, string>;
-  onCommit(value: Value): void;
+  onChange(value: Value): void;
 }
 
-/** Stores when the field or its screen is left, not at each key: "600" must not store 60. */
+/**
+ * Stores at each key, since the app may be closed with the cursor still here. Text that is refused
+ * brings back the value from before the edit: "600" must not leave 60.
+ */
 export function SettingField<Value>({
   stored,
+  show,
   schema,
-  onCommit,
+  onChange,
   ...field
 }: Props<Value>): ReactNode {
   const { words } = useWording();
-  const [typed, setTyped] = useState<string | null>(null);
-  const parsed = typed === null ? null : schema.safeParse(typed);
-  const problem = parsed?.error?.issues[0]?.message as SettingProblem | undefined;
+  const [edit, setEdit] = useState<{ text: string; before: Value }>();
+  const issue = edit && schema.safeParse(edit.text).error?.issues[0];
+  const problem = issue?.message as SettingProblem | undefined;
+  // Another screen may change the same setting.
+  useFocusEffect(useCallback(() => () => setEdit(undefined), []));
 
-  const commit = (): void => {
-    if (!parsed?.success) return;
-    onCommit(parsed.data);
-    setTyped(null);
+  const type = (text: string): void => {
+    const before = edit?.before ?? stored;
+    setEdit({ text, before });
+    onChange(schema.safeParse(text).data ?? before);
   };
-  const commitOnLeaving = useEffectEvent(commit);
-  const isFocused = useIsFocused();
-  useEffect(() => () => commitOnLeaving(), [isFocused]);
+  const finish = (): void => setEdit(problem ? edit : undefined);
 
   return (
     <Field
       {...field}
-      value={typed ?? stored}
+      value={edit?.text ?? show(stored)}
       error={problem && words.settings.problems[problem]}
       returnKeyType="done"
-      onChangeText={setTyped}
-      onBlur={commit}
-      onSubmitEditing={commit}
+      onChangeText={type}
+      onBlur={finish}
+      onSubmitEditing={finish}
     />
   );
 }

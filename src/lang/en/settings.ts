@@ -4,6 +4,7 @@ const problems: Record<SettingProblem, string> = {
   suffixLength: "Use 1 to 20 characters.",
   suffixSlash: "A suffix cannot contain slashes.",
   limitNotANumber: "Enter a number, such as 10 or 2.5.",
+  limitAmbiguous: "This could mean thousands or decimals. Write it like 2.5 or 250.",
   limitRange: "Enter a limit from 1 to 500 MB.",
 };
 
@@ -16,10 +17,12 @@ export const settings = {
   problems,
   clear: {
     action: "Clear all app files",
-    question: "Clear all app files?",
-    consequence:
-      "This deletes History and every copy kept in the app. Your originals, the copies you saved elsewhere and your settings stay.",
-    confirm: "Clear",
+    dialog: {
+      question: "Clear all app files?",
+      consequence:
+        "This deletes History and every copy kept in the app. Your originals, the copies you saved elsewhere and your settings stay.",
+      confirm: "Clear",
+    },
     done: "All app files were cleared.",
   },
 };

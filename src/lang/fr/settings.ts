@@ -10,14 +10,17 @@ export const settings: Messages["settings"] = {
     suffixLength: "Saisissez de 1 à 20 caractères.",
     suffixSlash: "Un suffixe ne peut pas contenir de barre oblique.",
     limitNotANumber: "Saisissez un nombre, comme 10 ou 2,5.",
+    limitAmbiguous: "Milliers ou décimales\u00a0? Écrivez par exemple 2,5 ou 250.",
     limitRange: "Saisissez une limite de 1 à 500\u00a0Mo.",
   },
   clear: {
     action: "Effacer tous les fichiers",
-    question: "Effacer tous les fichiers de l’application\u00a0?",
-    consequence:
-      "L’historique et toutes les copies gardées dans l’application seront supprimés. Vos originaux, les copies enregistrées ailleurs et vos réglages sont conservés.",
-    confirm: "Effacer",
+    dialog: {
+      question: "Effacer tous les fichiers de l’application\u00a0?",
+      consequence:
+        "L’historique et toutes les copies gardées dans l’application seront supprimés. Vos originaux, les copies enregistrées ailleurs et vos réglages sont conservés.",
+      confirm: "Effacer",
+    },
     done: "Tous les fichiers ont été effacés.",
   },
 };
