@@ -1,6 +1,6 @@
 /** The parts of a report: a topic is a heading over a card, and a card holds facts. */
 import type { ReactNode } from "react";
-import { RADIUS, SIZE, type Tone } from "@/theme";
+import { RADIUS, type Tone } from "@/theme";
 import { useLook } from "../hooks/useLook";
 import { Column, type FlexProps, Row } from "./Flex";
 import { Icon, type IconName } from "./Icon";
@@ -46,7 +46,8 @@ interface FactProps {
 }
 
 export function Fact({ label, value, isHalf }: FactProps): ReactNode {
-  const half = { flexGrow: 1, flexBasis: "45%", minWidth: SIZE.column } as const;
+  // It is as wide as its text needs, so that large type moves it down and breaks no word.
+  const half = { minWidth: "47%", maxWidth: "100%" } as const;
   return (
     <Column gap="xxs" accessible style={isHalf && half}>
       <Text variant="caption" ink="muted">
