@@ -26,6 +26,7 @@ export const device: Device = {
 
   files: {
     copy: (from, to) => inWorker(async (files) => files.saveBlob(await files.blobAt(from), to)),
+    move: (from, to) => inWorker((files) => files.move(from, to)),
     remove: (path) => inWorker((files) => files.remove(path)),
     list: (folder) => inWorker((files) => files.list(folder)),
     size: (path) => inWorker((files) => files.size(path)),

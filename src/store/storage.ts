@@ -11,6 +11,7 @@ import {
   type OutputFile,
   outputFileSchema,
   sourceDocumentSchema,
+  splitJobSchema,
 } from "@/types/records";
 import { WORKFLOWS } from "@/types/vocabulary";
 import { FORMAT_VERSION, JOB_MIGRATIONS, migrate, type Migration } from "./migrations";
@@ -41,6 +42,24 @@ const jobRecordSchema = z.object({
 export type JobRecord = z.infer<typeof jobRecordSchema>;
 /** `output` is the first of its outputs. */
 export type FinishedRecord = JobRecord & { output: OutputFile };
+
+const splitRecordSchema = jobRecordSchema.extend({ job: splitJobSchema });
+/** Its source is a copy of its parent's output, and its outputs are the parts. */
+export type SplitRecord = z.infer<typeof splitRecordSchema>;
+
+const historyRecordSchema = z.union([jobRecordSchema, splitRecordSchema]);
+export type HistoryRecord = JobRecord | SplitRecord;
+
+export function isSplit(record: HistoryRecord): record is SplitRecord {
+  return record.job.workflow === "split";
+}
+
+export function withJobChanged<Kind extends HistoryRecord>(
+  record: Kind,
+  change: Partial<Omit<Job, "workflow">>,
+): Kind {
+  return { ...record, job: { ...record.job, ...change } };
+}
 
 const preferenceSchemas = { settings: settingsSchema, workflow: z.enum(WORKFLOWS).nullable() };
 export type Preferences = z.infer<z.ZodObject<typeof preferenceSchemas>>;
@@ -98,25 +117,30 @@ async function jobKeys(): Promise<string[]> {
 }
 
 export interface StoredJobs {
-  records: JobRecord[];
+  records: HistoryRecord[];
   unreadable: JobKey[];
 }
 
 export async function readJobs(): Promise<StoredJobs> {
   const stored: StoredJobs = { records: [], unreadable: [] };
   for (const [key, text] of await AsyncStorage.multiGet(await jobKeys())) {
-    const record = parse(text, jobRecordSchema, JOB_MIGRATIONS);
+    const record = parse(text, historyRecordSchema, JOB_MIGRATIONS);
     const [, id = "", sourceId = ""] = key.split("/");
-    if (record) stored.records.push(record);
-    else stored.unreadable.push({ id, sourceId });
+    if (record) {
+      stored.records.push(record);
+    } else {
+      stored.unreadable.push({ id, sourceId });
+    }
   }
   return stored;
 }
 
-export const writeJob = (record: JobRecord): Promise<void> => write(keyOf(record.job), record);
+export const writeJob = (record: HistoryRecord): Promise<void> => write(keyOf(record.job), record);
 export const eraseJob = (job: JobKey): Promise<void> => AsyncStorage.removeItem(keyOf(job));
 
 export async function eraseAllJobs(): Promise<void> {
   const keys = await jobKeys();
-  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+  if (keys.length > 0) {
+    await AsyncStorage.multiRemove(keys);
+  }
 }

@@ -19,7 +19,7 @@ export interface OfferedFile {
 /** Failures are PrepErrors. */
 export interface Device {
   engine: PdfEngine;
-  files: Omit<Files, "openRead" | "openWrite" | "move"> & {
+  files: Omit<Files, "openRead" | "openWrite"> & {
     /** Makes the folders above `to`. */
     copy(from: string, to: string): Promise<void>;
   };

@@ -97,6 +97,9 @@ export const jobSchema = z.object({
 });
 export type Job = z.infer<typeof jobSchema>;
 
+/** Split is a next step and no workflow. Of the options it reads the target and the signature warning. */
+export const splitJobSchema = jobSchema.extend({ workflow: z.literal("split") });
+
 export const outputFileSchema = z.object({
   jobId: z.string(),
   path: z.string(),

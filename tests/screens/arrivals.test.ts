@@ -109,13 +109,14 @@ test("a waiting file can be opened from Result", async () => {
   expectShown("mail.pdf");
 });
 
-test("after Cancel it waits until the draft is left", async () => {
+test("after Cancel it stays in view, and waits until the draft is left", async () => {
   const app = await launchApp();
   phone.stalled.add("run");
   await runWorkflow("Flatten", textPdf());
   await arrive();
   await press("Cancel");
   expect(app.getPathname()).toBe("/options");
+  expectShown("mail.pdf", /This file is waiting/);
   await goBack();
   await goBack();
   expect(app.getPathname()).toBe("/analysis");

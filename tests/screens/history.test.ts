@@ -52,6 +52,41 @@ test("deleting a parent leaves its child whole, and the last job takes every fil
   expect([phone.paths(), await storedJobs()]).toEqual([[], []]);
 });
 
+test("a job whose file is gone says so, and shows no size", async () => {
+  await runTwoJobs();
+  await goTo("/");
+  phone.files.delete(phone.paths("outputs/")[0]!);
+  await goTo("/history");
+  expectShown("Flatten · No longer on the device", /^Remove Metadata · 2.0\sMB/);
+});
+
+describe("after the app was closed in mid-job", () => {
+  let app: Awaited<ReturnType<typeof launchApp>>;
+  beforeEach(async () => {
+    phone.stalled.add("run");
+    await runWorkflow("Flatten", textPdf());
+    app = await killAndRelaunch();
+    phone.stalled.clear();
+  });
+
+  test("the launch names the file, and offers to try again", async () => {
+    expectShown("lease.pdf", /closed before this job finished/);
+    await press("Try again");
+    await press("Run");
+    expectShown("lease-ready-flatten.pdf");
+  });
+
+  test("closing the Result of a retry leads to History", async () => {
+    await press("Dismiss");
+    await goTo("/history");
+    await press(/Flatten · Failed/);
+    await press("Try again");
+    await press("Run");
+    await press("Close");
+    expect(app.getPathname()).toBe("/history");
+  });
+});
+
 test.each(["{not json", '{"version":99,"value":{}}', '{"version":1,"value":{"job":7}}'])(
   "a record that reads %s costs neither the others nor its own files",
   async (damaged) => {

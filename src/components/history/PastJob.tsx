@@ -1,10 +1,12 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import type { JobRecord } from "@/store/storage";
+import type { SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import { type HistoryRecord, isSplit } from "@/store/storage";
 import { useAppDispatch } from "@/store/store";
 import { deleteJob } from "@/store/thunks/cleanUp";
+import { useMissingOutputs } from "@/store/useMissingOutputs";
+import { useJobLabel } from "../hooks/useJobLabel";
 import { useWording } from "../hooks/useWording";
-import { WORKFLOW_ICONS } from "../symbols";
 import { Emblem } from "../ui/Emblem";
 import { Column, Row } from "../ui/Flex";
 import { Icon } from "../ui/Icon";
@@ -19,28 +21,44 @@ const STATE_TONES = {
   running: "neutral",
 } as const;
 
-export function PastJob({ job, source, outputs }: JobRecord): ReactNode {
+interface Props {
+  record: HistoryRecord;
+  onSlide(row: SwipeableMethods): void;
+}
+
+export function PastJob({ record, onSlide }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const { words, format } = useWording();
-  const outcome =
-    job.state === "succeeded"
-      ? format.size(outputs.reduce((bytes, output) => bytes + output.sizeBytes, 0))
-      : words.history.states[job.state];
+  const { job, source, outputs } = record;
+  const { name, icon } = useJobLabel(job);
+  const missingCount = useMissingOutputs(outputs).length;
+  const isGone = missingCount > 0 && missingCount === outputs.length;
+
+  function outcome(): string {
+    if (job.state !== "succeeded") {
+      return words.history.states[job.state];
+    }
+    if (isGone) {
+      return words.history.gone;
+    }
+    const count = words.split.count(format.number(outputs.length), outputs.length);
+    if (missingCount > 0) {
+      return `${count} · ${words.split.someGone(format.number(missingCount))}`;
+    }
+    return isSplit(record) ? count : format.size(outputs[0]?.sizeBytes ?? 0);
+  }
   return (
     <SwipeToDelete
       deleteLabel={words.history.removeJob(source.originalName)}
       onOpen={() => router.push({ pathname: "/result", params: { job: job.id } })}
+      onSlide={onSlide}
       onDelete={() => dispatch(deleteJob(job))}
     >
       <Row gap="m">
-        <Emblem icon={WORKFLOW_ICONS[job.workflow]} tone={STATE_TONES[job.state]} />
+        <Emblem icon={icon} tone={isGone ? "neutral" : STATE_TONES[job.state]} />
         <Column gap="xxs" fills>
-          <Text variant="rowTitle" numberOfLines={2}>
-            {source.originalName}
-          </Text>
-          <Text
-            ink={job.state === "failed" ? "bad" : "text"}
-          >{`${words.workflows[job.workflow].name} · ${outcome}`}</Text>
+          <Text variant="rowTitle">{source.originalName}</Text>
+          <Text ink={job.state === "failed" ? "bad" : "text"}>{`${name} · ${outcome()}`}</Text>
           <Text variant="caption" ink="muted">
             {format.date(job.createdAt)}
           </Text>

@@ -29,6 +29,7 @@ interface RedActionProps {
 /** A keyboard reaches it with Tab, which slides the row open. */
 function RedAction({ label, translation, mirror, row, onDelete }: RedActionProps): ReactNode {
   const { words } = useWording();
+  const { space } = useLook();
   useAnimatedReaction(
     () => translation.get(),
     (distance) => mirror.set(distance),
@@ -39,7 +40,7 @@ function RedAction({ label, translation, mirror, row, onDelete }: RedActionProps
       onPress={onDelete}
       onFocus={row.openRight}
       onBlur={row.close}
-      style={{ width: SIZE.swipeAction, alignItems: "center" }}
+      style={{ minWidth: SIZE.swipeAction, paddingHorizontal: space.m, alignItems: "center" }}
     >
       <Icon name="trash-outline" ink="onBrand" />
       <Text variant="tag" ink="onBrand" centred>
@@ -52,17 +53,33 @@ function RedAction({ label, translation, mirror, row, onDelete }: RedActionProps
 interface Props {
   deleteLabel: string;
   onOpen(): void;
+  /** The row has begun to show its Delete button. */
+  onSlide(row: SwipeableMethods): void;
   onDelete(): void;
   children: ReactNode;
 }
 
-export function SwipeToDelete({ deleteLabel, onOpen, onDelete, children }: Props): ReactNode {
+export function SwipeToDelete({
+  deleteLabel,
+  onOpen,
+  onSlide,
+  onDelete,
+  children,
+}: Props): ReactNode {
   const { colors, space } = useLook();
   const { width } = useWindowDimensions();
   const offset = useSharedValue(0);
   // In a browser, a mouse drag ends in a click on the row.
   const isMoving = useRef(false);
   const red = useAnimatedStyle(() => ({ opacity: offset.get() < -SIZE.line ? 1 : 0 }));
+  const swipeable = useRef<SwipeableMethods>(null);
+  const willOpen = (): void => {
+    if (offset.get() < -width * FULL_SWIPE) {
+      onDelete();
+    } else if (swipeable.current) {
+      onSlide(swipeable.current);
+    }
+  };
 
   return (
     <View style={{ borderRadius: RADIUS.row, overflow: "hidden" }}>
@@ -74,10 +91,11 @@ export function SwipeToDelete({ deleteLabel, onOpen, onDelete, children }: Props
         ]}
       />
       <Swipeable
+        ref={swipeable}
         onSwipeableOpenStartDrag={() => (isMoving.current = true)}
         onSwipeableOpen={() => (isMoving.current = false)}
         onSwipeableClose={() => (isMoving.current = false)}
-        onSwipeableWillOpen={() => offset.get() < -width * FULL_SWIPE && onDelete()}
+        onSwipeableWillOpen={willOpen}
         childrenContainerStyle={{ backgroundColor: colors.card }}
         renderRightActions={(_, translation, row) => (
           <RedAction

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import type { Tone } from "@/theme";
-import { useLook } from "../hooks/useLook";
 import { Emblem } from "../ui/Emblem";
 import { Column } from "../ui/Flex";
 import type { IconName } from "../ui/Icon";
@@ -15,9 +14,8 @@ interface Props {
 }
 
 export function Hero({ icon, tone, title, headingLevel, children }: Props): ReactNode {
-  const { space } = useLook();
   return (
-    <Column gap="m" align="center" style={{ paddingTop: space.l }}>
+    <Column gap="m" align="center">
       <Emblem icon={icon} tone={tone} isLarge />
       <Text variant="hero" headingLevel={headingLevel} centred>
         {title}

@@ -2,8 +2,10 @@ import { router, useIsFocused } from "expo-router";
 import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { selectHeldArrivals } from "@/store/slices/arrivals";
 import { useAppSelector } from "@/store/store";
 import { PINNED, SIZE } from "@/theme";
+import { WaitingFiles } from "../arrivals/WaitingFiles";
 import { useLook } from "../hooks/useLook";
 import { useWording } from "../hooks/useWording";
 import { nameDocument } from "../ui/browser";
@@ -16,19 +18,19 @@ import { ProblemBar } from "./ProblemBar";
 interface Props {
   title: string;
   hasBack?: boolean;
-  /** Buttons that float over the content, in place of the title. */
-  floating?: ReactNode;
+  /** Round buttons, in place of the title. */
+  buttons?: ReactNode;
   /** The main action, which stays in reach. */
   footer?: ReactNode;
   ground?: "screen" | "groupedScreen";
   children: ReactNode;
 }
 
-/** The frame of every screen: safe areas, the title, the last failure and the main action. */
+/** The frame of every screen: safe areas, the title, waiting files, the last failure and the main action. */
 export function Page({
   title,
   hasBack,
-  floating,
+  buttons,
   footer,
   ground = "screen",
   children,
@@ -38,20 +40,16 @@ export function Page({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const problem = useAppSelector((state) => (isFocused ? state.activity.problem : null));
+  const waiting = useAppSelector(selectHeldArrivals);
+  const nextFile = isFocused ? waiting[0] : undefined;
 
   useEffect(() => {
-    if (isFocused) nameDocument(title, language);
+    if (isFocused) {
+      nameDocument(title, language);
+    }
   }, [isFocused, title, language]);
 
   const header = { ...margins, paddingVertical: space.s, minHeight: SIZE.header };
-  const overlay = {
-    position: "absolute",
-    top: 0,
-    left: 0,
-    right: 0,
-    zIndex: 1,
-    pointerEvents: "box-none",
-  } as const;
   const rule = { borderTopWidth: footer ? SIZE.line : 0, borderColor: colors.border };
   return (
     <View
@@ -64,9 +62,9 @@ export function Page({
     >
       <KeyboardRoom>
         <View style={{ flex: 1 }}>
-          {floating ? (
-            <Row spreads style={[header, overlay]}>
-              {floating}
+          {buttons ? (
+            <Row spreads style={header}>
+              {buttons}
             </Row>
           ) : (
             <Row style={header}>
@@ -85,8 +83,9 @@ export function Page({
           {children}
         </View>
       </KeyboardRoom>
-      {(problem || footer) && (
+      {(nextFile || problem || footer) && (
         <Column style={[margins, rule, { paddingVertical: space.m }]}>
+          {nextFile && <WaitingFiles next={nextFile} count={waiting.length} />}
           {problem && <ProblemBar problem={problem} />}
           {footer}
         </Column>

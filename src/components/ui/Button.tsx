@@ -8,6 +8,8 @@ import { Text } from "./Text";
 
 interface Props {
   label: string;
+  /** Tells a screen reader which of several buttons with one label this is. */
+  spokenLabel?: string;
   onPress(): void;
   kind?: "primary" | "secondary" | "destructive" | "onBrand";
   icon?: IconName;
@@ -16,7 +18,14 @@ interface Props {
   isCompact?: boolean;
 }
 
-export function Button({ label, kind = "primary", icon, isCompact, ...press }: Props): ReactNode {
+export function Button({
+  label,
+  spokenLabel,
+  kind = "primary",
+  icon,
+  isCompact,
+  ...press
+}: Props): ReactNode {
   const { colors, space } = useLook();
   const { ground, ink } = (
     {
@@ -29,6 +38,7 @@ export function Button({ label, kind = "primary", icon, isCompact, ...press }: P
   return (
     <Tappable
       {...press}
+      aria-label={spokenLabel}
       style={{
         flexGrow: 1,
         maxWidth: "100%",

@@ -9,6 +9,7 @@ import { presets } from "./presets";
 import { result } from "./result";
 import { aboutApp, settings } from "./settings";
 import { history, home, processing, shell } from "./shell";
+import { split } from "./split";
 import { workflows } from "./workflows";
 
 export const en = {
@@ -22,6 +23,7 @@ export const en = {
   comparison,
   processing,
   result,
+  split,
   history,
   settings,
   aboutApp,

@@ -16,6 +16,7 @@ export const shell = {
   waiting: {
     duringJob: "This file will wait until the job is over.",
     afterJob: "This file is waiting. It opens when you are done here.",
+    more: (figure: string) => `${figure} more will follow.`,
     open: "Open it now",
   },
 };
@@ -50,6 +51,7 @@ export const history = {
     failed: "Failed",
     cancelled: "Cancelled",
   },
+  gone: "No longer on the device",
   remove: "Delete",
   removeJob: (name: string) => `Delete ${name}`,
   swipeHint: "Swipe a job to the left to delete it and its file.",

@@ -10,6 +10,7 @@ import { presets } from "./presets";
 import { result } from "./result";
 import { aboutApp, settings } from "./settings";
 import { history, home, processing, shell } from "./shell";
+import { split } from "./split";
 import { workflows } from "./workflows";
 
 export const fr: Messages = {
@@ -23,6 +24,7 @@ export const fr: Messages = {
   comparison,
   processing,
   result,
+  split,
   history,
   settings,
   aboutApp,

@@ -17,7 +17,8 @@ export const shell: Messages["shell"] = {
   waiting: {
     duringJob: "Ce fichier attendra la fin du traitement.",
     afterJob: "Ce fichier attend. Il s’ouvrira quand vous aurez terminé ici.",
-    open: "L’ouvrir maintenant",
+    more: (figure) => `Encore ${figure} à suivre.`,
+    open: "L’ouvrir",
   },
 };
 
@@ -46,6 +47,7 @@ export const processing: Messages["processing"] = {
 export const history: Messages["history"] = {
   empty: "Aucun PDF préparé pour l’instant. Choisissez un PDF dans l’accueil.",
   states: { pending: "En attente", running: "En cours", failed: "Échec", cancelled: "Annulé" },
+  gone: "N’est plus sur l’appareil",
   remove: "Supprimer",
   removeJob: (name) => `Supprimer ${name}`,
   swipeHint: "Balayez une tâche vers la gauche pour la supprimer avec son fichier.",

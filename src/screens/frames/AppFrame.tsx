@@ -14,8 +14,8 @@ import { useLook } from "@/components/hooks/useLook";
 import { useAppDispatch, useAppSelector } from "@/store/store";
 import { launch } from "@/store/thunks/launch";
 import { FONTS } from "@/theme";
-import { ArrivalWatcher } from "../arrivals/ArrivalWatcher";
 import { LaunchFailureScreen } from "../LaunchFailureScreen";
+import { ArrivalWatcher } from "./ArrivalWatcher";
 import { BareStack } from "./BareStack";
 
 void SplashScreen.preventAutoHideAsync();

@@ -5,7 +5,7 @@ import { useAppDispatch, useAppSelector } from "@/store/store";
 import { closeDraft } from "@/store/thunks/drafts";
 import { BareStack } from "./BareStack";
 
-/** Analysis, Options and Processing. The draft lives exactly as long as this frame. */
+/** Analysis, Options and Processing, or a split. The draft lives exactly as long as this frame. */
 export function FlowFrame(): ReactNode {
   const dispatch = useAppDispatch();
   const current = useAppSelector((state) => state.draft?.identity);
@@ -13,12 +13,15 @@ export function FlowFrame(): ReactNode {
 
   useEffect(() => () => identity && void dispatch(closeDraft(identity)), [dispatch, identity]);
 
-  if (!identity || identity !== current) return <Exit to="/" />;
+  if (!identity || identity !== current) {
+    return <Exit to="/" />;
+  }
   return (
     <BareStack>
       <Stack.Screen name="analysis" />
       <Stack.Screen name="options" />
       <Stack.Screen name="processing" options={{ gestureEnabled: false }} />
+      <Stack.Screen name="split" />
     </BareStack>
   );
 }

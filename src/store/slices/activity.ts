@@ -6,6 +6,8 @@ export interface Problem {
   error: string;
   /** It came from a write to storage. */
   isUnsaved?: boolean;
+  /** The job that it ended, where the screen does not show which. */
+  jobId?: string;
 }
 
 export interface Run extends Progress {

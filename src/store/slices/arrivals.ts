@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSelector, createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 export interface Arrival {
   id: string;
@@ -22,3 +22,6 @@ export const arrivalsSlice = createSlice({
 
 export const { fileArrived, arrivalTaken } = arrivalsSlice.actions;
 export const selectArrivals = arrivalsSlice.selectSlice;
+export const selectHeldArrivals = createSelector(selectArrivals, (arrivals) =>
+  arrivals.filter(({ isHeld }) => isHeld),
+);

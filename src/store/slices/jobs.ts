@@ -1,8 +1,16 @@
 import { createEntityAdapter, createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import type { JobKey, JobRecord, StoredJobs } from "../storage";
+import {
+  type HistoryRecord,
+  isSplit,
+  type JobKey,
+  type JobRecord,
+  type StoredJobs,
+} from "../storage";
+
+type JobId = string | null | undefined;
 
 const adapter = createEntityAdapter({
-  selectId: (record: JobRecord) => record.job.id,
+  selectId: (record: HistoryRecord) => record.job.id,
   sortComparer: (a, b) => b.job.createdAt.localeCompare(a.job.createdAt),
 });
 const { selectAll, selectEntities } = adapter.getSelectors();
@@ -21,8 +29,15 @@ export const jobsSlice = createSlice({
   },
   selectors: {
     selectJobs: selectAll,
-    selectJob: (state, id: string | null | undefined): JobRecord | undefined =>
+    selectRecord: (state, id: JobId): HistoryRecord | undefined =>
       id ? selectEntities(state)[id] : undefined,
+    /** A job of one of the five workflows, and never a split. */
+    selectJob(state, id: JobId): JobRecord | undefined {
+      const record = id ? selectEntities(state)[id] : undefined;
+      return record && isSplit(record) ? undefined : record;
+    },
+    selectOutputNames: (state): string[] =>
+      selectAll(state).flatMap(({ outputs }) => outputs.map(({ name }) => name)),
     /** Every job that has a claim on files, readable or not. */
     selectClaims: (state): JobKey[] => [
       ...selectAll(state).map((record) => record.job),
@@ -32,4 +47,5 @@ export const jobsSlice = createSlice({
 });
 
 export const { jobsReplaced, jobRecorded, jobRemoved } = jobsSlice.actions;
-export const { selectJobs, selectJob, selectClaims } = jobsSlice.selectors;
+export const { selectJobs, selectRecord, selectJob, selectOutputNames, selectClaims } =
+  jobsSlice.selectors;

@@ -1,7 +1,7 @@
 /** Every way in which records and their files go. A record goes first: launch sweeps what is left. */
 import { SCRATCH_FOLDER } from "@/types/device";
 import { outputFolder, OUTPUTS_FOLDER, sourcePath, SOURCES_FOLDER } from "../paths";
-import { jobRemoved, jobsReplaced, selectClaims, selectJob, selectJobs } from "../slices/jobs";
+import { jobRemoved, jobsReplaced, selectClaims, selectJobs, selectRecord } from "../slices/jobs";
 import { eraseAllJobs, eraseJob, type JobKey } from "../storage";
 import type { AppThunk } from "../store";
 import { reported, saving, unlessBusy } from "./guards";
@@ -19,7 +19,7 @@ export function releaseSource(sourceId: string): AppThunk {
 
 export function deleteJob(job: JobKey): AppThunk {
   return reported(async (dispatch, getState, { device }) => {
-    if (selectJob(getState(), job.id)?.job.state === "running") await dispatch(cancelJob());
+    if (selectRecord(getState(), job.id)?.job.state === "running") await dispatch(cancelJob());
     if (!(await dispatch(saving(() => eraseJob(job))))) return;
     dispatch(jobRemoved(job.id));
     await device.files.remove(outputFolder(job.id));

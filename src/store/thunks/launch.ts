@@ -2,7 +2,7 @@ import { PrepError } from "@/types/errors";
 import { launchEnded, problemChanged } from "../slices/activity";
 import { jobsReplaced, selectJobs } from "../slices/jobs";
 import { preferencesChanged } from "../slices/preferences";
-import { readJobs, readPreferences } from "../storage";
+import { readJobs, readPreferences, withJobChanged } from "../storage";
 import type { AppThunk } from "../store";
 import { sweepOrphans } from "./cleanUp";
 import { reported, unlessBusy } from "./guards";
@@ -12,11 +12,11 @@ const failInterruptedJobs: AppThunk = async (dispatch, getState) => {
   const { message: error } = new PrepError("Interrupted");
   const finishedAt = new Date().toISOString();
   for (const record of selectJobs(getState())) {
-    if (record.job.state !== "pending" && record.job.state !== "running") continue;
-    dispatch(problemChanged({ error }));
-    await dispatch(
-      recordJob({ ...record, job: { ...record.job, state: "failed", error, finishedAt } }),
-    );
+    const { id, state } = record.job;
+    if (state === "pending" || state === "running") {
+      dispatch(problemChanged({ error, jobId: id }));
+      await dispatch(recordJob(withJobChanged(record, { state: "failed", error, finishedAt })));
+    }
   }
 };
 

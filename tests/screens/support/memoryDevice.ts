@@ -9,6 +9,10 @@ const files: Device["files"] = {
     if (!pdf) throw new PrepError("FileMissing");
     phone.files.set(to, pdf);
   },
+  async move(from, to) {
+    await files.copy(from, to);
+    phone.files.delete(from);
+  },
   async remove(path) {
     for (const gone of [path, ...phone.paths(`${path}/`)]) phone.files.delete(gone);
   },

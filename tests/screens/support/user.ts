@@ -4,7 +4,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { type Href, router } from "expo-router";
 import { renderRouter } from "expo-router/testing-library";
 import { readJobs } from "@/store/storage";
-import type { JobRecord } from "@/store/storage";
+import type { HistoryRecord } from "@/store/storage";
 import type { FakePdf } from "./documents";
 import { phone } from "./phone";
 
@@ -26,6 +26,7 @@ export async function killAndRelaunch(initialUrl?: string): ReturnType<typeof la
   screen.unmount();
   await settle();
   phone.files = files;
+  await AsyncStorage.clear();
   await AsyncStorage.multiSet(records as [string, string][]);
   return launchApp(initialUrl);
 }
@@ -75,7 +76,7 @@ export async function runWorkflow(workflow: string, pdf: FakePdf, preset?: RegEx
 }
 
 /** Oldest first. */
-export async function storedJobs(): Promise<JobRecord[]> {
+export async function storedJobs(): Promise<HistoryRecord[]> {
   const { records } = await readJobs();
   return records.sort((a, b) => a.job.createdAt.localeCompare(b.job.createdAt));
 }

@@ -1,10 +1,10 @@
 import { useSegments } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
+import { useOpenArrival } from "@/components/arrivals/useOpenArrival";
 import { selectIsOccupied } from "@/store/slices/activity";
 import { selectArrivals } from "@/store/slices/arrivals";
 import { useAppDispatch, useAppSelector } from "@/store/store";
 import { watchArrivals } from "@/store/thunks/arrivals";
-import { useOpenArrival } from "./useOpenArrival";
 
 /** Opens a file from another app at once or, if it has had to wait, back on the tabs. */
 export function ArrivalWatcher(): null {

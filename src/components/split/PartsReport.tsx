@@ -1,0 +1,87 @@
+import type { ReactNode } from "react";
+import { targetOf } from "@/rules/target";
+import { selectSettings } from "@/store/slices/preferences";
+import type { SplitRecord } from "@/store/storage";
+import { useAppSelector } from "@/store/store";
+import { LIMITATIONS } from "@/types/vocabulary";
+import { useAnnouncement } from "../hooks/useAnnouncement";
+import { useWording } from "../hooks/useWording";
+import { Hero } from "../page/Hero";
+import { Card, Topic } from "../ui/Card";
+import { Group } from "../ui/Group";
+import { TONE_ICONS } from "../ui/Icon";
+import { Pill, Point } from "../ui/Notes";
+import { Text } from "../ui/Text";
+import { Part } from "./Part";
+
+/** What the cuts cost comes first, and what was so already follows in grey. */
+function PartLimitations({ outputs, inherited }: SplitRecord): ReactNode {
+  const { words } = useWording();
+  const all = LIMITATIONS.filter((kind) => outputs.some((part) => part.limitations.includes(kind)));
+  const earlier = all.filter((kind) => inherited?.limitations.includes(kind));
+  const own = all.filter((kind) => !earlier.includes(kind));
+  return (
+    <Topic icon="information-circle-outline" title={words.result.limitations}>
+      <Card>
+        {own.length === 0 && <Point tone="good" text={words.split.nothingLost} />}
+        {own.map((kind) => (
+          <Point key={kind} tone="caution" icon="alert-circle" text={words.limitations[kind]} />
+        ))}
+        {earlier.length > 0 && (
+          <Text variant="caption" ink="muted">
+            {words.split.asBefore}
+          </Text>
+        )}
+        {earlier.map((kind) => (
+          <Point key={kind} ink="muted" icon="remove-outline" text={words.limitations[kind]} />
+        ))}
+      </Card>
+    </Topic>
+  );
+}
+
+interface Props {
+  record: SplitRecord;
+  missingPaths: string[];
+}
+
+/** All that Result says of a split that made its parts. */
+export function PartsReport({ record, missingPaths }: Props): ReactNode {
+  const { words, format } = useWording();
+  const text = words.split;
+  const { job, outputs } = record;
+  const target = targetOf(job.options, useAppSelector(selectSettings));
+  const title = text.done(format.number(outputs.length), outputs.length);
+  useAnnouncement(title);
+
+  const firstPages = [1];
+  for (const { pageCount } of outputs) {
+    firstPages.push((firstPages.at(-1) ?? 1) + pageCount);
+  }
+  return (
+    <>
+      <Hero icon="checkmark" title={title} headingLevel={1}>
+        <Pill
+          isLarge
+          tone="good"
+          icon={TONE_ICONS.good}
+          text={text.eachFits(format.size(target.bytes))}
+        />
+      </Hero>
+      <Topic icon="documents-outline" title={text.parts}>
+        <Group>
+          {outputs.map((output, index) => (
+            <Part
+              key={output.path}
+              output={output}
+              number={index + 1}
+              firstPage={firstPages[index] ?? 1}
+              isMissing={missingPaths.includes(output.path)}
+            />
+          ))}
+        </Group>
+      </Topic>
+      <PartLimitations {...record} />
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+import type { IconName } from "../ui/Icon";
+
+export const SPLIT_ICON: IconName = "cut-outline";

@@ -1,0 +1,21 @@
+export const split = {
+  name: "Split",
+  offer: "Split into parts",
+  count: (figure: string, amount: number) => `${figure} ${amount === 1 ? "part" : "parts"}`,
+  someGone: (figure: string) => `${figure} missing`,
+  done: (figure: string, amount: number) =>
+    amount === 1 ? "It fits in one part" : `Split into ${figure} parts`,
+  eachFits: (size: string) => `Each part fits ${size}`,
+  parts: "Parts",
+  part: (number: string) => `Part ${number}`,
+  pages: (first: string, last: string) => `Pages ${first}–${last}`,
+  share: "Share",
+  sharePart: (number: string) => `Share part ${number}`,
+  nothingLost: "Splitting lost nothing.",
+  asBefore: "As in the copy that was split:",
+  failed: "No parts were made",
+  missing: "These parts are no longer on the device",
+  pageTooLarge: (page: string, size: string) => `Page ${page} alone is over ${size}`,
+  fitInstead: "No cut between pages can help. Make the whole file fit that size instead.",
+  fit: "Fit to a size",
+};
