@@ -68,7 +68,7 @@ export function* readValue(
   { file, offset, limit }: Place,
   options: Parsing,
 ): Task<{ value: PDFObject | undefined; parser: ObjectParser; end: number }> {
-  for (let size = FIRST_WINDOW_BYTES; ; size *= 4) {
+  for (let size = FIRST_WINDOW_BYTES; ; size = Math.min(16 * size, MAX_WINDOW_BYTES)) {
     const isLastTry = offset + size >= limit || size >= MAX_WINDOW_BYTES;
     const window = file.read(offset, Math.min(size, limit - offset));
     const parser = new ObjectParser(window, options.context, options);
