@@ -12,15 +12,23 @@ import type { Scratch } from "./steps/scratch";
 
 const OPENING_BYTES = 64;
 
+interface Expected extends Pick<WrittenCopy, "pageCount" | "sizeBytes"> {
+  /**
+   * A copy with no gain is the source's own bytes, which are taken as they are. Where this is not
+   * said, the writer's second line tells.
+   */
+  isSourceItself?: boolean;
+}
+
 export async function checkCopy(
   ports: Ports,
   scratch: Scratch,
   { path, password }: PdfSource,
-  expected: Pick<WrittenCopy, "pageCount" | "sizeBytes">,
+  expected: Expected,
 ): Promise<void> {
   const file = await scratch.open(path);
   const opening = { password, randomBytes: ports.randomBytes, pacer: scratch.pacer };
-  const read = isRewrite(file) ? readRewrite : readDocument;
+  const read = (expected.isSourceItself ?? !hasWritersLine(file)) ? readDocument : readRewrite;
   const { pages } = await read(file, opening).catch((thrown: unknown) => {
     const error = PrepError.from(thrown);
     throw error.name === "OutputInvalid" ? error : new PrepError("OutputInvalid", error.message);
@@ -30,8 +38,7 @@ export async function checkCopy(
   }
 }
 
-/** A copy with no gain is the source's own bytes, which other writers' slips may be in. */
-function isRewrite(file: ReadableFile): boolean {
+function hasWritersLine(file: ReadableFile): boolean {
   return latin1(file.read(0, OPENING_BYTES)).includes(BINARY_COMMENT);
 }
 

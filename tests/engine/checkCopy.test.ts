@@ -72,6 +72,13 @@ test("what the writer wrote passes, at its size and page count only", async () =
   expect(await verdict(packed, { sizeBytes: packed.length + 1 })).toBe("OutputInvalid");
 });
 
+test("a source that is handed back as it is may need repair", async () => {
+  const broken = (file: Uint8Array) => edited(file, /startxref\s+\d+/, "startxref\n7");
+  expect(await verdict(broken(onePageBytes()))).toBe("sound");
+  expect(await verdict(broken(packed), { isSourceItself: true })).toBe("sound");
+  expect(await verdict(broken(onePageBytes()), { isSourceItself: false })).toBe("OutputInvalid");
+});
+
 describe("a spoilt copy fails", () => {
   test.each([
     ["a wrong startxref", /(?<=startxref\n)\d+/, step(-20)],
