@@ -77,6 +77,20 @@ describe('an inline image whose data spells "EI"', () => {
   });
 });
 
+test("Remove Metadata keeps a page that has an entry with an empty name", async () => {
+  const copy = await run(onePage({ page: "/ (SECRET)" }), "metadata");
+  expect(textOf(copy.path)).toContain("Hello");
+  expect(laidBare(copy.path)).not.toContain("SECRET");
+});
+
+test("Remove Metadata searches a very long dictionary to its end", async () => {
+  const entries = Array.from({ length: 1500 }, (_, index) => `/K${index} 0`).join("");
+  const source = onePage({ catalog: `/Outlines<<${entries}/PieceInfo<</By(SECRET)>>>>` });
+  const bare = laidBare((await run(source, "metadata")).path);
+  expect(bare).toContain("K1499");
+  expect(bare).not.toContain("SECRET");
+});
+
 test("a PDF/A-1 file keeps the layout that it must have", async () => {
   const xmp = `<x:xmpmeta><pdfaid:part>1</pdfaid:part></x:xmpmeta>${" ".repeat(500)}`;
   const bytes = onePageBytes({

@@ -1,5 +1,5 @@
 /** Every place where a PDF keeps what is not on its pages. Options lists these; the step clears them. */
-import { type PDFDict, type PDFObject, PDFStream } from "@cantoo/pdf-lib";
+import { type PDFDict, type PDFName, type PDFObject, PDFStream } from "@cantoo/pdf-lib";
 import { kindOf } from "@/engine/pdf/annotations";
 import { FILE_NAME_KEYS, isEmbeddedFile } from "@/engine/pdf/attachments";
 import type { PdfDocument } from "@/engine/pdf/document";
@@ -17,6 +17,7 @@ import {
   valuesOf,
 } from "@/engine/pdf/objects";
 import { isPageNode } from "@/engine/pdf/pageTree";
+import { paced, type Task } from "@/engine/pdf/task";
 import type { HiddenKind } from "@/types/metadataReport";
 import { actionType, isScript, onlyTurnsPage, opensAttachment, PAGE_TRIGGERS } from "./actions";
 import type { FoundStream } from "./cleanStream";
@@ -46,6 +47,7 @@ const OTHER_PROPERTY_KEYS = ["Title", "Subject", "Keywords", "CreationDate", "Mo
 /** The keys of these are names that a writer chose, and may be anything. */
 const NAME_LISTS = ["Font", "XObject", "ExtGState", "ColorSpace", "CharProcs", "Dests"];
 const FIELD_TYPES = ["Tx", "Btn", "Ch", "Sig"];
+const ENTRIES_AT_A_TIME = 1000;
 
 export async function findHidingPlaces(pdf: PdfDocument): Promise<HidingPlaces> {
   const search = new Search();
@@ -69,11 +71,13 @@ export async function findHidingPlaces(pdf: PdfDocument): Promise<HidingPlaces> 
       return true;
     },
   });
+  await paced(search.inLongDicts(), pdf.pacer);
   return { findings: search.findings, streams };
 }
 
 class Search {
   readonly findings: Finding[] = [];
+  private readonly longDicts: { dict: PDFDict; names: PDFName[]; via: string }[] = [];
 
   inCatalog(pdf: PdfDocument): void {
     const { catalog } = pdf;
@@ -111,14 +115,11 @@ class Search {
     if (!dict) {
       return;
     }
-    for (const name of dict.keys()) {
-      const entry = asName(name) ?? "";
-      const kind = kindOfEntry(dict, entry, via);
-      if (kind) {
-        this.note(kind, dict, entry);
-      } else if (FILE_NAME_KEYS.includes(entry)) {
-        this.inFileName(dict, entry);
-      }
+    const names = dict.keys();
+    if (names.length > ENTRIES_AT_A_TIME) {
+      this.longDicts.push({ dict, names, via });
+    } else {
+      names.forEach((name) => this.inEntry(dict, name, via));
     }
     if (isEmbeddedFile(dict)) {
       this.findings.push({ kind: "attachments", dict });
@@ -144,6 +145,26 @@ class Search {
       this.notePrivate(dict, "annotation");
     } else if (actionType(dict)) {
       this.inAction(dict);
+    }
+  }
+
+  /** The entries that `inObject` left, as it cannot rest. */
+  *inLongDicts(): Task {
+    for (const { dict, names, via } of this.longDicts) {
+      for (const name of names) {
+        this.inEntry(dict, name, via);
+        yield;
+      }
+    }
+  }
+
+  private inEntry(dict: PDFDict, name: PDFName, via: string): void {
+    const entry = asName(name) ?? "";
+    const kind = kindOfEntry(dict, entry, via);
+    if (kind) {
+      this.note(kind, dict, entry);
+    } else if (FILE_NAME_KEYS.includes(entry)) {
+      this.inFileName(dict, entry);
     }
   }
 

@@ -57,12 +57,13 @@ async function clear(bench: Workbench, findings: Finding[]): Promise<void> {
     await removeAnnotations(bench, icons);
   }
   for (const { kind, dict, entry, rest } of findings) {
-    if (entry && rest) {
-      dict.set(key(entry), textString(rest));
-    } else if (entry) {
-      removeEntries(dict, entry);
-    } else {
+    // An entry's name may be empty.
+    if (entry === undefined) {
       pdf.discarded.add(dict);
+    } else if (rest) {
+      dict.set(key(entry), textString(rest));
+    } else {
+      removeEntries(dict, entry);
     }
     const loss = LOSSES[kind];
     if (loss) {
