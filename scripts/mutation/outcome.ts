@@ -1,6 +1,6 @@
 /** Runs a damaged file through its workflow, and has qpdf and poppler judge what comes out. */
 import { spawnSync } from "node:child_process";
-import { mkdtempSync, readdirSync, rmSync, writeFileSync } from "node:fs";
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { DEFAULT_SETTINGS, defaultOptions } from "@/rules/defaults";
@@ -52,7 +52,7 @@ function faultOf(original: Uint8Array, source: string, copy: string): string | u
     spawnSync("qpdf", ["--check", "--warning-exit-0", path]);
   const { status, stderr } = check(copy);
   // A stream that we never decode, such as a font, is copied with whatever flaw it came with.
-  if (status !== 0 && check(source).status === 0) {
+  if (status !== 0 && check(source).status === 0 && !blamesSource(String(stderr), source)) {
     return `FAULT: ${String(stderr).slice(0, 300)}`;
   }
 
@@ -68,6 +68,12 @@ function faultOf(original: Uint8Array, source: string, copy: string): string | u
   }
   const blank = after.findIndex((text, index) => text === "" && all[index] && before[index]);
   return blank < 0 ? undefined : `FAULT: page ${blank + 1} is blank`;
+}
+
+/** qpdf may skip a page of the source, and meet its content's overlong number only in the copy. */
+function blamesSource(complaint: string, source: string): boolean {
+  const number = /overflow\/underflow converting (\d+)/.exec(complaint)?.[1];
+  return number !== undefined && readFileSync(source).includes(number);
 }
 
 function pageTexts(path: string, input?: Uint8Array): string[] {

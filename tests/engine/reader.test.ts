@@ -243,6 +243,17 @@ describe("a file that cannot be copied whole is refused by name", async () => {
       edited(onePageBytes(), "/Contents", ">>/Contents"),
       "PageMissing: 1",
     ],
+    [
+      "a page that ends before its resources",
+      edited(onePageBytes(), "/Resources", ">>/Resources"),
+      "PageMissing: 1",
+    ],
+    ["a form with no data", withImage("<</Subtype/Form/BBox[0 0 1 1]>>"), "PageDamaged: 1"],
+    [
+      "a field in the place of a font",
+      onePageBytes({ page: "/Annots[5 0 R]", objects: { 5: "<</Subtype/Widget/Rect[0 0 9 9]>>" } }),
+      "PageDamaged: 1",
+    ],
     ["content that is a stray word", onePageBytes({ objects: { 4: "junk" } }), "PageDamaged: 1"],
     [
       "a field that cannot be read",

@@ -21,6 +21,7 @@ const END_OF_STREAM = "endstream";
 /** A "%" right after the declared length may be data, so a comment counts only on a line of its own. */
 const AFTER_DATA = new RegExp(`^(?:[\\0\\s]*|[\\0 \\t]*[\\r\\n]${GAP}*)end(stream|obj)`);
 const AFTER_DATA_BYTES = 256;
+const CUT_OFF_PART = /(^|[\s>]|end)stream\s|\/(Resources|Annots|MediaBox|CropBox|Rotate)\b/;
 const AFTER_OBJECT = new RegExp(`^(?:>|${GAP})*(?:endobj|xref|$|${OBJECT_HEADER.source})`);
 
 export interface Place {
@@ -120,7 +121,7 @@ export function* readIndirectObject(
 
 /**
  * A stray ">>" or a spoilt keyword ends a dictionary early. A page would be left without its
- * content, and a stream without its data.
+ * content or its fonts, and a stream without its data.
  */
 function isCutOff(value: PDFObject, rest: string): boolean {
   if (!(value instanceof PDFDict) || AFTER_OBJECT.test(rest)) {
@@ -128,7 +129,7 @@ function isCutOff(value: PDFObject, rest: string): boolean {
   }
   const isBarePage = !value.has(key("Contents")) && nameAt(value, "Type") === "Page";
   const [inside = ""] = rest.split(/endobj|\d\s+obj/, 1);
-  return isBarePage || /(^|[\s>]|end)stream\s/.test(inside);
+  return isBarePage || CUT_OFF_PART.test(inside);
 }
 
 function matchAt(

@@ -1,5 +1,5 @@
 /** Finds the pages that have lost their content, a font, an image or a field. */
-import { type PDFDict, PDFNull, type PDFObject, PDFStream } from "@cantoo/pdf-lib";
+import { PDFDict, PDFNull, type PDFObject, PDFStream } from "@cantoo/pdf-lib";
 import { hasDestroyedAnnotation } from "@/engine/pdf/annotations";
 import { isNoise } from "@/engine/pdf/content";
 import type { Page, PdfDocument } from "@/engine/pdf/document";
@@ -32,7 +32,9 @@ export class DamageFinder {
       ({ category, used }) =>
         VITAL.includes(category) &&
         [...used.values()].some(
-          (value) => isLost(value) || (category === "XObject" && this.isDamagedForm(value)),
+          (value) =>
+            isLost(value) ||
+            (category === "XObject" ? this.isDamagedXObject(value) : this.isNoFont(value)),
         ),
     );
     if (
@@ -54,8 +56,16 @@ export class DamageFinder {
     );
   }
 
-  private isDamagedForm(value: PDFObject): boolean {
-    return this.damaged.has(dictOf(this.pdf.context.lookup(value)));
+  /** A bare dictionary has lost its data. */
+  private isDamagedXObject(value: PDFObject): boolean {
+    const object = this.pdf.context.lookup(value);
+    return object instanceof PDFDict || this.damaged.has(dictOf(object));
+  }
+
+  /** A field in a font's place would be removed, and the page's words with it (reader.test.ts). */
+  private isNoFont(value: PDFObject): boolean {
+    const dict = dictOf(this.pdf.context.lookup(value));
+    return ["Rect", "FT", "ByteRange"].some((name) => dict?.has(key(name)));
   }
 
   private lacksContent({ dict }: Page): boolean {
