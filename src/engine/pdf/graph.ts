@@ -124,24 +124,6 @@ export async function walk(
   }
 }
 
-/** Every stream that can be reached, in the order of a walk. */
-export async function streamsFrom(
-  graph: Graph,
-  roots: (PDFObject | undefined)[],
-): Promise<PDFStream[]> {
-  const streams: PDFStream[] = [];
-  await walk(graph, roots, {
-    pass() {},
-    enter({ object }) {
-      if (object instanceof PDFStream) {
-        streams.push(object);
-      }
-      return true;
-    },
-  });
-  return streams;
-}
-
 function frameInside(object: PDFObject, indirect: Frame["object"], via: string): Frame {
   if (object instanceof PDFArray) {
     return frameOf(indirect, object.asArray(), undefined, via);

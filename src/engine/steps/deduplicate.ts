@@ -11,8 +11,9 @@ import { acroFormOf } from "@/engine/pdf/fields";
 import { walk } from "@/engine/pdf/graph";
 import { key, removeEntries } from "@/engine/pdf/objects";
 import type { Pacer } from "@/engine/pdf/pacer";
-import { identitySpelling, serialize } from "@/engine/pdf/serializer";
+import { identitySpelling, serialize, serializing } from "@/engine/pdf/serializer";
 import { plainChunks } from "@/engine/pdf/streams";
+import { paced } from "@/engine/pdf/task";
 import type { Workbench } from "./workbench";
 
 const FINGERPRINT_BYTES = 2048;
@@ -35,7 +36,7 @@ export async function deduplicate({ pdf }: Workbench): Promise<void> {
   for (const object of artwork) {
     if (pdf.pacer.isDue) await pdf.pacer.rest();
     if (layers.has(object)) continue;
-    const shape = object instanceof PDFStream ? streamShape(object) : serialize(object, spelling);
+    const shape = object instanceof PDFStream ? streamShape(object) : await paced(serializing(object, spelling), pdf.pacer);
     const first = firstOfShape.get(shape);
     if (!first) {
       firstOfShape.set(shape, object);
