@@ -14,7 +14,9 @@ export const LIMITS = {
 const FREE_SPACE_FACTOR = 3;
 
 export function checkSourceSize(sizeBytes: number): void {
-  if (sizeBytes > LIMITS.sourceBytes) throw new PrepError("FileTooLarge");
+  if (sizeBytes > LIMITS.sourceBytes) {
+    throw new PrepError("FileTooLarge");
+  }
 }
 
 /** A platform that does not tell its free space is given the benefit of the doubt. */

@@ -48,12 +48,16 @@ export class PrepError extends Error {
 
   /** Reads a thrown value or a stored message. One without a name of ours gets `fallback`. */
   static from(thrown: unknown, fallback: ErrorName = "Unexpected"): PrepError {
-    if (thrown instanceof PrepError) return thrown;
+    if (thrown instanceof PrepError) {
+      return thrown;
+    }
     const message = String(
       thrown instanceof Object && "message" in thrown ? thrown.message : thrown,
     );
     const name = ERROR_NAMES.find((known) => message === known || message.startsWith(`${known}: `));
-    if (!name) return new PrepError(fallback, message);
+    if (!name) {
+      return new PrepError(fallback, message);
+    }
     return new PrepError(name, message.slice(name.length + 2) || undefined);
   }
 }

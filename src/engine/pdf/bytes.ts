@@ -13,7 +13,9 @@ const WRITE_BUFFER_BYTES = 262_144;
 
 /** One character for each byte, so that regular expressions can do the searching. */
 export function latin1(bytes: Uint8Array): string {
-  if (bytes.length <= MAX_CALL_ARGUMENTS) return Reflect.apply(String.fromCharCode, null, bytes);
+  if (bytes.length <= MAX_CALL_ARGUMENTS) {
+    return Reflect.apply(String.fromCharCode, null, bytes);
+  }
   let text = "";
   for (let start = 0; start < bytes.length; start += MAX_CALL_ARGUMENTS) {
     text += latin1(bytes.subarray(start, start + MAX_CALL_ARGUMENTS));
@@ -30,8 +32,9 @@ export function* textChunks(text: string): Chunks {
 
 export function* inPieces(chunks: Chunks, size: number): Chunks {
   for (const chunk of chunks) {
-    for (let start = 0; start < chunk.length; start += size)
+    for (let start = 0; start < chunk.length; start += size) {
       yield chunk.subarray(start, start + size);
+    }
   }
 }
 
@@ -55,7 +58,9 @@ export function head(chunks: Chunks, length: number): Uint8Array {
   for (const chunk of chunks) {
     first.push(chunk.subarray(0, missing));
     missing -= chunk.length;
-    if (missing <= 0) break;
+    if (missing <= 0) {
+      break;
+    }
   }
   return mergeUint8Arrays(first);
 }
@@ -65,7 +70,9 @@ export function withReadCache(file: ReadableFile): ReadableFile {
   function block(number: number): Uint8Array {
     let bytes = blocks.get(number);
     if (!bytes) {
-      if (blocks.size === CACHED_BLOCKS) blocks.clear();
+      if (blocks.size === CACHED_BLOCKS) {
+        blocks.clear();
+      }
       const offset = number * BLOCK_BYTES;
       // Blocks overlap, so that any read of a block's length or less lies within one.
       bytes = file.read(offset, Math.min(2 * BLOCK_BYTES, file.size - offset));
@@ -77,8 +84,12 @@ export function withReadCache(file: ReadableFile): ReadableFile {
     size: file.size,
     close: () => file.close(),
     read(offset, length) {
-      if (offset < 0 || offset >= file.size || length <= 0) return new Uint8Array(0);
-      if (length > BLOCK_BYTES) return file.read(offset, Math.min(length, file.size - offset));
+      if (offset < 0 || offset >= file.size || length <= 0) {
+        return new Uint8Array(0);
+      }
+      if (length > BLOCK_BYTES) {
+        return file.read(offset, Math.min(length, file.size - offset));
+      }
       const start = offset % BLOCK_BYTES;
       return block((offset - start) / BLOCK_BYTES).subarray(start, start + length);
     },
@@ -92,12 +103,18 @@ export function withWriteBuffer(file: WritableFile): WritableFile {
     const bytes = mergeUint8Arrays(waiting);
     waiting = [];
     waitingBytes = 0;
-    if (bytes.length > 0) file.write(bytes);
+    if (bytes.length > 0) {
+      file.write(bytes);
+    }
   }
   return {
     write(bytes) {
-      if (waitingBytes + bytes.length > WRITE_BUFFER_BYTES) flush();
-      if (bytes.length >= WRITE_BUFFER_BYTES) return file.write(bytes);
+      if (waitingBytes + bytes.length > WRITE_BUFFER_BYTES) {
+        flush();
+      }
+      if (bytes.length >= WRITE_BUFFER_BYTES) {
+        return file.write(bytes);
+      }
       waiting.push(bytes);
       waitingBytes += bytes.length;
     },

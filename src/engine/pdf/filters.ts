@@ -56,7 +56,9 @@ export function withFilters(dict: PDFDict, filters: Filter[]): PDFDict {
   removeEntries(copy, "Filter", "DecodeParms", "DL");
   const names = filters.map(({ name }) => key(name));
   const parameters = filters.map((filter) => filter.parameters ?? dict.context.obj(null));
-  if (names[0]) copy.set(key("Filter"), names[1] ? dict.context.obj(names) : names[0]);
+  if (names[0]) {
+    copy.set(key("Filter"), names[1] ? dict.context.obj(names) : names[0]);
+  }
   if (parameters[0] && filters.some((filter) => filter.parameters)) {
     copy.set(key("DecodeParms"), parameters[1] ? dict.context.obj(parameters) : parameters[0]);
   }
@@ -67,7 +69,9 @@ export function withFilters(dict: PDFDict, filters: Filter[]): PDFDict {
 export function decodedChunks(stream: PDFStream, filters = filtersOf(stream.dict)): Chunks {
   return filters.reduce((chunks, filter) => {
     const decoded = withoutFilter(chunks, filter, stream.dict.context);
-    if (!hasPredictor(filter.parameters)) return decoded;
+    if (!hasPredictor(filter.parameters)) {
+      return decoded;
+    }
     return unpredicted(inPieces(decoded, CODEC_PIECE_BYTES), filter.parameters);
   }, plainChunks(stream));
 }
@@ -80,7 +84,9 @@ export function* withoutFilter(chunks: Chunks, filter: Filter, context: PDFConte
       ? inflated(chunks)
       : decodedByLibrary(chunks, filter, context)) {
       total += chunk.length;
-      if (total > LIMITS.inflatedStreamBytes) throw new PrepError("StreamTooLarge");
+      if (total > LIMITS.inflatedStreamBytes) {
+        throw new PrepError("StreamTooLarge");
+      }
       yield chunk;
     }
   } catch (error) {
@@ -95,8 +101,12 @@ function* inflated(chunks: Chunks): Chunks {
   let headerLeft = ZLIB_HEADER_BYTES;
   for (const piece of inPieces(chunks, INFLATE_PIECE_BYTES)) {
     const isHeader = headerLeft === ZLIB_HEADER_BYTES;
-    if (isHeader && ((piece[0] ?? 0) & 0x0f) !== DEFLATE_METHOD) throw new Error("No zlib header");
-    if (piece.length > headerLeft) inflater.push(piece.subarray(headerLeft));
+    if (isHeader && ((piece[0] ?? 0) & 0x0f) !== DEFLATE_METHOD) {
+      throw new Error("No zlib header");
+    }
+    if (piece.length > headerLeft) {
+      inflater.push(piece.subarray(headerLeft));
+    }
     headerLeft = Math.max(0, headerLeft - piece.length);
     yield* ready.splice(0);
   }
@@ -112,8 +122,9 @@ function* decodedByLibrary(
     DecodeParms: parameters,
   });
   const decoder = decodePDFRawStream(encoded);
-  for (let piece; (piece = decoder.getBytes(CODEC_PIECE_BYTES)).length > 0;)
+  for (let piece; (piece = decoder.getBytes(CODEC_PIECE_BYTES)).length > 0;) {
     yield new Uint8Array(piece);
+  }
 }
 
 export function* deflated(chunks: Chunks): Chunks {
@@ -122,8 +133,9 @@ export function* deflated(chunks: Chunks): Chunks {
   let held: Uint8Array = new Uint8Array(0);
   // One piece is held back, so that a short stream is spared a streaming deflater's large buffers.
   for (const piece of inPieces(chunks, DEFLATE_PIECE_BYTES)) {
-    if (deflater) deflater.push(held);
-    else if (held.length > 0) {
+    if (deflater) {
+      deflater.push(held);
+    } else if (held.length > 0) {
       deflater = new Zlib({ level: DEFLATE_LEVEL, mem: 4 }, (chunk) => ready.push(chunk));
       deflater.push(held);
       // Until it is flushed once, fflate saves up 96 kB and then works on all of it at a stretch.

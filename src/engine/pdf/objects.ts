@@ -23,12 +23,16 @@ const keys = new Map<string, PDFName>();
 /** `PDFName.of` for a name with no escapes, remembered because that call is slow. */
 export function key(name: string): PDFName {
   let known = keys.get(name);
-  if (!known) keys.set(name, (known = PDFName.of(name.replaceAll("#", "#23"))));
+  if (!known) {
+    keys.set(name, (known = PDFName.of(name.replaceAll("#", "#23"))));
+  }
   return known;
 }
 
 export function decodeNameEscapes(spelt: string): string {
-  if (!spelt.includes("#")) return spelt;
+  if (!spelt.includes("#")) {
+    return spelt;
+  }
   return spelt.replace(/#([\da-f]{2})/gi, (_, hex: string) =>
     String.fromCharCode(parseInt(hex, 16)),
   );
@@ -44,7 +48,9 @@ export function asDict(value: PDFObject | undefined): MaybeDict {
 }
 
 export function asName(value: PDFObject | undefined): string | undefined {
-  if (!(value instanceof PDFName)) return undefined;
+  if (!(value instanceof PDFName)) {
+    return undefined;
+  }
   const encoded = value.asString();
   return encoded.includes("#") ? value.decodeText() : encoded.slice(1);
 }
@@ -65,7 +71,9 @@ export function hasIdentity(object: PDFObject): boolean {
 
 /** A text string in any of its three encodings (ISO 32000-2, 7.9.2.2). */
 export function asText(value: PDFObject | undefined): string | undefined {
-  if (!isString(value)) return undefined;
+  if (!isString(value)) {
+    return undefined;
+  }
   const bytes = value.asBytes();
   const isUtf8 = bytes[0] === 0xef && bytes[1] === 0xbb && bytes[2] === 0xbf;
   return isUtf8 ? new TextDecoder().decode(bytes) : value.decodeText();
@@ -106,7 +114,9 @@ export function textAt(dict: MaybeDict, name: string): string | undefined {
 /** The resolved items of an array entry. An entry that is no array counts as one item. */
 export function itemsAt(dict: MaybeDict, name: string): (PDFObject | undefined)[] {
   const value = valueAt(dict, name);
-  if (!(value instanceof PDFArray)) return value ? [value] : [];
+  if (!(value instanceof PDFArray)) {
+    return value ? [value] : [];
+  }
   return value.asArray().map((item) => dict?.context.lookup(item));
 }
 
@@ -124,7 +134,9 @@ export function numbersAt(dict: MaybeDict, name: string): number[] {
 export function holderOf(dict: PDFDict, name: string): MaybeDict {
   const seen = new Set<PDFDict>();
   for (let node: MaybeDict = dict; node && !seen.has(node); node = dictAt(node, "Parent")) {
-    if (valueAt(node, name) !== undefined) return node;
+    if (valueAt(node, name) !== undefined) {
+      return node;
+    }
     seen.add(node);
   }
   return undefined;
@@ -146,7 +158,9 @@ export function literalString(bytes: Uint8Array): PDFString {
 export function* eachDictAt(dict: MaybeDict, name: string): Iterable<PDFDict> {
   for (const item of arrayAt(dict, name)?.asArray() ?? []) {
     const value = dict?.context.lookup(item);
-    if (value instanceof PDFDict) yield value;
+    if (value instanceof PDFDict) {
+      yield value;
+    }
   }
 }
 

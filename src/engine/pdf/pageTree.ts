@@ -28,7 +28,9 @@ export async function readPages(
 
   const stack: Branch[] = [{ value: catalog.get(key("Pages")), above: [] }];
   for (let branch; (branch = stack.pop());) {
-    if (pacer.isDue) await pacer.rest();
+    if (pacer.isDue) {
+      await pacer.rest();
+    }
     const { value, above } = branch;
     const dict = context.lookup(value);
     const kids = dict instanceof PDFDict ? arrayAt(dict, "Kids") : undefined;
@@ -37,12 +39,18 @@ export async function readPages(
       continue;
     }
     if (kids) {
-      if (above.length >= LIMITS.nesting) throw new PrepError("NestedTooDeep");
+      if (above.length >= LIMITS.nesting) {
+        throw new PrepError("NestedTooDeep");
+      }
       const lineage = [dict, ...above];
-      for (const kid of kids.asArray().reverse()) stack.push({ value: kid, above: lineage });
+      for (const kid of kids.asArray().reverse()) {
+        stack.push({ value: kid, above: lineage });
+      }
       nodes.push(branch);
     } else {
-      if (pages.length >= LIMITS.pages) throw new PrepError("TooManyPages");
+      if (pages.length >= LIMITS.pages) {
+        throw new PrepError("TooManyPages");
+      }
       // A page that is listed twice becomes two pages.
       const ref =
         value instanceof PDFRef && !seen.has(dict) ? value : context.register(dict.clone());
@@ -58,8 +66,12 @@ export async function readPages(
 
   // A bad branch is harmless only when the tree's own count says that no page was on it.
   const expected = numberAt(dictAt(catalog, "Pages"), "Count");
-  if (firstGap && expected !== pages.length) throw new PrepError("PageMissing", String(firstGap));
-  if (pages.length === 0) throw new PrepError("NoPages");
+  if (firstGap && expected !== pages.length) {
+    throw new PrepError("PageMissing", String(firstGap));
+  }
+  if (pages.length === 0) {
+    throw new PrepError("NoPages");
+  }
   // In a sound file a count that is too high is only a slip; in a damaged one, pages are gone.
   if (wasRebuilt && (expected ?? 0) > pages.length) {
     throw new PrepError("PageMissing", String(pages.length + 1));
@@ -68,11 +80,17 @@ export async function readPages(
     onRepair();
   }
 
-  for (const { value } of nodes) if (value instanceof PDFRef) context.assign(value, PDFNull);
+  for (const { value } of nodes) {
+    if (value instanceof PDFRef) {
+      context.assign(value, PDFNull);
+    }
+  }
   const root = context.register(
     context.obj({ Type: "Pages", Count: pages.length, Kids: pages.map(({ ref }) => ref) }),
   );
-  for (const { dict } of pages) dict.set(key("Parent"), root);
+  for (const { dict } of pages) {
+    dict.set(key("Parent"), root);
+  }
   catalog.set(key("Type"), key("Catalog"));
   catalog.set(key("Pages"), root);
   return pages;
@@ -93,12 +111,19 @@ function settle(page: PDFDict, above: PDFDict[]): void {
   for (const name of INHERITED) {
     const holder = valueAt(page, name) ? undefined : above.find((node) => valueAt(node, name));
     let value = holder?.get(key(name));
-    if (!holder || !value) continue;
-    if (value instanceof PDFDict) holder.set(key(name), (value = context.register(value)));
+    if (!holder || !value) {
+      continue;
+    }
+    if (value instanceof PDFDict) {
+      holder.set(key(name), (value = context.register(value)));
+    }
     page.set(key(name), value);
   }
   page.set(key("Type"), key("Page"));
-  if (numbersAt(page, "MediaBox").length !== 4)
+  if (numbersAt(page, "MediaBox").length !== 4) {
     page.set(key("MediaBox"), context.obj(pageBox(page, "MediaBox")));
-  if (!page.has(key("Resources"))) page.set(key("Resources"), context.obj({}));
+  }
+  if (!page.has(key("Resources"))) {
+    page.set(key("Resources"), context.obj({}));
+  }
 }

@@ -41,7 +41,9 @@ export function* rangeChunks({ file, offset, length }: FileRange): Chunks {
 
 /** The stream's bytes decrypted, with its filters still applied. */
 export function plainChunks(stream: PDFStream): Chunks {
-  if (!(stream instanceof FileStream)) return [stream.getContents()];
+  if (!(stream instanceof FileStream)) {
+    return [stream.getContents()];
+  }
   const stored = rangeChunks(stream.range);
   return stream.encryption?.cipher.decrypt(stored) ?? stored;
 }

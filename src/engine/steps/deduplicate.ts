@@ -34,9 +34,16 @@ export async function deduplicate({ pdf }: Workbench): Promise<void> {
 
   // An object comes after those that it names, so merging fonts' files lets the fonts merge too.
   for (const object of artwork) {
-    if (pdf.pacer.isDue) await pdf.pacer.rest();
-    if (layers.has(object)) continue;
-    const shape = object instanceof PDFStream ? streamShape(object) : await paced(serializing(object, spelling), pdf.pacer);
+    if (pdf.pacer.isDue) {
+      await pdf.pacer.rest();
+    }
+    if (layers.has(object)) {
+      continue;
+    }
+    const shape =
+      object instanceof PDFStream
+        ? streamShape(object)
+        : await paced(serializing(object, spelling), pdf.pacer);
     const first = firstOfShape.get(shape);
     if (!first) {
       firstOfShape.set(shape, object);
@@ -44,7 +51,9 @@ export async function deduplicate({ pdf }: Workbench): Promise<void> {
     }
     const twin =
       object instanceof PDFStream ? await rivals.twinOf(object, first as PDFStream) : first;
-    if (twin) pdf.replace(object, twin);
+    if (twin) {
+      pdf.replace(object, twin);
+    }
   }
 
   function streamShape(stream: PDFStream): string {
@@ -58,8 +67,12 @@ export async function deduplicate({ pdf }: Workbench): Promise<void> {
 async function roots(pdf: PdfDocument): Promise<(PDFObject | undefined)[]> {
   const all = [...pdf.pages.flatMap(artworkRoots), acroFormOf(pdf)?.get(key("DR"))];
   for (const annotation of await allAnnotations(pdf)) {
-    for (const { dict } of appearancesOf(annotation)) all.push(dict.get(key("Resources")));
-    if (pdf.pacer.isDue) await pdf.pacer.rest();
+    for (const { dict } of appearancesOf(annotation)) {
+      all.push(dict.get(key("Resources")));
+    }
+    if (pdf.pacer.isDue) {
+      await pdf.pacer.rest();
+    }
   }
   return all;
 }
@@ -76,7 +89,11 @@ class StreamRivals {
     this.groups.set(firstOfShape, group);
     const print = fingerprint(stream);
     const rivals = group.get(print) ?? [];
-    for (const rival of rivals) if (await this.haveSameBytes(stream, rival)) return rival;
+    for (const rival of rivals) {
+      if (await this.haveSameBytes(stream, rival)) {
+        return rival;
+      }
+    }
     group.set(print, [stream, ...rivals].slice(0, MAX_RIVALS));
     return undefined;
   }
@@ -86,8 +103,12 @@ class StreamRivals {
     const others = inPieces(plainChunks(b), COMPARED_BYTES)[Symbol.iterator]();
     for (const piece of inPieces(plainChunks(a), COMPARED_BYTES)) {
       const other = others.next();
-      if (other.done || latin1(piece) !== latin1(other.value)) return false;
-      if (this.pacer.isDue) await this.pacer.rest();
+      if (other.done || latin1(piece) !== latin1(other.value)) {
+        return false;
+      }
+      if (this.pacer.isDue) {
+        await this.pacer.rest();
+      }
     }
     return others.next().done === true;
   }

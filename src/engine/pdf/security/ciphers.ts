@@ -42,16 +42,22 @@ export function objectCipher(
 
 /** Algorithms 1 and 1.A. */
 function objectKey(name: CipherName, fileKey: Uint8Array, owner: PDFRef): Uint8Array {
-  if (name === "AES-256") return fileKey;
+  if (name === "AES-256") {
+    return fileKey;
+  }
   const { objectNumber: number, generationNumber: generation } = owner;
   const identity = Uint8Array.of(number, number >> 8, number >> 16, generation, generation >> 8);
-  if (name === "AES-128") return md5(concatBytes(fileKey, identity, AES_SALT));
+  if (name === "AES-128") {
+    return md5(concatBytes(fileKey, identity, AES_SALT));
+  }
   return md5(concatBytes(fileKey, identity)).subarray(0, fileKey.length + identity.length);
 }
 
 function* applyRc4(key: Uint8Array, chunks: Chunks): Chunks {
   const apply = rc4(key);
-  for (const piece of inPieces(chunks, CIPHER_CHUNK_BYTES)) yield apply(piece);
+  for (const piece of inPieces(chunks, CIPHER_CHUNK_BYTES)) {
+    yield apply(piece);
+  }
 }
 
 function* encryptAes(key: Uint8Array, iv: Uint8Array, chunks: Chunks): Chunks {
@@ -62,7 +68,9 @@ function* encryptAes(key: Uint8Array, iv: Uint8Array, chunks: Chunks): Chunks {
     const plain = concatBytes(waiting, piece);
     const whole = plain.length - (plain.length % BLOCK);
     waiting = plain.subarray(whole);
-    if (whole === 0) continue;
+    if (whole === 0) {
+      continue;
+    }
     const blocks = cbc(key, previous, UNPADDED).encrypt(plain.subarray(0, whole));
     previous = blocks.slice(-BLOCK);
     yield blocks;
@@ -78,21 +86,31 @@ function* decryptAes(key: Uint8Array, chunks: Chunks): Chunks {
   for (const piece of inPieces(chunks, CIPHER_CHUNK_BYTES)) {
     waiting = concatBytes(waiting, piece);
     const whole = waiting.length - (waiting.length % BLOCK);
-    if (whole < 2 * BLOCK) continue;
+    if (whole < 2 * BLOCK) {
+      continue;
+    }
     const cipher = cbc(key, waiting.subarray(0, BLOCK), UNPADDED);
     const plain = cipher.decrypt(waiting.subarray(BLOCK, whole));
     waiting = waiting.subarray(whole - BLOCK);
-    if (lastBlock) yield lastBlock;
+    if (lastBlock) {
+      yield lastBlock;
+    }
     lastBlock = plain.slice(-BLOCK);
-    if (plain.length > BLOCK) yield plain.subarray(0, -BLOCK);
+    if (plain.length > BLOCK) {
+      yield plain.subarray(0, -BLOCK);
+    }
   }
-  if (lastBlock) yield withoutPadding(lastBlock);
+  if (lastBlock) {
+    yield withoutPadding(lastBlock);
+  }
 }
 
 /** Some writers leave the padding out when the data fills its last block, which then is all data. */
 function withoutPadding(block: Uint8Array): Uint8Array {
   const count = block[BLOCK - 1] ?? 0;
-  if (count === 0 || count > BLOCK) return block;
+  if (count === 0 || count > BLOCK) {
+    return block;
+  }
   const isPadded = block.subarray(-count).every((byte) => byte === count);
   return isPadded ? block.subarray(0, -count) : block;
 }

@@ -32,8 +32,12 @@ export function clearMetadataCipher(dict: PDFDict, cipher: StreamCipher): Stream
 }
 
 function isInClear(first: Uint8Array, filter: string | undefined): boolean {
-  if (filter === undefined || filter.startsWith("ASCII")) return TEXT.test(latin1(first));
-  if (filter !== "FlateDecode") return true;
+  if (filter === undefined || filter.startsWith("ASCII")) {
+    return TEXT.test(latin1(first));
+  }
+  if (filter !== "FlateDecode") {
+    return true;
+  }
   // A zlib header (RFC 1950): the deflate method, no preset dictionary, and its checksum.
   const header = (first[0] ?? 0) * 256 + (first[1] ?? 0);
   return (header & 0x8f20) === 0x0800 && header % 31 === 0;

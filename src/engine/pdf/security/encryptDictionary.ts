@@ -30,13 +30,19 @@ export function readProtection(encrypt: PDFDict): Protection {
   const version = numberAt(encrypt, "V") ?? 0;
   const revision = numberAt(encrypt, "R");
   const permissions = numberAt(encrypt, "P");
-  if (revision === undefined) throw broken("R");
+  if (revision === undefined) {
+    throw broken("R");
+  }
   if (!VERSIONS.includes(version) || !REVISIONS.includes(revision)) {
     throw new PrepError("UnknownProtection", `version ${version}, revision ${revision}`);
   }
-  if (permissions === undefined) throw broken("P");
+  if (permissions === undefined) {
+    throw broken("P");
+  }
   const hasWrappedKey = revision >= 5;
-  if (hasWrappedKey !== (version === 5)) throw broken("V");
+  if (hasWrappedKey !== (version === 5)) {
+    throw broken("V");
+  }
 
   // From revision 3 on, only the first half of U is compared, and some writers store no more.
   const userLength = revision === 2 ? 32 : 16;
@@ -66,21 +72,35 @@ export function cipherOfFilter(
   { version }: Protection,
   filterName: string | undefined,
 ): CipherName | null {
-  if (version < 4) return "RC4";
-  if (filterName === undefined || filterName === "Identity") return null;
+  if (version < 4) {
+    return "RC4";
+  }
+  if (filterName === undefined || filterName === "Identity") {
+    return null;
+  }
   const filter = dictAt(dictAt(encrypt, "CF"), filterName);
-  if (!filter) throw broken("CF");
+  if (!filter) {
+    throw broken("CF");
+  }
   const method = nameAt(filter, "CFM") ?? "None";
-  if (method === "None") return null;
+  if (method === "None") {
+    return null;
+  }
   // Some writers of version 5 still name AESV2, though they use the 256-bit key.
-  if (method === "AESV2" || method === "AESV3") return version === 5 ? "AES-256" : "AES-128";
-  if (method === "V2" && version === 4) return "RC4";
+  if (method === "AESV2" || method === "AESV3") {
+    return version === 5 ? "AES-256" : "AES-128";
+  }
+  if (method === "V2" && version === 4) {
+    return "RC4";
+  }
   throw new PrepError("UnknownProtection", method);
 }
 
 function refuseOtherHandlers(encrypt: PDFDict): void {
   const filter = nameAt(encrypt, "Filter") ?? "Standard";
-  if (filter === "Standard") return;
+  if (filter === "Standard") {
+    return;
+  }
   const usesCertificates =
     CERTIFICATE_FILTER.test(filter) || nameAt(encrypt, "SubFilter")?.startsWith("adbe.pkcs7");
   throw new PrepError(usesCertificates ? "CertificateProtected" : "UnknownProtection", filter);
@@ -102,7 +122,9 @@ function keyLengths(encrypt: PDFDict, version: number): number[] {
 function leadingBytes(encrypt: PDFDict, name: string, length: number): Uint8Array {
   const value = valueAt(encrypt, name);
   const bytes = isString(value) ? value.asBytes() : undefined;
-  if (!bytes || bytes.length < length) throw broken(name);
+  if (!bytes || bytes.length < length) {
+    throw broken(name);
+  }
   return bytes.subarray(0, length);
 }
 

@@ -51,9 +51,13 @@ export async function openSecurity(request: SecurityRequest): Promise<Security> 
 
   function streamCipher(dict: PDFDict, owner: PDFRef): StreamCipher | null {
     const type = nameAt(dict, "Type");
-    if (type === "XRef") return null;
+    if (type === "XRef") {
+      return null;
+    }
     const ownFilter = cryptFilterOf(dict);
-    if (ownFilter) return cipherFor(cipherNamed(ownFilter), owner);
+    if (ownFilter) {
+      return cipherFor(cipherNamed(ownFilter), owner);
+    }
     const cipher = cipherFor(type === "EmbeddedFile" ? forAttachments : forStreams, owner);
     const mayBeClear = type === "Metadata" && !protection.encryptsMetadata;
     return cipher && mayBeClear ? clearMetadataCipher(dict, cipher) : cipher;
@@ -81,12 +85,18 @@ async function unlock(
 
   // Only as the user's: a file whose owner password is empty still has its open password.
   const freeKey = await keyFrom(new Uint8Array(0), "user");
-  if (freeKey) return { fileKey: freeKey, needsOpenPassword: false };
-  if (!password) throw new PrepError("PasswordRequired");
+  if (freeKey) {
+    return { fileKey: freeKey, needsOpenPassword: false };
+  }
+  if (!password) {
+    throw new PrepError("PasswordRequired");
+  }
 
   for (const bytes of passwordEncodings(password, protection.revision)) {
     const fileKey = (await keyFrom(bytes, "user")) ?? (await keyFrom(bytes, "owner"));
-    if (fileKey) return { fileKey, needsOpenPassword: true };
+    if (fileKey) {
+      return { fileKey, needsOpenPassword: true };
+    }
   }
   throw new PrepError("PasswordIncorrect");
 }
@@ -94,6 +104,8 @@ async function unlock(
 /** The crypt filter that a stream chooses for itself (7.4.10). */
 function cryptFilterOf(dict: PDFDict): string | undefined {
   const position = itemsAt(dict, "Filter").findIndex((filter) => asName(filter) === "Crypt");
-  if (position < 0) return undefined;
+  if (position < 0) {
+    return undefined;
+  }
   return nameAt(asDict(itemsAt(dict, "DecodeParms")[position]), "Name") ?? "Identity";
 }

@@ -25,7 +25,9 @@ export async function md5FileKey(
     for (const userPassword of userPasswords) {
       await pacer.rest();
       const key = keyOf(protection, fileId, userPassword, length);
-      if (opens(protection, fileId, key)) return key;
+      if (opens(protection, fileId, key)) {
+        return key;
+      }
     }
   }
   return null;
@@ -40,7 +42,9 @@ function keyOf(
 ): Uint8Array {
   const flags = Uint8Array.of(permissions, permissions >> 8, permissions >> 16, permissions >> 24);
   const parts = [userPassword, ownerCheck, flags, fileId];
-  if (revision >= 4 && !encryptsMetadata) parts.push(CLEAR_METADATA_MARK);
+  if (revision >= 4 && !encryptsMetadata) {
+    parts.push(CLEAR_METADATA_MARK);
+  }
   return stretch(concatBytes(...parts), revision, length).subarray(0, length);
 }
 
@@ -67,8 +71,12 @@ function userPasswordsOf(
 
 function stretch(input: Uint8Array, revision: number, rehashedLength: number): Uint8Array {
   let digest = md5(input);
-  if (revision === 2) return digest;
-  for (let round = 0; round < 50; round++) digest = md5(digest.subarray(0, rehashedLength));
+  if (revision === 2) {
+    return digest;
+  }
+  for (let round = 0; round < 50; round++) {
+    digest = md5(digest.subarray(0, rehashedLength));
+  }
   return digest;
 }
 

@@ -3,7 +3,9 @@
 /** Returns a function that enciphers, or deciphers, one message in as many pieces as it is given. */
 export function rc4(key: Uint8Array): (piece: Uint8Array) => Uint8Array {
   const state = new Uint8Array(256);
-  for (let at = 0; at < 256; at++) state[at] = at;
+  for (let at = 0; at < 256; at++) {
+    state[at] = at;
+  }
   for (let at = 0, other = 0; at < 256; at++) {
     const held = state[at] as number;
     other = (other + held + (key[at % key.length] as number)) & 0xff;

@@ -28,7 +28,9 @@ export async function sha2FileKey(
   };
 
   // The check is a hash, the salt that made it, and the salt of the key that wraps the file key.
-  if (!equalBytes(await hashWith(check.subarray(32, 40)), check.subarray(0, 32))) return null;
+  if (!equalBytes(await hashWith(check.subarray(32, 40)), check.subarray(0, 32))) {
+    return null;
+  }
   const wrappingKey = await hashWith(check.subarray(40, 48));
   return cbc(wrappingKey, new Uint8Array(16), UNPADDED).decrypt(wrappedKey);
 }
@@ -50,6 +52,8 @@ async function harden(
     const remainder = mixed.subarray(0, 16).reduce((sum, byte) => sum + byte, 0) % 3;
     digest = ([sha256, sha384][remainder] ?? sha512)(mixed);
     const lastByte = mixed[mixed.length - 1] ?? 0;
-    if (rounds >= 64 && lastByte <= rounds - 32) return digest.subarray(0, 32);
+    if (rounds >= 64 && lastByte <= rounds - 32) {
+      return digest.subarray(0, 32);
+    }
   }
 }
