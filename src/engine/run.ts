@@ -24,11 +24,16 @@ export async function runJob(
   signal: AbortSignal,
 ): Promise<RunOutcome> {
   try {
-    const copy = await withScratch(ports, signal, (scratch) =>
+    const { isSourceItself, ...copy } = await withScratch(ports, signal, (scratch) =>
       writeCopy(ports, scratch, job, onProgress),
     );
     await withScratch(ports, signal, (scratch) =>
-      checkCopy(ports, scratch, { ...job.source, path: job.partialPath }, copy),
+      checkCopy(
+        ports,
+        scratch,
+        { ...job.source, path: job.partialPath },
+        { ...copy, isSourceItself },
+      ),
     );
     if (signal.aborted) throw new PrepError("Cancelled");
     await ports.files.move(job.partialPath, job.outputPath);
@@ -46,7 +51,7 @@ async function writeCopy(
   scratch: Scratch,
   job: EngineJob,
   onProgress: (progress: Progress) => void,
-): Promise<WrittenCopy> {
+): Promise<WrittenCopy & { isSourceItself: boolean }> {
   const bench = await openWorkbench(ports, scratch, job.source);
   const { pdf } = bench;
   const refused = refusal(
@@ -69,6 +74,7 @@ async function writeCopy(
       picturePageCount,
       pictureLosses: PICTURE_LOSSES.filter((loss) => losses.has(loss)),
       samplePage: bench.mostChangedPage,
+      isSourceItself: false,
     };
   } catch (error) {
     if (!(error instanceof NoGain)) throw error;
@@ -93,6 +99,7 @@ async function writeCopy(
       picturePageCount: 0,
       pictureLosses: [],
       samplePage: null,
+      isSourceItself: true,
     };
   }
 }
