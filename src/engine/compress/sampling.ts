@@ -12,10 +12,10 @@ const MAX_SAMPLES = 24;
 /** About sixteen pages scanned at 300 dpi. */
 const MAX_SAMPLED_PIXELS = 140_000_000;
 /** Of a kind's bytes: a margin this small needs no more samples. */
-const SETTLED_MARGIN = 0.06;
+const SETTLED_MARGIN = 0.08;
 /** Samples that happen to agree prove little. */
-const LEAST_MARGIN = 0.04;
-const MARGIN_IN_SPREADS = 2;
+const LEAST_MARGIN = 0.05;
+const MARGIN_IN_SPREADS = 3;
 
 interface Gap {
   /** Places in the order, both sampled. */
