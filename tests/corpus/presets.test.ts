@@ -55,15 +55,6 @@ describe.skipIf(isAbsent)("on real files", () => {
           expect.soft(error, label).toBeLessThan(0.01);
         } else {
           errors.push(error);
-          console.info(
-            "LAB",
-            file,
-            label,
-            bytes,
-            marginBytes,
-            copy.sizeBytes,
-            (copy.sizeBytes / bytes).toFixed(3),
-          );
         }
       }
       expect(sizes[1], "Balanced against Best").toBeLessThanOrEqual(
