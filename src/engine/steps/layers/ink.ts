@@ -11,6 +11,12 @@ import type { Levels } from "./levels";
 /** Shares of a stroke's depth: its edge, and the core that gives its colour. */
 const EDGE = 0.46;
 const CORE = 0.75;
+/**
+ * Blur widens a thin stroke and keeps it from full black. One that does reach black gets a little
+ * width too, without which small figures read worse: from this share of the paper's tone on.
+ */
+const BLACK_FROM = 0.82;
+const BLACK_EDGE = 0.36;
 /** A pixel this near the edge follows the one to its left, which spares ragged edges their bytes. */
 const LEEWAY = 0.04;
 /** Ink is pale under this share of the paper's tone, or of the depth of the ink nearby. */
@@ -91,8 +97,9 @@ function separateCell(
   const ownDepth = paper - 2 * darkest;
   const paleShare = ownDepth > deepest * CORE ? PALE_WITHIN : PALE_BESIDE;
   const paleUnder = deepest < paper * PALE_ALONE ? Infinity : deepest * paleShare;
-  const surelyPaper = (faintest * (EDGE - LEEWAY)) | 0;
-  const surelyInk = Math.max(faintest, deepest * (EDGE + LEEWAY)) | 0;
+  const edge = Math.max(BLACK_EDGE, EDGE - Math.max(0, deepest / paper - BLACK_FROM));
+  const surelyPaper = (faintest * (edge - LEEWAY)) | 0;
+  const surelyInk = Math.max(faintest, deepest * (edge + LEEWAY)) | 0;
   let redAndBlue = 0;
   let greens = 0;
   let cores = 0;
@@ -116,7 +123,7 @@ function separateCell(
       }
       let stroke = depth;
       if (depth < surelyInk) {
-        const tooDeep = depth / (inkAt === at - 1 ? EDGE - LEEWAY : EDGE + LEEWAY);
+        const tooDeep = depth / (inkAt === at - 1 ? edge - LEEWAY : edge + LEEWAY);
         for (let side = likelySide, last = side + 7; side <= last; side++) {
           const other = pixels[at + (around[side & 7] as number)] ?? pixel;
           const otherDepth = paper - (other & 255) - ((other >> 8) & 255);
