@@ -6,8 +6,10 @@ import { drawOnlyPage, startPdfium } from "@/platform/pdfium";
 import type { PixelRequest } from "@/types/ports";
 
 const wasmPath = createRequire(import.meta.url).resolve("@embedpdf/pdfium/pdfium.wasm");
-const library = await startPdfium(readFileSync(wasmPath).buffer);
+// Not awaited here: under `node --jitless`, V8 can abort at a worker's top-level await.
+const starting = startPdfium(readFileSync(wasmPath).buffer);
 
-export default function render({ path, width, height }: PixelRequest): unknown {
+export default async function render({ path, width, height }: PixelRequest): Promise<unknown> {
+  const library = await starting;
   return Tinypool.move(drawOnlyPage(library, readFileSync(path), width, height).buffer);
 }
