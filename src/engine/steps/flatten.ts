@@ -19,7 +19,7 @@ export function flatten({ includeAnnotations }: { includeAnnotations: boolean })
     const staying = new Set(live);
     const staysLive = ({ widgets }: Field): boolean =>
       widgets.some((widget) => staying.has(widget));
-    await removeAnnotations(bench, baked, (field) => !staysLive(field));
+    await removeAnnotations(bench, baked, (field) => !staysLive(field), fields);
     removeXfa(bench);
 
     if (!fields.some(staysLive)) {
