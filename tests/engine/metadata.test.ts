@@ -1,8 +1,8 @@
 import { readFileSync } from "node:fs";
 import { deflateSync } from "node:zlib";
 import sharp from "sharp";
-import { expect, test } from "vitest";
-import { engine, NEVER, run } from "../support/engine";
+import { expect, test, vi } from "vitest";
+import { engine, NEVER, ports, run } from "../support/engine";
 import { encrypt, save, scanImage } from "../support/fixtures";
 import { edited, form, jpegImage, onePage, onePageBytes, revised, stream } from "../support/rawPdf";
 import {
@@ -208,6 +208,54 @@ test.each(["metadata", "signingReady"])(
     expect(copy.limitations).toContain("localLinksCut");
   },
 );
+
+test("no private entry stays in a bookmark, an action, a font or the like, nor a path in a name", async () => {
+  const source = onePage({
+    content: "BT /Own 20 Tf 20 250 Td (Hello) Tj ET",
+    resources: `/By(MARK-resources)
+      /Font<</Type/Font/Own<</Type/Font/Subtype/Type1/BaseFont/Courier/By(MARK-font)>>>>`,
+    catalog: `/ViewerPreferences<</Duplex/Simplex/By(MARK-preferences)>>/MarkInfo<</By(MARK-marked)>>
+      /Outlines 10 0 R/StructTreeRoot<</K[<</S/Figure/T(C:/MARK-tag/a.png)>><</S/Sect/T(Terms)>>]>>`,
+    page: `/Annots[${link("/S/URI/URI(https://example.com/kept)/By(MARK-action)", "/NM(MARK-id)")}
+      ${link("/S/Rendition/R<</S/MR/N(From C:/MARK-clip/a.mp4)>>")}]`,
+    objects: {
+      10: "<</First 11 0 R/Last 11 0 R>>",
+      11: "<</Title(Annex)/Parent 10 0 R/Dest[3 0 R/Fit]/By(MARK-bookmark)>>",
+    },
+  });
+  expect(markersIn(source)).toHaveLength(9);
+  const copy = await run(source, "metadata");
+  expect(markersIn(copy.path)).toEqual([]);
+  for (const needed of ["/Courier", "/Simplex", "(Terms)", "com/kept", "(Annex)", "/Dest"]) {
+    expect(laidBare(copy.path)).toContain(needed);
+  }
+  expect(worstDifference(source, copy.path)).toBe(0);
+});
+
+test("Signing-Ready reads a restricted scan once, and cleans it", async () => {
+  const long = await scanImage(4, 600, 600).jpeg({ quality: 100 }).toBuffer();
+  const bytes = onePageBytes({
+    content: "99 0 0 99 0 0 cm /I Do 1 0 0 1 1 0 cm /J Do",
+    resources: "/XObject<</I 10 0 R/J 11 0 R>>",
+    objects: { 10: jpegImage(long, 600, 600), 11: jpegImage(withExif("restricted"), 60, 60) },
+  });
+  const source = save(encrypt(bytes));
+  let bytesRead = 0;
+  const { openRead } = ports.files;
+  const spy = vi.spyOn(ports.files, "openRead").mockImplementation(async (path) => {
+    const file = await openRead(path);
+    const read = (offset: number, length: number) => {
+      bytesRead += path === source ? length : 0;
+      return file.read(offset, length);
+    };
+    return { ...file, read };
+  });
+  const copy = await run(source, "signingReady").finally(() => spy.mockRestore());
+  expect(bytesRead).toBeLessThan(1.7 * long.length);
+  expect(markersIn(copy.path)).toEqual([]);
+  expect(readFileSync(copy.path).includes(long)).toBe(true);
+  expect(worstDifference(source, copy.path)).toBe(0);
+});
 
 test("nothing runs unasked, while buttons work and the file opens at its page", async () => {
   const print = "<</S/Named/N/Print>>";

@@ -23,7 +23,7 @@ import { actionType, isScript, onlyTurnsPage, opensAttachment, PAGE_TRIGGERS } f
 import type { FoundStream } from "./cleanStream";
 import { isLocalAddress, isLocalPath, mentionsPath, withoutFolders } from "./localPaths";
 import { photoCodecOf } from "./photoData";
-import { privateEntries, type Role } from "./privateEntries";
+import { privateEntries, type Role, roleOf, roleOfStream } from "./privateEntries";
 
 /** An entry of a dictionary, or, with no `entry`, the dictionary itself. */
 export interface Finding {
@@ -46,7 +46,6 @@ const MAKER_KEYS = ["Author", "Creator", "Producer"];
 const OTHER_PROPERTY_KEYS = ["Title", "Subject", "Keywords", "CreationDate", "ModDate"];
 /** The keys of these are names that a writer chose, and may be anything. */
 const NAME_LISTS = ["Font", "XObject", "ExtGState", "ColorSpace", "CharProcs", "Dests"];
-const FIELD_TYPES = ["Tx", "Btn", "Ch", "Sig"];
 const ENTRIES_AT_A_TIME = 1000;
 
 export async function findHidingPlaces(pdf: PdfDocument): Promise<HidingPlaces> {
@@ -85,6 +84,8 @@ class Search {
     this.notePrivate(catalog, "catalog");
     this.notePrivate(names, "names");
     this.notePrivate(acroFormOf(pdf), "form");
+    this.notePrivate(dictAt(catalog, "ViewerPreferences"), "preferences");
+    this.notePrivate(dictAt(catalog, "MarkInfo"), "markInfo");
     this.note("traces", names, "JavaScript", "EmbeddedFiles", "Templates", "URLS", "IDS");
     this.note("traces", catalog, "Metadata");
     this.noteTriggers(catalog);
@@ -129,21 +130,12 @@ class Search {
       this.note("editorData", dict, ...MAKER_KEYS, ...OTHER_PROPERTY_KEYS);
     }
 
-    const subtype = nameAt(dict, "Subtype");
-    if (isPageNode(dict)) {
-      if (nameAt(dict, "Type") === "Pages") {
-        this.notePrivate(dict, "page");
-      }
-    } else if (object instanceof PDFStream) {
-      if (subtype === "Image" || subtype === "Form") {
-        this.notePrivate(dict, "xObject");
-      }
-    } else if (via === "Annots" || (dict.has(key("Rect")) && subtype)) {
-      // Annotations are found by their shape: one that is on no page may still be named by a reply.
+    if (object instanceof PDFStream) {
+      this.notePrivate(dict, roleOfStream(dict, via));
+    } else if (isAnnotation(dict, via)) {
       this.inAnnotation(dict);
-    } else if (FIELD_TYPES.includes(nameAt(dict, "FT") ?? "")) {
-      this.notePrivate(dict, "annotation");
-    } else if (actionType(dict)) {
+    } else {
+      this.notePrivate(dict, roleOf(dict, via));
       this.inAction(dict);
     }
   }
@@ -179,6 +171,9 @@ class Search {
   }
 
   private inAction(action: PDFDict): void {
+    if (!actionType(action)) {
+      return;
+    }
     if (isScript(action)) {
       this.findings.push({ kind: "scripts", dict: action });
     } else if (opensAttachment(action)) {
@@ -201,7 +196,7 @@ class Search {
       this.note("markupAuthors", annotation, "T");
     }
     this.notePrivate(annotation, "annotation");
-    this.note("traces", annotation, "M", "ModDate", "CreationDate");
+    this.note("traces", annotation, "M", "ModDate", "CreationDate", "NM");
     this.note("scripts", dictAt(annotation, "AA"), ...PAGE_TRIGGERS);
     // A review state reads "Accepted set by" and a name.
     if (annotation.has(key("StateModel"))) {
@@ -225,8 +220,8 @@ class Search {
     }
   }
 
-  private notePrivate(dict: PDFDict | undefined, role: Role): void {
-    this.note("editorData", dict, ...(dict ? privateEntries(dict, role) : []));
+  private notePrivate(dict: PDFDict | undefined, role: Role | undefined): void {
+    this.note("editorData", dict, ...(dict && role ? privateEntries(dict, role) : []));
   }
 
   private note(kind: Finding["kind"], dict: PDFDict | undefined, ...entries: string[]): void {
@@ -236,6 +231,12 @@ class Search {
       }
     }
   }
+}
+
+/** Found by its shape too: one that is on no page may still be named by a reply. */
+function isAnnotation(dict: PDFDict, via: string): boolean {
+  const hasShape = dict.has(key("Rect")) && nameAt(dict, "Subtype") !== undefined;
+  return !isPageNode(dict) && (via === "Annots" || hasShape);
 }
 
 /** A font, a glyph or a radio button's state may bear any name, so the value is checked too. */
@@ -263,6 +264,10 @@ function kindOfEntry(dict: PDFDict, entry: string, via: string): Finding["kind"]
       return dictAt(dict, entry) && !NAME_LISTS.includes(via) ? "editorData" : undefined;
     case "Alt":
       return mentionsPath(textAt(dict, entry)) ? "editorData" : undefined;
+    // The title of a tag, and the name of a film or a sound.
+    case "T":
+    case "N":
+      return nameAt(dict, "S") && mentionsPath(textAt(dict, entry)) ? "editorData" : undefined;
     case "User":
       return via === "Usage" ? "editorData" : undefined;
     case "LastModified":

@@ -1,13 +1,12 @@
 /** JPEGs written straight into page content (ISO 32000-2, 8.9.7) carry their EXIF with them too. */
-import { PDFDict, type PDFStream, typedArrayFor } from "@cantoo/pdf-lib";
+import type { PDFStream } from "@cantoo/pdf-lib";
 import { bytesToHex } from "@noble/hashes/utils.js";
 import { type Chunks, collect, textChunks } from "@/engine/pdf/bytes";
 import { operations, readContent } from "@/engine/pdf/content";
 import { deflated } from "@/engine/pdf/filters";
-import { parseOrUndefined } from "@/engine/pdf/indirectObject";
 import { type InlineImage, inlineImageAt } from "@/engine/pdf/inlineImage";
+import { inlineImageDict } from "@/engine/pdf/inlineImageDict";
 import { endsWithImage } from "@/engine/pdf/jpeg";
-import { ObjectParser } from "@/engine/pdf/parser";
 import { key, removeEntries, valueAt } from "@/engine/pdf/objects";
 import type { Pacer } from "@/engine/pdf/pacer";
 import { identitySpelling, serialize } from "@/engine/pdf/serializer";
@@ -41,16 +40,19 @@ export async function cleanInlinePhotos(
 
 async function cleanInlinePhoto(
   text: string,
-  { entries, dataStart, end }: InlineImage,
+  image: InlineImage,
   { dict: { context } }: PDFStream,
   pacer: Pacer,
 ): Promise<string | undefined> {
-  const dict = parseOrUndefined(new ObjectParser(typedArrayFor(`<<${entries} >>`), context));
-  if (!(dict instanceof PDFDict)) {
+  const dict = inlineImageDict(image, context);
+  if (!dict) {
     return undefined;
   }
   const Filter = valueAt(dict, "F") ?? valueAt(dict, "Filter");
-  const data = await collect(textChunks(text.slice(dataStart, end - "EI".length)), pacer);
+  const data = await collect(
+    textChunks(text.slice(image.dataStart, image.end - "EI".length)),
+    pacer,
+  );
   const jpeg = await cleanImageFile(context.stream(data, { Filter }), pacer);
   // A JPEG that does not end was not found whole, and rewriting it would cut the page short.
   if (!jpeg || !endsWithImage(jpeg.at(-1) ?? data)) {

@@ -1,4 +1,5 @@
 /** Lists what `stripMetadata` would clear. */
+import { PDFStream } from "@cantoo/pdf-lib";
 import { fileNameOf, invoiceFiles } from "@/engine/pdf/attachments";
 import type { PdfDocument } from "@/engine/pdf/document";
 import { acroFormOf } from "@/engine/pdf/fields";
@@ -35,8 +36,8 @@ export async function reportMetadata(pdf: PdfDocument): Promise<MetadataReport> 
 }
 
 async function anyHasPhotoData(pdf: PdfDocument, streams: FoundStream[]): Promise<boolean> {
-  for (const stream of streams) {
-    if (await withoutPhotoData(pdf, stream)) {
+  for (const { ref, isContent } of streams) {
+    if (await withoutPhotoData(pdf.context.lookup(ref, PDFStream), isContent, pdf.pacer)) {
       return true;
     }
     if (pdf.pacer.isDue) {

@@ -1,5 +1,5 @@
 /** Clears the document's properties and every hiding place. Earlier revisions go with any rewrite. */
-import { PDFString } from "@cantoo/pdf-lib";
+import { PDFStream, PDFString } from "@cantoo/pdf-lib";
 import { claimsIn } from "@/engine/pdf/archival";
 import { invoiceFiles } from "@/engine/pdf/attachments";
 import { key, removeEntries } from "@/engine/pdf/objects";
@@ -10,7 +10,7 @@ import { removeAnnotations } from "@/engine/steps/removeAnnotations";
 import { removeXfa } from "@/engine/steps/removeXfa";
 import type { Step, Workbench } from "@/engine/steps/workbench";
 import type { Limitation } from "@/types/vocabulary";
-import { type FoundStream, withoutPhotoData } from "./cleanStream";
+import { type FoundStream, streamForCopy } from "./cleanStream";
 import { type Finding, findHidingPlaces } from "./hidingPlaces";
 import { keepInvoice } from "./keepInvoice";
 import { textString } from "./textString";
@@ -78,10 +78,11 @@ async function clear(bench: Workbench, findings: Finding[]): Promise<void> {
 async function cleanStreams(bench: Workbench, streams: FoundStream[]): Promise<void> {
   const { pdf, scratch } = bench;
   await scratch.spool(async (append) => {
-    for (const [done, found] of streams.entries()) {
-      const clean = await withoutPhotoData(pdf, found);
+    for (const [done, { ref, isContent }] of streams.entries()) {
+      const stream = pdf.context.lookup(ref, PDFStream);
+      const clean = await streamForCopy(pdf, stream, isContent);
       if (clean) {
-        pdf.replace(clean.stream, new FileStream(clean.dict, await append(clean.chunks)));
+        pdf.replace(stream, new FileStream(clean.dict, await append(clean.chunks)));
       }
       bench.report(done / streams.length);
       if (pdf.pacer.isDue) {
