@@ -57,10 +57,25 @@ test.each([
   ["2:30 am", "14:30", false],
   ["Apr 4, 2021", "2021-03-04", false],
   ["Joan", "Joanna", false],
+  ["Joanna", "Joan", false],
+  ["Dear JOAN,", "Joan", true],
+  ["山田様", "山田", true],
+  ["4 avr. 2021", "2021-03-04", false],
+  ["mardi 4 mai 2021", "2021-05-04", true],
   ["12 Elm Street", "12 Oak Street", false],
   ["1,250.00", "", false],
 ])("an unknown script could show %j for %j: %s", (text, value, could) => {
   expect(couldShow({ text, isRed: false }, value, "format()")).toBe(could);
+});
+
+test.each([
+  ["event.value = event.value.toUpperCase();", "OLD TENANT", false],
+  ["event.value = event.value.toUpperCase();", "0.00", true],
+  ['if (!event.value) event.value = "Your name";', "Your name", true],
+  ['if (!event.value) event.value = "Your name";', "Old Tenant", false],
+  ["event.value = event.value || event.target.userName;", "Your name", true],
+])("%s could show %j in an empty field: %s", (script, text, could) => {
+  expect(couldShow({ text, isRed: false }, "", script)).toBe(could);
 });
 
 test.each([
@@ -73,4 +88,5 @@ test.each([
 
 test("Arabic letters join, but not after an alef", () => {
   expect(withJoinedLetters("سلام بيت")).toBe("\ufeb3\ufefc\u0645 \ufe91\ufef4\ufe96");
+  expect(withJoinedLetters("سڵاو")).toBeUndefined();
 });

@@ -14,6 +14,8 @@ const showing = (...lines: string[]) =>
   `/Tx BMC BT /Helv 12 Tf 14 TL 2 20 Td ${lines.map((line) => `(${line})'`).join(" ")} ET EMC`;
 const script = (source: string) => `/AA<</F<</S/JavaScript/JS(${source})>>>>`;
 const number = (negStyle = 0) => script(`AFNumber_Format(2, 0, ${negStyle}, 0, "", true);`);
+const dollars = script('AFNumber_Format(2, 0, 0, 0, "$", true);');
+const date = script('AFDate_FormatEx("d mmm yyyy");');
 
 async function formWith(entries: string, look?: string, form = ""): Promise<Fixture> {
   const fixture = await Fixture.create({ form });
@@ -36,6 +38,10 @@ test.each([
   [`/V(125000)${number()}`, "1,250.00", ["125,000.00"], ["corrected"]],
   [`/V(2870.5)${number()}`, "2870.5", ["2,870.50"], ["corrected"]],
   [`/V(1.005)${number()}`, "1.00", ["1.00"], []],
+  [`/V(-9)${dollars}`, "$-9.00", ["$-9.00"], []],
+  [`/V(9)${dollars}`, "\\2439.00", ["$9.00"], ["corrected"]],
+  [`/V(2026-03-04)${date}`, "4 mars 2026", ["4 mars 2026"], []],
+  [`/V(2026-03-04)${date}`, "4 avr. 2026", ["4 Mar 2026"], ["corrected"]],
   [`/V(14:30)${script("AFTime_Format(1);")}`, "2:30 pm", ["2:30 pm"], []],
   [`/V(0.075)${script("AFPercent_Format(1, 0);")}`, undefined, ["7.5%"], []],
   [`/V(1200)${script("money()")}`, "1.200,00 kr", ["1.200,00 kr"], []],
@@ -132,9 +138,9 @@ test("a rounded border is no signature", async () => {
 });
 
 describe("a form's own font", () => {
-  function hebrewFont(fixture: Fixture): string {
+  function twoLetterFont(fixture: Fixture, [first, second] = ["05D8", "05DC"]): string {
     const glyph = (path: string) => fixture.stream("", `600 0 0 0 600 800 d1 ${path} re f`);
-    const letters = fixture.stream("", "2 beginbfchar <01> <05D8> <02> <05DC> endbfchar");
+    const letters = fixture.stream("", `2 beginbfchar <01> <${first}> <02> <${second}> endbfchar`);
     return `/Font<</H<</Type/Font/Subtype/Type3/FontBBox[0 0 600 800]/FontMatrix[.001 0 0 .001 0 0]
       /FirstChar 1/LastChar 2/Widths[600 600]/Encoding<</Differences[1/t/l]>>/ToUnicode ${letters}
       /CharProcs<</t ${glyph("0 0 600 200")}/l ${glyph("0 0 600 800")}>>>>>>`;
@@ -143,20 +149,41 @@ describe("a form's own font", () => {
   test.each([
     ["טל", "stored"],
     ["טלל", "drawn"],
+    ["לט", "drawn"],
     ["טלם", "undrawable"],
   ])("makes a right-to-left look of טל, for the value %s, %s", async (value, kind) => {
     const fixture = await Fixture.create();
-    const resources = `<<${hebrewFont(fixture)}>>`;
+    const resources = `<<${twoLetterFont(fixture)}>>`;
     const look = fixture.form("BT /H 12 Tf 9 5 Td <0201> Tj ET", `/Resources${resources}`);
     fixture.field(`/FT/Tx/V${unicode(value)}/AP<</N ${look}>>`);
     const kinds = { stored: [], drawn: ["corrected"], undrawable: ["staysLive"] }[kind];
     expect(await kindsIn(fixture)).toEqual(kinds);
   });
 
+  test("is read by where its glyphs stand, not by the order of their drawing", async () => {
+    const fixture = await Fixture.create();
+    const resources = `/Resources<<${twoLetterFont(fixture)}>>`;
+    const look = fixture.form("BT /H 12 Tf 29 5 Td <01> Tj -7.2 0 Td <02> Tj ET", resources);
+    fixture.field(`/FT/Tx/V${unicode("טל")}/AP<</N ${look}>>`);
+    expect(await kindsIn(fixture)).toEqual([]);
+  });
+
+  test.each([
+    ["the joined forms", ["FE91", "FEAA"], "بد", []],
+    ["only plain letters", ["0628", "062F"], "بد", ["staysLive"]],
+    ["glyphs of unknown form", ["0628", "062F"], "دب", ["staysLive"]],
+  ])("with %s draws Arabic or not", async (_, letters, value, kinds) => {
+    const fixture = await Fixture.create();
+    const form = fixture.document.catalog.getOrCreateAcroForm().dict;
+    form.set(form.context.obj("DR"), fixture.object(twoLetterFont(fixture, letters)));
+    fixture.field(`/FT/Tx/DA(/H 12 Tf)/V${unicode(value)}`);
+    expect(await kindsIn(fixture)).toEqual(kinds);
+  });
+
   test("draws Hebrew from the right", async () => {
     const fixture = await Fixture.create();
     const form = fixture.document.catalog.getOrCreateAcroForm().dict;
-    form.set(form.context.obj("DR"), fixture.object(hebrewFont(fixture)));
+    form.set(form.context.obj("DR"), fixture.object(twoLetterFont(fixture)));
     fixture.field(`/FT/Tx/DA(/H 12 Tf)/V${unicode("טל")}`);
     const page = await Flattened.from(fixture);
     // The tall glyph is the second letter.

@@ -1,6 +1,6 @@
 /** Judges whether the text of a stored appearance is a given text (ISO 32000-2, 12.7.4.3). */
 import { UNKNOWN_LETTER } from "@/engine/steps/appearances/reading/fontReader";
-import { isReordered } from "@/engine/steps/appearances/text/scripts";
+import { isReordered, orderedRuns } from "@/engine/steps/appearances/text/scripts";
 
 /** The last two are for a font that does not tell all its letters: their number fits, or does not. */
 export type Freshness = "current" | "stale" | "likely" | "doubtful";
@@ -18,7 +18,7 @@ export function freshnessOf(shown: string, wanted: string): Freshness {
   }
   const isLegible = !seen.includes(UNKNOWN_LETTER);
   if (isReordered(held)) {
-    return !isLegible ? "likely" : hasSameLetters(seen, wanted) ? "current" : "stale";
+    return !isLegible ? "likely" : isSameReordered(seen, wanted) ? "current" : "stale";
   }
   if (isLegible || !held) {
     return "stale";
@@ -39,12 +39,14 @@ function fits(seen: string[], held: string[]): boolean {
   );
 }
 
-/** Glyphs are stored as they stand, not as they are read. Only numbers keep their order. */
-function hasSameLetters(seen: string, wanted: string): boolean {
-  const sorted = (text: string): string =>
-    [...text.normalize("NFKD").replace(NOT_A_LETTER, "")].sort().join("");
-  const numbers: string[] = wanted.match(/\d+/g) ?? [];
+/** Writers differ in the order of a mixed line's parts, and a shaper moves vowel signs about. */
+function isSameReordered(seen: string, wanted: string): boolean {
+  const lettersOf = (text: string): string =>
+    squeezed(text).normalize("NFKD").replace(NOT_A_LETTER, "");
+  const sorted = (text: string): string => [...lettersOf(text)].sort().join("");
+  const letters = lettersOf(seen);
   return (
-    sorted(seen) === sorted(squeezed(wanted)) && numbers.every((number) => seen.includes(number))
+    sorted(seen) === sorted(wanted) &&
+    orderedRuns(wanted.normalize("NFKC")).every((run) => letters.includes(lettersOf(run)))
   );
 }

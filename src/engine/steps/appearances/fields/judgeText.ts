@@ -3,6 +3,7 @@ import type { Widget } from "@/engine/pdf/fields";
 import { valueAt } from "@/engine/pdf/objects";
 import type { DrawingTools } from "@/engine/steps/appearances/appearance";
 import { couldShow } from "@/engine/steps/appearances/formats/couldShow";
+import { monthNamedIn } from "@/engine/steps/appearances/formats/dates";
 import { digitsOf, type Formatted } from "@/engine/steps/appearances/formats/numbers";
 import { UNKNOWN_LETTER } from "@/engine/steps/appearances/reading/fontReader";
 import type { ShownLine } from "@/engine/steps/appearances/reading/readLook";
@@ -74,7 +75,16 @@ function isVariant(
   const [seen, wanted] = [digitsOf(shown.text), digitsOf(formatted.text)];
   const isRoundedDown = /[.,]\d*5$/.test(typed) && Number(wanted) - Number(seen) === 1;
   const isBare = freshnessOf(shown.text, typed) === "current";
-  return !isBare && (seen === wanted || isRoundedDown) && couldShow(shown, typed, "");
+  const isSameStyle =
+    marksOf(shown.text) === marksOf(formatted.text) || monthNamedIn(formatted.text) !== undefined;
+  return (
+    !isBare && isSameStyle && (seen === wanted || isRoundedDown) && couldShow(shown, typed, "")
+  );
+}
+
+/** A currency or a unit, and the separators. */
+function marksOf(text: string): string {
+  return text.toLowerCase().replace(/[-−–\d\s()]/g, "");
 }
 
 export function textOf(lines: ShownLine[]): string {

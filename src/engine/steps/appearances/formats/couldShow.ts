@@ -1,11 +1,16 @@
 /** Judges whether a script that we do not know could have made a text of a value. */
-import { monthNamedIn } from "./dates";
+import { monthNamedIn, monthsSuggestedBy } from "./dates";
 import { digitsOf, numberIn } from "./numbers";
 
 const NEGATIVE = /^\D*[-−–▲△]|\d\s*(?:[-−]|CR|DR)\s*$|^\D*\([^()]*\)\D*$/i;
 const MASK = /[*•●#xX]{2}/;
 const AMOUNT = /^\D*(\d{1,3}([,.' ’]\d{2,3})*|\d*)[.,]\d{1,2}\D*$/;
+/** Each letter of East Asia may be a word. */
+const WORD_BREAK = /[\s!-/:-@]|(?=[\u2e80-\ud7ff])/;
 const CLOCK = /(\d{1,2})(:\d\d(?::\d\d)?)\s*([ap])\.?m?\.?(?![a-z])/i;
+
+/** It calls a function of the document's own, or reads something other than the value. */
+const LOOKS_ELSEWHERE = /(^|[^.\w$])(?!if\b)[\w$]+\s*\(|\b(this|target)\b/;
 
 const lettersOf = (text: string): string => text.toLowerCase().replace(/[\s!-/:-@]/g, "");
 
@@ -18,13 +23,14 @@ export function couldShow(
   const isQuoted = ['"', "'"].some((quote) => script.includes(quote + text + quote));
   // Scripts show a prompt or "0.00" in an empty field.
   if (!value.trim()) {
-    return isQuoted || !/[1-9]/.test(text);
+    const isZero = /^[^1-9]*0[^1-9]*$/.test(text) || !lettersOf(text);
+    return isQuoted || isZero || (!/\d/.test(text) && LOOKS_ELSEWHERE.test(script));
   }
   if (MASK.test(text) && digitsOf(value).includes(digitsOf(text))) {
     return true;
   }
   if (!/\d/.test(value)) {
-    return isQuoted || lettersOf(text).includes(lettersOf(value));
+    return isQuoted || holdsWords(text, value);
   }
   const number = numberIn(value);
   if (number === undefined) {
@@ -39,6 +45,18 @@ export function couldShow(
   const isDate =
     /^(19|20)\d{6}$/.test(value) && isSameMoment(text, value.replace(/(..)(..)$/, "-$1-$2"));
   return (hasItsSign && (isGrouped || isSameAmount(text, Math.abs(number)))) || isDate;
+}
+
+/** As whole words: "Joanna" does not hold "Joan". */
+function holdsWords(text: string, value: string): boolean {
+  const wanted = lettersOf(value);
+  const ends = new Set([0]);
+  let letters = "";
+  for (const word of text.split(WORD_BREAK)) {
+    letters += lettersOf(word);
+    ends.add(letters.length);
+  }
+  return [...ends].some((at) => letters.startsWith(wanted, at) && ends.has(at + wanted.length));
 }
 
 function isSameAmount(text: string, amount: number): boolean {
@@ -67,20 +85,26 @@ function isSameMoment(text: string, value: string): boolean {
   if (!/\d[-/.:]\d+[-/.]\d|\d:\d\d|^\d\d?[-/]\d+$/.test(value) && !monthNamedIn(value)) {
     return false;
   }
-  const [shown, held] = [partsOf(text), partsOf(value)];
-  const [few, many] = shown.length <= held.length ? [shown, held] : [held, shown];
+  const held = partsOf(value, monthNamedIn(value));
+  const months = monthsSuggestedBy(text);
+  return (months.length > 0 ? months : [undefined]).some((month) =>
+    oneHoldsOther(partsOf(text, month), held),
+  );
+}
+
+function oneHoldsOther(one: number[], other: number[]): boolean {
+  const [few, many] = one.length <= other.length ? [one, other] : [other, one];
   const countIn = (parts: number[], part: number): number =>
-    parts.filter((other) => other === part).length;
+    parts.filter((each) => each === part).length;
   return few.length > 0 && few.every((part) => countIn(few, part) <= countIn(many, part));
 }
 
-function partsOf(moment: string): number[] {
+function partsOf(moment: string, month: number | undefined): number[] {
   const on24Hours = moment.replace(
     CLOCK,
     (_, hours: string, rest: string, half: string) =>
       `${(Number(hours) % 12) + (/p/i.test(half) ? 12 : 0)}${rest}`,
   );
-  const month = monthNamedIn(moment);
   const numbers = on24Hours.match(/\d+/g)?.map((part) => Number(part) % 100) ?? [];
   return month ? [...numbers, month] : numbers;
 }

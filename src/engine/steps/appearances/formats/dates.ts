@@ -24,6 +24,21 @@ const MONTHS =
   "January February March April May June July August September October November December".split(
     " ",
   );
+/** How each begins in English, French, German, Dutch, Spanish, Portuguese and Italian. */
+const MONTH_BEGINNINGS = [
+  /^(j[aä]n|ene|gen)/,
+  /^f[eé][bv]/,
+  /^(m[aä]r|maa|mr[tz])/,
+  /^a[bpv]r/,
+  /^(ma[giy]|mei)/,
+  /^(jui?n|giu)/,
+  /^(jui?l|lug)/,
+  /^(aug|ago|ao[uû])/,
+  /^se[pt]/,
+  /^o[cktu]t/,
+  /^nov/,
+  /^d([eé][cz]|ic)/,
+];
 const WEEKDAYS = "Sunday Monday Tuesday Wednesday Thursday Friday Saturday".split(" ");
 const TOKEN = /\\.|m{1,4}|d{1,4}|yyyy|yy|HH?|hh?|MM?|ss?|tt?/g;
 const TIME = /(\d{1,2}):(\d\d)(?::(\d\d))?(?:\s*([ap])\.?m?\.?(?![a-z]))?/i;
@@ -36,11 +51,23 @@ type DateParts = Partial<Record<string, number>>;
 
 /** From 1, for an English name or its first three letters. */
 export function monthNamedIn(text: string): number | undefined {
-  const words: string[] = text.toLowerCase().match(/[a-z\u00c0-\u024f]+/g) ?? [];
+  const words = wordsOf(text);
   const index = MONTHS.map((month) => month.toLowerCase()).findIndex(
     (month) => words.includes(month) || words.includes(month.slice(0, 3)),
   );
   return index < 0 ? undefined : index + 1;
+}
+
+/** From 1: those that a word of the text may name, in a viewer's own language. */
+export function monthsSuggestedBy(text: string): number[] {
+  const words = wordsOf(text);
+  return MONTH_BEGINNINGS.flatMap((beginning, at) =>
+    words.some((word) => beginning.test(word)) ? [at + 1] : [],
+  );
+}
+
+function wordsOf(text: string): string[] {
+  return text.toLowerCase().match(/[a-z\u00c0-\u024f]+/g) ?? [];
 }
 
 /** Undefined unless the value gives each part of the pattern beyond doubt. */

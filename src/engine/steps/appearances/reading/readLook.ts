@@ -26,6 +26,7 @@ import { dictAt, isString, nameAt, numbersAt, streamAt } from "@/engine/pdf/obje
 import { PAINTS_PATH, SHOWS_TEXT } from "@/engine/pdf/operators";
 import type { FileTools } from "@/engine/steps/appearances/appearance";
 import { boxIn, holds, inset } from "@/engine/steps/appearances/drawing/shapes";
+import { hasRightToLeft, inReadingOrder } from "@/engine/steps/appearances/text/scripts";
 import { type FontReader, readFont } from "./fontReader";
 import { applyToState, firstState, type GraphicsState, isDark, isRed } from "./graphicsState";
 import { PathTracer } from "./pathTracer";
@@ -35,7 +36,10 @@ import { TextCursor } from "./textCursor";
 export type Span = [start: number, end: number];
 
 export interface ShownLine {
+  /** In reading order. */
   text: string;
+  /** As they were drawn, each with its place along the baseline. */
+  glyphs: { letter: string; along: number }[];
   /** The middle part of its first glyph. */
   start: Box;
   /** Some letter lies too far outside the clip to be read. */
@@ -78,6 +82,11 @@ const BROAD_STROKE = 5;
 export async function readLook(form: PDFStream, tools: FileTools): Promise<LookContent> {
   const reader = new LookReader(form, tools);
   await reader.read(form, dictAt(form.dict, "Resources"), firstState(reader.content.box));
+  // Writers draw right-to-left glyphs in either order, so only their places tell what is read.
+  for (const line of reader.content.lines.filter(({ text }) => hasRightToLeft(text))) {
+    const fromLeft = [...line.glyphs].sort((one, other) => one.along - other.along);
+    line.text = inReadingOrder(fromLeft.map(({ letter }) => letter));
+  }
   return reader.content;
 }
 
@@ -238,7 +247,7 @@ class LookReader {
 
   private addGlyph(letter: string, width: number, placed: Matrix, state: GraphicsState): void {
     const { lines } = this.content;
-    const [, , upX, upY, x, y] = placed;
+    const [onX, onY, upX, upY, x, y] = placed;
     const level = (x * upX + y * upY) / (upX ** 2 + upY ** 2);
     // A letter can lose its margins, tail and top, and still be read.
     const core = transformBox([0.25 * width, 0.08, 0.75 * width, 0.55], placed);
@@ -251,6 +260,7 @@ class LookReader {
       lines.push(
         (line = {
           text: "",
+          glyphs: [],
           start: core,
           isCut: false,
           isRed: isRed(state.fill),
@@ -262,6 +272,7 @@ class LookReader {
     }
     this.level = level;
     line.text += letter;
+    line.glyphs.push({ letter, along: (x * onX + y * onY) / Math.hypot(onX, onY) });
     line.isNested ||= this.showing.isNested;
     if (line.spans.at(-1) !== this.showing.span) {
       line.spans.push(this.showing.span);

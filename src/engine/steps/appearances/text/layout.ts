@@ -40,41 +40,26 @@ export async function layOut(
   style: TextStyle,
   tools: DrawingTools,
 ): Promise<TextBlock | undefined> {
-  if (text.length > LONGEST_TEXT) {
+  const spelling = text.length > LONGEST_TEXT ? undefined : withJoinedLetters(text);
+  if (spelling === undefined) {
     return undefined;
   }
-  const found = await findTypeface(text, style, tools);
-  if (!found) {
+  const typed = spelling.replace(/\n/g, " ");
+  const line = inVisualOrder(typed);
+  // Brackets are mirrored in right-to-left text.
+  const typeface = await tools.typefaces.choose(style, typed + line);
+  if (!typeface) {
     return undefined;
   }
-  const { typeface, spelling } = found;
   if (flow === "paragraphs") {
     return setParagraphs(spelling.trimEnd(), box, style, typeface, tools);
   }
-  const line = inVisualOrder(spelling.replace(/\n/g, " "));
   const letters = [...line];
   // Programs that fill forms pay no heed to MaxLen.
   if (flow === "line" || letters.length > flow.cells) {
     return setCells([line], 1, box, style, typeface);
   }
   return setCells(letters, flow.cells, box, style, typeface, 0.5);
-}
-
-/** Arabic is set in joined letters, or in plain ones where the form's font has no others. */
-async function findTypeface(
-  text: string,
-  style: TextStyle,
-  { typefaces }: DrawingTools,
-): Promise<{ typeface: Typeface; spelling: string } | undefined> {
-  for (const spelling of new Set([withJoinedLetters(text), text])) {
-    const line = spelling.replace(/\n/g, " ");
-    // Brackets are mirrored in right-to-left text.
-    const typeface = await typefaces.choose(style, line + inVisualOrder(line));
-    if (typeface) {
-      return { typeface, spelling };
-    }
-  }
-  return undefined;
 }
 
 function isLegible(size: number, style: TextStyle): boolean {

@@ -6,7 +6,7 @@ import type { FileTools } from "@/engine/steps/appearances/appearance";
 import { readFont } from "@/engine/steps/appearances/reading/fontReader";
 import { eastAsianTypeface } from "./eastAsianFonts";
 import { type FontFile, hasUnicodeTable, openFontFile } from "./fontFile";
-import { isArabicLetter } from "./scripts";
+import { isArabicLetter, hasJoinedForm } from "./scripts";
 import { hexOf, writeToUnicode } from "./toUnicode";
 import { type Typeface, typefaceOf } from "./typeface";
 
@@ -53,12 +53,11 @@ async function byOwnCodes(
 ): Promise<OwnTypeface> {
   const reader = await readFont(font, tools);
   const codes = new Map<string, number | undefined>();
+  const namesJoinedForms = hasJoinedForm([...reader.toUnicode.values()].join(""));
   for (const [code, letter] of reader.toUnicode) {
-    // Several glyphs for an Arabic letter are its joined forms, and nothing tells which is which.
-    codes.set(
-      letter,
-      codes.has(letter) && isArabicLetter(letter) ? undefined : (codes.get(letter) ?? code),
-    );
+    // Most fonts name every form of an Arabic letter alike, and nothing tells which a glyph is.
+    const isInDoubt = isArabicLetter(letter) && (codes.has(letter) || !namesJoinedForms);
+    codes.set(letter, isInDoubt ? undefined : (codes.get(letter) ?? code));
     if (tools.pacer.isDue) {
       await tools.pacer.rest();
     }

@@ -11,10 +11,15 @@ const UNIT = new RegExp(
   `[${DIGIT}]*[${LTR}](?:[^${RTL}]*[${LTR}${DIGIT}])?|[$€£₪#]?[${DIGIT}]+(?:[-+.,:/][${DIGIT}]+)*[%$€£₪]?|[^]`,
   "gu",
 );
+const ORDERED_RUN = new RegExp(
+  `[${RTL}][${RTL}\\s]*|[${LTR}]+|[${DIGIT}]+(?:[.,:/][${DIGIT}]+)*`,
+  "g",
+);
 const BRACKETS = "()[]{}<>«»";
-/** The scripts of South and South-East Asia, Syriac and Mongolian, whose glyphs only a shaper can choose. */
-const SHAPED = /[\u0700-\u074f]|[\u0900-\u109f]|[\u1780-\u18af]/;
-const ARABIC_LETTER = /[\u0621-\u064a\u0671-\u06d3]/;
+/** From Syriac to the scripts of South-East Asia, and Mongolian: only a shaper can choose their glyphs. */
+const SHAPED = /[\u0700-\u109f]|[\u1780-\u18af]/;
+const ARABIC_LETTER = /[\u0620-\u064a\u066e\u066f\u0671-\u06d3\u06d5\u06ee\u06ef\u06fa-\u06ff]/;
+const JOINED_FORM = /[\ufb50-\ufdff\ufe70-\ufefc]/;
 /** Lam and alef are one glyph. Vowel signs do not part a letter from its neighbours. */
 const ARABIC_UNIT = /(\u0644[\u0622\u0623\u0625\u0627]|[^])([\u064b-\u065f\u0670]*)/g;
 const PRESENTATION_FORMS = [
@@ -28,6 +33,8 @@ let joinedForms: Map<string, string[]> | undefined;
 
 export const needsShaper = (text: string): boolean => SHAPED.test(text);
 export const isArabicLetter = (letter: string): boolean => ARABIC_LETTER.test(letter);
+export const hasJoinedForm = (text: string): boolean => JOINED_FORM.test(text);
+export const hasRightToLeft = (text: string): boolean => HAS_RTL.test(text);
 
 /** Its glyphs do not stand in the order of its letters. */
 export const isReordered = (text: string): boolean => HAS_RTL.test(text) || needsShaper(text);
@@ -38,6 +45,20 @@ export function inVisualOrder(line: string, paragraph = line): string {
     return line;
   }
   return STARTS_RTL.test(paragraph) ? reversed(line) : line.replace(RTL_RUN, reversed);
+}
+
+/** A line that holds right-to-left text as it is read, from its glyphs as they stand. */
+export function inReadingOrder(glyphs: string[]): string {
+  // The letters of a ligature are in reading order already.
+  const letters = glyphs.map((glyph) =>
+    HAS_RTL.test(glyph) ? [...glyph.normalize("NFKC")].reverse().join("") : glyph,
+  );
+  return reversed(letters.join(""));
+}
+
+/** The stretches whose inner order is the same however a writer orders the line. */
+export function orderedRuns(text: string): string[] {
+  return text.match(ORDERED_RUN) ?? [];
 }
 
 function reversed(text: string): string {
@@ -51,12 +72,18 @@ function reversed(text: string): string {
     .join("");
 }
 
-/** Gives each Arabic letter the form that joins it to its neighbours. */
-export function withJoinedLetters(text: string): string {
+/**
+ * Gives each Arabic letter the form that joins it to its neighbours. Undefined when Unicode has no
+ * such forms for one of them, as for some of Kurdish and Pashto.
+ */
+export function withJoinedLetters(text: string): string | undefined {
   if (!ARABIC_LETTER.test(text)) {
     return text;
   }
   const forms = (joinedForms ??= listJoinedForms());
+  if ([...text].some((letter) => isArabicLetter(letter) && !forms.has(letter))) {
+    return undefined;
+  }
   const units = [...text.matchAll(ARABIC_UNIT)];
   const countAt = (at: number): number => forms.get(units[at]?.[1] ?? "")?.length ?? 0;
   const joinsNext = (at: number): boolean => countAt(at) === 4 && countAt(at + 1) > 1;
