@@ -132,6 +132,20 @@ test.each([
   }
 });
 
+test("a look is read by ranges of ToUnicode, past a flawed entry", async () => {
+  const fixture = await Fixture.create();
+  const letters = fixture.stream(
+    "",
+    `2 beginbfchar\n<07> /space\n<01> <0041> endbfchar
+    2 beginbfrange <02> <03> <0062> <04> <05> [<0078> <00660069>] endbfrange 1 beginbfchar <08>`,
+  );
+  const resources = `/Resources<</Font<</F<</Subtype/Type1/BaseFont/Courier/ToUnicode ${letters}>>>>>>`;
+  const look = fixture.form("BT /F 12 Tf 9 5 Td <0102030405> Tj ET", resources);
+  fixture.field(`/FT/Tx/TU(Right)/V(Abcxfi)/AP<</N ${look}>>`);
+  fixture.field(`/FT/Tx/TU(Wrong)/V(Bbcxfi)/AP<</N ${look}>>`);
+  expect(await changesIn(fixture)).toEqual([{ kind: "corrected", name: "Wrong", page: 1 }]);
+});
+
 test("a rounded border is no signature", async () => {
   const border = "4 0 m 196 0 l 200 0 200 0 200 4 c 200 20 l 0 20 l 0 4 l 0 0 0 0 4 0 c S";
   expect((await Flattened.from(await formWith("/V(Ann)", border))).lines).toEqual(["Ann"]);

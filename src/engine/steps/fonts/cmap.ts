@@ -1,4 +1,4 @@
-/** Reads the sections of a CMap (ISO 32000-2, 9.7.5), and fails at any entry that is not plain. */
+/** Reads the sections of a CMap (ISO 32000-2, 9.7.5). */
 import type { PDFStream } from "@cantoo/pdf-lib";
 import { readContent } from "@/engine/pdf/content";
 import type { Pacer } from "@/engine/pdf/pacer";
@@ -6,12 +6,14 @@ import { ensure } from "./program/binary";
 
 const SECTION = /\bbegin(codespace|cid|notdef|bf)(char|range)/g;
 const ENTRY = {
-  codespace: "",
+  codespace: "()",
   cid: "(\\d+)",
   notdef: "(\\d+)",
   bf: "(<[^<>]*>|\\[[^\\]]*\\])",
 };
 const CODE = "<([\\da-fA-F]{2,8})\\s*>\\s*";
+/** The rest of a line, up to the end of the section. */
+const FLAW = "\\S(?:(?!end)[^\\r\\n])*";
 const GAP = "(?:\\s|%[^\\r\\n]*[\\r\\n])*";
 
 interface Entry {
@@ -35,11 +37,20 @@ interface Section {
 export interface CMap {
   sections: Section[];
   tail: string;
+  /** Some of it did not decode, or was no entry and was passed over. */
+  isFlawed: boolean;
 }
 
+/** Fails at any flaw, since viewers differ in what they make of one. */
 export async function readCMap(stream: PDFStream, pacer: Pacer): Promise<CMap> {
+  const cmap = await readCMapLeniently(stream, pacer);
+  ensure(!cmap.isFlawed, "a CMap of plain entries");
+  return cmap;
+}
+
+export async function readCMapLeniently(stream: PDFStream, pacer: Pacer): Promise<CMap> {
   const { text, isWhole } = await readContent([stream], pacer);
-  ensure(isWhole, "a CMap that decodes");
+  let isFlawed = !isWhole;
   const sections: Section[] = [];
   const starts = new RegExp(SECTION);
   let end = 0;
@@ -47,7 +58,7 @@ export async function readCMap(stream: PDFStream, pacer: Pacer): Promise<CMap> {
     const [, kind = "", form] = start;
     const codes = form === "range" ? CODE + CODE : `${CODE}()`;
     const pattern = new RegExp(
-      `${GAP}(?:end${kind}${form}|${codes}${ENTRY[kind as keyof typeof ENTRY]})`,
+      `${GAP}(?:end${kind}${form}|${codes}${ENTRY[kind as keyof typeof ENTRY]}|(${FLAW}))`,
       "y",
     );
     const before = text.slice(end, start.index).trimEnd();
@@ -56,20 +67,21 @@ export async function readCMap(stream: PDFStream, pacer: Pacer): Promise<CMap> {
     const entries: Entry[] = [];
     for (pattern.lastIndex = starts.lastIndex; ;) {
       const match = pattern.exec(text);
-      ensure(match, "a CMap's entry");
-      const [spelling, low, high, target = ""] = match;
-      if (low === undefined) {
+      const [spelling = "", low, high, target = "", flaw] = match ?? [];
+      isFlawed ||= !match || flaw !== undefined;
+      if (low !== undefined) {
+        entries.push({ low, high: high || low, target, spelling });
+      } else if (flaw === undefined) {
+        end = match ? pattern.lastIndex : text.length;
         break;
       }
-      entries.push({ low, high: high || low, target, spelling });
       if (pacer.isDue) {
         await pacer.rest();
       }
     }
-    end = pattern.lastIndex;
     sections.push({ kind, keyword: `${kind}${form}`, entries, statedCount: Number(count), lead });
   }
-  return { sections, tail: text.slice(end) };
+  return { sections, tail: text.slice(end), isFlawed };
 }
 
 export const numberOf = (hex: string): number => parseInt(hex, 16);

@@ -1,53 +1,35 @@
 /** Reads and writes the map from a font's codes to text (ISO 32000-2, 9.10.3). */
 import type { PDFDict } from "@cantoo/pdf-lib";
-import { latin1 } from "@/engine/pdf/bytes";
 import { streamAt } from "@/engine/pdf/objects";
 import type { FileTools } from "@/engine/steps/appearances/appearance";
+import { entriesOf, numberOf, readCMapLeniently } from "@/engine/steps/fonts/cmap";
 
 export type CodeMap = Map<number, string>;
 
-const SECTION = /beginbf(char|range)([^]*?)endbf/g;
-const CHARACTER = /<(\w+)>\s*<([\w ]*)>/g;
-const RANGE = /<(\w+)>\s*<(\w+)>\s*(?:<([\w ]+)>|\[([^\]]*)\])/g;
 const LAST_CODE = 0xffff;
 
 /** Empty when the font has none. */
-export async function readToUnicode(
-  font: PDFDict,
-  { readStream, pacer }: FileTools,
-): Promise<CodeMap> {
+export async function readToUnicode(font: PDFDict, { pacer }: FileTools): Promise<CodeMap> {
   const map: CodeMap = new Map();
-  const toUnicode = streamAt(font, "ToUnicode");
-  const source = toUnicode ? latin1(await readStream(toUnicode)) : "";
-  for (const [, kind, entries = ""] of source.matchAll(SECTION)) {
-    for (const match of entries.matchAll(kind === "char" ? CHARACTER : RANGE)) {
-      if (pacer.isDue) {
-        await pacer.rest();
-      }
-      if (kind === "char") {
-        map.set(parseInt(match[1] ?? "", 16), textOf(unitsOf(match[2])));
-      } else {
-        addRange(map, match);
-      }
+  const stream = streamAt(font, "ToUnicode");
+  const entries = stream ? entriesOf(await readCMapLeniently(stream, pacer), "bf") : [];
+  for (const { low, high, target } of entries) {
+    const [first, last] = [numberOf(low), Math.min(numberOf(high), LAST_CODE)];
+    const texts = target.match(/<[^<>]*>/g)?.map(unitsOf) ?? [];
+    for (let offset = 0; first + offset <= last; offset++) {
+      // A range lists the text of each code, or gives the first and counts up from it.
+      const units = target.startsWith("[") ? texts[offset] : countedUp(texts[0] ?? [], offset);
+      map.set(first + offset, textOf(units));
+    }
+    if (pacer.isDue) {
+      await pacer.rest();
     }
   }
   return map;
 }
 
-/** A range lists the text of each code, or gives the first and counts up from it. */
-function addRange(map: CodeMap, [, from = "", to = "", start, list]: RegExpMatchArray): void {
-  const first = parseInt(from, 16);
-  const last = Math.min(parseInt(to, 16), LAST_CODE);
-  const listed = list?.match(/<[^<>]*>/g);
-  const units = unitsOf(start);
-  const lastUnit = units.pop() ?? 0;
-  const prefix = textOf(units);
-  for (let offset = 0; first + offset <= last; offset++) {
-    const text = listed
-      ? textOf(unitsOf(listed[offset]))
-      : prefix + String.fromCharCode(lastUnit + offset);
-    map.set(first + offset, text);
-  }
+function countedUp(units: number[], steps: number): number[] {
+  return units.map((unit, at) => (at === units.length - 1 ? unit + steps : unit));
 }
 
 /** For codes of two bytes. */
@@ -70,10 +52,10 @@ export function hexOf(code: number, bytes: number): string {
   return code.toString(16).padStart(2 * bytes, "0");
 }
 
-function unitsOf(hex = ""): number[] {
+function unitsOf(hex: string): number[] {
   return hex.match(/\w{1,4}/g)?.map((unit) => parseInt(unit, 16)) ?? [];
 }
 
-function textOf(units: number[]): string {
+function textOf(units: number[] = []): string {
   return units.map((unit) => String.fromCharCode(unit)).join("");
 }
