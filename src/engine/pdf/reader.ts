@@ -128,7 +128,7 @@ async function assemble(source: Source, index: FileIndex, opening: Opening): Pro
       );
     }
   }
-  const security = await unlock(trailer, opening);
+  const security = await unlock(trailer, opening, onRepair);
   await paced(store.open(security), pacer);
   // New objects are numbered far above, where no dangling reference will find them.
   context.largestObjectNumber = index.largestNumber + 1e9;
@@ -173,7 +173,11 @@ async function assemble(source: Source, index: FileIndex, opening: Opening): Pro
   };
 }
 
-async function unlock(trailer: PDFDict, opening: Opening): Promise<Security | undefined> {
+async function unlock(
+  trailer: PDFDict,
+  opening: Opening,
+  onRepair: () => void,
+): Promise<Security | undefined> {
   if (!trailer.has(key("Encrypt"))) {
     return undefined;
   }
@@ -186,7 +190,7 @@ async function unlock(trailer: PDFDict, opening: Opening): Promise<Security | un
   const { context } = trailer;
   await walk({ context, pacer: opening.pacer, discarded: new Set() }, [encrypt], {});
   const fileId = isString(id) ? id.asBytes() : new Uint8Array(0);
-  return openSecurity({ ...opening, encrypt, fileId });
+  return openSecurity({ ...opening, encrypt, fileId, onRepair });
 }
 
 /** The one that comes last in the file. */

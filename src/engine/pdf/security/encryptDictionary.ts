@@ -1,6 +1,6 @@
 /** Reads the Encrypt dictionary (ISO 32000-2, 7.6.2, 7.6.4.2 and 7.6.6). */
 import type { PDFDict } from "@cantoo/pdf-lib";
-import { boolAt, dictAt, isString, nameAt, numberAt, valueAt } from "@/engine/pdf/objects";
+import { boolAt, dictAt, isString, key, nameAt, numberAt, valueAt } from "@/engine/pdf/objects";
 import { PrepError } from "@/types/errors";
 import type { CipherName } from "./ciphers";
 
@@ -21,6 +21,7 @@ export interface Protection {
 const CERTIFICATE_FILTER = /PubSec|PPK|^Entrust/i;
 const VERSIONS = [0, 1, 2, 4, 5];
 const REVISIONS = [2, 3, 4, 5, 6];
+const SHORTEST_KEY_BYTES = 5;
 
 const PRINT_MODIFY_COPY_ANNOTATE = 0b0000_0011_1100;
 const FILL_READ_ALOUD_ASSEMBLE_PRINT_WELL = 0b1111_0000_0000;
@@ -58,6 +59,31 @@ export function readProtection(encrypt: PDFDict): Protection {
     ownerWrappedKey: hasWrappedKey ? leadingBytes(encrypt, "OE", 32) : new Uint8Array(0),
     userWrappedKey: hasWrappedKey ? leadingBytes(encrypt, "UE", 32) : new Uint8Array(0),
   };
+}
+
+/**
+ * States what was guessed or found by trial, since the copy carries this dictionary and other
+ * readers do not guess. True when anything was wrong.
+ */
+export function mendProtection(
+  encrypt: PDFDict,
+  { version }: Protection,
+  keyLength: number,
+): boolean {
+  const right: Record<string, string | number> = { Filter: "Standard" };
+  if (version < 4) {
+    right.V = keyLength > SHORTEST_KEY_BYTES ? 2 : Math.max(1, version);
+    if ((numberAt(encrypt, "Length") ?? 8 * SHORTEST_KEY_BYTES) !== 8 * keyLength) {
+      right.Length = 8 * keyLength;
+    }
+  }
+  const wrong = Object.entries(right).filter(
+    ([name, value]) => (nameAt(encrypt, name) ?? numberAt(encrypt, name)) !== value,
+  );
+  for (const [name, value] of wrong) {
+    encrypt.set(key(name), typeof value === "string" ? key(value) : encrypt.context.obj(value));
+  }
+  return wrong.length > 0;
 }
 
 /** True when any permission of table 22 is withheld. Revision 2 knows only the first four. */

@@ -8,6 +8,7 @@ import { type CipherName, objectCipher, type RandomBytes, type StreamCipher } fr
 import { clearMetadataCipher } from "./clearMetadata";
 import {
   cipherOfFilter,
+  mendProtection,
   type Protection,
   readProtection,
   withholdsPermission,
@@ -34,6 +35,7 @@ interface SecurityRequest {
   password: string | undefined;
   randomBytes: RandomBytes;
   pacer: Pacer;
+  onRepair?(): void;
 }
 
 export async function openSecurity(request: SecurityRequest): Promise<Security> {
@@ -46,6 +48,9 @@ export async function openSecurity(request: SecurityRequest): Promise<Security> 
   const forAttachments = cipherNamed(nameAt(encrypt, "EFF") ?? nameAt(encrypt, "StmF"));
 
   const { fileKey, needsOpenPassword } = await unlock(protection, request);
+  if (mendProtection(encrypt, protection, fileKey.length)) {
+    request.onRepair?.();
+  }
   const cipherFor = (name: CipherName | null, owner: PDFRef): StreamCipher | null =>
     name && objectCipher(name, fileKey, owner, randomBytes);
 
