@@ -11,6 +11,7 @@ import { colourAt, infoOf, laidBare, qpdfSeverity, render, textOf } from "../sup
 
 const text = Buffer.from(await textPdf());
 const packed = Buffer.from(throughQpdf(text, "--object-streams=generate"));
+const rc4 = encrypt(text, { bits: 128 });
 const noIndex = (file: Uint8Array) => edited(file, /startxref\s+\d+/g, "startxref\n7");
 const failure = (bytes: Uint8Array | string) =>
   run(save(bytes), "flatten").then(
@@ -75,6 +76,9 @@ describe("a flawed file gives the same copy as a clean one", () => {
     ["wrong stream lengths", edited(text, /\/Length \d/g, "/Length 1")],
     ["object streams and a wrong startxref", noIndex(packed)],
     ["encrypted object streams and a wrong startxref", noIndex(encrypt(packed))],
+    ["encryption that states no version", edited(rc4, "/V 2", "    ")],
+    ["encryption that names no handler", edited(rc4, "/Filter /Standard", " ".repeat(17))],
+    ["encryption that states a wrong key length", edited(rc4, "/Length 128 /O", "/Length  56 /O")],
     ["a last line that was cut off", packed.subarray(0, -8)],
     ["no first line", text.subarray(text.indexOf("\n") + 1)],
     ["a spoilt first line", edited(packed, "%PDF-", "%XYZ-")],
@@ -246,6 +250,11 @@ describe("a file that cannot be copied whole is refused by name", async () => {
     [
       "a page that ends before its resources",
       edited(onePageBytes(), "/Resources", ">>/Resources"),
+      "PageMissing: 1",
+    ],
+    [
+      "a page whose resources end before its fonts",
+      edited(onePageBytes(), "/Font<<", "/Odd>>/Font<<"),
       "PageMissing: 1",
     ],
     ["a form with no data", withImage("<</Subtype/Form/BBox[0 0 1 1]>>"), "PageDamaged: 1"],

@@ -98,7 +98,9 @@ export function* readIndirectObject(
   }
   if (!(value instanceof PDFDict && parser.skip("stream"))) {
     const rest = latin1(file.read(end, Math.min(FIRST_WINDOW_BYTES, limit - end)));
-    return isCutOff(value, rest) ? undefined : { ref, value, end, wasRepaired: true };
+    return isCutOff(value, rest, parser.wasLoose)
+      ? undefined
+      : { ref, value, end, wasRepaired: true };
   }
 
   const afterKeyword = place.offset + parser.offset;
@@ -123,8 +125,15 @@ export function* readIndirectObject(
  * A stray ">>" or a spoilt keyword ends a dictionary early. A page would be left without its
  * content or its fonts, and a stream without its data.
  */
-function isCutOff(value: PDFObject, rest: string): boolean {
-  if (!(value instanceof PDFDict) || AFTER_OBJECT.test(rest)) {
+function isCutOff(value: PDFObject, rest: string, wasLoose: boolean): boolean {
+  if (!(value instanceof PDFDict)) {
+    return false;
+  }
+  // The flaw lay inside its resources, whose own ">>" then ended it.
+  if (wasLoose && value.has(key("Resources")) && /^[/>]/.test(rest)) {
+    return true;
+  }
+  if (AFTER_OBJECT.test(rest)) {
     return false;
   }
   const isBarePage = !value.has(key("Contents")) && nameAt(value, "Type") === "Page";
