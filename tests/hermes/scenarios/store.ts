@@ -1,6 +1,6 @@
 /** The store's thunks and storage, over the real engine. */
 import { createPdfEngine } from "@/engine/pdfEngine";
-import type { Draft } from "@/store/slices/draft";
+import { type Draft, optionsChanged } from "@/store/slices/draft";
 import { selectJobs } from "@/store/slices/jobs";
 import type { FinishedRecord } from "@/store/storage";
 import { createAppStore } from "@/store/store";
@@ -9,7 +9,8 @@ import { importPdf, unlockDraft } from "@/store/thunks/drafts";
 import { continueWithOutput } from "@/store/thunks/followUps";
 import { launch } from "@/store/thunks/launch";
 import { changeSettings, chooseWorkflow } from "@/store/thunks/preferences";
-import { cancelJob, startJob } from "@/store/thunks/running";
+import { cancelJob, startJob, startSplit } from "@/store/thunks/running";
+import { splitOutput } from "@/store/thunks/splitting";
 import type { Device } from "@/types/device";
 import type { Ports } from "@/types/ports";
 import { entries } from "../standIns/asyncStorage";
@@ -87,6 +88,20 @@ export async function twoJobs(ports: Ports, picked: Picked): Promise<unknown> {
     restoredPreferences: relaunched.preferences,
     stored: [...entries],
   });
+}
+
+/** Splits a job's copy, and launches again. */
+export async function splitCopy(ports: Ports, input: Picked & { bytes: number }): Promise<unknown> {
+  const store = await launched(ports, input);
+  const { dispatch, getState } = store;
+  await dispatch(importPdf("metadata"));
+  dispatch(optionsChanged({ target: { kind: "custom", bytes: input.bytes } }));
+  await runDraft(store);
+  const [first] = selectJobs(getState());
+  await dispatch(splitOutput({ ...first, output: first?.outputs[0] } as FinishedRecord));
+  await dispatch(startSplit(getState().draft as Draft));
+  await dispatch((_, __, { runningJob }) => runningJob?.ended);
+  return timeless(selectJobs((await launched(ports, input)).getState())[0]);
 }
 
 /** Cancels a job and deletes it, then finishes another and clears everything. */
