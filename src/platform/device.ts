@@ -63,7 +63,9 @@ function watchArrivals(onArrival: (arriving: Promise<OfferedFile>) => void): () 
 
 /** Android rejects a second tap that comes while its share sheet opens, and that is no failure. */
 function unlessAlreadySharing(thrown: { code?: string }): void {
-  if (thrown.code !== "ERR_SHARING_IN_PROGRESS") throw thrown;
+  if (thrown.code !== "ERR_SHARING_IN_PROGRESS") {
+    throw thrown;
+  }
 }
 
 function share(path: string): Promise<void> {

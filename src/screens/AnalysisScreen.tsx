@@ -18,7 +18,9 @@ export function AnalysisScreen(): ReactNode {
   const text = useWording().words.analysis;
   const draft = useAppSelector(selectDraft);
   const analysed = useAppSelector(selectAnalysedDraft);
-  if (!draft) return null;
+  if (!draft) {
+    return null;
+  }
 
   const shell = analysed?.analysis.traits.shell;
   const footer = analysed && (

@@ -24,7 +24,9 @@ export function HomeScreen(): ReactNode {
   const isBusy = useAppSelector((state) => state.activity.isBusy);
 
   const choosePdf = async (workflow?: Workflow): Promise<void> => {
-    if (await dispatch(importPdf(workflow))) router.push("/analysis");
+    if (await dispatch(importPdf(workflow))) {
+      router.push("/analysis");
+    }
   };
 
   return (

@@ -30,7 +30,9 @@ export function useAnswer<Answer>(question: Question<Answer> | null): Reply<Answ
   const shouldAsk = isFocused && !isOccupied && !reply;
 
   useEffect(() => {
-    if (!question || !shouldAsk) return;
+    if (!question || !shouldAsk) {
+      return;
+    }
     const controller = new AbortController();
     void replyTo(dispatch(question(controller.signal))).then((settled) => {
       if (!controller.signal.aborted) {

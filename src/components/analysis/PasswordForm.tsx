@@ -16,7 +16,9 @@ export function PasswordForm(): ReactNode {
   const [isShown, setIsShown] = useState(false);
 
   const submit = async (): Promise<void> => {
-    if (password && (await dispatch(unlockDraft(password))) === "incorrect") setRefused(password);
+    if (password && (await dispatch(unlockDraft(password))) === "incorrect") {
+      setRefused(password);
+    }
   };
 
   return (

@@ -6,7 +6,9 @@ import { BLUR_INTENSITY } from "@/theme";
 
 /** Glass from iOS 26, and a blur before it. */
 export function Lens({ style, children }: Pick<ViewProps, "style" | "children">): ReactNode {
-  if (isLiquidGlassAvailable()) return <GlassView style={style}>{children}</GlassView>;
+  if (isLiquidGlassAvailable()) {
+    return <GlassView style={style}>{children}</GlassView>;
+  }
   return (
     <BlurView
       intensity={BLUR_INTENSITY}

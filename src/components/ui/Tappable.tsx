@@ -21,7 +21,9 @@ export function Tappable({ role = "button", style, disabled, onPress, ...rest }:
       role={role}
       disabled={disabled}
       onPress={(event) => {
-        if (role !== "button" || !isRepeatedClick(event)) onPress();
+        if (role !== "button" || !isRepeatedClick(event)) {
+          onPress();
+        }
       }}
       style={({ pressed }) => [
         TARGET,

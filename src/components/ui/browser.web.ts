@@ -6,7 +6,9 @@ import type { GestureResponderEvent } from "react-native";
 export function pressOnSpace(press: () => void): object {
   return {
     onKeyDown(event: KeyboardEvent) {
-      if (event.key !== " " || event.target instanceof HTMLButtonElement) return;
+      if (event.key !== " " || event.target instanceof HTMLButtonElement) {
+        return;
+      }
       event.preventDefault();
       press();
     },

@@ -28,7 +28,9 @@ export function uriOf(path: string): string {
 
 export function existingFile(path: string): File {
   const file = new File(uriOf(path));
-  if (!file.exists) throw new PrepError("FileMissing", path);
+  if (!file.exists) {
+    throw new PrepError("FileMissing", path);
+  }
   return file;
 }
 
@@ -40,7 +42,9 @@ export function removeUri(uri: string): Promise<void> {
 /** Lets `bring` copy or move a file to a vacant `path`. Half a copy does not stay. */
 export async function receive(path: string, bring: (target: File) => Promise<void>): Promise<void> {
   const target = now(() => new File(uriOf(path)));
-  if (target.exists) throw new PrepError("FileAccessFailed", `${path} already exists`);
+  if (target.exists) {
+    throw new PrepError("FileAccessFailed", `${path} already exists`);
+  }
   try {
     await later(() => {
       target.parentDirectory.create({ intermediates: true, idempotent: true });

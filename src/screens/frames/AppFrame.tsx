@@ -39,10 +39,14 @@ export function AppFrame(): ReactNode {
   useEffect(() => void dispatch(launch()), [dispatch]);
   useEffect(() => void setBackgroundColorAsync(colors.screen), [colors.screen]);
   useEffect(() => {
-    if (isReady) SplashScreen.hide();
+    if (isReady) {
+      SplashScreen.hide();
+    }
   }, [isReady]);
 
-  if (!isReady) return null;
+  if (!isReady) {
+    return null;
+  }
   const base = isDark ? DarkTheme : DefaultTheme;
   return (
     <GestureHandlerRootView role="main" style={{ flex: 1 }}>

@@ -44,7 +44,9 @@ export const activitySlice = createSlice({
       state.run = { fraction: 0, page: 1, pageCount, elapsedMs: 0, isCancelling: false };
     },
     runChanged(state, { payload }: PayloadAction<Partial<Run>>) {
-      if (state.run) Object.assign(state.run, payload);
+      if (state.run) {
+        Object.assign(state.run, payload);
+      }
     },
     runEnded(state) {
       state.run = null;
@@ -54,7 +56,9 @@ export const activitySlice = createSlice({
     },
     /** A failure stays with the tab that met it. A setting is saved on the way out, so that one follows. */
     tabPressed(state) {
-      if (!state.problem?.isUnsaved) state.problem = null;
+      if (!state.problem?.isUnsaved) {
+        state.problem = null;
+      }
     },
   },
   selectors: { selectIsOccupied: (state) => state.isBusy || state.run !== null },

@@ -10,8 +10,12 @@ import { cancelJob } from "./running";
 /** Removes a source's copy and forgets its password, unless a job or the draft still needs it. */
 export function releaseSource(sourceId: string): AppThunk {
   return async (_, getState, { device, passwords }) => {
-    if (getState().draft?.identity.id === sourceId) return;
-    if (selectClaims(getState()).some((job) => job.sourceId === sourceId)) return;
+    if (getState().draft?.identity.id === sourceId) {
+      return;
+    }
+    if (selectClaims(getState()).some((job) => job.sourceId === sourceId)) {
+      return;
+    }
     passwords.delete(sourceId);
     await device.files.remove(sourcePath(sourceId));
   };
@@ -19,8 +23,12 @@ export function releaseSource(sourceId: string): AppThunk {
 
 export function deleteJob(job: JobKey): AppThunk {
   return reported(async (dispatch, getState, { device }) => {
-    if (selectRecord(getState(), job.id)?.job.state === "running") await dispatch(cancelJob());
-    if (!(await dispatch(saving(() => eraseJob(job))))) return;
+    if (selectRecord(getState(), job.id)?.job.state === "running") {
+      await dispatch(cancelJob());
+    }
+    if (!(await dispatch(saving(() => eraseJob(job))))) {
+      return;
+    }
     dispatch(jobRemoved(job.id));
     await device.files.remove(outputFolder(job.id));
     await dispatch(releaseSource(job.sourceId));
@@ -31,7 +39,9 @@ export function deleteJob(job: JobKey): AppThunk {
 export function clearAppFiles(): AppThunk<boolean | undefined> {
   return unlessBusy(async (dispatch, _, { device, passwords }) => {
     await dispatch(cancelJob());
-    if (!(await dispatch(saving(eraseAllJobs)))) return false;
+    if (!(await dispatch(saving(eraseAllJobs)))) {
+      return false;
+    }
     dispatch(jobsReplaced({ records: [], unreadable: [] }));
     passwords.clear();
     for (const folder of [SOURCES_FOLDER, OUTPUTS_FOLDER, SCRATCH_FOLDER]) {
@@ -53,7 +63,11 @@ export function sweepOrphans(): AppThunk {
     ]);
     for (const folder of [SOURCES_FOLDER, OUTPUTS_FOLDER]) {
       const paths = (await files.list(folder)).map((name) => `${folder}/${name}`);
-      for (const path of paths) if (!owned.has(path)) await files.remove(path);
+      for (const path of paths) {
+        if (!owned.has(path)) {
+          await files.remove(path);
+        }
+      }
     }
   };
 }

@@ -33,7 +33,9 @@ function inspect({ id, sandboxPath }: Draft["identity"]): AppThunk<Draft["inspec
     try {
       return await device.engine.analyze(sandboxPath, passwords.get(id));
     } catch (thrown) {
-      if (PrepError.from(thrown).name === "PasswordRequired") return null;
+      if (PrepError.from(thrown).name === "PasswordRequired") {
+        return null;
+      }
       throw thrown;
     }
   };
@@ -104,15 +106,21 @@ export function importPdf(workflow?: Workflow): AppThunk<Draft | undefined> {
 export function unlockDraft(password: string): AppThunk<"incorrect" | undefined> {
   return unlessBusy(async (dispatch, getState, { device, passwords }) => {
     const identity = getState().draft?.identity;
-    if (!identity) return undefined;
+    if (!identity) {
+      return undefined;
+    }
     try {
       const inspection = await device.engine.analyze(identity.sandboxPath, password);
-      if (getState().draft?.identity.id !== identity.id) return undefined;
+      if (getState().draft?.identity.id !== identity.id) {
+        return undefined;
+      }
       passwords.set(identity.id, password);
       dispatch(draftChanged({ inspection }));
       return undefined;
     } catch (thrown) {
-      if (PrepError.from(thrown).name === "PasswordIncorrect") return "incorrect";
+      if (PrepError.from(thrown).name === "PasswordIncorrect") {
+        return "incorrect";
+      }
       throw thrown;
     }
   });
@@ -121,7 +129,9 @@ export function unlockDraft(password: string): AppThunk<"incorrect" | undefined>
 /** Takes the draft's identity, since a screen may unmount after the next draft has opened. */
 export function closeDraft(identity: Draft["identity"]): AppThunk {
   return reported(async (dispatch, getState) => {
-    if (getState().draft?.identity === identity) dispatch(draftClosed());
+    if (getState().draft?.identity === identity) {
+      dispatch(draftClosed());
+    }
     await dispatch(releaseSource(identity.id));
   });
 }

@@ -25,7 +25,9 @@ export function saving(write: () => Promise<void>): AppThunk<true | undefined> {
 /** A step that the user asks for. One that comes during another, as by a double tap, is dropped. */
 export function unlessBusy<Value>(work: AppThunk<Value>): AppThunk<Value | undefined> {
   return async (dispatch, getState) => {
-    if (getState().activity.isBusy) return undefined;
+    if (getState().activity.isBusy) {
+      return undefined;
+    }
     dispatch(stepStarted());
     const value = await dispatch(reported(work));
     dispatch(stepEnded());

@@ -19,7 +19,9 @@ export function changeSettings(change: Partial<Settings>): AppThunk {
 export function chooseWorkflow(workflow: Workflow): AppThunk {
   return async (dispatch, getState) => {
     const options = defaultOptions(workflow, selectSettings(getState()));
-    if (getState().draft?.workflow !== workflow) dispatch(draftChanged({ workflow, options }));
+    if (getState().draft?.workflow !== workflow) {
+      dispatch(draftChanged({ workflow, options }));
+    }
     dispatch(preferencesChanged({ workflow }));
     await dispatch(saving(() => writePreference("workflow", workflow)));
   };
