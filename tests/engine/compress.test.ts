@@ -16,6 +16,7 @@ import {
   textPdf,
   throughQpdf,
 } from "../support/fixtures";
+import { photoJpeg } from "../support/images";
 import { jpegQualities } from "../support/jpegQualities";
 import { edited, form, HELVETICA, jpegImage, onePage, rawPdf, stream } from "../support/rawPdf";
 import {
@@ -147,7 +148,7 @@ describe("the presets that make pictures", () => {
   test("Balanced shrinks a small but heavy photo where it stands, and leaves text as text", async () => {
     const source = sharingResources(
       ["BT /F 9 Tf 9 9 Td (Words) Tj ET", "99 0 0 99 0 0 cm /A Do", `${WHOLE} /B Do`],
-      await photo(1),
+      jpegImage(await photoJpeg(1240, 1754), 1240, 1754),
       await photo(2),
     );
     const copy = await run(source, "compress");

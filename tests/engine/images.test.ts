@@ -124,6 +124,24 @@ describe("transparency stays", () => {
     },
   );
 
+  test("with a one-bit soft mask, which keeps every pixel", async () => {
+    const bits = flateImage(grey, 2400, 1200, "/ColorSpace/DeviceGray/BitsPerComponent 1");
+    const copy = await expectShrunk(
+      pageWithImage(flate(rgb, "/ColorSpace/DeviceRGB/SMask 11 0 R"), { objects: { 11: bits } }),
+    );
+    expect(imagesOf(copy.path)[1]).toMatchObject({ width: 2400, height: 1200 });
+  });
+
+  test("where four pixels colour a large mask, and keep their colours", async () => {
+    const corners = Buffer.from("ff000000ff000000ffffff00", "hex");
+    const source = pageWithImage(flateImage(corners, 2, 2, "/ColorSpace/DeviceRGB/SMask 11 0 R"), {
+      objects: { 11: flate(grey, "/ColorSpace/DeviceGray") },
+    });
+    const copy = await balanced(source);
+    expect(imagesOf(copy.path)).toMatchObject([{ width: 2, encoding: "image" }, { width: 300 }]);
+    expect(worstDifference(source, copy.path, { size: 600, tile: 20 })).toBeLessThan(10);
+  });
+
   test("with a stencil mask", async () => {
     const stencil = stream("\xf0".repeat(8), "/Subtype/Image/Width 8/Height 8/ImageMask true");
     await expectShrunk(
@@ -186,7 +204,24 @@ describe("an image gets the pixels of its largest use", () => {
   });
 });
 
+test("a barcode that is stored as a photo keeps 300 dpi", async () => {
+  const bars = photoSamples(200, 1, 1).map((level) => (level % 2) * 255);
+  const code = await sharp(bars, { raw: { width: 200, height: 1, channels: 1 } })
+    .resize(1800, 600, { kernel: "nearest", fit: "fill" })
+    .jpeg({ quality: 98 })
+    .toBuffer();
+  const content = "144 0 0 48 9 9 cm /I Do";
+  const copy = await balanced(pageWithImage(jpegImage(code, 1800, 600), { content }));
+  expect(imagesOf(copy.path)).toMatchObject([{ width: 600, height: 200 }]);
+});
+
 describe("an image is left as it is", () => {
+  const claimsJpx = (entries = "") =>
+    stream(
+      rgb.subarray(0, 90_000),
+      `/Subtype/Image/Width ${SIDE}/Height ${SIDE}/Filter/JPXDecode/ColorSpace/DeviceRGB/BitsPerComponent 8${entries}`,
+    );
+
   test("when under 15% would be saved", async () => {
     const light = await sharp(jpeg).resize(300).jpeg({ quality: 75 }).toBuffer();
     await expectLeft(pageWithImage(jpegImage(light, 300, 300)));
@@ -201,16 +236,42 @@ describe("an image is left as it is", () => {
     await expectLeft(pageWithImage(flate(code), { content: "48 0 0 48 9 9 cm /I Do" }));
   });
 
+  test("when it is a heat map, whose cells a JPEG would mix", () =>
+    expectLeft(pageWithImage(flateImage(photoSamples(50, 50), 50, 50))));
+
+  test("when it is JPEG 2000 with a Decode, on which readers differ", async () => {
+    const rendering = vi.spyOn(ports.rasterizer, "renderPage");
+    await expectLeft(pageWithImage(claimsJpx("/Decode[1 0 1 0 1 0]")));
+    expect(rendering).not.toHaveBeenCalled();
+  });
+
+  describe("when it is of ink", () => {
+    const ink = flate(cmyk, "/ColorSpace/DeviceCMYK");
+    const resources = `/XObject<</I 10 0 R>>/ExtGState<</On<</OP true>>/Off<</op false/OP true>>/Mask<</SMask<</S/Luminosity/G 11 0 R>>>>>>`;
+    const drawing = "144 0 0 144 20 20 cm /I Do";
+    const group = form(
+      drawing,
+      "0 0 200 200",
+      "/Group<</S/Transparency/CS/DeviceCMYK>>/Resources<</XObject<</I 10 0 R>>>>",
+    );
+    const page = (content: string) =>
+      pageWithImage(ink, { content, resources, objects: { 11: group } });
+
+    test("and overprints", () => expectLeft(page(`/On gs ${drawing}`)));
+    test("and makes a soft mask", () => expectLeft(page("/Mask gs 0 0 200 200 re f")));
+    test.each(["q /On gs Q", "/On gs /Off gs"])("but not after %s", async (states) => {
+      expect((await balanced(page(`${states} ${drawing}`))).limitations).toEqual(["imagesShrunk"]);
+    });
+  });
+
   test.each([
+    [
+      "its JPEG has other colours than it declares",
+      jpegImage(jpeg, SIDE, SIDE, "/ColorSpace/DeviceGray"),
+    ],
     ["its samples stop short", flate(rgb.subarray(0, rgb.length / 2))],
     ["its JPEG is cut off", jpegImage(jpeg.subarray(0, jpeg.length / 2), SIDE, SIDE)],
-    [
-      "it is noise that claims to be JPEG 2000",
-      stream(
-        rgb.subarray(0, 90_000),
-        `/Subtype/Image/Width ${SIDE}/Height ${SIDE}/Filter/JPXDecode/ColorSpace/DeviceRGB/BitsPerComponent 8`,
-      ),
-    ],
+    ["it is noise that claims to be JPEG 2000", claimsJpx()],
   ])("when %s", (_, image) => expectLeft(pageWithImage(image)));
 });
 

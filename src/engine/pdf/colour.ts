@@ -39,6 +39,14 @@ export function componentsOf(pdf: PdfDocument, space: PDFObject | undefined): nu
   return COMPONENTS.get(asName(family) ?? "") ?? 1;
 }
 
+/** Its samples are amounts of printing ink: CMYK or spot colours, directly or through a palette. */
+export function isInk(pdf: PdfDocument, space: PDFObject | undefined): boolean {
+  const [family, base] = partsOfSpace(pdf, space);
+  const painted = asName(family) === "Indexed" ? base : space;
+  const paintedFamily = asName(partsOfSpace(pdf, painted)[0]) ?? "";
+  return ["Separation", "DeviceN"].includes(paintedFamily) || componentsOf(pdf, painted) === 4;
+}
+
 /** Its samples are red, green and blue, so a codec can scale them without knowing the space. */
 export function isRgb(pdf: PdfDocument, space: PDFObject | undefined): boolean {
   const family = asName(partsOfSpace(pdf, space)[0]) ?? "";

@@ -22,7 +22,17 @@ import {
 } from "./drawing";
 import { type Box, boxAt, IDENTITY, type Matrix, multiply, pageBox, toMatrix } from "./geometry";
 import { inlineImageAt, isBilevel } from "./inlineImage";
-import { boolAt, dictAt, key, nameAt, numberAt, numbersAt, valuesOf } from "./objects";
+import {
+  asDict,
+  boolAt,
+  dictAt,
+  key,
+  nameAt,
+  numberAt,
+  numbersAt,
+  valueAt,
+  valuesOf,
+} from "./objects";
 import { PAINTS_PATH, SHOWS_TEXT } from "./operators";
 import type { Scopes } from "./resources";
 import type { ShownText } from "./shownText";
@@ -40,6 +50,8 @@ interface KnownForm {
   style: TextStyle;
 }
 
+type InkState = State & { overprints?: boolean | undefined };
+
 type KnownForms = WeakMap<PDFStream, KnownForm>;
 
 const NO_STYLE: TextStyle = { font: undefined, fontSize: 1, textMode: 0 };
@@ -56,6 +68,8 @@ export async function surveyPage(
 }
 
 export class Surveyor {
+  /** The images that overprint or are part of a soft mask, where ink and RGB act differently. */
+  readonly inkSensitive = new Set<PDFStream>();
   private readonly openForms = new Set<PDFStream>();
   /** A letterhead is drawn on every page, so each form is surveyed once, in its own space. */
   private readonly knownForms: KnownForms;
@@ -111,8 +125,8 @@ export class Surveyor {
     const { text, isWhole } = await readContent(streams, pacer);
     const drawing = { ...blankDrawing(), isWhole };
     const { survey } = drawing;
-    const saved: State[] = [];
-    let state: State = {
+    const saved: InkState[] = [];
+    let state: InkState = {
       matrix: IDENTITY,
       clip: bounds,
       font,
@@ -127,6 +141,7 @@ export class Surveyor {
         await pacer.rest();
       }
       const { operator, name } = operation;
+      const usesBefore = drawing.uses.length;
       drawing.isSound &&= operation.isSound;
       if (CURVES.has(operator)) {
         path = "complex";
@@ -162,9 +177,13 @@ export class Surveyor {
       } else if (operator === "Tz") {
         state.textScale = operation;
       } else if (operator === "gs") {
-        const mask = setGraphicsState(frame, resource(frame, "ExtGState", name));
+        const entries = asDict(resource(frame, "ExtGState", name));
+        const overprint = ["op", "OP"].find((entry) => valueAt(entries, entry));
+        state.overprints = overprint ? boolAt(entries, overprint) : state.overprints;
+        const mask = setGraphicsState(frame, entries);
         if (mask && this.shownText) {
           await this.notePaint(frame, mask, state.matrix);
+          this.noteInkSensitive(drawing, usesBefore);
         }
       } else if (operator === "BDC") {
         survey.isOnlyImages &&= name !== "OC";
@@ -172,6 +191,9 @@ export class Surveyor {
         clip(survey, path, state);
       } else if (operator === "Do") {
         await this.draw(frame, resource(frame, "XObject", name));
+        if (state.overprints) {
+          this.noteInkSensitive(drawing, usesBefore);
+        }
       } else if (operator === "BI") {
         const image = inlineImageAt(text, operation.start);
         place(survey, unitImage(undefined, isBilevel(image), image.end - image.dataStart), state);
@@ -213,6 +235,12 @@ export class Surveyor {
       place(survey, image, { ...state, matrix });
     }
     include(frame, form, matrix);
+  }
+
+  private noteInkSensitive({ uses }: Drawing, from: number): void {
+    for (const { stream } of uses.slice(from)) {
+      this.inkSensitive.add(stream);
+    }
   }
 
   /** A tiling pattern or a soft mask's group. */

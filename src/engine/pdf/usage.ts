@@ -1,6 +1,7 @@
 /** How a document uses its images and its fonts: where each image is drawn, and what each font shows. */
 import type { PDFDict, PDFStream } from "@cantoo/pdf-lib";
 import { annotationsOf, appearancesOf, kindOf } from "./annotations";
+import { isInk } from "./colour";
 import { contentStreams, namesIn, readContent } from "./content";
 import type { Page, PdfDocument } from "./document";
 import type { Drawing } from "./drawing";
@@ -8,7 +9,7 @@ import { acroFormOf } from "./fields";
 import { dependsOnSystemFont, programOf, SUBSET_TAG } from "./fonts";
 import { boxAt, fit, IDENTITY, isEmpty, type Matrix, multiply, transformBox } from "./geometry";
 import { type Holdings, HoldingsFinder } from "./holdings";
-import { asDict, dictAt, holderOf, nameAt, textAt } from "./objects";
+import { asDict, dictAt, holderOf, key, nameAt, textAt } from "./objects";
 import { resourceNamed } from "./resources";
 import { ShownText } from "./shownText";
 import { ownMatrix, type Survey, Surveyor } from "./survey";
@@ -27,7 +28,10 @@ export interface ImageUse {
 export interface Usage {
   /** Every page's survey, but for pages that surely show no image and need no system font. */
   surveys: Map<Page, Survey>;
-  /** Each image XObject whose every use is known. One that is another's mask is left out. */
+  /**
+   * Each image XObject whose every use is known. One that is another's mask is left out, as is one
+   * of ink that overprints or makes a soft mask: in RGB it would hide what lies under it.
+   */
   images: Map<PDFStream, ImageUse[]>;
   /** Each font that is worth trimming and whose every use is known, with the codes that it shows. */
   shownCodes: Map<PDFDict, Set<string>>;
@@ -84,6 +88,11 @@ export async function findUsage(pdf: PdfDocument): Promise<Usage> {
     }
   }
 
+  for (const image of surveyor.inkSensitive) {
+    if (isInk(pdf, image.dict.get(key("ColorSpace")))) {
+      unknown.images.add(image);
+    }
+  }
   for (const image of unknown.images) {
     usage.images.delete(image);
   }

@@ -2,7 +2,6 @@
 import { type PDFDict, type PDFObject, PDFRawStream, type PDFStream } from "@cantoo/pdf-lib";
 import { isRgb } from "@/engine/pdf/colour";
 import type { PdfDocument } from "@/engine/pdf/document";
-import { filtersOf } from "@/engine/pdf/filters";
 import { arrayAt, asName, key, removeEntries, valueAt } from "@/engine/pdf/objects";
 import { FileStream } from "@/engine/pdf/streams";
 
@@ -34,8 +33,7 @@ export function bareImage(pdf: PdfDocument, image: PDFStream): BareImage {
   if (!isRgb(pdf, space)) {
     return { stream };
   }
-  // JPEG 2000 ignores Decode, and a JPEG would obey it.
-  const Decode = filtersOf(dict).at(-1)?.name === "JPXDecode" ? undefined : valueAt(dict, "Decode");
+  const Decode = valueAt(dict, "Decode");
   removeEntries(dict, "Decode");
   dict.set(key("ColorSpace"), key("DeviceRGB"));
   return { stream, colours: { ColorSpace: space, Decode } };

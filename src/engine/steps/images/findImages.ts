@@ -5,7 +5,7 @@ import { partsOfSpace } from "@/engine/pdf/colour";
 import type { Page, PdfDocument } from "@/engine/pdf/document";
 import { filtersOf } from "@/engine/pdf/filters";
 import { areaOf, pageBox } from "@/engine/pdf/geometry";
-import { arrayAt, asName, boolAt, key, numberAt, streamAt } from "@/engine/pdf/objects";
+import { arrayAt, asName, boolAt, key, numberAt, numbersAt, streamAt } from "@/engine/pdf/objects";
 import { paperInchesPerUnit } from "@/engine/pdf/pageKinds";
 import type { ImageUse, Usage } from "@/engine/pdf/usage";
 import type { PixelSize } from "@/types/ports";
@@ -18,6 +18,8 @@ const MAX_SOURCE_PIXELS = 100_000_000;
 /** A photo that is stored losslessly takes a byte a pixel and more. */
 const GRAPHIC_BYTES_PER_PIXEL = 0.3;
 const GRAPHIC_COLOURS = 32;
+/** Below this a pixel is a cell that can be seen, as in a heat map, and a JPEG mixes its colour with the next. */
+const GRAPHIC_DPI = 40;
 const SCAN_SHARE_OF_PAGE = 0.4;
 const LOSSY_CODECS = ["DCTDecode", "JPXDecode"];
 const ONE_BIT_CODECS = ["CCITTFaxDecode", "JBIG2Decode"];
@@ -28,7 +30,7 @@ export interface SourceImage extends PixelSize {
   stream: PDFStream;
   /** A graphic is a diagram, screenshot or barcode: few colours, and edges that must stay sharp. */
   kind: "photo" | "graphic" | "oneBit";
-  /** Its soft mask, unless another image shares it. */
+  /** Its soft mask, unless another image shares it or it has one bit a pixel. */
   ownMask: PDFStream | undefined;
   /** With its own mask's. */
   weight: number;
@@ -40,35 +42,41 @@ export interface SourceImage extends PixelSize {
 }
 
 export async function findImages(pdf: PdfDocument, usage: Usage): Promise<SourceImage[]> {
-  const heavy = [...usage.images].filter(
-    ([stream]) => weigh(stream, streamAt(stream.dict, "SMask")) >= LEAST_BYTES,
-  );
-  const maskUsers = heavy.length > 0 ? await countMaskUsers(pdf) : new Map<PDFStream, number>();
+  const paperUnits = new Map<Page, number>();
+  function paperUnitOf(page: Page): number {
+    const unit = paperUnits.get(page) ?? paperInchesPerUnit(page, usage.surveys.get(page));
+    paperUnits.set(page, unit);
+    return unit;
+  }
+
   const images: SourceImage[] = [];
-  for (const [stream, uses] of heavy) {
-    const { dict } = stream;
-    const size = sizeOf(dict);
-    const kind = uses.length > 0 && !maskUsers.has(stream) && kindOf(pdf, stream, size);
+  let maskUsers: Map<PDFStream, number> | undefined;
+  for (const [stream, uses] of usage.images) {
     if (pdf.pacer.isDue) {
       await pdf.pacer.rest();
     }
+    const { dict } = stream;
+    const mask = streamAt(dict, "SMask");
+    if (weigh(stream, mask) < LEAST_BYTES) {
+      continue;
+    }
+    maskUsers ??= await countMaskUsers(pdf);
+    const { pages, inches, coversMuchOfPage } = await sumUp(pdf, uses, paperUnitOf);
+    const kind = !maskUsers.has(stream) && kindOf(pdf, stream, inches);
     if (!kind) {
       continue;
     }
-    const mask = streamAt(dict, "SMask");
-    const ownMask = mask && maskUsers.get(mask) === 1 && !usage.images.has(mask) ? mask : undefined;
-    const shown = uses.map((use) => inchesOf(use, usage));
-    const longest = (side: 0 | 1): number =>
-      shown.reduce((most, inches) => Math.max(most, inches[side]), 0);
+    const isOwn = mask && maskUsers.get(mask) === 1 && !usage.images.has(mask);
+    const ownMask = isOwn && !isOneBit(mask.dict) ? mask : undefined;
     images.push({
       stream,
-      ...size,
+      ...sizeOf(dict),
       kind,
       ownMask,
       weight: weigh(stream, ownMask),
-      pages: [...new Set(uses.map(({ page }) => page))],
-      inches: [longest(0), longest(1)],
-      mayBeScan: kind !== "oneBit" && !isMasked(dict) && uses.some(coversMuchOfPage),
+      pages,
+      inches,
+      mayBeScan: kind !== "oneBit" && !isMasked(dict) && coversMuchOfPage,
     });
   }
   return images;
@@ -80,6 +88,14 @@ export function sizeOf(image: PDFDict): PixelSize {
 
 export function isMasked(image: PDFDict): boolean {
   return !!(streamAt(image, "SMask") ?? streamAt(image, "Mask"));
+}
+
+export function hasPlainDecode(image: PDFDict): boolean {
+  return numbersAt(image, "Decode").every((value, index) => value === index % 2);
+}
+
+function isOneBit(image: PDFDict): boolean {
+  return boolAt(image, "ImageMask") || numberAt(image, "BitsPerComponent") === 1;
 }
 
 /** The pixels that the largest use needs at this resolution, and never more than there are. */
@@ -104,9 +120,10 @@ function weigh(...streams: (PDFStream | undefined)[]): number {
 function kindOf(
   pdf: PdfDocument,
   stream: PDFStream,
-  { width, height }: PixelSize,
+  inches: SourceImage["inches"],
 ): SourceImage["kind"] | undefined {
   const { dict } = stream;
+  const { width, height } = sizeOf(dict);
   const codec = filtersOf(dict).at(-1)?.name ?? "";
   const isSized = [width, height].every((side) => Number.isInteger(side) && side > 0);
   if (
@@ -117,12 +134,15 @@ function kindOf(
   ) {
     return undefined;
   }
-  const bits = numberAt(dict, "BitsPerComponent") ?? 8;
-  if (boolAt(dict, "ImageMask") || bits === 1) {
+  if (isOneBit(dict)) {
     return LOSSY_CODECS.includes(codec) ? undefined : "oneBit";
   }
   // A colour key names exact colours, and a JPEG has no place for the alpha inside a JPEG 2000.
   if (arrayAt(dict, "Mask") || numberAt(dict, "SMaskInData")) {
+    return undefined;
+  }
+  // Some readers apply Decode to a JPEG 2000, and others do not.
+  if (codec === "JPXDecode" && !hasPlainDecode(dict)) {
     return undefined;
   }
   const [family, , lastColour] = partsOfSpace(pdf, dict.get(key("ColorSpace")));
@@ -130,10 +150,11 @@ function kindOf(
     return undefined;
   }
   const hasFewColours =
-    bits < 8 ||
+    (numberAt(dict, "BitsPerComponent") ?? 8) < 8 ||
     (asName(family) === "Indexed" && Number(lastColour?.toString()) < GRAPHIC_COLOURS) ||
     stream.getContentsSize() < GRAPHIC_BYTES_PER_PIXEL * width * height;
-  return hasFewColours && !LOSSY_CODECS.includes(codec) ? "graphic" : "photo";
+  const showsEachPixel = Math.max(width / inches[0], height / inches[1]) < GRAPHIC_DPI;
+  return (hasFewColours || showsEachPixel) && !LOSSY_CODECS.includes(codec) ? "graphic" : "photo";
 }
 
 /** Merging equal streams can make one image another's mask, and a mask must stay grey. */
@@ -151,14 +172,22 @@ async function countMaskUsers(pdf: PdfDocument): Promise<Map<PDFStream, number>>
   return users;
 }
 
-function inchesOf(
-  { page, matrix: [a, b, c, d] }: ImageUse,
-  { surveys }: Usage,
-): SourceImage["inches"] {
-  const unit = paperInchesPerUnit(page, surveys.get(page));
-  return [Math.hypot(a, b) * unit, Math.hypot(c, d) * unit];
-}
-
-function coversMuchOfPage({ page, matrix: [a, b, c, d] }: ImageUse): boolean {
-  return Math.abs(a * d - b * c) >= SCAN_SHARE_OF_PAGE * areaOf(pageBox(page.dict));
+async function sumUp(
+  { pacer }: PdfDocument,
+  uses: ImageUse[],
+  paperUnitOf: (page: Page) => number,
+): Promise<Pick<SourceImage, "pages" | "inches"> & { coversMuchOfPage: boolean }> {
+  const pages = new Set<Page>();
+  let [width, height, coversMuchOfPage] = [0, 0, false];
+  for (const { page, matrix } of uses) {
+    const [a, b, c, d] = matrix;
+    pages.add(page);
+    width = Math.max(width, Math.hypot(a, b) * paperUnitOf(page));
+    height = Math.max(height, Math.hypot(c, d) * paperUnitOf(page));
+    coversMuchOfPage ||= Math.abs(a * d - b * c) >= SCAN_SHARE_OF_PAGE * areaOf(pageBox(page.dict));
+    if (pacer.isDue) {
+      await pacer.rest();
+    }
+  }
+  return { pages: [...pages], inches: [width, height], coversMuchOfPage };
 }

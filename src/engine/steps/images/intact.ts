@@ -18,13 +18,19 @@ const BLANK_JPEG = { bytes: 2000, bytesPerPixel: 1 / 40 };
 
 /** The JPEG file in a stream, or undefined when it is cut short or is not what the PDF declares. */
 export async function wholeJpeg(
-  { pacer }: PdfDocument,
+  pdf: PdfDocument,
   image: PDFStream,
 ): Promise<Uint8Array | undefined> {
-  const jpeg = await collect(jpegChunks(image), pacer).catch(unlessUndecodable);
+  const jpeg = await collect(jpegChunks(image), pdf.pacer).catch(unlessUndecodable);
   const frame = jpeg && frameOf(jpeg);
   const { width, height } = sizeOf(image.dict);
-  if (!jpeg || frame?.width !== width || frame.height !== height) {
+  const components = componentsOf(pdf, image.dict.get(key("ColorSpace")));
+  if (
+    !jpeg ||
+    frame?.width !== width ||
+    frame.height !== height ||
+    frame.components !== components
+  ) {
     return undefined;
   }
   // A camera may add data of its own after the image.

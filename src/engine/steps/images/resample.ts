@@ -3,13 +3,14 @@ import type { PDFStream } from "@cantoo/pdf-lib";
 import { filtersOf } from "@/engine/pdf/filters";
 import { concatenate, multiply, UNIT_SQUARE } from "@/engine/pdf/geometry";
 import { frameOf, isColourProfile, isMetadata, isScan, segments } from "@/engine/pdf/jpeg";
-import { key, nameAt, numbersAt } from "@/engine/pdf/objects";
+import { key, nameAt } from "@/engine/pdf/objects";
 import { imageAsJpeg } from "@/engine/steps/rasterize/staging";
 import type { Workbench } from "@/engine/steps/workbench";
 import { PrepError } from "@/types/errors";
 import type { PixelSize } from "@/types/ports";
 import { type Band, drawInBands, needsBands } from "./bands";
 import type { BareImage } from "./bareImage";
+import { hasPlainDecode } from "./findImages";
 import { type ImageSet, jpegImage } from "./imageSet";
 
 const PLAIN_COMPONENTS = new Map([
@@ -63,7 +64,7 @@ async function scale(
 ): Promise<Uint8Array | undefined> {
   const isPlain =
     frameOf(jpeg)?.components === PLAIN_COMPONENTS.get(nameAt(dict, "ColorSpace") ?? "") &&
-    numbersAt(dict, "Decode").every((value, index) => value === index % 2) &&
+    hasPlainDecode(dict) &&
     !filtersOf(dict).at(-1)?.parameters?.has(key("ColorTransform"));
   if (!ports.rasterizer.scaleJpeg || !isPlain) {
     return undefined;

@@ -1,12 +1,15 @@
 /** Decides how one image is encoded anew, and whether that is worth it. */
 import type { PDFStream } from "@cantoo/pdf-lib";
+import { collect } from "@/engine/pdf/bytes";
 import { isJpeg } from "@/engine/pdf/jpeg";
 import { streamAt, valueAt } from "@/engine/pdf/objects";
+import { plainChunks } from "@/engine/pdf/streams";
 import { inLayers } from "@/engine/steps/layers/inLayers";
 import type { Workbench } from "@/engine/steps/workbench";
 import { type ImageRule, isWorthTheLoss } from "@/rules/presets";
 import type { PixelSize } from "@/types/ports";
 import { needsBands } from "./bands";
+import { barcodeSafeDpi } from "./barcode";
 import { bareImage, opaqueImage } from "./bareImage";
 import { type ImageSet, leastJpegBytes, OBJECT_BYTES, weightOf } from "./imageSet";
 import { isMasked, neededPixels, sizeOf, type SourceImage } from "./findImages";
@@ -93,7 +96,7 @@ async function asJpeg(
 ): Promise<ImageSet | undefined> {
   const { stream, ownMask, inches } = image;
   const { quality } = rule;
-  const dpi = dpiFor(image, rule);
+  const dpi = await barcodeSafeDpi(bench, image, dpiFor(image, rule), signal);
   const bare = bareImage(bench.pdf, stream);
   // A matte is a colour of the image's own space, blended in by a mask of the image's own size.
   const hasMatte = !!valueAt(streamAt(stream.dict, "SMask")?.dict, "Matte");
@@ -114,7 +117,12 @@ async function asJpeg(
   }
   const softMask = await scaleSoftMask(bench, ownMask, maskSize, signal);
   if (softMask && (hasMatte || isWorthTheLoss(ownMask.getContentsSize(), softMask.bytes.length))) {
-    return { images: [{ ...only, softMask }] };
+    // The saving may all be the mask's, as where a few pixels colour a large one.
+    const colours =
+      hasMatte || isWorthTheLoss(stream.getContentsSize(), only.bytes.length)
+        ? only
+        : { dict: stream.dict, bytes: await collect(plainChunks(stream), bench.pdf.pacer) };
+    return { images: [{ ...colours, softMask }] };
   }
   return hasMatte ? undefined : encoded;
 }
