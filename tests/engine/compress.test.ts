@@ -225,6 +225,16 @@ describe("the presets that make pictures", () => {
       expect((await keeping(pages(12))).picturePageCount).toBe(0);
     });
 
+    test("and a page stays after all once later pages keep the stream", async () => {
+      const speck = "q 9 0 0 9 0 0 cm /A Do Q BT /F 9 Tf 9 800 Td (Cover) Tj ET";
+      const source = sharingResources(
+        [speck, ...Array.from({ length: 11 }, (_, number) => corner(number))],
+        heavy(200_000),
+        "null",
+      );
+      expect((await keeping(source)).picturePageCount).toBe(0);
+    });
+
     test("and is no saving while one page that stays still needs it", async () => {
       const source = sharingResources(
         [corner(1), `${corner(2)} BT /Missing 9 Tf <0001> Tj ET`],

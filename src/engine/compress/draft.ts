@@ -1,6 +1,7 @@
 /** Lets a selection be applied, looked at, and taken back. */
 import type { PDFDict, PDFObject } from "@cantoo/pdf-lib";
 import { acroFormOf } from "@/engine/pdf/fields";
+import { pacedEach } from "@/engine/pdf/paced";
 import type { Workbench } from "@/engine/steps/workbench";
 
 /**
@@ -13,9 +14,8 @@ export async function withDraft<Result>(
 ): Promise<Result> {
   const { pdf } = bench;
   const edited = [pdf.catalog, acroFormOf(pdf) ?? [], pdf.pages.map(({ dict }) => dict)].flat();
-  const entries = new Map<PDFDict, ReturnType<PDFDict["entries"]>>(
-    edited.map((dict) => [dict, dict.entries()]),
-  );
+  const entries = new Map<PDFDict, ReturnType<PDFDict["entries"]>>();
+  await pacedEach(pdf.pacer, edited, (dict) => entries.set(dict, dict.entries()));
   const replaced: PDFObject[] = [];
   function replace(object: PDFObject, successor: PDFObject): void {
     replaced.push(object);
@@ -33,13 +33,14 @@ export async function withDraft<Result>(
     for (const object of replaced) {
       pdf.restore(object);
     }
-    for (const [dict, before] of entries) {
+    // Cancel can stop this half-way, and the document is not used after that.
+    await pacedEach(pdf.pacer, entries, ([dict, before]) => {
       for (const name of dict.keys()) {
         dict.delete(name);
       }
       for (const [name, value] of before) {
         dict.set(name, value);
       }
-    }
+    });
   }
 }

@@ -22,6 +22,13 @@ export function imageUnit(bench: Workbench, image: SourceImage): ImageUnit {
   const { stream, pages, weight } = image;
   const sourcePixels = image.width * image.height;
   const density = weight / sourcePixels;
+  const standInDict = stream.dict.clone();
+  if (image.ownMask) {
+    removeEntries(standInDict, "SMask");
+  }
+  if (!isRgb(pdf, standInDict.get(key("ColorSpace")))) {
+    standInDict.set(key("ColorSpace"), key("DeviceRGB"));
+  }
   return {
     image,
     pages,
@@ -50,15 +57,7 @@ export function imageUnit(bench: Workbench, image: SourceImage): ImageUnit {
         }
       );
     },
-    standIn(bytes) {
-      const dict = stream.dict.clone();
-      if (image.ownMask) {
-        removeEntries(dict, "SMask");
-      }
-      if (!isRgb(pdf, dict.get(key("ColorSpace")))) {
-        dict.set(key("ColorSpace"), key("DeviceRGB"));
-      }
-      return isWorthShrinking(image, bytes) ? streamOfWeight(dict, bytes) : undefined;
-    },
+    standIn: (bytes) =>
+      isWorthShrinking(image, bytes) ? streamOfWeight(standInDict, bytes) : undefined,
   };
 }

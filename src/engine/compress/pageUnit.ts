@@ -29,6 +29,7 @@ export function pageUnit(bench: Workbench, candidate: Candidate, weight: number)
     const { width, height } = picturePixels(candidate, dpi);
     return width * height;
   };
+  const standInDict = pdf.context.obj(IMAGE_ENTRIES);
   return {
     candidate,
     pages: [...alike.keys()],
@@ -45,7 +46,7 @@ export function pageUnit(bench: Workbench, candidate: Candidate, weight: number)
       const object = await storeImages(pdf, encoded, append);
       return { object, bytes: weightOf(encoded), marginBytes: 0, isLayered: false };
     },
-    standIn: (bytes) => streamOfWeight(pdf.context.obj(IMAGE_ENTRIES), bytes),
+    standIn: (bytes) => streamOfWeight(standInDict, bytes),
   };
 }
 

@@ -5,7 +5,7 @@ import type { Page, PdfDocument } from "@/engine/pdf/document";
 
 export class PageWeights {
   private readonly streams = new Map<Page, PDFStream[]>();
-  private readonly userCounts = new Map<PDFStream, number>();
+  private readonly users = new Map<PDFStream, Page[]>();
 
   private constructor(readonly pages: Page[]) {}
 
@@ -17,7 +17,9 @@ export class PageWeights {
         visit({ object }) {
           if (object instanceof PDFStream) {
             streams.push(object);
-            weights.userCounts.set(object, (weights.userCounts.get(object) ?? 0) + 1);
+            const users = weights.usersOf(object);
+            users.push(page);
+            weights.users.set(object, users);
           }
         },
       });
@@ -29,14 +31,19 @@ export class PageWeights {
   /** `sizes` holds the streams that no longer weigh what they did. */
   weigh(pages: Iterable<Page>, sizes?: Map<PDFObject, number>): number {
     let weight = 0;
-    for (const stream of this.streamsOf(pages)) {
-      weight +=
-        (sizes?.get(stream) ?? stream.getContentsSize()) / (this.userCounts.get(stream) ?? 1);
+    for (const page of pages) {
+      for (const stream of this.streamsOf(page)) {
+        weight += (sizes?.get(stream) ?? stream.getContentsSize()) / this.usersOf(stream).length;
+      }
     }
     return weight;
   }
 
-  streamsOf(pages: Iterable<Page>): PDFStream[] {
-    return [...pages].flatMap((page) => this.streams.get(page) ?? []);
+  streamsOf(page: Page): PDFStream[] {
+    return this.streams.get(page) ?? [];
+  }
+
+  usersOf(stream: PDFStream): Page[] {
+    return this.users.get(stream) ?? [];
   }
 }

@@ -1,6 +1,7 @@
 /** Chooses which encodings go into the copy, and puts them in their places. */
 import { type PDFObject, PDFStream } from "@cantoo/pdf-lib";
 import type { Page } from "@/engine/pdf/document";
+import { pacedEach, pacedFilter } from "@/engine/pdf/paced";
 import type { Candidate } from "@/engine/steps/rasterize/candidates";
 import { type Picture, replacePages } from "@/engine/steps/rasterize/replacePages";
 import { withdrawBrokenClaims } from "@/engine/steps/withdrawBrokenClaims";
@@ -8,7 +9,6 @@ import type { Workbench } from "@/engine/steps/workbench";
 import { isWorthTheLoss } from "@/rules/presets";
 import type { ImageUnit } from "./imageUnit";
 import type { PageUnit } from "./pageUnit";
-import type { PageWeights } from "./pageWeights";
 import type { Encoding, Encodings, Unit } from "./unit";
 import type { Scope, Units } from "./units";
 
@@ -24,14 +24,16 @@ export interface Selection {
 }
 
 export async function select(units: Units, scope: Scope, encodings: Encodings): Promise<Selection> {
+  const { pacer } = units;
   const takesAll = scope.settings.pictures === "all";
   const isComparing = !takesAll && scope.pages.length > 0;
   const rendered = encodedOf(
-    isComparing ? smallerAsPictures(scope, encodings, await units.weights()) : scope.pages,
+    isComparing ? await smallerAsPictures(units, scope, encodings) : scope.pages,
     encodings,
   );
-  const pictures = new Map<Candidate, Picture>(
-    [...rendered].map(([{ candidate }, { object }]) => [candidate, { object }]),
+  const pictures = new Map<Candidate, Picture>();
+  await pacedEach(pacer, rendered, ([{ candidate }, { object }]) =>
+    pictures.set(candidate, { object }),
   );
   const gone = pagesOf(pictures);
   for (const { candidate, unit, matrix, hasOnlyImages } of scope.scans) {
@@ -41,10 +43,11 @@ export async function select(units: Units, scope: Scope, encodings: Encodings): 
   }
 
   const images = encodedOf(
-    scope.images.filter(({ pages }) => pages.some((page) => !gone.has(page))),
+    await pacedFilter(pacer, scope.images, ({ pages }) => pages.some((page) => !gone.has(page))),
     encodings,
   );
   const pictured = pagesOf(pictures);
+  await pacer.rest();
   return {
     scope,
     pictures,
@@ -99,20 +102,42 @@ export function mostChangedPage({ pictures, taken }: Selection): number | null {
  * A picture is held against its page with fonts trimmed and images shrunk. A stream that some
  * staying page also uses is no saving, so each page that stays may make others stay too.
  */
-function smallerAsPictures(scope: Scope, encodings: Encodings, weights: PageWeights): PageUnit[] {
+async function smallerAsPictures(
+  units: Units,
+  scope: Scope,
+  encodings: Encodings,
+): Promise<PageUnit[]> {
+  const weights = await units.weights();
   const sizes = shrunkSizes(scope, encodings);
-  let chosen = scope.pages;
-  for (let count = Infinity; chosen.length < count;) {
-    count = chosen.length;
-    const leaving = new Set(chosen.flatMap(({ pages }) => pages));
-    for (const stream of weights.streamsOf(weights.pages.filter((page) => !leaving.has(page)))) {
+  const leaving = new Map<Page, PageUnit>();
+  await pacedEach(units.pacer, scope.pages, (unit) =>
+    unit.pages.forEach((page) => leaving.set(page, unit)),
+  );
+  const doubtful = new Set(scope.pages);
+  function keep(page: Page): void {
+    leaving.delete(page);
+    for (const stream of weights.streamsOf(page)) {
+      const users = sizes.get(stream) === 0 ? [] : weights.usersOf(stream);
       sizes.set(stream, 0);
+      for (const user of users) {
+        const unit = leaving.get(user);
+        if (unit) {
+          doubtful.add(unit);
+        }
+      }
     }
-    chosen = chosen.filter((unit) =>
-      isWorthTheLoss(weights.weigh(unit.pages, sizes), encodings.get(unit)?.bytes ?? Infinity),
-    );
   }
-  return chosen;
+
+  await pacedEach(units.pacer, weights.pages, (page) => leaving.has(page) || keep(page));
+  // A set also yields what is added to it on the way.
+  await pacedEach(units.pacer, doubtful, (unit) => {
+    doubtful.delete(unit);
+    const pictureBytes = encodings.get(unit)?.bytes ?? Infinity;
+    if (!isWorthTheLoss(weights.weigh(unit.pages, sizes), pictureBytes)) {
+      unit.pages.forEach(keep);
+    }
+  });
+  return scope.pages.filter(({ candidate }) => leaving.has(candidate.page));
 }
 
 function shrunkSizes({ fonts, images }: Scope, encodings: Encodings): Map<PDFObject, number> {
@@ -132,12 +157,14 @@ function shrunkSizes({ fonts, images }: Scope, encodings: Encodings): Map<PDFObj
 }
 
 function encodedOf<Kind extends Unit>(units: Kind[], encodings: Encodings): Map<Kind, Encoding> {
-  return new Map(
-    units.flatMap((unit) => {
-      const encoding = encodings.get(unit);
-      return encoding ? [[unit, encoding] as const] : [];
-    }),
-  );
+  const encoded = new Map<Kind, Encoding>();
+  for (const unit of units) {
+    const encoding = encodings.get(unit);
+    if (encoding) {
+      encoded.set(unit, encoding);
+    }
+  }
+  return encoded;
 }
 
 function pagesOf(pictures: Map<Candidate, Picture>): Set<Page> {

@@ -2,6 +2,8 @@
 import type { PDFObject, PDFStream } from "@cantoo/pdf-lib";
 import type { Page } from "@/engine/pdf/document";
 import type { Matrix } from "@/engine/pdf/geometry";
+import { pacedEach, pacedFilter } from "@/engine/pdf/paced";
+import type { Pacer } from "@/engine/pdf/pacer";
 import type { Survey } from "@/engine/pdf/survey";
 import { findUsage } from "@/engine/pdf/usage";
 import { trimFonts } from "@/engine/steps/fonts/trimFonts";
@@ -46,16 +48,20 @@ export class Units {
   private readonly usage = once(() => findUsage(this.bench.pdf));
   private readonly fonts = once(async () => trimFonts(this.bench, await this.usage()));
   private readonly images = once(async () => {
-    const images = await findImages(this.bench.pdf, await this.usage());
-    return new Map(images.map((image) => [image.stream, imageUnit(this.bench, image)]));
+    const { pdf } = this.bench;
+    const units = new Map<PDFStream, ImageUnit>();
+    await pacedEach(pdf.pacer, await findImages(pdf, await this.usage()), (image) =>
+      units.set(image.stream, imageUnit(this.bench, image)),
+    );
+    return units;
   });
   private readonly allPages = once(() => this.findPages(this.bench.pdf.pages));
   private readonly imagesOnlyPages = once(async () => {
     const { pdf } = this.bench;
     const [{ surveys }, images] = [await this.usage(), await this.images()];
-    const pages = pdf.pages.filter((page) => {
+    const pages = await pacedFilter(pdf.pacer, pdf.pages, (page) => {
       const survey = surveys.get(page);
-      return survey && hasOnlyImages(pdf, page, survey) && suitsJpeg(survey, images);
+      return !!survey && hasOnlyImages(pdf, page, survey) && suitsJpeg(survey, images);
     });
     const { scans, pages: rendered } = await this.findPages(pages);
     // One image, shrunk where it stands, is never larger than a picture of the page around it.
@@ -66,8 +72,14 @@ export class Units {
 
   constructor(private readonly bench: Workbench) {}
 
+  get pacer(): Pacer {
+    return this.bench.pdf.pacer;
+  }
+
   async scopeOf(settings: CompressSettings): Promise<Scope> {
     const { images: rule, pictures } = settings;
+    const { pacer } = this;
+    await pacer.rest();
     const images = rule ? [...(await this.images()).values()] : [];
     const scope: Scope = {
       settings,
@@ -94,7 +106,7 @@ export class Units {
     if (pictures === "all") {
       scope.images = images.filter(({ pages }) => !pages.every((page) => rendered.has(page)));
     } else if (rule) {
-      scope.pages = scope.pages.filter(({ candidate, weight }) =>
+      scope.pages = await pacedFilter(pacer, scope.pages, ({ candidate, weight }) =>
         isWorthTheLoss(weight, leastJpegBytes(picturePixels(candidate, rule.dpi))),
       );
     }

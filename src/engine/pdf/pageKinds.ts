@@ -38,8 +38,9 @@ export type SoleJpeg = PlacedImage & { stream: PDFStream };
 /** The JPEG of a page that shows nothing else. */
 export function soleJpeg({ images, isOnlyImages }: Survey): SoleJpeg | undefined {
   const [image] = images;
-  if (!isOnlyImages || images.length !== 1 || !image?.stream || !isJpeg(image.stream))
+  if (!isOnlyImages || images.length !== 1 || !image?.stream || !isJpeg(image.stream)) {
     return undefined;
+  }
   return { ...image, stream: image.stream };
 }
 

@@ -1,9 +1,9 @@
 /** An image as the rasterizer is given it: opaque, on no layer, and in plain RGB where it can be. */
-import { type PDFDict, type PDFObject, PDFRawStream, type PDFStream } from "@cantoo/pdf-lib";
+import type { PDFObject, PDFStream } from "@cantoo/pdf-lib";
 import { isRgb } from "@/engine/pdf/colour";
 import type { PdfDocument } from "@/engine/pdf/document";
 import { arrayAt, asName, key, removeEntries, valueAt } from "@/engine/pdf/objects";
-import { FileStream } from "@/engine/pdf/streams";
+import { withDict } from "@/engine/pdf/withDict";
 
 export interface BareImage {
   stream: PDFStream;
@@ -37,10 +37,4 @@ export function bareImage(pdf: PdfDocument, image: PDFStream): BareImage {
   removeEntries(dict, "Decode");
   dict.set(key("ColorSpace"), key("DeviceRGB"));
   return { stream, colours: { ColorSpace: space, Decode } };
-}
-
-function withDict(stream: PDFStream, dict: PDFDict): PDFStream {
-  return stream instanceof FileStream
-    ? new FileStream(dict, stream.range, stream.encryption)
-    : PDFRawStream.of(dict, stream.getContents());
 }

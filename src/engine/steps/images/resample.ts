@@ -4,10 +4,9 @@ import { filtersOf } from "@/engine/pdf/filters";
 import { concatenate, multiply, UNIT_SQUARE } from "@/engine/pdf/geometry";
 import { frameOf, isColourProfile, isMetadata, isScan, segments } from "@/engine/pdf/jpeg";
 import { key, nameAt } from "@/engine/pdf/objects";
-import { imageAsJpeg } from "@/engine/steps/rasterize/staging";
+import { imageAsJpeg, type JpegSettings } from "@/engine/steps/rasterize/staging";
 import type { Workbench } from "@/engine/steps/workbench";
 import { PrepError } from "@/types/errors";
-import type { PixelSize } from "@/types/ports";
 import { type Band, drawInBands, needsBands } from "./bands";
 import type { BareImage } from "./bareImage";
 import { hasPlainDecode } from "./findImages";
@@ -17,10 +16,6 @@ const PLAIN_COMPONENTS = new Map([
   ["DeviceGray", 1],
   ["DeviceRGB", 3],
 ]);
-
-export interface JpegSettings extends PixelSize {
-  quality: number;
-}
 
 /** `jpeg` is the image's own JPEG file, if it is one. */
 export async function resample(

@@ -2,7 +2,9 @@
 import { type PDFDict, PDFStream } from "@cantoo/pdf-lib";
 import { kindOf } from "@/engine/pdf/annotations";
 import type { Page } from "@/engine/pdf/document";
+import { heightOf, pageBox, widthOf } from "@/engine/pdf/geometry";
 import { key } from "@/engine/pdf/objects";
+import { paperInchesPerUnit } from "@/engine/pdf/pageKinds";
 import { identitySpelling, serialize } from "@/engine/pdf/serializer";
 import { type Survey, surveyPage } from "@/engine/pdf/survey";
 import { type Overlay, planOverlays } from "@/engine/steps/bakeAppearances";
@@ -15,6 +17,8 @@ export interface Candidate {
   page: Page;
   survey: Survey | undefined;
   overlay: Overlay;
+  /** Its width and height as on paper, before its rotation. */
+  inches: [width: number, height: number];
   /** With `page` first. */
   alike: Map<Page, Overlay>;
 }
@@ -43,12 +47,18 @@ export async function findCandidates(
       page,
       survey: surveys.get(page),
       overlay,
+      inches: paperInches(page, surveys.get(page)),
       alike: new Map(),
     };
     candidate.alike.set(page, overlay);
     byLook.set(look, candidate);
   }
   return [...byLook.values()];
+}
+
+function paperInches(page: Page, survey: Survey | undefined): Candidate["inches"] {
+  const [area, unit] = [pageBox(page.dict), paperInchesPerUnit(page, survey)];
+  return [widthOf(area) * unit, heightOf(area) * unit];
 }
 
 /** The fields and markups that a viewer shows over each page. */

@@ -1,6 +1,5 @@
 /** Renders a page, with its fields and markups, as the picture that will take its place. */
-import { fit, heightOf, multiply, pageBox, UNIT_SQUARE, widthOf } from "@/engine/pdf/geometry";
-import { paperInchesPerUnit } from "@/engine/pdf/pageKinds";
+import { fit, multiply, pageBox, UNIT_SQUARE } from "@/engine/pdf/geometry";
 import { drawInBands, MAX_PIXELS } from "@/engine/steps/images/bands";
 import { type ImageSet, jpegImage } from "@/engine/steps/images/imageSet";
 import type { Workbench } from "@/engine/steps/workbench";
@@ -14,19 +13,16 @@ const POSTER_MAX_RATIO = 2;
 const LONG_PAGE_MAX_PIXELS = 8 * MAX_PIXELS;
 
 /** Before the page's rotation. */
-export function picturePixels({ page, survey }: Candidate, dpi: number): PixelSize {
-  const area = pageBox(page.dict);
-  const [width, height] = [widthOf(area), heightOf(area)];
+export function picturePixels({ inches: [width, height] }: Candidate, dpi: number): PixelSize {
   const short = Math.min(width, height);
-  const wanted = dpi * paperInchesPerUnit(page, survey);
-  const most = Math.sqrt(
+  const mostDpi = Math.sqrt(
     Math.min(
       MAX_PIXELS / Math.min(width * height, short * short * POSTER_MAX_RATIO),
       LONG_PAGE_MAX_PIXELS / (width * height),
     ),
   );
   const toPixels = (length: number): number =>
-    Math.max(1, Math.min(Math.round(length * wanted), Math.floor(length * most)));
+    Math.max(1, Math.min(Math.round(length * dpi), Math.floor(length * mostDpi)));
   return { width: toPixels(width), height: toPixels(height) };
 }
 

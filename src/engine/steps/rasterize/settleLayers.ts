@@ -2,20 +2,13 @@
  * Renderers each follow their own part of the rules for layers. So a staged page is given two
  * plain layers, one on and one off, in place of the document's own.
  */
-import {
-  type PDFDict,
-  type PDFObject,
-  PDFRawStream,
-  type PDFRef,
-  PDFStream,
-  PDFString,
-} from "@cantoo/pdf-lib";
+import { type PDFDict, type PDFObject, type PDFRef, PDFStream, PDFString } from "@cantoo/pdf-lib";
 import type { PdfDocument } from "@/engine/pdf/document";
 import { dictOf } from "@/engine/pdf/graph";
 import { Layers } from "@/engine/pdf/layers";
 import { dictAt } from "@/engine/pdf/objects";
 import { isPageNode } from "@/engine/pdf/pageTree";
-import { FileStream } from "@/engine/pdf/streams";
+import { withDict } from "@/engine/pdf/withDict";
 
 interface Settling {
   /** For an image on its own, whose pixels are wanted even if its layer is off. */
@@ -71,10 +64,4 @@ export async function settleLayers(
     }
   }
   return context.obj({ OCGs: [shown, hidden], D: { ON: [shown], OFF: [hidden] } });
-}
-
-function withDict(stream: PDFStream, dict: PDFDict): PDFStream {
-  return stream instanceof FileStream
-    ? new FileStream(dict, stream.range, stream.encryption)
-    : PDFRawStream.of(dict, stream.getContents());
 }

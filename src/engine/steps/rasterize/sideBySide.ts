@@ -27,5 +27,7 @@ export async function sideBySide<Item>(
   pacer.signal.addEventListener("abort", stop);
   await Promise.all(Array.from({ length: ports.rasterizer.concurrency }, lane));
   pacer.signal.removeEventListener("abort", stop);
-  if (failures.length > 0) throw failures[0];
+  if (failures.length > 0) {
+    throw failures[0];
+  }
 }

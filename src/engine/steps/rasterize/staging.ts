@@ -13,7 +13,7 @@ import type { Workbench } from "@/engine/steps/workbench";
 import type { PixelSize } from "@/types/ports";
 import { settleLayers } from "./settleLayers";
 
-type JpegSettings = PixelSize & { quality: number };
+export type JpegSettings = PixelSize & { quality: number };
 
 export interface View extends JpegSettings {
   page: Page;
