@@ -65,6 +65,8 @@ export interface Rasterizer {
    * an image codec does that faster than `renderPage`.
    */
   scaleJpeg?(request: PictureRequest, signal: AbortSignal): Promise<Uint8Array>;
+  /** The same scaling, with raw pixels as its output. */
+  decodeJpeg?(request: PixelRequest, signal: AbortSignal): Promise<Uint8Array>;
 }
 
 export interface Ports {

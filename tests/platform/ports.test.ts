@@ -92,6 +92,25 @@ describe.each([
     expect([at(10, 240), at(50, 240)]).toEqual([near(0, 0, 0), near(255, 255, 255)]);
   });
 
+  it("gives a page and a grey JPEG as four bytes a pixel, from the top row", async () => {
+    const page = await trials.picture({
+      ...(await pagePdf(200, 100, RED_TOP_LEFT)),
+      call: "renderPixels",
+    });
+    expect([page.length, page.slice(0, 3), page.slice(-4, -1)]).toEqual([
+      80_000,
+      [255, 0, 0],
+      [255, 255, 255],
+    ]);
+    const input = await greyJpeg(200, (_, y) => (y < 100 ? 60 : 200));
+    const grey = await trials.picture({ call: "decodeJpeg", input, width: 30, height: 50 });
+    expect([grey.length, grey.slice(0, 3), grey.slice(-4, -1)]).toEqual([
+      6000,
+      near(60, 60, 60),
+      near(200, 200, 200),
+    ]);
+  });
+
   it.each([4, 4.17, 7])("blends thin lines in a %d× reduction", async (factor) => {
     const input = await greyJpeg(1200, (x, y) => (x % 3 === 0 || y % 3 === 0 ? 0 : 255));
     const side = Math.round(1200 / factor);

@@ -2,7 +2,7 @@
 import { createRequire } from "node:module";
 import sharp, { type Sharp } from "sharp";
 import Tinypool from "tinypool";
-import type { PictureRequest, Rasterizer } from "@/types/ports";
+import type { PictureRequest, PixelRequest, Rasterizer } from "@/types/ports";
 
 // Each file is read once, and pages already run side by side.
 sharp.cache(false);
@@ -13,13 +13,14 @@ function encode(image: Sharp, quality: number): Promise<Uint8Array> {
   return image.jpeg({ quality: Math.round(quality * 100), progressive: true }).toBuffer();
 }
 
-async function scaleJpeg({ path, width, height, quality }: PictureRequest): Promise<Uint8Array> {
-  const image = sharp(path);
+function scaled({ path, width, height }: PixelRequest): Sharp {
+  return sharp(path).resize(width, height, { fit: "fill", kernel: "cubic" });
+}
+
+async function scaleJpeg(request: PictureRequest): Promise<Uint8Array> {
+  const image = scaled(request);
   const { channels } = await image.metadata();
-  image
-    .resize(width, height, { fit: "fill", kernel: "cubic" })
-    .toColourspace(channels === 1 ? "b-w" : "srgb");
-  return encode(image, quality);
+  return encode(image.toColourspace(channels === 1 ? "b-w" : "srgb"), request.quality);
 }
 
 export interface Pictures extends Required<Omit<Rasterizer, "concurrency">> {
@@ -41,6 +42,7 @@ export function createPictures(maxThreads: number): Pictures {
       return encode(image.removeAlpha(), quality);
     },
     scaleJpeg,
+    decodeJpeg: (request) => scaled(request).toColourspace("srgb").ensureAlpha().raw().toBuffer(),
     dispose: () => pool.destroy(),
   };
 }

@@ -27,6 +27,7 @@ export function createNodePorts(): NodePorts {
       concurrency,
       renderPage: pictureCall(async (...call) => (await load()).renderPage(...call)),
       renderPixels: pictureCall(async (...call) => (await load()).renderPixels(...call)),
+      decodeJpeg: pictureCall(async (...call) => (await load()).decodeJpeg(...call)),
       scaleJpeg: pictureCall(async (...call) => (await load()).scaleJpeg(...call)),
     },
     scratchFolder,

@@ -3,23 +3,43 @@ import "./importMeta"; // First: PDFium needs it as it loads.
 import type { WrappedPdfiumModule } from "@embedpdf/pdfium";
 import { expose, transfer } from "comlink";
 import { drawOnlyPage, type Pixels, startPdfium } from "@/platform/pdfium";
-import type { PictureRequest, PixelRequest } from "@/types/ports";
+import type { PictureRequest, PixelRequest, PixelSize } from "@/types/ports";
 import { blobAt } from "./files";
 
 let pdfium: Promise<WrappedPdfiumModule> | undefined;
 
-async function encode(
-  { width, height, quality }: PictureRequest,
-  paint: (context: OffscreenCanvasRenderingContext2D) => void,
-): Promise<Uint8Array> {
-  const canvas = new OffscreenCanvas(width, height);
-  // Encoding reads the pixels back, so they stay off the graphics card.
-  const context = canvas.getContext("2d", { alpha: false, willReadFrequently: true });
-  if (!context) throw new Error("The browser has no memory for the picture");
-  paint(context);
-  const jpeg = await (await canvas.convertToBlob({ type: "image/jpeg", quality })).arrayBuffer();
+type Surface = OffscreenCanvasRenderingContext2D;
+
+function newSurface({ width, height }: PixelSize): Surface {
+  // The pixels are read back, so they stay off the graphics card.
+  const surface = new OffscreenCanvas(width, height).getContext("2d", {
+    alpha: false,
+    willReadFrequently: true,
+  });
+  if (!surface) {
+    throw new Error("The browser has no memory for the picture");
+  }
+  return surface;
+}
+
+async function scaled(request: PixelRequest): Promise<Surface> {
+  const bitmap = await createImageBitmap(await blobAt(request.path), {
+    resizeWidth: request.width,
+    resizeHeight: request.height,
+    resizeQuality: "high",
+  });
+  const surface = newSurface(request);
+  surface.drawImage(bitmap, 0, 0);
+  bitmap.close();
+  return surface;
+}
+
+const handOver = (buffer: ArrayBuffer): Uint8Array => transfer(new Uint8Array(buffer), [buffer]);
+
+async function encode({ canvas }: Surface, quality: number): Promise<Uint8Array> {
+  const jpeg = await canvas.convertToBlob({ type: "image/jpeg", quality });
   canvas.width = 0;
-  return transfer(new Uint8Array(jpeg), [jpeg]);
+  return handOver(await jpeg.arrayBuffer());
 }
 
 async function draw({ path, width, height }: PixelRequest, wasm: Blob): Promise<Pixels> {
@@ -30,25 +50,24 @@ async function draw({ path, width, height }: PixelRequest, wasm: Blob): Promise<
 
 const pictures = {
   async renderPage(request: PictureRequest, wasm: Blob): Promise<Uint8Array> {
-    const image = new ImageData(await draw(request, wasm), request.width, request.height);
-    return encode(request, (context) => context.putImageData(image, 0, 0));
+    const surface = newSurface(request);
+    surface.putImageData(new ImageData(await draw(request, wasm), request.width), 0, 0);
+    return encode(surface, request.quality);
   },
 
   async renderPixels(request: PixelRequest, wasm: Blob): Promise<Uint8Array> {
-    const { buffer } = await draw(request, wasm);
-    return transfer(new Uint8Array(buffer), [buffer]);
+    return handOver((await draw(request, wasm)).buffer);
   },
 
   async scaleJpeg(request: PictureRequest): Promise<Uint8Array> {
-    const bitmap = await createImageBitmap(await blobAt(request.path), {
-      resizeWidth: request.width,
-      resizeHeight: request.height,
-      resizeQuality: "high",
-    });
-    return encode(request, (context) => {
-      context.drawImage(bitmap, 0, 0);
-      bitmap.close();
-    });
+    return encode(await scaled(request), request.quality);
+  },
+
+  async decodeJpeg(request: PixelRequest): Promise<Uint8Array> {
+    const surface = await scaled(request);
+    const { data } = surface.getImageData(0, 0, request.width, request.height);
+    surface.canvas.width = 0;
+    return handOver(data.buffer);
   },
 };
 

@@ -40,6 +40,9 @@ export function createWebRasterizer(script: Blob, wasm: Blob): Rasterizer {
     renderPixels: pictureCall((request, signal) =>
       inWorker(signal, (api) => api.renderPixels(request, wasm)),
     ),
+    decodeJpeg: pictureCall((request, signal) =>
+      inWorker(signal, (api) => api.decodeJpeg(request)),
+    ),
     scaleJpeg: pictureCall((request, signal) => inWorker(signal, (api) => api.scaleJpeg(request))),
   };
 }

@@ -4,7 +4,7 @@ import type { Ports } from "@/types/ports";
 import { FILES_CONTRACT, save } from "./filesContract";
 
 export interface PictureTrial {
-  call: "renderPage" | "scaleJpeg";
+  call: "renderPage" | "renderPixels" | "scaleJpeg" | "decodeJpeg";
   input: number[];
   width: number;
   height: number;
@@ -23,7 +23,7 @@ export function trialsOn({
   return {
     files: (index: number) => FILES_CONTRACT[index]!.observe(files, freshPath()),
 
-    /** The JPEG, or the name of the failure. */
+    /** The JPEG or the pixels, or the name of the failure. */
     async picture({
       call,
       input,

@@ -58,7 +58,7 @@ export async function shrinkImage(
     return undefined;
   }
   const encoded = worthwhile(
-    (await asLayers(bench, image, rule, signal)) ??
+    (await asLayers(bench, image, jpeg, rule, signal)) ??
       (await asJpeg(bench, image, jpeg, rule, signal)),
   );
   if (!encoded || !(await hasAllSamples(pdf, stream))) {
@@ -76,13 +76,14 @@ export async function shrinkImage(
 async function asLayers(
   bench: Workbench,
   { stream, width, height, inches, mayBeScan }: SourceImage,
+  jpeg: Uint8Array | undefined,
   { layers }: ImageRule,
   signal: AbortSignal,
 ): Promise<ImageSet | undefined> {
   if (!layers || !mayBeScan) {
     return undefined;
   }
-  const scan = { image: opaqueImage(stream), width, height, dpi: width / inches[0] };
+  const scan = { image: opaqueImage(stream), jpeg, width, height, dpi: width / inches[0] };
   const layered = await inLayers(bench, scan, layers, signal);
   return layered && { ...layered, isLayered: true };
 }

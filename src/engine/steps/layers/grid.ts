@@ -135,3 +135,7 @@ function spreadRow(
     }
   }
 }
+
+export function asPixels({ buffer, byteOffset }: Uint8Array, { width, height }: PixelSize): Pixels {
+  return { width, height, pixels: new Int32Array(buffer, byteOffset, width * height) };
+}

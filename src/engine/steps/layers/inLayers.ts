@@ -5,12 +5,14 @@
 import type { PDFStream } from "@cantoo/pdf-lib";
 import { type Box, concatenate, fit, UNIT_SQUARE } from "@/engine/pdf/geometry";
 import { MAX_PIXELS, needsBands } from "@/engine/steps/images/bands";
+import { throughCodec } from "@/engine/steps/images/codec";
 import { type NewImage, weightOf } from "@/engine/steps/images/imageSet";
+import { imageAsPixels } from "@/engine/steps/rasterize/staging";
 import type { Workbench } from "@/engine/steps/workbench";
 import type { LayerRule } from "@/rules/layers";
 import type { PixelSize } from "@/types/ports";
-import { type Area, type Bitmap, CELL, TILE } from "./grid";
-import { drawPixels, inkLayer, paperLayer, photoLayer } from "./layerImages";
+import { type Area, asPixels, type Bitmap, CELL, TILE } from "./grid";
+import { inkLayer, paperLayer, photoLayer } from "./layerImages";
 import { separate } from "./separate";
 import { isTruerThanJpeg, SAMPLE_SIDE } from "./trial";
 
@@ -21,6 +23,8 @@ const LEAST_DPI = 140;
 export interface Scan extends PixelSize {
   /** Opaque. */
   image: PDFStream;
+  /** Its JPEG file, if it is one. */
+  jpeg?: Uint8Array | undefined;
   /** Its own, as on paper: a phone's photo counts as A4. */
   dpi: number;
 }
@@ -96,7 +100,17 @@ async function bitmapOf(
   if (!(dpi >= LEAST_DPI && Math.min(size.width, size.height) >= SAMPLE_SIDE) || needsBands(size)) {
     return undefined;
   }
-  return { ...(await drawPixels(bench, scan.image, size, signal)), dpi };
+  const { decodeJpeg } = bench.ports.rasterizer;
+  const decoded =
+    scan.jpeg &&
+    decodeJpeg &&
+    (await throughCodec(bench, scan.image, scan.jpeg, (path) =>
+      decodeJpeg({ path, ...size }, signal),
+    ));
+  return {
+    ...asPixels(decoded ?? (await imageAsPixels(bench, scan.image, size, signal)), size),
+    dpi,
+  };
 }
 
 /** Its place on the unit square, whose rows count from the bottom. */

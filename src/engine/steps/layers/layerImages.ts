@@ -1,5 +1,5 @@
 /** The layers as images. Ink is an image with a mask (ISO 32000-2, 8.9.6.3), as scanners write it. */
-import { PDFHexString, type PDFStream } from "@cantoo/pdf-lib";
+import { PDFHexString } from "@cantoo/pdf-lib";
 import { bytesToHex } from "@noble/hashes/utils.js";
 import { collect } from "@/engine/pdf/bytes";
 import { rgbSpace } from "@/engine/pdf/colour";
@@ -7,7 +7,7 @@ import type { PdfDocument } from "@/engine/pdf/document";
 import { deflated } from "@/engine/pdf/filters";
 import { encodeGroup4 } from "@/engine/pdf/group4";
 import { jpegImage, type NewImage } from "@/engine/steps/images/imageSet";
-import { imageAsJpeg, imageAsPixels } from "@/engine/steps/rasterize/staging";
+import { imageAsJpeg } from "@/engine/steps/rasterize/staging";
 import type { Workbench } from "@/engine/steps/workbench";
 import type { PixelSize } from "@/types/ports";
 import { type Area, CELL, eachRow, enlarged, type Pixels } from "./grid";
@@ -18,16 +18,6 @@ const PAPER_QUALITY = 0.5;
 interface JpegSettings {
   scale: number;
   quality: number;
-}
-
-export async function drawPixels(
-  bench: Workbench,
-  image: PDFStream,
-  { width, height }: PixelSize,
-  signal: AbortSignal,
-): Promise<Pixels> {
-  const { buffer, byteOffset } = await imageAsPixels(bench, image, { width, height }, signal);
-  return { width, height, pixels: new Int32Array(buffer, byteOffset, width * height) };
 }
 
 export function imageDict(

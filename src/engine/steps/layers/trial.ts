@@ -7,11 +7,12 @@ import { isScan, segments } from "@/engine/pdf/jpeg";
 import { key } from "@/engine/pdf/objects";
 import type { Pacer } from "@/engine/pdf/pacer";
 import { jpegImage } from "@/engine/steps/images/imageSet";
-import { imageAsJpeg } from "@/engine/steps/rasterize/staging";
+import { imageAsJpeg, imageAsPixels } from "@/engine/steps/rasterize/staging";
 import type { Workbench } from "@/engine/steps/workbench";
 import type { PixelSize } from "@/types/ports";
 import {
   type Area,
+  asPixels,
   type Bitmap,
   BLOCK,
   CELL,
@@ -22,7 +23,7 @@ import {
   TILE,
   touch,
 } from "./grid";
-import { drawPixels, imageDict } from "./layerImages";
+import { imageDict } from "./layerImages";
 import type { Separation } from "./separate";
 
 export const SAMPLE_SIDE = 96;
@@ -191,7 +192,10 @@ async function throughJpeg(
   const jpeg = jpegImage(pdf, final);
   // Enlarged without it, a JPEG would be blamed for the renderer's square pixels.
   jpeg.dict.set(key("Interpolate"), PDFBool.True);
-  const { pixels } = await drawPixels(bench, PDFRawStream.of(jpeg.dict, final), tones, signal);
+  const { pixels } = asPixels(
+    await imageAsPixels(bench, PDFRawStream.of(jpeg.dict, final), tones, signal),
+    tones,
+  );
   const shown = newGrid(tones);
   await eachRow(shown.height, pdf.pacer, (y) =>
     copyTones(pixels, y * shown.width, lineOf(shown, y)),
