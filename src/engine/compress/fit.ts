@@ -13,6 +13,7 @@ const ENCRYPTION_SLACK_BYTES = 500;
 const LEAST_SIZE_STEP_BYTES = 1000;
 /** The rungs that change no pixel are counted exactly, so each is tried in its turn. */
 const EXACT_RUNGS = FIT_RUNGS.filter(({ images }) => !images).length;
+const FIRST_LAYERED_RUNG = FIT_RUNGS.findIndex(({ images }) => images?.layers);
 const LAST_RUNG = FIT_RUNGS.length - 1;
 /** Of the progress bar: the search, and of what then remains, each full attempt. */
 const SHARES = { search: 0.2, attempt: 0.85 };
@@ -87,7 +88,8 @@ export class Fitter {
     }
     let [low, high] = [EXACT_RUNGS, LAST_RUNG];
     while (low < high) {
-      const middle = (low + high) >> 1;
+      // Layers are slow to sample, and the finest are so much smaller than a JPEG that they often do.
+      const middle = low === FIRST_LAYERED_RUNG ? low : (low + high) >> 1;
       [low, high] =
         (await this.measure(middle)).bytes <= this.roomBytes ? [low, middle] : [middle + 1, high];
       this.bench.report(SHARES.search / (high - low + 1));
