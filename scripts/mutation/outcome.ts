@@ -48,11 +48,8 @@ export async function outcomeOf(
 }
 
 function faultOf(original: Uint8Array, source: string, copy: string): string | undefined {
-  const check = (path: string): ReturnType<typeof spawnSync> =>
-    spawnSync("qpdf", ["--check", "--warning-exit-0", path]);
-  const { status, stderr } = check(copy);
-  // A stream that we never decode, such as a font, is copied with whatever flaw it came with.
-  if (status !== 0 && check(source).status === 0 && !blamesSource(String(stderr), source)) {
+  const { status, stderr } = qpdfCheck(copy);
+  if (status !== 0 && !cameWithSource(String(stderr), source)) {
     return `FAULT: ${String(stderr).slice(0, 300)}`;
   }
 
@@ -70,10 +67,19 @@ function faultOf(original: Uint8Array, source: string, copy: string): string | u
   return blank < 0 ? undefined : `FAULT: page ${blank + 1} is blank`;
 }
 
-/** qpdf may skip a page of the source, and meet its content's overlong number only in the copy. */
-function blamesSource(complaint: string, source: string): boolean {
+function qpdfCheck(path: string): ReturnType<typeof spawnSync> {
+  return spawnSync("qpdf", ["--check", "--warning-exit-0", path]);
+}
+
+/** A stream is copied with whatever flaw it came with. */
+function cameWithSource(complaint: string, source: string): boolean {
+  const { status, stderr } = qpdfCheck(source);
+  // qpdf repairs the source in its own way, and may then stop short of a number in garbled content.
   const number = /overflow\/underflow converting (\d+)/.exec(complaint)?.[1];
-  return number !== undefined && readFileSync(source).includes(number);
+  const isInContent =
+    number !== undefined &&
+    (readFileSync(source).includes(number) || String(stderr).includes("(content, offset"));
+  return status !== 0 || isInContent;
 }
 
 function pageTexts(path: string, input?: Uint8Array): string[] {
