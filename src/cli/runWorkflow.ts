@@ -4,6 +4,7 @@ import type { Plan } from "@/rules/beforeRun";
 import { DEFAULT_SETTINGS } from "@/rules/defaults";
 import { isNoGain, noGainAdvice } from "@/rules/forecastAdvice";
 import { outputName } from "@/rules/names";
+import { choiceIn } from "@/rules/target";
 import { PrepError } from "@/types/errors";
 import type { Job, OutputFile } from "@/types/records";
 import { deliver } from "./destination";
@@ -43,17 +44,13 @@ async function adviceLines(
   outputBytes: number,
 ): Promise<string[]> {
   const { engine, source, file, signal } = session;
-  const { preset, keepSmallerPages } = options;
-  if (!preset || !isNoGain(file.sizeBytes, outputBytes)) {
+  const tried = choiceIn(options);
+  if (!tried || !isNoGain(file.sizeBytes, outputBytes)) {
     return [];
   }
   // The copy is made and must be reported, also when the forecast fails or is cancelled.
   const advice = await engine.forecast(source, signal).then(
-    (forecast) =>
-      noGainAdvice(
-        { sourceBytes: file.sizeBytes, forecast, limits: DEFAULT_SETTINGS },
-        { preset, keepSmallerPages },
-      ),
+    (forecast) => noGainAdvice({ sourceBytes: file.sizeBytes, forecast }, tried),
     (thrown: unknown) => PrepError.from(thrown),
   );
   return noGainLines(advice);

@@ -6,15 +6,15 @@ import { result } from "@/lang/en/result";
 import type { AnalysedSource } from "@/rules/analysis";
 import { DEFAULT_SETTINGS } from "@/rules/defaults";
 import {
-  type Choice,
-  forecastBytes,
-  forecastFit,
+  forecastFor,
+  forecastVerdict,
   isNoGain,
   keepingSmallerPagesHelps,
   type NoGainAdvice,
   type Outlook,
 } from "@/rules/forecastAdvice";
-import { percentChange, roundSize } from "@/rules/sizes";
+import { megabytesToBytes, percentChange, roundSize } from "@/rules/sizes";
+import type { PresetChoice } from "@/types/compressGoal";
 import { type ErrorName, PrepError } from "@/types/errors";
 import type { OutputFile } from "@/types/records";
 import { type Limitation, LIMITATIONS, PRESETS, type SizeHint } from "@/types/vocabulary";
@@ -47,7 +47,7 @@ function size(bytes: number): string {
 
 const pages = (count: number): string => `${count} ${count === 1 ? "page" : "pages"}`;
 
-const flags = ({ preset, keepSmallerPages }: Choice): string =>
+const flags = ({ preset, keepSmallerPages }: PresetChoice): string =>
   `--preset ${preset}${keepSmallerPages ? " --keep-smaller-pages" : ""}`;
 
 function table(rows: [label: string, value: string | number][]): string[] {
@@ -99,11 +99,13 @@ export function analysisLines({ source, analysis }: AnalysedSource): string[] {
 }
 
 export function forecastLines(outlook: Outlook): string[] {
-  const row = (choice: Choice): [string, string] => {
-    const bytes = forecastBytes(outlook.forecast, choice);
+  const row = (choice: PresetChoice): [string, string] => {
+    const { bytes } = forecastFor(outlook.forecast, choice);
     const verdict = isNoGain(outlook.sourceBytes, bytes)
       ? "No smaller than the original"
-      : sizeWords.fit[forecastFit(outlook, choice, emailLimitMB)](EMAIL_LIMIT);
+      : sizeWords.fit[forecastVerdict(outlook, choice, megabytesToBytes(emailLimitMB))](
+          EMAIL_LIMIT,
+        );
     return [flags(choice), `${size(bytes).padStart(9)}  ${verdict}`];
   };
   return table([
@@ -148,8 +150,9 @@ export function partLines(parts: PartFile[]): string[] {
 
 export function noGainLines(advice: NoGainAdvice | PrepError): string[] {
   const verdict = `${result.noGain.title}. ${result.noGain.unchanged}`;
-  if (advice instanceof PrepError)
+  if (advice instanceof PrepError) {
     return [verdict, `No advice was worked out (${advice.message}).`];
-  const next = advice.choice ? `Try: ${flags(advice.choice)}` : result.noGain.nothingHelps;
-  return [verdict, `${result.noGain.stronger[advice.stronger]} ${next}`];
+  }
+  const next = advice.choice ? ` Try: ${flags(advice.choice)}` : "";
+  return [verdict, result.noGain.stronger[advice.stronger] + next];
 }

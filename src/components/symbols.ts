@@ -15,8 +15,7 @@ export const VERDICT_TONES: Record<ChoiceVerdict, Tone> = {
   fits: "good",
   mayFit: "caution",
   over: "caution",
-  larger: "bad",
-  noSmaller: "neutral",
+  noGain: "neutral",
 };
 
 export const TABS = [

@@ -1,6 +1,7 @@
 /** The messages of the user's language, and figures and dates in the user's locale. */
-import type { Choice } from "@/rules/forecastAdvice";
-import { roundSize, type SizeLimits } from "@/rules/sizes";
+import { MB, roundSize, type SizeLimits, wholeSize } from "@/rules/sizes";
+import { leastBytesIn, leastTarget, type Target } from "@/rules/target";
+import type { PresetChoice } from "@/types/compressGoal";
 import type { PrepError } from "@/types/errors";
 import { en, type Messages } from "./en/messages";
 import { fr } from "./fr/messages";
@@ -27,17 +28,18 @@ export interface Wording {
   words: Messages;
   format: {
     number(value: number): string;
-    size(bytes: number): string;
+    /** Rounded, but never to the wrong side of the target or of a limit. */
+    size(bytes: number, target?: Target | null): string;
     /** "10 MB" */
-    limit(limit: keyof SizeLimits): string;
+    target(target: Target): string;
     /** "10 MB e-mail limit" */
-    namedLimit(limit: keyof SizeLimits): string;
+    namedTarget(target: Target): string;
     percent(wholePercent: number): string;
     date(iso: string): string;
     /** A document property's value, with a PDF date made readable. */
     property(value: string): string;
-    choice(choice: Choice): string;
-    /** The page or the platform's own message that an error carries. */
+    choice(choice: PresetChoice): string;
+    /** The page, the size or the platform's own message that an error carries. */
     detail(error: PrepError): string | undefined;
   };
 }
@@ -82,14 +84,24 @@ export function wordingFor(locales: readonly Locale[], limits: SizeLimits): Word
 
   const number = (value: number, style?: Intl.NumberFormatOptions): string =>
     numberFormat(tag, style).format(value);
-  const limit = (key: keyof SizeLimits): string => `${number(limits[key])}\u00a0${units.MB}`;
+  const targetSize = ({ bytes }: Target): string => {
+    const { value, unit } = wholeSize(bytes);
+    return `${number(value)}\u00a0${units[unit]}`;
+  };
 
   const format: Wording["format"] = {
     number,
-    limit,
-    namedLimit: (key) => words.size.limits[key](limit(key)),
-    size(bytes) {
+    target: targetSize,
+    namedTarget(target) {
+      const name =
+        target.kind === "custom"
+          ? words.compress.target.named
+          : words.size.limits[`${target.kind}MB`];
+      return name(targetSize(target));
+    },
+    size(bytes, target) {
       const { value, decimals, unit } = roundSize(bytes, [
+        ...(target ? [target.bytes / MB] : []),
         limits.emailLimitMB,
         limits.uploadLimitMB,
       ]);
@@ -105,9 +117,15 @@ export function wordingFor(locales: readonly Locale[], limits: SizeLimits): Word
       const { name } = words.presets[preset];
       return keepSmallerPages ? words.compress.keepingPages(name) : name;
     },
-    detail({ name, detail }) {
+    detail({ name, detail, message }) {
+      const leastBytes = leastBytesIn(message);
+      if (leastBytes !== null) {
+        return words.compress.leastSize(targetSize(leastTarget(leastBytes)));
+      }
       // Its detail is a path inside the app, which the user has never seen.
-      if (name === "FileMissing") return undefined;
+      if (name === "FileMissing") {
+        return undefined;
+      }
       const isPage = ["PageMissing", "PageDamaged", "RasterizeNotAllowed"].includes(name);
       return detail && isPage ? onPage(detail) : detail;
     },

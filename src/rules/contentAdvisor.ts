@@ -1,6 +1,6 @@
-/** What kind of file this is, and what pictures of its pages would cost. */
+/** What kind of file this is. */
 import type { Inspection } from "@/types/engine";
-import type { ContentType, PictureLoss } from "@/types/vocabulary";
+import type { ContentType } from "@/types/vocabulary";
 
 /** The first rule that matches wins. */
 export function contentType(file: Inspection): ContentType {
@@ -22,17 +22,4 @@ export function portrait(file: Inspection): Portrait {
   const type = contentType(file);
   const picturesDominate = file.traits.bytes.pictures > file.sizeBytes / 2;
   return type === "textVector" && picturesDominate ? "textWithHeavyPictures" : type;
-}
-
-/** Those of the six losses that touch this file. */
-export function lossesThatMatter(file: Inspection): PictureLoss[] {
-  const touched: Record<PictureLoss, boolean> = {
-    textLost: file.textCharsPerPage > 0,
-    linksLost: file.traits.hasLinks,
-    formsLost: file.formFieldCount > 0,
-    annotationsLost: file.annotationCount > 0,
-    accessibilityLost: file.traits.isTagged,
-    signaturesLost: file.hasSignature,
-  };
-  return (Object.keys(touched) as PictureLoss[]).filter((loss) => touched[loss]);
 }

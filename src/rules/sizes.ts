@@ -15,11 +15,6 @@ export function exceeds(bytes: number, limitMB: number): boolean {
   return bytes > megabytesToBytes(limitMB);
 }
 
-/** Whatever fits this limit fits both. */
-export function tighterLimit(limits: SizeLimits): keyof SizeLimits {
-  return limits.uploadLimitMB < limits.emailLimitMB ? "uploadLimitMB" : "emailLimitMB";
-}
-
 export interface RoundedSize {
   value: number;
   decimals: number;
@@ -29,12 +24,23 @@ export interface RoundedSize {
 /** Rounds for display, but never to the wrong side of a limit: no "10.0 MB exceeds 10 MB". */
 export function roundSize(bytes: number, limitsMB: readonly number[] = []): RoundedSize {
   const kilobytes = Math.max(Math.round(bytes / KB), Math.sign(bytes));
-  if (kilobytes < MB / KB) return { value: kilobytes, decimals: 0, unit: "kB" };
-  const value = Math.round((bytes / MB) * 10) / 10;
-  const crossed = limitsMB.find((limit) => exceeds(bytes, limit) !== value > limit);
-  if (crossed === undefined) return { value, decimals: 1, unit: "MB" };
+  const isSmall = kilobytes < MB / KB;
+  const shownBytes = isSmall ? kilobytes * KB : Math.round(bytes / (MB / 10)) * (MB / 10);
+  const crossed = limitsMB.find((limit) => exceeds(bytes, limit) !== exceeds(shownBytes, limit));
+  if (crossed === undefined) {
+    return isSmall
+      ? { value: kilobytes, decimals: 0, unit: "kB" }
+      : { value: shownBytes / MB, decimals: 1, unit: "MB" };
+  }
   const round = exceeds(bytes, crossed) ? Math.ceil : Math.floor;
-  return { value: round(bytes / (MB / 100)) / 100, decimals: 2, unit: "MB" };
+  return isSmall
+    ? { value: round(bytes / KB), decimals: 0, unit: "kB" }
+    : { value: round(bytes / (MB / 100)) / 100, decimals: 2, unit: "MB" };
+}
+
+/** A size that somebody chose is shown with all of its digits. */
+export function wholeSize(bytes: number): Omit<RoundedSize, "decimals"> {
+  return bytes < MB ? { value: bytes / KB, unit: "kB" } : { value: bytes / MB, unit: "MB" };
 }
 
 /** Whole percent, negative when the copy is smaller. A file that exists is never "−100%". */

@@ -1,10 +1,13 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { Keyboard } from "react-native";
+import { Keyboard, View } from "react-native";
+import { CompressNote } from "@/components/compress/CompressNote";
 import { FileLine } from "@/components/FileLine";
 import { useWording } from "@/components/hooks/useWording";
+import { PictureWarning } from "@/components/options/PictureWarning";
 import { RunNotice } from "@/components/options/RunNotice";
 import { SignatureWarning } from "@/components/options/SignatureWarning";
+import { useDismissal } from "@/components/options/useDismissal";
 import { WorkflowOptions } from "@/components/options/WorkflowOptions";
 import { Exit } from "@/components/page/Exit";
 import { Page } from "@/components/page/Page";
@@ -12,8 +15,8 @@ import { Scroller } from "@/components/page/Scroller";
 import { Button } from "@/components/ui/Button";
 import { Column } from "@/components/ui/Flex";
 import { Point } from "@/components/ui/Notes";
-import { mayRasterize, protectionFate, refusal } from "@/rules/beforeRun";
-import { selectAnalysedDraft, selectDraft } from "@/store/slices/draft";
+import { protectionFate, refusal } from "@/rules/beforeRun";
+import { selectAnalysedDraft, selectDraft, selectTarget } from "@/store/slices/draft";
 import { selectJob } from "@/store/slices/jobs";
 import { useAppDispatch, useAppSelector } from "@/store/store";
 import { startJob } from "@/store/thunks/running";
@@ -26,26 +29,39 @@ export function OptionsScreen(): ReactNode {
   const analysed = useAppSelector(selectAnalysedDraft);
   const parent = useAppSelector((state) => selectJob(state, draft?.parentJobId)?.job);
   const isRunning = useAppSelector((state) => state.activity.run !== null);
-  if (!draft) return null;
-  if (!draft.workflow || !analysed) return <Exit to="/analysis" />;
+  const target = useAppSelector(selectTarget);
+  useDismissal("RasterizeNotAllowed", draft?.options.allowRasterize === true);
+  // The note says it, with the ways on.
+  useDismissal("CannotFit", true);
+  if (!draft) {
+    return null;
+  }
+  if (!draft.workflow || !analysed) {
+    return <Exit to="/analysis" />;
+  }
 
   const { source, analysis } = analysed;
   const plan = { workflow: draft.workflow, options: draft.options };
   const refused = refusal({ ...source, ...analysis.traits }, plan);
-  const measured = plan.options.preset && draft.forecast?.[plan.options.preset];
-  const makesPictures = mayRasterize(plan) && measured?.picturePageCount !== 0;
   const fate = protectionFate(source, plan);
   const lineage = parent?.sourceId === source.id ? text.fromSource : text.fromOutput;
 
   const run = async (): Promise<void> => {
     Keyboard.dismiss();
-    if (await dispatch(startJob(draft))) router.push("/processing");
+    if (await dispatch(startJob({ ...draft, options: { ...draft.options, target } }))) {
+      router.push("/processing");
+    }
   };
   const footer = (
-    <>
-      <RunNotice refused={refused} makesPictures={makesPictures} />
-      <Button label={text.run} disabled={refused !== null || isRunning} onPress={run} />
-    </>
+    <View>
+      <RunNotice refused={refused} lacksTarget={!target}>
+        {plan.workflow === "compress" && (
+          <CompressNote analysed={analysed} options={plan.options} />
+        )}
+        <PictureWarning analysed={analysed} plan={plan} />
+      </RunNotice>
+      <Button label={text.run} disabled={refused !== null || !target || isRunning} onPress={run} />
+    </View>
   );
 
   return (

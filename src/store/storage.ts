@@ -32,7 +32,9 @@ const jobRecordSchema = z.object({
   source: sourceDocumentSchema,
   analysis: analysisSchema,
   /** What the source had already lost, when it is a copy of an earlier job's output. */
-  inherited: outputFileSchema.pick({ rasterized: true, limitations: true }).nullable(),
+  inherited: outputFileSchema
+    .pick({ rasterized: true, limitations: true, pictureLosses: true })
+    .nullable(),
   /** One that cannot be read is measured again. */
   forecast: forecastSchema.nullable().catch(null),
   /** In page order. Empty until the job has succeeded. */

@@ -46,8 +46,10 @@ test("2 and 3. A 35 MB scan is advised, and Smallest File shrinks it by the stat
   const copy = await user.save();
   const saved = Math.min(99, Math.round((1 - statSync(copy).size / statSync(scan).size) * 100));
   expect(saved).toBeGreaterThan(50);
-  await user.sees(`−${saved}%`, /^Text is no longer selectable/, /^Links/, /^Form fields can/);
-  await user.sees(/^Annotations can/, /^Accessibility data/, /^Digital signatures/);
+  await user.sees(
+    `−${saved}%`,
+    /selectable text, links, forms, annotations, accessibility and signatures/,
+  );
   expect([qpdfSeverity(copy), infoOf(copy).Pages]).toEqual([0, infoOf(scan).Pages]);
 });
 
@@ -60,7 +62,7 @@ test("4. A flattened 15 MB form offers Compress this output, as a child job", as
   await user.tap("Compress this output");
   await user.sees("Continues from your Flatten job.");
   await user.run();
-  await user.sees("Fits both limits");
+  await user.sees("Fits 10 MB e-mail limit");
   const [parent, child] = await storedJobs(user.page);
   expect(child?.job.parentJobId).toBe(parent?.job.id);
 });

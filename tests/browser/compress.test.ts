@@ -4,30 +4,60 @@ import { MB } from "@/rules/sizes";
 import { checksum } from "../support/fixtures";
 import { textOf } from "../support/readers";
 import { storedFiles } from "./support/backstage";
-import { heavyScan, textReport } from "./support/documents";
+import { heavyScan, lightForm, textReport } from "./support/documents";
 import { eventually, visits } from "./support/visits";
 
 const visit = visits();
+const MEASURED = /^Sizes in bold are measured/;
 
 test("the forecast tells the result beforehand", async () => {
   const user = await visit();
   await user.openOptions("Compress", await heavyScan());
-  await user.sees("Will it fit?");
+  await user.sees(MEASURED);
   const card = await user.control(/^Balanced/, "radio").innerText();
   expect(card).toMatch(/estimate/);
-  const [, figure, unit] = /about ([\d.]+)\s(MB|kB)/.exec(card)!;
+  const [, figure, unit] = /([\d.]+)\s(MB|kB)/.exec(card)!;
   const forecast = Number(figure) * (unit === "MB" ? MB : 1_000);
 
   await user.run();
   expect(statSync(await user.save()).size / forecast).toBeCloseTo(1, 0.3);
 });
 
+test("the target, every choice and Run are in view, and none moves when the forecast arrives", async () => {
+  const user = await visit();
+  await user.openOptions("Compress", await heavyScan());
+  await user.sees("Measuring…");
+  const boxes = async () =>
+    Promise.all((await user.page.getByRole("radio").all()).map((radio) => radio.boundingBox()));
+  const before = await boxes();
+  await eventually(() => user.text("Measuring…").count()).toBe(0);
+  expect(await boxes()).toEqual(before);
+
+  const last = before.at(-1)!;
+  const warning = (await user.text(/will become/).boundingBox())!;
+  expect(last.y + last.height).toBeLessThan(warning.y);
+});
+
+test("a typed size is reached in one run, with the text kept", async () => {
+  const [user, form] = [await visit(), await lightForm()];
+  await user.openOptions("Compress", form);
+  await user.tap(/^Other/, "radio");
+  await user.fillIn("Largest size", "0,5");
+  await user.run();
+  await user.sees("Fits 500 kB target");
+  const copy = await user.save();
+  expect(statSync(form).size).toBeGreaterThan(500_000);
+  expect(statSync(copy).size).toBeLessThanOrEqual(500_000);
+  expect(textOf(copy)).toBe(textOf(form));
+});
+
 test("on a small phone, the warning about pictures is in view together with Run", async () => {
   const viewport = { width: 320, height: 568 };
   const user = await visit({ viewport });
   await user.openOptions("Compress", await heavyScan());
-  await user.sees("Will it fit?");
-  for (const part of [user.text("Pages may become pictures"), user.control("Run")]) {
+  await user.tap(/^Smallest File/, "radio");
+  await user.sees(MEASURED);
+  for (const part of [user.text("Every page will become a picture"), user.control("Run")]) {
     const { y, height } = (await part.boundingBox())!;
     expect(y + height).toBeLessThan(viewport.height);
   }
@@ -46,7 +76,7 @@ test("leaving Options while it measures leaves no file", async () => {
 test("no gain hands back the original's bytes, with advice that is true", async () => {
   const [user, report] = [await visit(), await textReport()];
   await user.openOptions("Compress", report);
-  await user.tap(/^Small but Legible.*Larger than the original/, "radio");
+  await user.tap(/^Small but Legible.*No smaller/, "radio");
   await user.run();
   await user.sees("No size reduction achieved", /^The stronger presets would not help/);
   expect(checksum(await user.save())).toBe(checksum(report));

@@ -1,87 +1,127 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
+import { picturesAhead } from "@/rules/beforeRun";
+import { DEFAULT_SETTINGS, defaultOptions } from "@/rules/defaults";
 import {
-  bestIsSmaller,
-  forecastBytes,
-  forecastFit,
+  bearsOutRecommendation,
+  forecastFor,
+  forecastVerdict,
   noGainAdvice,
-  secondOpinion,
+  presetNote,
+  waysOn,
 } from "@/rules/forecastAdvice";
+import { MB } from "@/rules/sizes";
 import { PRESETS } from "@/types/vocabulary";
 
 /** Sizes in MB, for each preset in order: plain, or [plain, keeping smaller pages]. */
-function outlook(source, sizes, limits = {}) {
+function outlook(source, sizes) {
   const entries = PRESETS.map((preset, index) => {
     const [plain, keeping = plain] = [sizes[index]].flat();
-    const sampled = { picturePageCount: index && 9, isExact: index === 0 };
     const sized = (megabytes) => ({
-      bytes: megabytes * 1e6,
+      bytes: megabytes * MB,
       marginBytes: index && megabytes * 1e5,
-      ...sampled,
+      isExact: index === 0,
+      picturePageCount: index > 1 ? 9 : 0,
+      losses: index > 1 ? ["textLost"] : [],
     });
     return [preset, { ...sized(plain), keepingSmallerPages: sized(keeping) }];
   });
-  return {
-    sourceBytes: source * 1e6,
-    forecast: Object.fromEntries(entries),
-    limits: { emailLimitMB: 10, uploadLimitMB: 20, ...limits },
-  };
+  return { sourceBytes: source * MB, forecast: Object.fromEntries(entries) };
 }
 const choice = (preset, keepSmallerPages = false) => ({ preset, keepSmallerPages });
 
-test("a sampled size near the limit only may fit, and an exact one is certain", () => {
+test("a sampled size near the target only may fit, and an exact one is certain", () => {
   const near = outlook(35, [10, 10.5, 9.5, 9]);
-  expect(PRESETS.map((preset) => forecastFit(near, choice(preset), 10))).toEqual([
+  expect(PRESETS.map((preset) => forecastVerdict(near, choice(preset), 10 * MB))).toEqual([
     "fits",
     "mayFit",
     "mayFit",
     "fits",
   ]);
-  expect(forecastFit(near, choice("smallest"), 8)).toBe("over");
+  expect(forecastVerdict(near, choice("smallest"), 8 * MB)).toBe("over");
 });
 
-test("Best is named where pictures would be larger", () => {
-  const text = outlook(2, [1.7, 1.7, 190, 1]);
-  expect(PRESETS.map((preset) => bestIsSmaller(text, choice(preset)))).toEqual([
-    false,
-    false,
-    true,
-    false,
-  ]);
+test.each([
+  [3, false],
+  [5, true],
+  [10, false],
+])("at %s MB, a recommendation that is the mildest to fit stands: %s", (target, stands) => {
+  const scan = outlook(35, [35, 7, 4, 1.5]);
+  expect(bearsOutRecommendation(scan, "smallLegible", target * MB)).toBe(stands);
 });
 
-describe("the second opinion", () => {
-  test("is silent when the recommended preset is the mildest that fits", () => {
-    expect(secondOpinion(outlook(15, [15, 3, 2, 1]))).toBeNull();
+describe("the note on a selected preset", () => {
+  const text = outlook(4, [3.5, 2, 190, 3]);
+  test.each([
+    ["balanced", 10, null],
+    ["balanced", 2, null],
+    ["balanced", 1, { kind: "over" }],
+    ["smallLegible", 3, { kind: "over" }],
+    ["smallLegible", 10, { kind: "noGain", instead: choice("smallest") }],
+    ["smallest", 10, { kind: "needlessLosses", instead: choice("balanced") }],
+  ])("%s for %s MB: %j", (preset, target, note) => {
+    expect(presetNote(text, choice(preset), target * MB)).toEqual(note);
+  });
+});
+
+describe("the warning about pictures", () => {
+  const plan = (workflow, options = {}) => ({
+    workflow,
+    options: { ...defaultOptions(workflow, DEFAULT_SETTINGS), ...options },
   });
 
-  test("is silent when the recommended preset does just what Best does", () => {
-    const text = outlook(11, [9, 9, 190, 80]);
-    Object.assign(text.forecast.balanced, { picturePageCount: 0, isExact: true });
-    expect(secondOpinion(text)).toBeNull();
+  test.each([
+    [plan("compress"), "scanned", "possible"],
+    [plan("compress"), "mixed", null],
+    [plan("compress", { preset: "smallest" }), "textVector", "possible"],
+    [plan("compress", { preset: "best" }), "scanned", null],
+    [plan("compress", { preset: null, fitsTarget: true }), "scanned", null],
+    [plan("correction"), "scanned", null],
+    [plan("correction", { allowRasterize: true }), "textVector", "possible"],
+    [plan("flatten", { allowRasterize: true }), "scanned", null],
+  ])("before measuring (%#)", (planned, type, warning) => {
+    expect(picturesAhead(planned, type, null)).toBe(warning);
   });
 
-  test("names a milder preset that is enough", () => {
-    expect(secondOpinion(outlook(35, [35, 7, 4, 1.5]))).toMatchObject({
-      kind: "milderFits",
-      choice: choice("balanced"),
+  test("once measured, is given only where a copy will have pictures", () => {
+    const measured = outlook(4, [3.5, 2, 190, 3]);
+    const counts = PRESETS.map(
+      (preset) =>
+        picturesAhead(plan("compress", { preset }), "scanned", measured)?.picturePageCount,
+    );
+    expect(counts).toEqual([undefined, undefined, undefined, 9]);
+  });
+});
+
+describe("the ways on from a Fit that cannot be had", () => {
+  const scan = outlook(40, [40, 8, 4, 1]);
+  const ways = (target, { pageCount = 40, shell = null, made } = {}) =>
+    waysOn(scan, {
+      source: { sizeBytes: 40 * MB, pageCount },
+      analysis: { traits: { shell } },
+      targetBytes: target * MB,
+      leastBytes: 2_341_000,
+      made,
+    });
+
+  test("are the least size, splitting the lossless copy, and pictures that fit", () => {
+    expect(ways(2)).toEqual({
+      least: { kind: "custom", bytes: 2_350_000 },
+      beforeSplit: choice("best"),
+      pictures: choice("smallest"),
     });
   });
 
-  test("aims at the tighter limit, and keeps smaller pages before it goes stronger", () => {
-    const report = outlook(15, [15, 2.9, [5.4, 1.4], [1.5, 0.6]], { uploadLimitMB: 2 });
-    expect(secondOpinion(report)).toEqual({
-      kind: "otherFits",
-      choice: choice("smallLegible", true),
-      limit: "uploadLimitMB",
-    });
+  test("leave out what would not work", () => {
+    expect(ways(0.5)).toMatchObject({ beforeSplit: choice("balanced"), pictures: null });
+    expect(ways(0.1).beforeSplit).toBeNull();
+    expect(ways(2, { pageCount: 1 }).beforeSplit).toBeNull();
+    expect(ways(2, { shell: "dynamicXfa" })).toMatchObject({ beforeSplit: null, pictures: null });
   });
 
-  test("says when nothing fits, and what comes closest", () => {
-    expect(secondOpinion(outlook(290, [290, 60, 30, 12]))).toMatchObject({
-      kind: "noneFits",
-      choice: choice("smallest"),
-    });
+  test("never repeat the choice that was made, nor offer a larger copy", () => {
+    const made = { choice: choice("smallest"), bytes: 2.1 * MB };
+    expect(ways(2, { made })).toEqual({ least: null, beforeSplit: null, pictures: null });
   });
 });
 
@@ -118,7 +158,7 @@ describe("advice after no gain", () => {
       (all, preset, keeping) => {
         const seen = outlook(10, all);
         const advice = noGainAdvice(seen, choice(preset, keeping));
-        expect(advice.choice ? forecastBytes(seen.forecast, advice.choice) : 0).toBeLessThan(
+        expect(advice.choice ? forecastFor(seen.forecast, advice.choice).bytes : 0).toBeLessThan(
           seen.sourceBytes,
         );
       },

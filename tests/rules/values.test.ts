@@ -55,6 +55,10 @@ describe("sizes", () => {
     fc.assert(property, SEEDED);
   });
 
+  test("never show on the wrong side of a target in kB", () => {
+    expect([roundSize(300_200, [0.3]).value, roundSize(300_000, [0.3]).value]).toEqual([301, 300]);
+  });
+
   test("change by whole percent, and never by all", () => {
     expect([
       percentChange(200, 50),

@@ -33,8 +33,9 @@ test("every job of release 1.0.0 opens whole, but for its forecast", async () =>
   expect(OLD_JOBS.some(({ forecast }) => forecast)).toBe(true);
   expect(await readJobs()).toEqual({
     unreadable: [],
-    records: OLD_JOBS.map(({ job, output, ...rest }) => ({
+    records: OLD_JOBS.map(({ job, output, inherited, ...rest }) => ({
       ...rest,
+      inherited: inherited && { ...inherited, pictureLosses: null },
       job: { ...job, options: { ...job.options, target: null, fitsTarget: false } },
       forecast: null,
       outputs: output ? [{ ...output, pictureLosses: null }] : [],

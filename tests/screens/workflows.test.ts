@@ -1,7 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { formPdf, lockedPdf, scanPdf, textPdf } from "./support/documents";
+import { formPdf, lockedPdf, textPdf } from "./support/documents";
 import type { FakeForm } from "./support/fixedEngine";
+import { phone } from "./support/phone";
 import {
+  expectAbsent,
   expectShown,
   fillIn,
   killAndRelaunch,
@@ -31,6 +33,14 @@ test("the rasterize fallback brings its warning", async () => {
   expectShown("Pages may become pictures");
 });
 
+test("turning on the rasterize fallback takes its error away", async () => {
+  phone.runFailure = "RasterizeNotAllowed";
+  await runWorkflow("Correction Copy", textPdf());
+  expectShown(/^A page is damaged/);
+  fireEvent(screen.getByLabelText("Rasterize if needed"), "valueChange", true);
+  expectAbsent(/^A page is damaged/);
+});
+
 test("Signing-Ready says what its toggles do to the protection, and passes them on", async () => {
   await openOptions("Signing-Ready", textPdf({ isEncrypted: true, hasRestrictions: true }));
   expectShown(/will have no password, restrictions or encryption/);
@@ -58,6 +68,7 @@ test("a large flattened form goes on to Compress as a child job", async () => {
   await press("Run");
   await press("Compress this output");
   expectShown("Continues from your Flatten job.", "lease-ready-flatten.pdf");
+  expect(screen.getByRole("radio", { name: /^Fit to a size/ })).toBeChecked();
   await press("Run");
   const [parent, child] = await storedJobs();
   expect(child?.job).toMatchObject({ workflow: "compress", parentJobId: parent?.job.id });
@@ -95,12 +106,14 @@ test("annotations that are left out are not said to become part of the page", as
 });
 
 test("a copy of a copy inherits its parent's losses", async () => {
-  await runWorkflow("Compress", scanPdf());
+  const shares = { best: 0.9, balanced: 0.9, smallLegible: 0.7, smallest: 0.5 };
+  await runWorkflow("Compress", { ...textPdf(), shares }, /^Smallest File/);
   await press("Run another workflow on this output");
   await press("Remove Metadata", "radio");
   await press("Continue");
   await press("Run");
   expectShown("Pages became pictures in an earlier job.", /no longer selectable/);
+  expectAbsent("Links no longer work");
   expect((await storedJobs())[1]?.outputs[0]?.rasterized).toBe(true);
 });
 

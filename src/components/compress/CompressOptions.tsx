@@ -1,111 +1,78 @@
 import { type ReactNode, useMemo } from "react";
 import type { AnalysedSource } from "@/rules/analysis";
-import { type Plan, refusal } from "@/rules/beforeRun";
-import {
-  type Choice,
-  forecastBytes,
-  forecastFit,
-  keepingSmallerPagesHelps,
-  type Outlook,
-} from "@/rules/forecastAdvice";
-import { optionsChanged } from "@/store/slices/draft";
-import { selectSettings } from "@/store/slices/preferences";
-import { useAppDispatch, useAppSelector } from "@/store/store";
+import { canCompress } from "@/rules/beforeRun";
+import { keepingSmallerPagesHelps } from "@/rules/forecastAdvice";
+import { picturesEveryPage } from "@/rules/target";
+import { selectOutlook, selectTarget } from "@/store/slices/draft";
+import { useAppSelector } from "@/store/store";
 import { forecastOf } from "@/store/thunks/questions";
 import { useAnswer } from "@/store/useAnswer";
-import { type Preset, PRESETS } from "@/types/vocabulary";
+import type { JobOptions } from "@/types/records";
+import { PRESETS } from "@/types/vocabulary";
 import { CompareButton } from "../comparison/CompareButton";
 import { Failure } from "../Failure";
 import { useWording } from "../hooks/useWording";
+import { FieldChanges } from "../options/FieldChanges";
 import { OptionToggles } from "../options/OptionToggles";
-import { FoldedLimitFields } from "../settings/LimitFields";
-import { LimitGauges } from "../size/LimitGauges";
-import { Card, Fact, Topic } from "../ui/Card";
+import { Card } from "../ui/Card";
 import { Column } from "../ui/Flex";
-import { Waiting } from "../ui/Notes";
-import { forecastText } from "./forecastText";
+import { Text } from "../ui/Text";
+import { FitCard } from "./FitCard";
 import { PresetCard } from "./PresetCard";
-import { SecondOpinion } from "./SecondOpinion";
+import { TargetPicker } from "./TargetPicker";
 
-function WillItFit({ outlook, choice }: { outlook: Outlook; choice: Choice }): ReactNode {
-  const wording = useWording();
-  // A run that gains nothing hands back the source, so no copy is larger than that.
-  const bytes = Math.min(forecastBytes(outlook.forecast, choice), outlook.sourceBytes);
-  const value =
-    bytes < outlook.sourceBytes
-      ? forecastText(wording, outlook.forecast, choice)
-      : wording.words.compress.staysAt(wording.format.size(bytes));
-  return (
-    <Topic icon="speedometer-outline" title={wording.words.compress.fitTitle}>
-      <Card>
-        <Fact label={wording.format.choice(choice)} value={value} />
-        <LimitGauges bytes={bytes} fitFor={(limitMB) => forecastFit(outlook, choice, limitMB)} />
-        <FoldedLimitFields />
-      </Card>
-    </Topic>
-  );
+interface Props {
+  analysed: AnalysedSource;
+  options: JobOptions;
 }
 
-export function CompressOptions({
-  analysed,
-  plan,
-}: {
-  analysed: AnalysedSource;
-  plan: Plan;
-}): ReactNode {
-  const dispatch = useAppDispatch();
-  const text = useWording().words.compress;
-  const { id: sourceId, sizeBytes: sourceBytes } = analysed.source;
-  const limits = useAppSelector(selectSettings);
-  const forecast = useAppSelector((state) => state.draft?.forecast);
+export function CompressOptions({ analysed, options }: Props): ReactNode {
+  const { words, format } = useWording();
+  const text = words.compress;
+  const { id: sourceId, sizeBytes, formFieldCount } = analysed.source;
+  const outlook = useAppSelector(selectOutlook);
+  const target = useAppSelector(selectTarget);
+  const isMeasured = outlook !== null;
   const measuring = useAnswer(
-    useMemo(() => (forecast ? null : forecastOf(sourceId)), [forecast, sourceId]),
+    useMemo(() => (isMeasured ? null : forecastOf(sourceId)), [isMeasured, sourceId]),
   );
+  const isMeasuring = !isMeasured && measuring.state === "waiting";
 
-  const outlook = forecast ? { sourceBytes, forecast, limits } : null;
-  const { keepSmallerPages } = plan.options;
-  const choice = { preset: plan.options.preset ?? limits.defaultPreset, keepSmallerPages };
+  const { preset, keepSmallerPages } = options;
+  const canRun = target && canCompress(analysed, options);
+  const picturesAll = canRun && preset && picturesEveryPage(preset);
   const offersKeeping =
-    keepSmallerPages || (outlook && keepingSmallerPagesHelps(outlook, choice.preset));
-  // Whether it would run once its signature warning, if any, is accepted.
-  const isPossible = (preset: Preset): boolean =>
-    !refusal(
-      { ...analysed.source, ...analysed.analysis.traits },
-      { ...plan, options: { ...plan.options, preset, signatureWarningAccepted: true } },
-    );
-  const canRun = isPossible(choice.preset);
+    picturesAll && (keepSmallerPages || (outlook && keepingSmallerPagesHelps(outlook, preset)));
 
   return (
     <>
-      <Column>
-        {!outlook && measuring.state === "waiting" && <Waiting text={text.measuring} />}
-        {measuring.state === "failed" && (
-          <Card tone="caution">
-            <Failure error={measuring.error} instead={text.notMeasured} />
-          </Card>
-        )}
-        {outlook && PRESETS.every(isPossible) && (
-          <SecondOpinion outlook={outlook} selected={choice} />
-        )}
-        <Column role="radiogroup" aria-label={text.presets}>
-          {PRESETS.map((preset) => (
+      <Column gap="m">
+        <TargetPicker />
+        <Column gap="xs" role="radiogroup" aria-label={text.choices}>
+          <FitCard sourceId={sourceId} isSelected={options.fitsTarget} isEngineBusy={isMeasuring} />
+          {PRESETS.map((each) => (
             <PresetCard
-              key={preset}
+              key={each}
               analysed={analysed}
-              choice={{ preset, keepSmallerPages }}
-              outlook={outlook}
-              isPossible={isPossible(preset)}
-              isSelected={preset === choice.preset}
-              onSelect={() => dispatch(optionsChanged({ preset }))}
+              options={options}
+              preset={each}
+              isMeasuring={isMeasuring}
             />
           ))}
         </Column>
-        {canRun && offersKeeping && (
-          <OptionToggles names={["keepSmallerPages"]} options={plan.options} />
+        {measuring.state === "failed" ? (
+          <Card tone="caution">
+            <Failure error={measuring.error} instead={text.measuringFailed} />
+          </Card>
+        ) : (
+          <Text role="status" variant="caption" ink="muted">
+            {text[isMeasured ? "measured" : "unmeasured"](format.size(sizeBytes))}
+          </Text>
         )}
+        {canRun && <CompareButton />}
+        {offersKeeping && <OptionToggles names={["keepSmallerPages"]} options={options} />}
       </Column>
-      {canRun && outlook && <CompareButton />}
-      {canRun && outlook && <WillItFit outlook={outlook} choice={choice} />}
+      {picturesAll && formFieldCount > 0 && <FieldChanges sourceId={sourceId} target="picture" />}
     </>
   );
 }

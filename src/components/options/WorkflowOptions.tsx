@@ -43,7 +43,7 @@ export function WorkflowOptions({
   const { options } = plan;
   switch (plan.workflow) {
     case "compress":
-      return <CompressOptions analysed={analysed} plan={plan} />;
+      return <CompressOptions analysed={analysed} options={options} />;
     case "metadata":
       return <MetadataList sourceId={analysed.source.id} />;
     case "signingReady":

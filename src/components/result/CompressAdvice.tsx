@@ -1,14 +1,18 @@
-import { type ReactNode, useMemo } from "react";
-import { bestIsSmaller, type Choice, noGainAdvice } from "@/rules/forecastAdvice";
-import { tighterLimit } from "@/rules/sizes";
-import { choiceThatFits, gainedNothing, sizeFit } from "@/rules/verdicts";
-import { selectSettings } from "@/store/slices/preferences";
+/** Another preset, one tap away, where one is measured to do better. */
+import type { ReactNode } from "react";
+import {
+  forecastFor,
+  LOSSLESS_CHOICE,
+  makesPictures,
+  noGainAdvice,
+  type Outlook,
+  smallerWithoutLosses,
+} from "@/rules/forecastAdvice";
+import { choiceIn, presetOptions } from "@/rules/target";
 import type { FinishedRecord } from "@/store/storage";
-import { useAppSelector } from "@/store/store";
 import { reopenJob } from "@/store/thunks/followUps";
-import { forecastOf } from "@/store/thunks/questions";
-import { useAnswer } from "@/store/useAnswer";
-import { forecastText } from "../compress/forecastText";
+import type { PresetChoice } from "@/types/compressGoal";
+import { pictureWarningText, sizeText } from "../compress/forecastText";
 import { Failure } from "../Failure";
 import { useWording } from "../hooks/useWording";
 import { Button } from "../ui/Button";
@@ -16,75 +20,84 @@ import { Card } from "../ui/Card";
 import { Callout, Waiting } from "../ui/Notes";
 import { Text } from "../ui/Text";
 import { useFollowUp } from "./useFollowUp";
+import { useJobOutlook } from "./useJobOutlook";
+import { useJobTarget } from "./useJobTarget";
 
-const LOSSLESS: Choice = { preset: "best", keepSmallerPages: false };
-
-/** A better choice, one tap away: after no gain, a copy that is still too large, or needless pictures. */
-export function CompressAdvice({
-  record,
-  tried,
-}: {
+interface SuggestionProps {
   record: FinishedRecord;
-  tried: Choice;
-}): ReactNode {
-  const wording = useWording();
-  const { words, format } = wording;
-  const text = words.result.noGain;
-  const { rasterize } = words.options;
-  const followUp = useFollowUp();
-  const limits = useAppSelector(selectSettings);
-  const { job, source, output, forecast } = record;
-  const isNoGain = gainedNothing(job.workflow, source.sizeBytes, output.sizeBytes);
-  // Run may have been tapped before the forecast arrived.
-  const isOver = sizeFit(output.sizeBytes, limits[tighterLimit(limits)]) === "over";
-  const needsForecast = !forecast && (isNoGain || isOver || output.picturePageCount > 0);
-  const measuring = useAnswer(
-    useMemo(
-      () => (needsForecast ? forecastOf(source.id, job.id) : null),
-      [needsForecast, source.id, job.id],
-    ),
-  );
+  outlook: Outlook;
+  choice: PresetChoice;
+  reason: string;
+}
 
-  if (!forecast) {
-    if (!isNoGain) return null;
+function Suggestion({ record, outlook, choice, reason }: SuggestionProps): ReactNode {
+  const wording = useWording();
+  const text = wording.words.result.noGain;
+  const followUp = useFollowUp();
+  const target = useJobTarget(record.job);
+  const measured = forecastFor(outlook.forecast, choice);
+  const name = wording.format.choice(choice);
+  const { title, warning } = pictureWarningText(wording, measured, record.source.pageCount);
+  return (
+    <Callout
+      tone="brand"
+      text={`${reason} ${text.suggestion(name, sizeText(wording, measured, target))}`}
+    >
+      {/* This run skips Options, so its warning comes here. */}
+      {makesPictures(outlook, choice) && <Text variant="caption">{`${title}. ${warning}`}</Text>}
+      <Button
+        kind="onBrand"
+        isCompact
+        label={text.runChoice(name)}
+        onPress={() =>
+          followUp(reopenJob(record, { ...presetOptions(choice), target }), "/processing")
+        }
+      />
+    </Callout>
+  );
+}
+
+export function AfterNoGain(record: FinishedRecord): ReactNode {
+  const text = useWording().words.result.noGain;
+  const reply = useJobOutlook(record);
+  if (reply.state !== "answered") {
     return (
       <Card tone="neutral">
-        {measuring.state === "failed" ? (
-          <Failure error={measuring.error} instead={text.notMeasured} />
+        {reply.state === "failed" ? (
+          <Failure error={reply.error} instead={text.notMeasured} />
         ) : (
           <Waiting text={text.measuring} />
         )}
       </Card>
     );
   }
-
-  const outlook = { sourceBytes: source.sizeBytes, forecast, limits };
-  const suggest = (reason: string, choice: Choice): ReactNode => (
-    <Callout
-      tone="brand"
-      text={`${reason} ${text.suggestion(format.choice(choice), forecastText(wording, forecast, choice))}`}
-    >
-      {/* This run skips Options, so its warning comes here. */}
-      {forecast[choice.preset].picturePageCount > 0 && (
-        <Text variant="caption">{`${rasterize.title}. ${rasterize.warning}`}</Text>
-      )}
-      <Button
-        isCompact
-        label={text.runChoice(format.choice(choice))}
-        onPress={() => followUp(reopenJob(record, choice), "/processing")}
-      />
-    </Callout>
-  );
-  if (!isNoGain) {
-    const fitting = choiceThatFits(outlook, tried, output.sizeBytes);
-    if (fitting) return suggest(words.result.stillOver, fitting);
-    return bestIsSmaller(outlook, tried) && suggest(words.compress.bestIsSmaller, LOSSLESS);
-  }
-
-  const { stronger, choice } = noGainAdvice(outlook, tried);
+  // Fit gains nothing only where it had no need to lose anything.
+  const tried = choiceIn(record.job.options) ?? LOSSLESS_CHOICE;
+  const { stronger, choice } = noGainAdvice(reply.answer, tried);
+  const reason = text.stronger[stronger];
   return choice ? (
-    suggest(text.stronger[stronger], choice)
+    <Suggestion record={record} outlook={reply.answer} choice={choice} reason={reason} />
   ) : (
-    <Callout text={`${text.stronger[stronger]} ${text.nothingHelps}`} />
+    <Callout text={reason} />
+  );
+}
+
+export function AfterPictures(record: FinishedRecord): ReactNode {
+  const { words } = useWording();
+  const reply = useJobOutlook(record);
+  const tried = choiceIn(record.job.options);
+  if (!tried || reply.state !== "answered") {
+    return null;
+  }
+  const choice = smallerWithoutLosses(reply.answer, tried);
+  return (
+    choice && (
+      <Suggestion
+        record={record}
+        outlook={reply.answer}
+        choice={choice}
+        reason={words.result.needlessPictures}
+      />
+    )
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { leastBytesIn } from "@/rules/target";
 import type { JobRecord } from "@/store/storage";
 import { PrepError } from "@/types/errors";
 import { Failure } from "../Failure";
@@ -8,10 +9,13 @@ import { Hero } from "../page/Hero";
 import { WORKFLOW_ICONS } from "../symbols";
 import { Card } from "../ui/Card";
 import { Pill } from "../ui/Notes";
+import { JobWaysOn } from "./JobWaysOn";
 
 /** A job that failed, was cancelled, or whose copy has since gone. */
-export function NoCopy({ job, source }: JobRecord): ReactNode {
+export function NoCopy(record: JobRecord): ReactNode {
   const { words } = useWording();
+  const { job, source } = record;
+  const leastBytes = leastBytesIn(job.error);
   const tone = job.state === "failed" ? "bad" : "neutral";
   const title = job.state === "succeeded" ? words.result.missing : words.result.failed;
   return (
@@ -26,6 +30,7 @@ export function NoCopy({ job, source }: JobRecord): ReactNode {
           <Failure error={PrepError.from(job.error)} />
         </Card>
       )}
+      {leastBytes !== null && <JobWaysOn record={record} leastBytes={leastBytes} />}
       <Card>
         <FileLine name={source.originalName} source={source} />
       </Card>

@@ -1,26 +1,24 @@
 import type { ReactNode } from "react";
-import { offersCompression } from "@/rules/afterRun";
-import { choiceIn } from "@/rules/verdicts";
-import { selectSettings } from "@/store/slices/preferences";
+import { feltLosses } from "@/rules/afterRun";
+import { choiceIn } from "@/rules/target";
+import { shortfall, sizeVerdict } from "@/rules/verdicts";
 import type { FinishedRecord } from "@/store/storage";
-import { useAppSelector } from "@/store/store";
-import { compressOutput } from "@/store/thunks/followUps";
 import { CompareButton } from "../comparison/CompareButton";
 import { useWording } from "../hooks/useWording";
-import { LimitGauges } from "../size/LimitGauges";
-import { WORKFLOW_ICONS } from "../symbols";
-import { Button } from "../ui/Button";
 import { Card, Fact, Topic } from "../ui/Card";
 import { Column, Row } from "../ui/Flex";
-import { CompressAdvice } from "./CompressAdvice";
-import { Limitations, UploadBlockers } from "./Limitations";
+import { AfterNoGain, AfterPictures } from "./CompressAdvice";
+import { Limitations } from "./Limitations";
 import { NextSteps } from "./NextSteps";
-import { SizeChange, Verdict } from "./Outcome";
-import { useFollowUp } from "./useFollowUp";
+import { Headline, SizeChange } from "./Outcome";
+import { OverTarget } from "./OverTarget";
+import { UploadBlockers } from "./UploadBlockers";
+import { useJobTarget } from "./useJobTarget";
 
 function OutputFacts({ job, output }: FinishedRecord): ReactNode {
   const { words, format } = useWording();
   const choice = choiceIn(job.options);
+  const tool = job.options.fitsTarget ? words.compress.fit : words.workflows[job.workflow];
   return (
     <Topic icon="document-text-outline" title={words.result.output}>
       <Card>
@@ -30,10 +28,9 @@ function OutputFacts({ job, output }: FinishedRecord): ReactNode {
           <Fact
             isHalf
             label={words.result.madeWith}
-            value={choice ? format.choice(choice) : words.workflows[job.workflow].name}
+            value={choice ? format.choice(choice) : tool.name}
           />
         </Row>
-        <LimitGauges bytes={output.sizeBytes} />
       </Card>
     </Topic>
   );
@@ -41,27 +38,24 @@ function OutputFacts({ job, output }: FinishedRecord): ReactNode {
 
 /** All that Result says of a job that made a copy. */
 export function Report(record: FinishedRecord): ReactNode {
-  const text = useWording().words.result;
-  const followUp = useFollowUp();
-  const limits = useAppSelector(selectSettings);
-  const { job, output } = record;
-  const tried = choiceIn(job.options);
+  const { job, source, output } = record;
+  const target = useJobTarget(job);
+  const isOver = sizeVerdict(output.sizeBytes, target.bytes) === "over";
+  const short = shortfall(job, source.sizeBytes, output.sizeBytes);
+  // Over the target, Fit is the advice. Only no gain at all must name a stronger preset too.
+  const suggestsPreset = short === "noGain" || (short && !isOver);
+  const lostToPictures =
+    job.workflow === "compress" && output.picturePageCount > 0 && feltLosses(output).length > 0;
 
   return (
     <>
-      <Verdict {...record} />
+      <Headline {...record} />
       <Column gap="m">
         <SizeChange {...record} />
-        {tried && <CompressAdvice record={record} tried={tried} />}
+        {isOver && <OverTarget record={record} target={target} />}
+        {suggestsPreset && <AfterNoGain {...record} />}
+        {lostToPictures && !short && !isOver && <AfterPictures {...record} />}
         {job.workflow === "signingReady" && <UploadBlockers {...record} />}
-        {offersCompression(output, limits) && (
-          <Button
-            kind="secondary"
-            icon={WORKFLOW_ICONS.compress}
-            label={text.next.compress}
-            onPress={() => followUp(compressOutput(record), "/options")}
-          />
-        )}
         {output.samplePage !== null && <CompareButton jobId={job.id} />}
       </Column>
       <OutputFacts {...record} />

@@ -13,8 +13,12 @@ export function useFollowUp(): (
   const dispatch = useAppDispatch();
   return async (opening, stage) => {
     const draft = await dispatch(opening);
-    if (!draft) return;
-    if (!draft.inspection) return router.push("/analysis");
+    if (!draft) {
+      return;
+    }
+    if (!draft.inspection) {
+      return router.push("/analysis");
+    }
     const isRefused = stage === "/processing" && !(await dispatch(startJob(draft)));
     router.push(isRefused ? "/options" : stage);
   };

@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import type { Fit } from "@/rules/forecastAdvice";
 import { mailEncodingMayExceed } from "@/rules/sizeAdvisor";
-import { megabytesToBytes } from "@/rules/sizes";
-import { sizeFit } from "@/rules/verdicts";
+import { LIMIT_KINDS, limitTarget } from "@/rules/target";
+import { sizeVerdict } from "@/rules/verdicts";
 import { selectSettings } from "@/store/slices/preferences";
 import { useAppSelector } from "@/store/store";
 import { RADIUS, SIZE } from "@/theme";
@@ -18,24 +17,13 @@ export const LIMIT_KEYS = ["emailLimitMB", "uploadLimitMB"] as const;
 /** Keeps the mark of the larger limit off the end of its bar. */
 const HEADROOM = 1.08;
 
-interface Props {
-  bytes: number;
-  /** For a size that is a forecast and not a fact. */
-  fitFor?(limitMB: number): Fit;
-}
-
 /** A size drawn against both limits, on one scale. */
-export function LimitGauges({
-  bytes,
-  fitFor = (limitMB) => sizeFit(bytes, limitMB),
-}: Props): ReactNode {
+export function LimitGauges({ bytes }: { bytes: number }): ReactNode {
   const { colors } = useLook();
   const { words, format } = useWording();
   const limits = useAppSelector(selectSettings);
-  const scale = Math.max(
-    bytes,
-    ...LIMIT_KEYS.map((key) => megabytesToBytes(limits[key]) * HEADROOM),
-  );
+  const targets = LIMIT_KINDS.map((kind) => limitTarget(kind, limits));
+  const scale = Math.max(bytes, ...targets.map((target) => target.bytes * HEADROOM));
   const share = (part: number): `${number}%` => `${(part / scale) * 100}%`;
   const bar = { height: SIZE.bar, borderRadius: RADIUS.round };
   // Of a file that is over, only the excess is coloured.
@@ -54,22 +42,22 @@ export function LimitGauges({
 
   return (
     <>
-      {LIMIT_KEYS.map((key) => {
-        const fit = fitFor(limits[key]);
-        const tone = VERDICT_TONES[fit];
-        const limit = share(megabytesToBytes(limits[key]));
+      {targets.map((target) => {
+        const verdict = sizeVerdict(bytes, target.bytes);
+        const tone = VERDICT_TONES[verdict];
+        const limit = share(target.bytes);
         const fill = {
           width: share(bytes),
           minWidth: SIZE.bar,
           backgroundColor: colors.fill[tone],
         };
         return (
-          <Column key={key} gap="xs">
-            <Point tone={tone} text={words.size.fit[fit](format.namedLimit(key))} />
+          <Column key={target.kind} gap="xs">
+            <Point tone={tone} text={words.size.fit[verdict](format.namedTarget(target))} />
             <View aria-hidden style={{ height: SIZE.limitMark, justifyContent: "center" }}>
               <View style={[bar, { backgroundColor: colors.border }]}>
                 <View style={[bar, fill]} />
-                {fit === "over" && <View style={[bar, allowance, { width: limit }]} />}
+                {verdict === "over" && <View style={[bar, allowance, { width: limit }]} />}
               </View>
               <View style={[mark, { left: limit }]} />
             </View>

@@ -79,7 +79,7 @@ export function Radio({ label, isOn, onChange }: BooleanProps): ReactNode {
 
 interface SegmentsProps<Value> {
   label: string;
-  segments: { value: Value; label: string; icon?: IconName }[];
+  segments: { value: Value; label: string; detail?: string; icon?: IconName }[];
   selected: Value | null;
   onSelect(value: Value): void;
   /** Separate pills that wrap, for more choices than one line holds. */
@@ -97,7 +97,8 @@ export function Segments<Value extends string>({
   const ground = colors.wash.neutral;
   const pill: ViewStyle = {
     maxWidth: "100%",
-    paddingHorizontal: space.m,
+    paddingHorizontal: wraps ? space.m : space.xs,
+    paddingVertical: space.xs,
     borderRadius: SIZE.target / 2,
   };
   const track = {
@@ -107,7 +108,7 @@ export function Segments<Value extends string>({
   };
   return (
     <Row role="radiogroup" aria-label={label} align="stretch" wraps={wraps} style={!wraps && track}>
-      {segments.map(({ value, label: name, icon }) => {
+      {segments.map(({ value, label: name, detail, icon }) => {
         const isOn = value === selected;
         const ink = isOn ? "onBrand" : "neutral";
         return (
@@ -128,6 +129,11 @@ export function Segments<Value extends string>({
                 {name}
               </Text>
             </Row>
+            {detail && (
+              <Text variant="caption" ink={ink} centred>
+                {detail}
+              </Text>
+            )}
           </Tappable>
         );
       })}

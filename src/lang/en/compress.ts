@@ -1,46 +1,83 @@
+import type { TargetProblem } from "@/rules/typedSize";
 import type { PictureLoss } from "@/types/vocabulary";
+
+/** "a, b and c" */
+export function listOf(items: string[]): string {
+  return [items.slice(0, -1).join(", "), items.at(-1)].filter(Boolean).join(" and ");
+}
 
 const losses: Record<PictureLoss, string> = {
   textLost: "selectable text",
   linksLost: "links",
-  formsLost: "fillable fields",
-  annotationsLost: "editable annotations",
-  accessibilityLost: "accessibility data",
+  formsLost: "forms",
+  annotationsLost: "annotations",
+  accessibilityLost: "accessibility",
   signaturesLost: "signatures",
 };
 
+const problems: Record<TargetProblem, string> = {
+  sizeMissing: "Enter a size, such as 500 kB or 2 MB.",
+  sizeUnreadable: "This is not a size. Try 500 kB or 2 MB.",
+  sizeAmbiguous: "This could be read two ways. Write it as 1500 kB or 1.5 MB.",
+  targetTooSmall: "Enter at least 20 kB.",
+  targetTooLarge: "Enter at most 500 MB, or add kB.",
+};
+
 export const compress = {
-  presets: "Presets",
+  target: {
+    question: "What size must it fit?",
+    kinds: { emailLimit: "E-mail", uploadLimit: "Upload", custom: "Other" },
+    anySize: "any size",
+    field: "Largest size",
+    hint: "Such as 500 kB or 2 MB. A number alone is MB.",
+    problems,
+    named: (size: string) => `${size} target`,
+  },
+  choices: "How to compress",
+  fit: {
+    name: "Fit to a size",
+    effect: "Loses only what it must. Keeps all text.",
+    lossless: "Every page looks exactly as it does now.",
+    images: (dpi: string) => `Images go down to ${dpi} dpi. Text is kept.`,
+    layers: "Print stays sharp. Paper and photos soften.",
+    to: (size: string) => `Fit to ${size}`,
+  },
   recommended: "Recommended",
   estimate: (size: string) => `${size} estimate`,
-  measured: (estimate: string) => `Measured. Rough estimate: ${estimate}`,
-  measuring: "Measuring on your pages…",
-  notMeasured: "The sizes could not be measured, so only rough estimates are shown.",
+  measuring: "Measuring…",
+  notMeasured: "Not measured",
+  noTarget: "Needs a size",
+  unmeasured: (size: string) =>
+    `Your pages are being measured. An estimate is only a fixed share of the file’s size: ${size}`,
+  measured: (size: string) =>
+    `Sizes in bold are measured. An estimate is only a fixed share of the file’s size: ${size}`,
+  measuringFailed: "The sizes could not be measured, so only rough estimates are shown.",
   about: (size: string) => `about ${size}`,
   verdicts: {
     fits: () => "Fits",
     mayFit: () => "May fit",
-    over: (limit: string) => `Over the ${limit} limit`,
-    larger: () => "Larger than the original",
-    noSmaller: () => "No smaller",
+    over: (size: string) => `Over ${size}`,
+    noGain: () => "No smaller",
   },
   losses,
-  givesUp: (list: string) => `Gives up ${list}.`,
-  picturePagesGiveUp: (list: string) => `Picture pages give up ${list}.`,
-  impossible: "Not possible for this file.",
-  noPictures: "No page of this file becomes a picture.",
-  bestIsSmaller: "Best Quality is smaller and loses nothing.",
-  keepingPages: (preset: string) => `${preset}, keeping smaller pages`,
-  fitTitle: "Will it fit?",
-  staysAt: (size: string) => `Stays at ${size}`,
-  opinions: {
-    milderFits: (choice: string, size: string, limit: string) =>
-      `${choice} (${size}) is gentler than the recommended preset, and already fits your ${limit}.`,
-    otherFits: (choice: string, size: string, limit: string) =>
-      `The mildest choice that should fit your ${limit} is ${choice} (${size}).`,
-    noneFits: (choice: string, size: string, limit: string) =>
-      `No preset fits your ${limit}. The closest is ${choice} (${size}). Beyond that, split the document.`,
+  cost: {
+    unknown: "May give up text, links and forms.",
+    sharpness: "Gives up only some sharpness.",
+    noPictures: "No page of this file becomes a picture.",
+    givesUp: (named: string[]) => `Gives up ${listOf(named)}.`,
+    givesUpMore: (first: string, count: string) => `Gives up ${first} and ${count} more.`,
   },
-  choose: "Use this choice",
-  chosen: "Selected",
+  impossible: "Not possible for this file.",
+  keepingPages: (preset: string) => `${preset}, keeping smaller pages`,
+  leastSize: (size: string) => `The least it can reach is ${size}.`,
+  notes: {
+    outOfReach: (size: string) => `As one file, it cannot fit ${size} and still be read.`,
+    over: (size: string) => `This will be over ${size}.`,
+    thenSplit: (size: string) => `This will be over ${size}. Run it, then split the copy.`,
+    noGain: "This will not make it smaller.",
+    needlessLosses: (choice: string) => `${choice} is smaller, and loses less.`,
+    useFit: "Use Fit",
+    use: (choice: string) => `Use ${choice}`,
+    split: "Split it",
+  },
 };

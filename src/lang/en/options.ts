@@ -1,6 +1,9 @@
+import { listOf } from "./compress";
+
 export const options = {
   run: "Run",
   acceptFirst: "Accept the signature warning to run.",
+  targetFirst: "Enter a valid size to run.",
   refused: "This copy cannot be made",
   fromOutput: (workflow: string) => `Continues from your ${workflow} job.`,
   fromSource: (workflow: string) =>
@@ -15,6 +18,11 @@ export const options = {
     title: "Pages may become pictures",
     warning:
       "They lose selectable text, links, forms, annotations, accessibility and valid signatures.",
+    allPages: "Every page will become a picture",
+    somePages: (count: string, pageCount: string) =>
+      `Pages that will become pictures: ${count} of ${pageCount}`,
+    loses: (losses: string[]) => `This gives up ${listOf(losses)}.`,
+    losesSharpness: "Only some sharpness is lost.",
   },
   protection: {
     passwordKept: "The copy will open with the same password. Correction Copy removes it.",

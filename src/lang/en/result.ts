@@ -1,4 +1,5 @@
 import type { UploadBlocker } from "@/rules/afterRun";
+import { listOf } from "./compress";
 
 const blockers: Record<UploadBlocker, string> = {
   passwordKept: "It needs a password. Run Correction Copy on this output to remove it.",
@@ -9,14 +10,14 @@ const blockers: Record<UploadBlocker, string> = {
     "It still has form fields, and some cannot be flattened here. If the portal refuses it, open it in a PDF viewer and print it to PDF.",
   portfolioKept:
     "It is a portfolio of attached files. Save each one from a PDF viewer, and send those instead.",
-  overUploadLimit: "It is over your upload limit. Run Compress on this output.",
 };
 
 export const result = {
   title: "Result",
   leave: "Close",
   send: "Share",
-  fitsBoth: "Fits both limits",
+  stillTooLarge: "Smaller, but still too large",
+  slightGain: "Less than 1% smaller",
   originalSize: "Original size",
   outputSize: "Output size",
   output: "Output",
@@ -28,10 +29,12 @@ export const result = {
     `Pages that became pictures: ${count} of ${pageCount}`,
   earlierPictures: "Pages became pictures in an earlier job.",
   onThosePages: "On those pages:",
-  alsoOnPictures: "These seem not to affect this file:",
+  nothingToLose: (losses: string[]) =>
+    `Pictures also give up ${listOf(losses)}, but this file had none there.`,
   blockersTitle: "A portal may still refuse it",
   blockers,
-  stillOver: "It is still too large, but another choice should fit.",
+  getUnder: (size: string) => `Get it under ${size}`,
+  needlessPictures: "Pictures made this copy larger than it need be.",
   missing: "This copy is no longer on the device",
   failed: "No copy was made",
   tryAgain: "Try again",
@@ -39,14 +42,13 @@ export const result = {
     title: "No size reduction achieved",
     unchanged: "The copy is identical to your original, with nothing lost.",
     measuring: "Measuring what would help…",
-    notMeasured: "What would help could not be measured. Try another preset to compare them.",
+    notMeasured: "What would help could not be measured. Try another choice to compare them.",
     stronger: {
       helps: "A stronger preset will help.",
       wouldNotHelp: "The stronger presets would not help.",
       none: "There is no stronger preset.",
     },
     suggestion: (choice: string, size: string) => `Try ${choice} (${size}).`,
-    nothingHelps: "To go smaller, split the document, or scan it again at a lower resolution.",
     runChoice: (choice: string) => `Run ${choice}`,
   },
   next: {
@@ -54,7 +56,7 @@ export const result = {
     shareOrSave: "Share/Save",
     preview: "Open preview",
     compress: "Compress this output",
-    otherPreset: "Try another preset",
+    otherChoice: "Try another size or preset",
     another: "Run another workflow on this output",
     done: "Done",
   },

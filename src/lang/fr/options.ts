@@ -3,6 +3,7 @@ import type { Messages } from "../en/messages";
 export const options: Messages["options"] = {
   run: "Lancer",
   acceptFirst: "Acceptez l’avertissement sur la signature pour lancer.",
+  targetFirst: "Saisissez une taille valide pour lancer.",
   refused: "Cette copie ne peut pas être créée",
   fromOutput: (workflow) => `Fait suite à votre tâche «\u00a0${workflow}\u00a0».`,
   fromSource: (workflow) =>
@@ -17,6 +18,11 @@ export const options: Messages["options"] = {
     title: "Des pages peuvent devenir des images",
     warning:
       "Elles perdent texte sélectionnable, liens, formulaires, annotations, accessibilité et signatures valides.",
+    allPages: "Chaque page deviendra une image",
+    somePages: (count, pageCount) =>
+      `Pages qui deviendront des images\u00a0: ${count} sur ${pageCount}`,
+    loses: (losses) => `Vous perdez\u00a0: ${losses.join(", ")}.`,
+    losesSharpness: "Seul un peu de netteté est perdu.",
   },
   protection: {
     passwordKept:

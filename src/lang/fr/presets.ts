@@ -1,17 +1,12 @@
 import type { Messages } from "../en/messages";
 
 export const presets: Messages["presets"] = {
-  best: { name: "Qualité maximale", effect: "Optimise le fichier. Les pages restent intactes." },
+  best: { name: "Qualité maximale", effect: "Optimise le fichier, sans toucher aux pages." },
   balanced: {
     name: "Équilibré",
-    effect: "Allège les scans et les photos. Les pages de texte restent du texte.",
+    effect:
+      "Garde texte et liens, allège images et polices. Ne convertit que les pages d’images seules.",
   },
-  smallLegible: {
-    name: "Petit mais lisible",
-    effect: "Chaque page devient une image. Les petits caractères restent nets.",
-  },
-  smallest: {
-    name: "Taille minimale",
-    effect: "Chaque page devient une image grossière. Les petits caractères sont flous.",
-  },
+  smallLegible: { name: "Petit mais lisible", effect: "Pages en images. Petits caractères nets." },
+  smallest: { name: "Taille minimale", effect: "Pages en images. Petits caractères flous." },
 };

@@ -4,7 +4,8 @@ export const result: Messages["result"] = {
   title: "Résultat",
   leave: "Fermer",
   send: "Partager",
-  fitsBoth: "Respecte les deux limites",
+  stillTooLarge: "Réduite, mais encore trop lourde",
+  slightGain: "Moins de 1\u00a0% de gain",
   originalSize: "Taille d’origine",
   outputSize: "Taille de la copie",
   output: "Copie",
@@ -15,7 +16,8 @@ export const result: Messages["result"] = {
   picturePages: (count, pageCount) => `Pages devenues des images\u00a0: ${count} sur ${pageCount}`,
   earlierPictures: "Des pages sont devenues des images lors d’une tâche précédente.",
   onThosePages: "Sur ces pages\u00a0:",
-  alsoOnPictures: "Sans effet apparent sur ce fichier\u00a0:",
+  nothingToLose: (losses) =>
+    `Une image perd aussi ceci, que ces pages n’avaient pas\u00a0: ${losses.join(", ")}.`,
   blockersTitle: "Un portail peut encore la refuser",
   blockers: {
     passwordKept:
@@ -29,10 +31,9 @@ export const result: Messages["result"] = {
       "Elle contient encore des champs, dont certains ne peuvent pas être aplatis ici. Si le portail la refuse, ouvrez-la dans un lecteur PDF et imprimez-la en PDF.",
     portfolioKept:
       "C’est un porte-documents de pièces jointes. Enregistrez chacune depuis un lecteur PDF et envoyez-les à sa place.",
-    overUploadLimit:
-      "Elle dépasse votre limite de dépôt. Lancez «\u00a0Compresser\u00a0» sur cette copie.",
   },
-  stillOver: "Elle est encore trop lourde, mais un autre choix devrait passer.",
+  getUnder: (size) => `Passer sous ${size}`,
+  needlessPictures: "Les pages en images alourdissent cette copie pour rien.",
   missing: "Cette copie n’est plus sur l’appareil",
   failed: "Aucune copie n’a été créée",
   tryAgain: "Réessayer",
@@ -48,7 +49,6 @@ export const result: Messages["result"] = {
       none: "Il n’y a pas de niveau plus fort.",
     },
     suggestion: (choice, size) => `Essayez ${choice} (${size}).`,
-    nothingHelps: "Pour le réduire, scindez le document ou numérisez-le à plus basse résolution.",
     runChoice: (choice) => `Lancer ${choice}`,
   },
   next: {
@@ -56,7 +56,7 @@ export const result: Messages["result"] = {
     shareOrSave: "Exporter",
     preview: "Ouvrir l’aperçu",
     compress: "Compresser cette copie",
-    otherPreset: "Essayer un autre niveau",
+    otherChoice: "Essayer une autre taille ou un autre niveau",
     another: "Lancer un autre traitement sur cette copie",
     done: "Terminé",
   },

@@ -1,12 +1,13 @@
-/** What screens ask of a document while they are open. Of the answers, only a forecast is kept. */
+/** What screens ask of a document while they are open. Of the answers, only forecasts are kept. */
+import { fitRuledOut } from "@/rules/forecastAdvice";
 import type { ComparedCopy, Comparison } from "@/types/comparison";
 import type { PdfSource } from "@/types/engine";
 import type { BakeTarget, FieldChange } from "@/types/fieldChanges";
 import type { MetadataReport } from "@/types/metadataReport";
 import type { FitForecast, Forecast } from "@/types/forecast";
 import { sourcePath } from "../paths";
-import { draftChanged } from "../slices/draft";
-import { selectJob } from "../slices/jobs";
+import { draftChanged, fitMeasured } from "../slices/draft";
+import { selectJob, selectJobs } from "../slices/jobs";
 import type { AppThunk } from "../store";
 import { recordJob } from "./running";
 
@@ -22,18 +23,37 @@ export function forecastOf(sourceId: string, jobId?: string): Question<Forecast>
     async (dispatch, getState, { device, passwords }) => {
       const forecast = await device.engine.forecast(pdfSource(sourceId, passwords), signal);
       const record = selectJob(getState(), jobId);
-      if (record) await dispatch(recordJob({ ...record, forecast }));
-      else if (getState().draft?.identity.id === sourceId) dispatch(draftChanged({ forecast }));
+      if (record) {
+        await dispatch(recordJob({ ...record, forecast }));
+      } else if (getState().draft?.identity.id === sourceId) {
+        dispatch(draftChanged({ forecast }));
+      }
       return forecast;
     };
 }
 
+/** An open draft of this source keeps the answer. */
 export function fitForecastOf(sourceId: string, targetBytes: number): Question<FitForecast> {
-  return (signal) => (_, __, { device, passwords }) => device.engine.forecastFit(pdfSource(sourceId, passwords), targetBytes, signal);
+  return (signal) =>
+    async (dispatch, getState, { device, passwords }) => {
+      const source = pdfSource(sourceId, passwords);
+      const fit =
+        fitRuledOut(selectJobs(getState()), sourceId, targetBytes) ??
+        (await device.engine.forecastFit(source, targetBytes, signal));
+      if (getState().draft?.identity.id === sourceId) {
+        dispatch(fitMeasured({ targetBytes, fit }));
+      }
+      return fit;
+    };
 }
 
-export function openComparison(sourceId: string, copy: ComparedCopy, signal: AbortSignal): AppThunk<Comparison> {
-  return (_, __, { device, passwords }) => device.engine.openComparison(pdfSource(sourceId, passwords), copy, signal);
+export function openComparison(
+  sourceId: string,
+  copy: ComparedCopy,
+  signal: AbortSignal,
+): AppThunk<Comparison> {
+  return (_, __, { device, passwords }) =>
+    device.engine.openComparison(pdfSource(sourceId, passwords), copy, signal);
 }
 
 export function metadataOf(sourceId: string): Question<MetadataReport> {

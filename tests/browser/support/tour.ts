@@ -56,8 +56,18 @@ export async function tour(
   await user.fillIn(words.settings.limits.emailLimitMB, "1");
   await at("Analysis", words.analysis.facts.title);
   await user.tap(words.analysis.proceed);
-  await at("compress Options", words.comparison.title);
+  await at("compress Options", words.compress.verdicts.fits());
+  await user.tap(card(words.compress.target.kinds.custom), "radio");
+  await user.fillIn(words.compress.target.field, "5 kB");
+  await at("Options with a bad size", words.compress.target.problems.targetTooSmall);
+  await user.fillIn(words.compress.target.field, "20 kB");
+  await at("Options with a size out of reach", new RegExp(`^${words.compress.fit.to("")}\\d`));
+  await user.tap(card(words.compress.target.kinds.emailLimit), "radio");
+  await user.tap(card(words.presets.best.name), "radio");
+  await at("Options with a note", words.compress.notes.useFit);
   await user.tap(words.options.run);
+  await at("Result over its target", result.next.another);
+  await user.tap(card(words.compress.fit.to("1")));
   await at("Result", workflows.compress.done);
   await user.tap(words.comparison.title);
   await at("before and after", words.comparison.sides.original);
@@ -72,7 +82,7 @@ export async function tour(
   await user.fillIn(words.settings.suffix, "a/b");
   await at("Settings", words.settings.problems.suffixSlash);
   await user.tap(words.settings.clear.action);
-  await at("confirmation", words.settings.clear.consequence);
+  await at("confirmation", words.settings.clear.dialog.consequence);
   await user.tap(shell.stop);
   await user.tap(words.aboutApp.title);
   await at("About", words.aboutApp.statements.independence.text);

@@ -8,11 +8,14 @@ const TIME = "2026-03-04T05:06:07.000Z";
 /** Each function is tried with each of these, in the place of all its arguments. */
 const SAMPLES = [
   ...[0, 1, 2, -35, 2.5, 999_600, 10_000_001],
-  ...["emailLimitMB", TIME],
+  TIME,
+  { kind: "emailLimit", bytes: 10_000_000 },
+  { kind: "custom", bytes: 300_000 },
   ...["D:20260304050607+01'00'", "D:20260231050607", "D:00000000000000", "D:20261304256107"],
   ["one", "two", "three"],
   defaultOptions("compress", DEFAULT_SETTINGS),
   new PrepError("PageDamaged", "3"),
+  new PrepError("CannotFit", "1231000"),
 ];
 
 /** No Hermes for a desktop has Intl, which a phone takes from its system. This one echoes. */

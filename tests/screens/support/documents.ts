@@ -10,6 +10,10 @@ export interface FakePdf {
   inspection: Inspection;
   /** What each preset writes, as a share of the file's size. */
   shares: Record<Preset, number>;
+  /** The least that Fit can reach; a tenth of the file unless given. */
+  leastBytes?: number;
+  /** The forecast then says only that Fit may reach a target that it cannot. */
+  misleadsFit?: boolean;
   password?: string;
   unreadable?: ErrorName;
 }
@@ -47,6 +51,7 @@ export function textPdf(facts: Partial<Inspection> = {}, traits: Partial<Traits>
 export const scanPdf = (): FakePdf => ({
   ...textPdf({ sizeBytes: 35 * MB, pageCount: 33, imagePageRatio: 1, textCharsPerPage: 0 }),
   shares: { best: 0.99, balanced: 0.22, smallLegible: 0.12, smallest: 0.04 },
+  leastBytes: 2_341_000,
 });
 
 export const formPdf = (): FakePdf =>

@@ -3,7 +3,7 @@ import { presetSettings } from "@/rules/presets";
 import type { PdfEngine, PdfSource } from "@/types/engine";
 import { PrepError } from "@/types/errors";
 import type { FieldChange } from "@/types/fieldChanges";
-import type { Forecast } from "@/types/forecast";
+import type { FitForecast, Forecast } from "@/types/forecast";
 import { PICTURE_LOSSES, type Preset, PRESETS } from "@/types/vocabulary";
 import type { FakePdf } from "./documents";
 import { phone } from "./phone";
@@ -33,11 +33,28 @@ function measure({ inspection, shares }: FakePdf, preset: Preset): Forecast[Pres
     marginBytes: share === 0 ? 0 : Math.round(bytes / 10),
     picturePageCount: inspection.pageCount * share,
     isExact: share === 0,
-    losses: share > 0 && inspection.textCharsPerPage > 0 ? ["textLost"] : [],
-    shrinksImages: false,
+    losses: pictures === "all" && inspection.textCharsPerPage > 0 ? ["textLost"] : [],
+    shrinksImages: pictures === "imagesOnly" && share < 1 && shares[preset] < shares.best,
   };
   const keeping = pictures === "none" ? bytes : Math.min(bytes, inspection.sizeBytes * shares.best);
   return { ...plain, keepingSmallerPages: { ...plain, bytes: keeping } };
+}
+
+/** Lossless where that is enough, and otherwise a little under the target. */
+function measureFit(pdf: FakePdf, targetBytes: number): FitForecast {
+  const { sizeBytes } = pdf.inspection;
+  const leastBytes = pdf.leastBytes ?? sizeBytes / 10;
+  const losslessBytes = Math.min(measure(pdf, "best").bytes, sizeBytes);
+  const isLossless = losslessBytes <= targetBytes;
+  const isOver = !isLossless && leastBytes > targetBytes;
+  return {
+    verdict: isOver ? "over" : "fits",
+    bytes: isLossless ? losslessBytes : Math.max(leastBytes, Math.round(targetBytes * 0.9)),
+    isExact: isLossless,
+    imageDpi: isLossless ? null : 150,
+    usesLayers: false,
+    leastBytes: isOver ? leastBytes : null,
+  };
 }
 
 export const fixedEngine: PdfEngine = {
@@ -52,18 +69,25 @@ export const fixedEngine: PdfEngine = {
 
     const measured = options.preset && measure(pdf, options.preset);
     const bytes = options.keepSmallerPages ? measured?.keepingSmallerPages.bytes : measured?.bytes;
-    const sizeBytes = Math.min(bytes ?? sourceBytes, sourceBytes);
+    // Like the real engine, it knows nothing of Settings.
+    const fit = options.fitsTarget ? measureFit(pdf, options.target?.bytes ?? 10_000_000) : null;
+    if (fit?.leastBytes) {
+      throw new PrepError("CannotFit", String(fit.leastBytes));
+    }
+    const sizeBytes = Math.min(fit?.bytes ?? bytes ?? sourceBytes, sourceBytes);
     const picturePageCount =
       measured && sizeBytes < sourceBytes && !options.keepSmallerPages
         ? measured.picturePageCount
         : 0;
     const rasterized = picturePageCount > 0;
+    const shrinksImages = sizeBytes < sourceBytes && (fit?.imageDpi || measured?.shrinksImages);
     phone.files.set(outputPath, { ...pdf, inspection: { ...pdf.inspection, sizeBytes } });
     const limitations = [
       ...(rasterized ? PICTURE_LOSSES : []),
+      ...(shrinksImages ? (["imagesShrunk"] as const) : []),
       ...(pdf.password ? (["passwordKept"] as const) : []),
     ];
-    const samplePage = rasterized ? 0 : null;
+    const samplePage = rasterized || shrinksImages ? 0 : null;
     const copy = {
       sizeBytes,
       pageCount,
@@ -118,6 +142,12 @@ export const fixedEngine: PdfEngine = {
       throw new PrepError("Cancelled");
     }
     return Object.fromEntries(PRESETS.map((preset) => [preset, measure(pdf, preset)])) as Forecast;
+  },
+
+  async forecastFit(source, targetBytes) {
+    const pdf = open(source);
+    const fit = measureFit(pdf, targetBytes);
+    return pdf.misleadsFit && fit.verdict === "over" ? { ...fit, verdict: "mayFit" } : fit;
   },
 
   async openComparison(source, copy) {
