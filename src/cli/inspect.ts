@@ -25,7 +25,7 @@ export async function analyze({ engine, source, file, signal }: Session): Promis
 export async function forecast({ engine, source, file, signal }: Session): Promise<Answer> {
   const measured = await engine.forecast(source, signal);
   file.checkUnchanged();
-  const outlook = { sourceBytes: file.sizeBytes, forecast: measured, limits: DEFAULT_SETTINGS };
+  const outlook = { sourceBytes: file.sizeBytes, forecast: measured };
   const documented = Object.entries(measured).map(([preset, sizes]) => [
     preset,
     { ...sizes, bytesKeepingSmallerPages: sizes.keepingSmallerPages.bytes },

@@ -12,10 +12,10 @@ export function contentType(file: Inspection): ContentType {
 }
 
 /** The verdict, or a sharper one where the file allows it. It picks the advisor's sentence. */
-export type Portrait =
+export type ContentKind =
   ContentType | "phonePhotos" | "blackAndWhiteScan" | "searchableScan" | "textWithHeavyPictures";
 
-export function portrait(file: Inspection): Portrait {
+export function contentKind(file: Inspection): ContentKind {
   if (file.traits.isPhonePhotos) return "phonePhotos";
   if (file.traits.isBlackAndWhiteScan) return "blackAndWhiteScan";
   if (file.traits.isSearchableScan) return "searchableScan";

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { contentType, portrait } from "@/rules/contentAdvisor";
+import { contentType, contentKind } from "@/rules/contentAdvisor";
 import { DEFAULT_SETTINGS } from "@/rules/defaults";
 import { estimateBytes } from "@/rules/presets";
 import { mailEncodingMayExceed, recommendedPreset, sizeHints } from "@/rules/sizeAdvisor";
@@ -45,12 +45,12 @@ describe("the content advisor", () => {
   });
 
   test("sharpens the verdict where the file allows it", () => {
-    expect(portrait(file({ imagePageRatio: 1 }, { isPhonePhotos: true }))).toBe("phonePhotos");
-    expect(portrait(file({ imagePageRatio: 1 }, { isSearchableScan: true }))).toBe(
+    expect(contentKind(file({ imagePageRatio: 1 }, { isPhonePhotos: true }))).toBe("phonePhotos");
+    expect(contentKind(file({ imagePageRatio: 1 }, { isSearchableScan: true }))).toBe(
       "searchableScan",
     );
-    expect(portrait(file({}, { bytes: { pictures: 900 } }))).toBe("textWithHeavyPictures");
-    expect(portrait(file())).toBe("textVector");
+    expect(contentKind(file({}, { bytes: { pictures: 900 } }))).toBe("textWithHeavyPictures");
+    expect(contentKind(file())).toBe("textVector");
   });
 });
 

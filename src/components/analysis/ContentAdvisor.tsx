@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { type AnalysedSource, inspectionOf } from "@/rules/analysis";
-import { portrait } from "@/rules/contentAdvisor";
+import { contentKind } from "@/rules/contentAdvisor";
 import { RADIUS, SIZE } from "@/theme";
 import type { Traits } from "@/types/records";
 import { useLook } from "../hooks/useLook";
@@ -49,7 +49,7 @@ export function ContentAdvisor(analysed: AnalysedSource): ReactNode {
         <Column gap="xs">
           <Text variant="value">{text.types[contentType]}</Text>
           {!traits.shell && (
-            <Text ink="muted">{text.portraits[portrait(inspectionOf(analysed))]}</Text>
+            <Text ink="muted">{text.explanations[contentKind(inspectionOf(analysed))]}</Text>
           )}
         </Column>
         <ByteBar bytes={traits.bytes} />

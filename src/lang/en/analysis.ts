@@ -1,4 +1,4 @@
-import type { Portrait } from "@/rules/contentAdvisor";
+import type { ContentKind } from "@/rules/contentAdvisor";
 import type { ContentType } from "@/types/vocabulary";
 
 const contentTypes: Record<ContentType, string> = {
@@ -9,15 +9,15 @@ const contentTypes: Record<ContentType, string> = {
   mixed: "Mixed",
 };
 
-const portraits: Record<Portrait, string> = {
+const explanations: Record<ContentKind, string> = {
   textVector:
     "Mostly real text, which is already compact. Best Quality is the safe choice: pictures of these pages usually weigh more.",
   textWithHeavyPictures:
-    "Real text with heavy pictures in it. Balanced shrinks the pages that hold them and leaves the others as text.",
+    "Real text with heavy images in it. Fit and Balanced shrink the images and keep all of the text.",
   scanned:
     "Each page is a picture of paper. Files like this shrink well, and the only cost is some sharpness.",
   searchableScan:
-    "A scan with searchable text behind it. It can shrink, but every preset except Best Quality loses the search.",
+    "A scan with searchable text behind it. Fit and Balanced shrink it and keep the search. The stronger presets lose it.",
   blackAndWhiteScan:
     "A black-and-white scan, which is already very compact. Stronger presets seldom make it smaller.",
   phonePhotos:
@@ -26,7 +26,7 @@ const portraits: Record<Portrait, string> = {
   annotated:
     "It has highlights, notes or drawings. They stay visible in a compressed copy, but cannot be edited on pages that become pictures.",
   mixed:
-    "Some pages are text and some are pictures. Balanced shrinks the pictures and leaves the text pages as they are.",
+    "Some pages are text and some are pictures. Fit and Balanced shrink the images and keep all of the text.",
 };
 
 export const analysis = {
@@ -44,7 +44,7 @@ export const analysis = {
   content: {
     title: "Content",
     types: contentTypes,
-    portraits,
+    explanations,
     parts: { pictures: "Pictures", fonts: "Fonts", content: "Page content", other: "Other" },
     shells: {
       dynamicXfa:

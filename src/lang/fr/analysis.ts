@@ -21,15 +21,15 @@ export const analysis: Messages["analysis"] = {
       annotated: "Annoté",
       mixed: "Mixte",
     },
-    portraits: {
+    explanations: {
       textVector:
         "Surtout du vrai texte, déjà compact. Qualité maximale est le choix sûr\u00a0: en images, ces pages pèsent souvent plus lourd.",
       textWithHeavyPictures:
-        "Du vrai texte avec de lourdes images. Équilibré allège les pages qui les contiennent et laisse les autres en texte.",
+        "Du vrai texte avec de lourdes images. Ajuster et Équilibré allègent les images et gardent tout le texte.",
       scanned:
         "Chaque page est une image du papier. Ce type de fichier se réduit bien, au seul prix d’un peu de netteté.",
       searchableScan:
-        "Un scan dans lequel on peut rechercher du texte. Il peut être réduit, mais seule Qualité maximale conserve la recherche.",
+        "Un scan dans lequel on peut rechercher du texte. Ajuster et Équilibré le réduisent en gardant la recherche. Les niveaux plus forts la perdent.",
       blackAndWhiteScan:
         "Un scan en noir et blanc, déjà très compact. Les niveaux plus forts le réduisent rarement.",
       phonePhotos:
