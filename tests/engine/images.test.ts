@@ -318,21 +318,34 @@ describe("Balanced makes a picture only of a page that is nothing but images", (
     expect(laidBare(copy.path)).toContain(kept);
   });
 
-  test("such as a scan in strips", async () => {
+  function inStrips(objects = {}): string {
     const strips = Array.from({ length: 100 }, (_, row) => row);
-    const source = onePage({
+    const strip = (row: number) =>
+      flateImage(rgb.subarray(row * SIDE * 18, (row + 1) * SIDE * 18), SIDE, 6);
+    return onePage({
       content: strips.map((row) => `q 200 0 0 3 0 ${297 - 3 * row} cm /S${row} Do Q`).join(" "),
       resources: `/XObject<<${strips.map((row) => `/S${row} ${10 + row} 0 R`).join("")}>>`,
-      objects: Object.fromEntries(
-        strips.map((row) => [
-          10 + row,
-          flateImage(rgb.subarray(row * SIDE * 18, (row + 1) * SIDE * 18), SIDE, 6),
-        ]),
-      ),
+      objects: { ...Object.fromEntries(strips.map((row) => [10 + row, strip(row)])), ...objects },
     });
-    const copy = await balanced(source);
+  }
+
+  test("such as a scan in strips", async () => {
+    const copy = await balanced(inStrips());
     expect(imagesOf(copy.path)).toMatchObject([{ width: 417, height: 625 }]);
     expect(copy).toMatchObject({ rasterized: true, pictureLosses: [] });
+  });
+
+  test.each([
+    ["cannot be decoded", { 10: jpegImage(jpeg.subarray(0, 5000), SIDE, SIDE) }],
+    [
+      "shows through a one-bit mask",
+      {
+        10: flateImage(rgb.subarray(0, 12), 2, 2, "/ColorSpace/DeviceRGB/Mask 200 0 R"),
+        200: stream("\xf0".repeat(8), "/Subtype/Image/Width 8/Height 8/ImageMask true"),
+      },
+    ],
+  ])("but not when one of them %s", async (_, objects) => {
+    expect((await balanced(inStrips(objects))).rasterized).toBe(false);
   });
 });
 

@@ -3,6 +3,7 @@ import type { PDFStream } from "@cantoo/pdf-lib";
 import { isImagePage } from "@/engine/pdf/pageKinds";
 import { storeImages, weightOf } from "@/engine/steps/images/imageSet";
 import { sizeOf } from "@/engine/steps/images/findImages";
+import { isDecodable } from "@/engine/steps/images/intact";
 import type { Candidate } from "@/engine/steps/rasterize/candidates";
 import { drawPicture, picturePixels } from "@/engine/steps/rasterize/picture";
 import type { Workbench } from "@/engine/steps/workbench";
@@ -47,6 +48,21 @@ export function pageUnit(bench: Workbench, candidate: Candidate, weight: number)
       return { object, bytes: weightOf(encoded), marginBytes: 0, isLayered: false };
     },
     standIn: (bytes) => streamOfWeight(standInDict, bytes),
+  };
+}
+
+/** The same, but the page stays if one of its images cannot be decoded, which a picture would leave out. */
+export function sparingUndecodable(bench: Workbench, unit: PageUnit): PageUnit {
+  return {
+    ...unit,
+    async encode(rule, append, signal) {
+      for (const stream of new Set(unit.candidate.survey?.images.map((image) => image.stream))) {
+        if (stream && !(await isDecodable(bench, stream, signal))) {
+          return undefined;
+        }
+      }
+      return unit.encode(rule, append, signal);
+    },
   };
 }
 

@@ -8,18 +8,18 @@ import type { Survey } from "@/engine/pdf/survey";
 import { findUsage } from "@/engine/pdf/usage";
 import { trimFonts } from "@/engine/steps/fonts/trimFonts";
 import { leastJpegBytes } from "@/engine/steps/images/imageSet";
-import { findImages } from "@/engine/steps/images/findImages";
+import { findImages, hasOneBitMask } from "@/engine/steps/images/findImages";
 import { type Candidate, findCandidates } from "@/engine/steps/rasterize/candidates";
 import { picturePixels } from "@/engine/steps/rasterize/picture";
 import type { Workbench } from "@/engine/steps/workbench";
 import { type CompressSettings, isWorthTheLoss } from "@/rules/presets";
 import { imageUnit, type ImageUnit } from "./imageUnit";
-import { pageUnit, type PageUnit } from "./pageUnit";
+import { pageUnit, type PageUnit, sparingUndecodable } from "./pageUnit";
 import { PageWeights } from "./pageWeights";
 import { hasOnlyImages, wholePageJpeg } from "./scanPages";
 
 /** A page that is one JPEG. It needs no rendering, since that image's unit is its picture. */
-export interface ScanPage {
+interface ScanPage {
   candidate: Candidate;
   unit: ImageUnit;
   matrix: Matrix;
@@ -67,7 +67,10 @@ export class Units {
     // One image, shrunk where it stands, is never larger than a picture of the page around it.
     const hasSeveral = ({ candidate: { survey } }: PageUnit): boolean =>
       survey?.images.length !== 1 || !survey.images[0]?.stream;
-    return { scans, pages: rendered.filter(hasSeveral) };
+    return {
+      scans,
+      pages: rendered.filter(hasSeveral).map((unit) => sparingUndecodable(this.bench, unit)),
+    };
   });
 
   constructor(private readonly bench: Workbench) {}
@@ -138,10 +141,11 @@ export class Units {
   }
 }
 
-/** None of the page's images is one-bit or a graphic, which a picture would blur. */
+/** None of the page's images is one-bit, under a one-bit mask or a graphic, which a picture would blur. */
 function suitsJpeg({ images }: Survey, units: Map<PDFStream, ImageUnit>): boolean {
   return images.every(
     ({ stream, isBilevel }) =>
-      !isBilevel && (!stream || units.get(stream)?.image.kind !== "graphic"),
+      !isBilevel &&
+      (!stream || (!hasOneBitMask(stream.dict) && units.get(stream)?.image.kind !== "graphic")),
   );
 }

@@ -87,11 +87,20 @@ export function sizeOf(image: PDFDict): PixelSize {
 }
 
 export function isMasked(image: PDFDict): boolean {
-  return !!(streamAt(image, "SMask") ?? streamAt(image, "Mask"));
+  return !!maskOf(image);
 }
 
 export function hasPlainDecode(image: PDFDict): boolean {
   return numbersAt(image, "Decode").every((value, index) => value === index % 2);
+}
+
+export function hasOneBitMask(image: PDFDict): boolean {
+  const mask = maskOf(image);
+  return !!mask && isOneBit(mask.dict);
+}
+
+function maskOf(image: PDFDict): PDFStream | undefined {
+  return streamAt(image, "SMask") ?? streamAt(image, "Mask");
 }
 
 function isOneBit(image: PDFDict): boolean {
@@ -162,8 +171,7 @@ async function countMaskUsers(pdf: PdfDocument): Promise<Map<PDFStream, number>>
   const users = new Map<PDFStream, number>();
   await walkArtwork(pdf, [...pdf.pages.flatMap(artworkRoots), ...(await appearanceRoots(pdf))], {
     visit({ object }) {
-      const dict = object instanceof PDFStream ? object.dict : undefined;
-      const mask = streamAt(dict, "SMask") ?? streamAt(dict, "Mask");
+      const mask = object instanceof PDFStream && maskOf(object.dict);
       if (mask) {
         users.set(mask, (users.get(mask) ?? 0) + 1);
       }

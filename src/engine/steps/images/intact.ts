@@ -4,17 +4,32 @@ import { collect } from "@/engine/pdf/bytes";
 import { componentsOf } from "@/engine/pdf/colour";
 import type { PdfDocument } from "@/engine/pdf/document";
 import { decodedChunks, filtersOf, UndecodableStream, withoutFilter } from "@/engine/pdf/filters";
-import { endsWithImage, frameOf, jpegChunks, segments } from "@/engine/pdf/jpeg";
+import { endsWithImage, frameOf, isJpeg, jpegChunks, segments } from "@/engine/pdf/jpeg";
 import { key, numberAt } from "@/engine/pdf/objects";
 import { imageAsPixels } from "@/engine/steps/rasterize/staging";
 import type { Workbench } from "@/engine/steps/workbench";
 import { PrepError } from "@/types/errors";
 import type { PixelSize } from "@/types/ports";
+import { opaqueImage } from "./bareImage";
 import { sizeOf } from "./findImages";
 
 const THUMBNAIL = { width: 64, height: 64 };
 /** No encoder spends more on a white JPEG. */
 const BLANK_JPEG = { bytes: 2000, bytesPerPixel: 1 / 40 };
+
+export async function isDecodable(
+  bench: Workbench,
+  image: PDFStream,
+  signal: AbortSignal,
+): Promise<boolean> {
+  if (isJpeg(image)) {
+    return !!(await wholeJpeg(bench.pdf, image));
+  }
+  // JPEG 2000 is taken on the renderer's word, and it draws white when it fails.
+  return filtersOf(image.dict).at(-1)?.name === "JPXDecode"
+    ? !(await drawsNothing(bench, opaqueImage(image), signal))
+    : hasAllSamples(bench.pdf, image);
+}
 
 /** The JPEG file in a stream, or undefined when it is cut short or is not what the PDF declares. */
 export async function wholeJpeg(

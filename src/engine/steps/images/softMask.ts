@@ -1,8 +1,7 @@
 /** Scales an image's transparency, and stores it losslessly (ISO 32000-2, 11.6.5). */
 import type { PDFStream } from "@cantoo/pdf-lib";
 import { type Chunks, collect } from "@/engine/pdf/bytes";
-import { deflated, filtersOf } from "@/engine/pdf/filters";
-import { isJpeg } from "@/engine/pdf/jpeg";
+import { deflated } from "@/engine/pdf/filters";
 import { key } from "@/engine/pdf/objects";
 import { imageAsPixels } from "@/engine/steps/rasterize/staging";
 import type { Workbench } from "@/engine/steps/workbench";
@@ -10,7 +9,7 @@ import type { PixelSize } from "@/types/ports";
 import { needsBands } from "./bands";
 import { opaqueImage } from "./bareImage";
 import type { NewImage } from "./imageSet";
-import { drawsNothing, hasAllSamples, wholeJpeg } from "./intact";
+import { isDecodable } from "./intact";
 
 const PNG_UP = 2;
 const ROWS_BYTES = 16_384;
@@ -23,17 +22,9 @@ export async function scaleSoftMask(
   signal: AbortSignal,
 ): Promise<NewImage | undefined> {
   const { pdf } = bench;
-  const isIntact = isJpeg(mask) ? await wholeJpeg(pdf, mask) : await hasAllSamples(pdf, mask);
-  if (!isIntact || needsBands(size)) {
-    return undefined;
-  }
   const grey = opaqueImage(mask);
   grey.dict.set(key("ColorSpace"), key("DeviceGray"));
-  // JPEG 2000 is taken on the renderer's word, and it draws white when it fails.
-  if (
-    filtersOf(mask.dict).at(-1)?.name === "JPXDecode" &&
-    (await drawsNothing(bench, grey, signal))
-  ) {
+  if (needsBands(size) || !(await isDecodable(bench, grey, signal))) {
     return undefined;
   }
   const pixels = await imageAsPixels(bench, grey, size, signal);
