@@ -91,6 +91,18 @@ test("Remove Metadata searches a very long dictionary to its end", async () => {
   expect(bare).not.toContain("SECRET");
 });
 
+test.each([
+  ["a signature's value is the catalog", "/Subtype/Widget/FT/Sig/T(s)/V 1 0 R"],
+  ["a signature's value is the page", "/Subtype/Widget/FT/Sig/T(s)/V 3 0 R"],
+  ["a markup's popup is the page", "/Subtype/Square/C[1 0 0]/Popup 3 0 R"],
+])("the document stays whole where %s", async (_, entries) => {
+  const source = onePage({
+    page: "/Annots[10 0 R]",
+    objects: { 10: `<<${entries}/Rect[0 0 9 9]>>` },
+  });
+  expect(textOf((await run(source, "flatten")).path)).toContain("Hello");
+});
+
 test("a PDF/A-1 file keeps the layout that it must have", async () => {
   const xmp = `<x:xmpmeta><pdfaid:part>1</pdfaid:part></x:xmpmeta>${" ".repeat(500)}`;
   const bytes = onePageBytes({

@@ -8,6 +8,7 @@ import {
 } from "@/engine/pdf/fields";
 import { walk } from "@/engine/pdf/graph";
 import { asDict, dictAt, nameAt, removeEntries, valueAt } from "@/engine/pdf/objects";
+import { isPageNode } from "@/engine/pdf/pageTree";
 import { bakeIntoPages } from "./bakeIntoPages";
 import { listStrayFields } from "./listStrayFields";
 import { removeAnnotations } from "./removeAnnotations";
@@ -64,7 +65,7 @@ async function removeWithTraces(bench: Workbench, going: Field[], fields: Field[
     removeEntries(acroFormOf(pdf), "SigFlags");
   }
   removeEntries(pdf.catalog, "Perms", "DSS", "Legal");
-  for (const signature of signatures) {
+  for (const signature of signatures.filter((dict) => !isPageNode(dict))) {
     pdf.discarded.add(signature);
   }
   if (going.length > 0) {
