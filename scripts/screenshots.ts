@@ -65,16 +65,19 @@ async function main(): Promise<void> {
     const user = await site.visit({ deviceScaleFactor: 2 });
     await shoot(user, "home");
     await user.pick(/^Compress/, lease);
-    await user.sees("Details");
-    await shoot(user, "analysis");
     await user.tap("Continue");
-    await user.sees("Original");
-    await shoot(user, "presets");
+    await user.tap(/^Other/, "radio");
+    await user.fillIn("Largest size", "1 MB");
+    await user.control(/^Fit to a size.*Fits/, "radio").waitFor();
+    await user.control(/^Balanced.*Over/, "radio").waitFor();
+    await shoot(user, "options");
     await user.run();
-    await user.page.emulateMedia({ colorScheme: "dark" });
-    await user.tap("Before and after", "radio");
-    await user.sees("Original");
     await shoot(user, "result");
+    await user.page.emulateMedia({ colorScheme: "dark" });
+    await user.tap("Before and after");
+    await user.control(/of the copy$/, "img").waitFor();
+    await user.tap("Zoom in");
+    await shoot(user, "comparison");
   } finally {
     await site.close();
     rmSync(dirname(lease), { recursive: true });
