@@ -66,7 +66,7 @@ export class Compressor {
         );
       }
     }
-    const predicted = await predictEncodings(this.encoder, wanted);
+    const predicted = await predictEncodings(this.encoder, wanted, this.bench.pdf.pacer);
     const predictions: Prediction[] = [];
     for (const scope of scopes) {
       const encodings =

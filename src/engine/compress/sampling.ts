@@ -3,6 +3,8 @@
  * both ends are encoded, then the middle of whichever gap is least certain, until the gaps are small
  * or the samples are used up. A unit in a gap is predicted from the samples on either side.
  */
+import { pacedEach } from "@/engine/pdf/paced";
+import type { Pacer } from "@/engine/pdf/pacer";
 import type { ImageRule } from "@/rules/presets";
 import type { Encoder } from "./encoder";
 import type { Encoding, Encodings, Unit } from "./unit";
@@ -47,19 +49,19 @@ class Sample {
     return added.flatMap((place) => this.units[place] ?? []);
   }
 
-  predictInto(encodings: Encodings): void {
+  async predictInto(encodings: Encodings, pacer: Pacer): Promise<void> {
     const gaps = this.gaps();
     const marginShare = marginOf(gaps) / sum(gaps.map(({ bytes }) => bytes));
     for (const { from, to } of gaps) {
       const isLayered = [from, to].some((end) => this.encodingAt(end)?.isLayered);
-      for (const [offset, unit] of this.units.slice(from + 1, to).entries()) {
+      await pacedEach(pacer, this.units.slice(from + 1, to).entries(), ([offset, unit]) => {
         const bytes = this.predict(from, to, from + 1 + offset);
         const object = unit.standIn(bytes);
         // A little more, and the encoding would not be worth taking: the unit would keep its weight.
         const isBorderline = !unit.standIn(bytes * (1 + marginShare));
         const marginBytes = isBorderline ? unit.weight - bytes : bytes * marginShare;
         encodings.set(unit, object && { object, bytes, marginBytes, isLayered });
-      }
+      });
     }
     for (const unit of this.places.flatMap((place) => this.units[place] ?? [])) {
       encodings.set(unit, this.encoded.get(unit));
@@ -159,17 +161,15 @@ function marginOf(gaps: Gap[]): number {
 export async function predictEncodings(
   encoder: Encoder,
   wanted: Map<ImageRule, Set<Unit>>,
+  pacer: Pacer,
 ): Promise<Map<ImageRule, Encodings>> {
-  const samples = [...wanted].flatMap(([rule, units]) =>
-    [...new Set([...units].map(({ kind }) => kind))].map(
-      (kind) =>
-        new Sample(
-          [...units].filter((unit) => unit.kind === kind),
-          rule,
-          encoder.at(rule),
-        ),
-    ),
-  );
+  const samples: Sample[] = [];
+  for (const [rule, units] of wanted) {
+    await pacedEach(pacer, new Set([...units].map(({ kind }) => kind)), (kind) => {
+      const alike = [...units].filter((unit) => unit.kind === kind);
+      samples.push(new Sample(alike, rule, encoder.at(rule)));
+    });
+  }
   for (;;) {
     const requests = samples.flatMap((sample) =>
       sample.grow().map((unit) => ({ unit, rule: sample.rule })),
@@ -182,7 +182,7 @@ export async function predictEncodings(
   const predictions = new Map<ImageRule, Encodings>();
   for (const sample of samples) {
     const encodings = predictions.get(sample.rule) ?? new Map();
-    sample.predictInto(encodings);
+    await sample.predictInto(encodings, pacer);
     predictions.set(sample.rule, encodings);
   }
   return predictions;
