@@ -7,16 +7,11 @@ import type { PdfDocument } from "./pdf/document";
 import { walk } from "./pdf/graph";
 import { type Opening, readDocument, readExactly } from "./pdf/reader";
 import { FileStream } from "./pdf/streams";
-import { BINARY_COMMENT, END_OF_STREAM } from "./pdf/writer";
+import { END_OF_STREAM } from "./pdf/writer";
 import type { Scratch } from "./steps/scratch";
 
-const OPENING_BYTES = 64;
-
 interface Expected extends Pick<WrittenCopy, "pageCount" | "sizeBytes"> {
-  /**
-   * A copy with no gain is the source's own bytes, which are taken as they are. Where this is not
-   * said, the writer's second line tells.
-   */
+  /** A copy with no gain is the source's own bytes, which are taken as they are. */
   isSourceItself?: boolean;
 }
 
@@ -28,7 +23,7 @@ export async function checkCopy(
 ): Promise<void> {
   const file = await scratch.open(path);
   const opening = { password, randomBytes: ports.randomBytes, pacer: scratch.pacer };
-  const read = (expected.isSourceItself ?? !hasWritersLine(file)) ? readDocument : readRewrite;
+  const read = expected.isSourceItself ? readDocument : readRewrite;
   const { pages } = await read(file, opening).catch((thrown: unknown) => {
     const error = PrepError.from(thrown);
     throw error.name === "OutputInvalid" ? error : new PrepError("OutputInvalid", error.message);
@@ -36,10 +31,6 @@ export async function checkCopy(
   if (pages.length !== expected.pageCount || file.size !== expected.sizeBytes) {
     throw new PrepError("OutputInvalid");
   }
-}
-
-function hasWritersLine(file: ReadableFile): boolean {
-  return latin1(file.read(0, OPENING_BYTES)).includes(BINARY_COMMENT);
 }
 
 async function readRewrite(file: ReadableFile, opening: Opening): Promise<PdfDocument> {

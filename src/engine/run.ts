@@ -1,6 +1,8 @@
 /** Runs a workflow. The copy is written aside, reopened and checked, and only then given its name. */
 import { type ProtectionFate, refusal } from "@/rules/beforeRun";
+import { DEFAULT_SETTINGS } from "@/rules/defaults";
 import { isNoGain } from "@/rules/forecastAdvice";
+import { targetOf } from "@/rules/target";
 import type { EngineJob, Progress, RunOutcome, WrittenCopy } from "@/types/engine";
 import { PrepError } from "@/types/errors";
 import type { Ports, WritableFile } from "@/types/ports";
@@ -138,6 +140,9 @@ async function rewrite(
       report,
     ),
   );
+  if (job.options.fitsTarget && size > targetOf(job.options, DEFAULT_SETTINGS).bytes) {
+    throw new PrepError("OutputInvalid", "size");
+  }
   report(1);
   return size;
 }

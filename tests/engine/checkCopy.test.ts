@@ -74,9 +74,8 @@ test("what the writer wrote passes, at its size and page count only", async () =
 
 test("a source that is handed back as it is may need repair", async () => {
   const broken = (file: Uint8Array) => edited(file, /startxref\s+\d+/, "startxref\n7");
-  expect(await verdict(broken(onePageBytes()))).toBe("sound");
   expect(await verdict(broken(packed), { isSourceItself: true })).toBe("sound");
-  expect(await verdict(broken(onePageBytes()), { isSourceItself: false })).toBe("OutputInvalid");
+  expect(await verdict(broken(onePageBytes()))).toBe("OutputInvalid");
 });
 
 describe("a spoilt copy fails", () => {

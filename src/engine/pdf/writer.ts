@@ -22,7 +22,7 @@ const PACK_MEMBERS = 2000;
 const PROGRESS_BYTES_PER_OBJECT = 2000;
 const OBJECT_STREAMS_VERSION = "1.5";
 /** The second line: any four bytes above 127 say that a file is binary (7.5.2). */
-export const BINARY_COMMENT = "%\xf2\xe5\xe1\xe4\n";
+const BINARY_COMMENT = "%\xf2\xe5\xe1\xe4\n";
 export const END_OF_STREAM = "\nendstream\nendobj\n";
 
 /** Returns the size. With no file, it counts the bytes without reading the streams. */

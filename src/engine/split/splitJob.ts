@@ -84,7 +84,12 @@ async function writeChecked(
   for (const [index, { path, copy }] of parts.entries()) {
     // Each check has files of its own, so that no more than one part is open at a time.
     await withScratch(ports, scratch.pacer.signal, (own) =>
-      checkCopy(ports, own, { ...job.source, path }, copy),
+      checkCopy(
+        ports,
+        own,
+        { ...job.source, path },
+        { ...copy, isSourceItself: parts.length === 1 && copy.sizeBytes === pdf.sizeBytes },
+      ),
     );
     bench.report((index + 1) / parts.length);
     await pdf.pacer.rest();
