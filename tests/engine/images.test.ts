@@ -49,6 +49,7 @@ describe("an image is shrunk where it stands, in its own colours", async () => {
     ["inverted grey", flate(grey, "/ColorSpace/DeviceGray/Decode[1 0]")],
     ["16 bits", flate(wide, "/ColorSpace/DeviceRGB/BitsPerComponent 16")],
     ["a palette", flate(grey, `/ColorSpace[/Indexed/DeviceRGB 255<${palette}>]`)],
+    ["Lab", flate(rgb, "/ColorSpace[/Lab<</WhitePoint[0.96 1 0.82]/Range[-40 40 -40 40]>>]")],
     ["a spot colour", flate(grey, `/ColorSpace[/Separation/Rose/DeviceRGB${tint}]`)],
   ])("%s", async (_, image) => void (await expectShrunk(pageWithImage(image))));
 
@@ -83,6 +84,18 @@ describe("an image is shrunk where it stands, in its own colours", async () => {
     expect(laidBare((await balanced(source, { preset: "smallest" })).path)).not.toContain(
       "DeviceRGB",
     );
+  });
+
+  test("nor in a PDF/A file with no output intent", async () => {
+    const xmp = stream(
+      '<x:xmpmeta><rdf:Description pdfaid:part="2" pdfaid:conformance="B"/></x:xmpmeta>',
+      "/Type/Metadata",
+    );
+    const source = pageWithImage(flate(grey, "/ColorSpace/DeviceGray"), {
+      catalog: "/Metadata 11 0 R",
+      objects: { 11: xmp },
+    });
+    expect(laidBare((await expectShrunk(source)).path)).toContain("CalRGB");
   });
 
   test("in a protected file", async () => {

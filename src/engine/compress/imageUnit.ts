@@ -1,5 +1,5 @@
 /** An image that is shrunk where it stands. */
-import { isRgb } from "@/engine/pdf/colour";
+import { passesAsRgb } from "@/engine/pdf/colour";
 import { filtersOf } from "@/engine/pdf/filters";
 import { key, removeEntries } from "@/engine/pdf/objects";
 import { storeImages } from "@/engine/steps/images/imageSet";
@@ -26,7 +26,7 @@ export function imageUnit(bench: Workbench, image: SourceImage): ImageUnit {
   if (image.ownMask) {
     removeEntries(standInDict, "SMask");
   }
-  if (!isRgb(pdf, standInDict.get(key("ColorSpace")))) {
+  if (!passesAsRgb(pdf, standInDict.get(key("ColorSpace")))) {
     standInDict.set(key("ColorSpace"), key("DeviceRGB"));
   }
   return {

@@ -11,12 +11,14 @@ const CALIBRATED_RGB = {
   Matrix: [0.4124, 0.2126, 0.0193, 0.3576, 0.7152, 0.1192, 0.1805, 0.0722, 0.9505],
 };
 
-/** The space of what a renderer draws. PDF/A forbids DeviceRGB under a grey or CMYK output intent. */
-export function rgbSpace({ catalog, context }: PdfDocument): PDFObject {
-  const hasOtherIntent = dictsAt(catalog, "OutputIntents").some(
-    (intent) => numberAt(streamAt(intent, "DestOutputProfile")?.dict, "N") !== 3,
+/** The space of what a renderer draws. PDF/A allows DeviceRGB only under an RGB output intent. */
+export function rgbSpace({ catalog, context, isArchival }: PdfDocument): PDFObject {
+  const components = dictsAt(catalog, "OutputIntents").map((intent) =>
+    numberAt(streamAt(intent, "DestOutputProfile")?.dict, "N"),
   );
-  return hasOtherIntent ? context.obj(["CalRGB", CALIBRATED_RGB]) : key("DeviceRGB");
+  const allowsDeviceRgb =
+    components.length > 0 ? components.every((count) => count === 3) : !isArchival;
+  return allowsDeviceRgb ? key("DeviceRGB") : context.obj(["CalRGB", CALIBRATED_RGB]);
 }
 
 /** A space's family, and then its parameters. */
@@ -47,8 +49,10 @@ export function isInk(pdf: PdfDocument, space: PDFObject | undefined): boolean {
   return ["Separation", "DeviceN"].includes(paintedFamily) || componentsOf(pdf, painted) === 4;
 }
 
-/** Its samples are red, green and blue, so a codec can scale them without knowing the space. */
-export function isRgb(pdf: PdfDocument, space: PDFObject | undefined): boolean {
+/** Its three channels can be scaled and coded as if they were plain RGB, and keep their meaning. */
+export function passesAsRgb(pdf: PdfDocument, space: PDFObject | undefined): boolean {
   const family = asName(partsOfSpace(pdf, space)[0]) ?? "";
-  return ["DeviceRGB", "CalRGB", "ICCBased"].includes(family) && componentsOf(pdf, space) === 3;
+  return (
+    ["DeviceRGB", "CalRGB", "Lab", "ICCBased"].includes(family) && componentsOf(pdf, space) === 3
+  );
 }

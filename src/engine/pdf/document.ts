@@ -28,6 +28,8 @@ export interface Writable {
 
 export interface PdfDocument extends Writable {
   catalog: PDFDict;
+  /** It claims some part of PDF/A. */
+  isArchival: boolean;
   pages: Page[];
   sizeBytes: number;
   hasEarlierRevisions: boolean;

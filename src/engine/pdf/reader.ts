@@ -157,6 +157,7 @@ async function assemble(source: Source, index: FileIndex, opening: Opening): Pro
     discarded: new Set(),
     pages,
     isClassic: false,
+    isArchival: false,
     sizeBytes: file.size,
     hasEarlierRevisions:
       mainTrailers.length > (isLinearized || numberAt(index.trailers[0], "XRefStm") ? 2 : 1),

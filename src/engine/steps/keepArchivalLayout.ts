@@ -3,5 +3,7 @@ import type { Workbench } from "./workbench";
 
 /** PDF/A-1, which courts and archives ask for, forbids object streams and deflated metadata. */
 export async function keepArchivalLayout({ pdf }: Workbench): Promise<void> {
-  pdf.isClassic = (await archivalPart(pdf)) === 1;
+  const part = await archivalPart(pdf);
+  pdf.isArchival = part !== undefined;
+  pdf.isClassic = part === 1;
 }

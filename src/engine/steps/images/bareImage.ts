@@ -1,6 +1,6 @@
 /** An image as the rasterizer is given it: opaque, on no layer, and in plain RGB where it can be. */
 import type { PDFObject, PDFStream } from "@cantoo/pdf-lib";
-import { isRgb } from "@/engine/pdf/colour";
+import { passesAsRgb } from "@/engine/pdf/colour";
 import type { PdfDocument } from "@/engine/pdf/document";
 import { arrayAt, asName, key, removeEntries, valueAt } from "@/engine/pdf/objects";
 import { withDict } from "@/engine/pdf/withDict";
@@ -26,11 +26,11 @@ export function bareImage(pdf: PdfDocument, image: PDFStream): BareImage {
   const { dict } = stream;
   const space = dict.get(key("ColorSpace"));
   const [family, base, ...palette] = arrayAt(dict, "ColorSpace")?.asArray() ?? [];
-  if (asName(family) === "Indexed" && isRgb(pdf, base)) {
+  if (asName(family) === "Indexed" && passesAsRgb(pdf, base)) {
     dict.set(key("ColorSpace"), pdf.context.obj(["Indexed", "DeviceRGB", ...palette]));
     return { stream, colours: { ColorSpace: base } };
   }
-  if (!isRgb(pdf, space)) {
+  if (!passesAsRgb(pdf, space)) {
     return { stream };
   }
   const Decode = valueAt(dict, "Decode");
