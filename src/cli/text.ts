@@ -67,7 +67,7 @@ export function failureOf(error: PrepError): {
 
 function errorText({ name, detail }: PrepError): string {
   if (name === "CannotFit") {
-    return `${errors.CannotFit} The least it can reach is ${size(Number(detail))}: use --fit ${detail}B. Or cut it into parts with pdfprep split, or make pictures of its pages with --preset smallest.`;
+    return `${errors.CannotFit} The least it can reach is ${Number(detail) / 1000} kB: use --fit ${detail}B. Or cut it into parts with pdfprep split, or make pictures of its pages with --preset smallest.`;
   }
   if (name === "PageTooLarge") {
     return `Page ${detail} is over that size by itself, so splitting cannot help. Make the file smaller first, with pdfprep compress --fit SIZE.`;

@@ -26,7 +26,7 @@ export function NoParts(record: SplitRecord): ReactNode {
   const { job, source } = record;
   const target = targetOf(job.options, useAppSelector(selectSettings));
   const page = oversizedPage(record);
-  const tooLarge = page ? text.pageTooLarge(format.number(page), format.size(target.bytes)) : null;
+  const tooLarge = page ? text.pageTooLarge(format.number(page), format.target(target)) : null;
   useAnnouncement(tooLarge);
   const tone = job.state === "failed" ? "bad" : "neutral";
   const title = job.state === "succeeded" ? text.missing : text.failed;

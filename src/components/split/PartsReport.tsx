@@ -65,7 +65,7 @@ export function PartsReport({ record, missingPaths }: Props): ReactNode {
           isLarge
           tone="good"
           icon={TONE_ICONS.good}
-          text={text.eachFits(format.size(target.bytes))}
+          text={text.eachFits(format.target(target))}
         />
       </Hero>
       <Topic icon="documents-outline" title={text.parts}>
