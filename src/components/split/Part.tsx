@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import type { Target } from "@/rules/target";
 import { useAppDispatch } from "@/store/store";
 import { handOver } from "@/store/thunks/handOver";
 import type { OutputFile } from "@/types/records";
@@ -10,13 +11,14 @@ import { Text } from "../ui/Text";
 
 interface Props {
   output: OutputFile;
+  target: Target;
   /** From 1, as is `firstPage`. */
   number: number;
   firstPage: number;
   isMissing: boolean;
 }
 
-export function Part({ output, number, firstPage, isMissing }: Props): ReactNode {
+export function Part({ output, target, number, firstPage, isMissing }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const { words, format } = useWording();
   const text = words.split;
@@ -31,7 +33,7 @@ export function Part({ output, number, firstPage, isMissing }: Props): ReactNode
         <Column gap="xxs" accessible style={{ maxWidth: "100%" }}>
           <Text variant="value">{text.part(format.number(number))}</Text>
           <Text ink={isMissing ? "bad" : "text"}>
-            {`${pages} · ${isMissing ? words.history.gone : format.size(output.sizeBytes)}`}
+            {`${pages} · ${isMissing ? words.history.gone : format.size(output.sizeBytes, target)}`}
           </Text>
         </Column>
         {!isMissing && (

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
+import { feltLosses } from "@/rules/afterRun";
 import { targetOf } from "@/rules/target";
 import { selectSettings } from "@/store/slices/preferences";
 import type { SplitRecord } from "@/store/storage";
 import { useAppSelector } from "@/store/store";
-import { LIMITATIONS } from "@/types/vocabulary";
+import { type Limitation, LIMITATIONS, PICTURE_LOSSES } from "@/types/vocabulary";
 import { useAnnouncement } from "../hooks/useAnnouncement";
 import { useWording } from "../hooks/useWording";
 import { Hero } from "../page/Hero";
@@ -17,9 +18,16 @@ import { Part } from "./Part";
 /** What the cuts cost comes first, and what was so already follows in grey. */
 function PartLimitations({ outputs, inherited }: SplitRecord): ReactNode {
   const { words } = useWording();
-  const all = LIMITATIONS.filter((kind) => outputs.some((part) => part.limitations.includes(kind)));
-  const earlier = all.filter((kind) => inherited?.limitations.includes(kind));
-  const own = all.filter((kind) => !earlier.includes(kind));
+  const felt = new Set(outputs.flatMap(feltLosses));
+  const unfelt = new Set<Limitation>(PICTURE_LOSSES.filter((loss) => !felt.has(loss)));
+  const all = LIMITATIONS.filter(
+    (kind) => !unfelt.has(kind) && outputs.some((part) => part.limitations.includes(kind)),
+  );
+  const own = all.filter((kind) => !inherited?.limitations.includes(kind));
+  const earlier = [
+    ...(inherited?.rasterized ? [words.result.earlierPictures] : []),
+    ...all.filter((kind) => !own.includes(kind)).map((kind) => words.limitations[kind]),
+  ];
   return (
     <Topic icon="information-circle-outline" title={words.result.limitations}>
       <Card>
@@ -32,8 +40,8 @@ function PartLimitations({ outputs, inherited }: SplitRecord): ReactNode {
             {words.split.asBefore}
           </Text>
         )}
-        {earlier.map((kind) => (
-          <Point key={kind} ink="muted" icon="remove-outline" text={words.limitations[kind]} />
+        {earlier.map((text) => (
+          <Point key={text} ink="muted" icon="remove-outline" text={text} />
         ))}
       </Card>
     </Topic>
@@ -74,6 +82,7 @@ export function PartsReport({ record, missingPaths }: Props): ReactNode {
             <Part
               key={output.path}
               output={output}
+              target={target}
               number={index + 1}
               firstPage={firstPages[index] ?? 1}
               isMissing={missingPaths.includes(output.path)}

@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
 import { offersSplit } from "@/rules/splitOffer";
-import { targetOf } from "@/rules/target";
-import { selectSettings } from "@/store/slices/preferences";
 import type { FinishedRecord } from "@/store/storage";
 import { useAppSelector } from "@/store/store";
 import { splitOutput } from "@/store/thunks/splitting";
 import { useWording } from "../hooks/useWording";
+import { useJobTarget } from "../result/useJobTarget";
 import { Button } from "../ui/Button";
 import { SPLIT_ICON } from "./icon";
 import { useSplit } from "./useSplit";
@@ -15,7 +14,7 @@ export function SplitButton({ record }: { record: FinishedRecord }): ReactNode {
   const split = useSplit();
   const { words } = useWording();
   const isBusy = useAppSelector((state) => state.activity.isBusy);
-  const target = targetOf(record.job.options, useAppSelector(selectSettings));
+  const target = useJobTarget(record.job);
   if (!offersSplit({ ...record.output, shell: record.analysis.traits.shell }, target.bytes)) {
     return null;
   }

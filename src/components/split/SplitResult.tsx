@@ -22,7 +22,7 @@ export function SplitResult(record: SplitRecord): ReactNode {
   const wayOn = oversizedPage(record) ? (
     <Button
       icon={WORKFLOW_ICONS.compress}
-      label={words.split.fit}
+      label={words.compress.fit.name}
       onPress={() => followUp(fitInstead(record), "/options")}
     />
   ) : (

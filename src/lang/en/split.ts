@@ -17,5 +17,4 @@ export const split = {
   missing: "These parts are no longer on the device",
   pageTooLarge: (page: string, size: string) => `Page ${page} alone is over ${size}`,
   fitInstead: "No cut between pages can help. Make the whole file fit that size instead.",
-  fit: "Fit to a size",
 };

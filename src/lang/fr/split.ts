@@ -20,5 +20,4 @@ export const split: Messages["split"] = {
   pageTooLarge: (page, size) => `La page ${page} dépasse à elle seule ${size}`,
   fitInstead:
     "Couper entre les pages ne suffira pas. Ajustez plutôt le fichier entier à cette taille.",
-  fit: "Ajuster à une taille",
 };

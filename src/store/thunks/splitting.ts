@@ -1,5 +1,5 @@
 /** The ways into a split, and out of one that failed. Each resolves to the draft that it opened. */
-import { targetOf } from "@/rules/target";
+import { FIT_OPTIONS, targetOf } from "@/rules/target";
 import { type Draft, optionsChanged } from "../slices/draft";
 import { selectJob } from "../slices/jobs";
 import { selectSettings } from "../slices/preferences";
@@ -36,6 +36,6 @@ export function fitInstead(record: SplitRecord): AppThunk<Draft | undefined> {
   return (dispatch, getState) => {
     const parent = selectJob(getState(), parentJobId);
     const start = parent?.job.workflow === "compress" ? parent : asCompression(record);
-    return dispatch(reopenJob(start, { fitsTarget: true, preset: null, target: options.target }));
+    return dispatch(reopenJob(start, { ...FIT_OPTIONS, target: options.target }));
   };
 }
