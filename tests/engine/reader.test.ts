@@ -231,6 +231,19 @@ describe("a file that cannot be copied whole is refused by name", async () => {
       onePageBytes({ objects: { 2: "<</Type/Pages/Count 2/Kids[3 0 R 77 0 R]>>" } }),
       "PageMissing: 2",
     ],
+    [
+      "a broken index, and a catalog that names one page of two",
+      noIndex(
+        onePageBytes({
+          objects: {
+            1: "<</Type/Catalog/Pages 3 0 R>>",
+            2: "<</Type/Pages/Count 2/Kids[3 0 R 10 0 R]>>",
+            10: "<</Type/Page/Parent 2 0 R>>",
+          },
+        }),
+      ),
+      "PageMissing: 2",
+    ],
     ["missing content", edited(onePageBytes(), "/Contents 4", "/Contents 7"), "PageDamaged: 1"],
     [
       "content that does not inflate",

@@ -73,7 +73,10 @@ export async function readPages(
     throw new PrepError("NoPages");
   }
   // In a sound file a count that is too high is only a slip; in a damaged one, pages are gone.
-  if (wasRebuilt && (expected ?? 0) > pages.length) {
+  // So they are when its catalog names a mere branch of the tree.
+  const aboveRoot = dictAt(dictAt(catalog, "Pages"), "Parent");
+  const isBranch = aboveRoot && numberAt(aboveRoot, "Count") !== pages.length;
+  if (wasRebuilt && (isBranch || (expected ?? 0) > pages.length)) {
     throw new PrepError("PageMissing", String(pages.length + 1));
   }
   if (firstGap || expected !== pages.length) {
