@@ -39,6 +39,12 @@ describe("Android", () => {
     expect(new Set(asked)).toEqual(new Set(removedIn(manifest("release"))));
   });
 
+  it("forgets an intent that Recents replays, before Expo reads it", () => {
+    const { package: id } = JSON.parse(read("app.json")).expo.android;
+    const activity = read(`android/app/src/main/java/${id.replaceAll(".", "/")}/MainActivity.kt`);
+    expect(activity).toMatch(/fun onCreate.*LAUNCHED_FROM_HISTORY.*intent = .*super\.onCreate/s);
+  });
+
   it("offers itself for a PDF under Open with and Share, in its one running task", () => {
     const filters = all(manifest("main"), /<intent-filter(.*?)<\/intent-filter>/gs);
     const typed = filters.filter((filter) => filter!.includes("mimeType"));
