@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import type { SourceDocument } from "@/types/records";
 import { useWording } from "./hooks/useWording";
-import { Emblem } from "./ui/Emblem";
+import { IconTile } from "./ui/IconTile";
 import { Column, Row } from "./ui/Flex";
 import { Text } from "./ui/Text";
 
@@ -15,7 +15,7 @@ export function FileLine({ name, source }: Props): ReactNode {
   const { words, format } = useWording();
   return (
     <Row gap="m">
-      <Emblem icon={source ? "document-text-outline" : "lock-closed-outline"} />
+      <IconTile icon={source ? "document-text-outline" : "lock-closed-outline"} />
       <Column gap="xxs" fills>
         <Text variant="value">{name}</Text>
         <Text ink="muted">

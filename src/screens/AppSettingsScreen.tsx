@@ -10,7 +10,7 @@ import { SettingField } from "@/components/settings/SettingField";
 import { Radio } from "@/components/ui/Choices";
 import { Column } from "@/components/ui/Flex";
 import { ActionRow, FormRow, Group } from "@/components/ui/Group";
-import { Point } from "@/components/ui/Notes";
+import { NoteLine } from "@/components/ui/Notes";
 import { Text } from "@/components/ui/Text";
 import { outputName } from "@/rules/names";
 import { suffixSchema } from "@/rules/settings";
@@ -30,7 +30,7 @@ export function AppSettingsScreen(): ReactNode {
   useAnnouncement(isCleared ? text.clear.done : null);
   const cleared = isCleared && (
     <Column role="status">
-      <Point tone="good" text={text.clear.done} />
+      <NoteLine tone="good" text={text.clear.done} />
     </Column>
   );
 

@@ -11,7 +11,7 @@ import { Exit } from "@/components/page/Exit";
 import { Page } from "@/components/page/Page";
 import { Segments } from "@/components/ui/Choices";
 import { Column } from "@/components/ui/Flex";
-import { Point, Waiting } from "@/components/ui/Notes";
+import { NoteLine, Waiting } from "@/components/ui/Notes";
 import { compressGoal } from "@/rules/target";
 import { selectJob } from "@/store/slices/jobs";
 import { selectSettings } from "@/store/slices/preferences";
@@ -39,7 +39,7 @@ function Pages({ sourceId, copy }: Subject): ReactNode {
       <Page title={text.title} hasBack>
         <Centred>
           {reply.state === "waiting" && <Waiting text={text.opening} />}
-          {isLocked && <Point text={text.locked} />}
+          {isLocked && <NoteLine text={text.locked} />}
           {reply.state === "failed" && !isLocked && <Failure error={reply.error} />}
         </Centred>
       </Page>
@@ -63,7 +63,7 @@ function Pages({ sourceId, copy }: Subject): ReactNode {
     >
       <Column style={[margins, { paddingBottom: space.s }]}>
         {pageCount > 1 && <PageTurner page={page} pageCount={pageCount} onTurn={setTurnedTo} />}
-        {mostChangedPage === null && <Point tone="good" text={text.unchanged} />}
+        {mostChangedPage === null && <NoteLine tone="good" text={text.unchanged} />}
       </Column>
       <View style={{ flex: 1, backgroundColor: colors.wash.neutral }}>
         <ComparedPage key={page} comparison={reply.answer} page={page} side={side} />

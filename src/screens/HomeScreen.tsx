@@ -8,7 +8,7 @@ import { Scroller } from "@/components/page/Scroller";
 import { WORKFLOW_ICONS } from "@/components/symbols";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { Emblem } from "@/components/ui/Emblem";
+import { IconTile } from "@/components/ui/IconTile";
 import { Column, Row } from "@/components/ui/Flex";
 import { Icon } from "@/components/ui/Icon";
 import { Tappable } from "@/components/ui/Tappable";
@@ -58,7 +58,7 @@ export function HomeScreen(): ReactNode {
             <Tappable key={workflow} disabled={isBusy} onPress={() => choosePdf(workflow)}>
               <Card style={{ padding: space.m }}>
                 <Row gap="m">
-                  <Emblem icon={WORKFLOW_ICONS[workflow]} />
+                  <IconTile icon={WORKFLOW_ICONS[workflow]} />
                   <Column gap="xxs" fills>
                     <Text variant="value">{words.workflows[workflow].name}</Text>
                     <Text variant="caption" ink="muted">

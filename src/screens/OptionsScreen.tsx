@@ -14,7 +14,7 @@ import { Page } from "@/components/page/Page";
 import { Scroller } from "@/components/page/Scroller";
 import { Button } from "@/components/ui/Button";
 import { Column } from "@/components/ui/Flex";
-import { Point } from "@/components/ui/Notes";
+import { NoteLine } from "@/components/ui/Notes";
 import { protectionFate, refusal } from "@/rules/beforeRun";
 import { selectAnalysedDraft, selectDraft, selectTarget } from "@/store/slices/draft";
 import { selectJob } from "@/store/slices/jobs";
@@ -70,7 +70,7 @@ export function OptionsScreen(): ReactNode {
         <Column gap="m">
           <FileLine name={source.originalName} source={source} />
           {parent && (
-            <Point
+            <NoteLine
               icon="link-outline"
               tone="brand"
               text={lineage(words.workflows[parent.workflow].name)}
@@ -80,7 +80,7 @@ export function OptionsScreen(): ReactNode {
             <SignatureWarning isAccepted={plan.options.signatureWarningAccepted} />
           )}
           {fate !== "unprotected" && (
-            <Point
+            <NoteLine
               icon={fate === "protectionRemoved" ? "lock-open-outline" : "lock-closed-outline"}
               text={text.protection[fate]}
             />

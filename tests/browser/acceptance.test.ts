@@ -4,7 +4,7 @@ import { basename } from "node:path";
 import { expect, test } from "vitest";
 import { checksum } from "../support/fixtures";
 import { fieldsOf, infoOf, qpdfSeverity, textOf } from "../support/readers";
-import { midJob, sourceChecksum, storedFiles, storedJobs } from "./support/backstage";
+import { midJob, sourceChecksum, storedFiles, storedJobs } from "./support/browserStorage";
 import {
   heavyForm,
   heavyScan,

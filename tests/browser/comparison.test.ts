@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { album } from "../support/album";
-import { storedFiles } from "./support/backstage";
+import { storedFiles } from "./support/browserStorage";
 import { eventually, visits } from "./support/visits";
 
 const visit = visits();

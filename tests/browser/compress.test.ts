@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import { MB } from "@/rules/sizes";
 import { checksum } from "../support/fixtures";
 import { textOf } from "../support/readers";
-import { storedFiles } from "./support/backstage";
+import { storedFiles } from "./support/browserStorage";
 import { heavyScan, lightForm, textReport } from "./support/documents";
 import { eventually, visits } from "./support/visits";
 

@@ -1,7 +1,7 @@
 import { basename } from "node:path";
 import { expect, test } from "vitest";
 import { qpdfSeverity } from "../support/readers";
-import { holdNextJob, storedFiles, storedJobs } from "./support/backstage";
+import { holdNextJob, storedFiles, storedJobs } from "./support/browserStorage";
 import { letter, lightForm, renamedText } from "./support/documents";
 import { eventually, visits } from "./support/visits";
 

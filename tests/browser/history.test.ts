@@ -1,6 +1,6 @@
 import type { Page } from "playwright-core";
 import { expect, test } from "vitest";
-import { holdNextJob } from "./support/backstage";
+import { holdNextJob } from "./support/browserStorage";
 import { letter } from "./support/documents";
 import type { Visitor } from "./support/visitor";
 import { eventually, visits } from "./support/visits";

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { en } from "@/lang/en/messages";
 import { infoOf } from "../support/readers";
-import { holdNextJob, midJob, storedFiles, storedJobs } from "./support/backstage";
+import { holdNextJob, midJob, storedFiles, storedJobs } from "./support/browserStorage";
 import {
   heavyScan,
   lockedLetter,

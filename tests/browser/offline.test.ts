@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { infoOf, qpdfSeverity } from "../support/readers";
-import { storedJobs } from "./support/backstage";
+import { storedJobs } from "./support/browserStorage";
 import { lightForm } from "./support/documents";
 import { visits } from "./support/visits";
 

@@ -5,7 +5,7 @@ import { expect, test } from "vitest";
 import { newFolder, save, scanJpeg } from "../support/fixtures";
 import { infoOf } from "../support/readers";
 import { axeFindings, layoutFindings } from "./support/audit";
-import { midJob, storedFiles, storedJobs } from "./support/backstage";
+import { midJob, storedFiles, storedJobs } from "./support/browserStorage";
 import { heavyScan } from "./support/documents";
 import { eventually, visits } from "./support/visits";
 

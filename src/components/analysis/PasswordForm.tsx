@@ -4,7 +4,7 @@ import { unlockDraft } from "@/store/thunks/drafts";
 import { useWording } from "../hooks/useWording";
 import { Button, IconButton } from "../ui/Button";
 import { Card } from "../ui/Card";
-import { Field } from "../ui/Field";
+import { TextField } from "../ui/TextField";
 
 export function PasswordForm(): ReactNode {
   const dispatch = useAppDispatch();
@@ -23,7 +23,7 @@ export function PasswordForm(): ReactNode {
 
   return (
     <Card>
-      <Field
+      <TextField
         autoFocus
         label={text.label}
         hint={text.hint}

@@ -4,7 +4,7 @@ import { useWording } from "../hooks/useWording";
 import { FoldedLimitFields } from "../settings/LimitFields";
 import { LimitGauges } from "../size/LimitGauges";
 import { Card, Fact, Topic } from "../ui/Card";
-import { Point } from "../ui/Notes";
+import { NoteLine } from "../ui/Notes";
 
 export function SizeAdvisor({ source, analysis }: AnalysedSource): ReactNode {
   const { words, format } = useWording();
@@ -14,7 +14,7 @@ export function SizeAdvisor({ source, analysis }: AnalysedSource): ReactNode {
       <Card>
         <LimitGauges bytes={source.sizeBytes} />
         {sizeHints.includes("heavyPages") && (
-          <Point text={words.size.heavyPages(format.size(source.sizeBytes / source.pageCount))} />
+          <NoteLine text={words.size.heavyPages(format.size(source.sizeBytes / source.pageCount))} />
         )}
         {recommendedPreset && (
           <Fact label={words.size.recommended} value={words.presets[recommendedPreset].name} />

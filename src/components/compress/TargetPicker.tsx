@@ -6,7 +6,7 @@ import { selectSettings } from "@/store/slices/preferences";
 import { useAppDispatch, useAppSelector } from "@/store/store";
 import { useWording } from "../hooks/useWording";
 import { Segments } from "../ui/Choices";
-import { Field } from "../ui/Field";
+import { TextField } from "../ui/TextField";
 import { Column } from "../ui/Flex";
 import { Text } from "../ui/Text";
 import { useIsTyping } from "./useIsTyping";
@@ -47,7 +47,7 @@ export function TargetPicker(): ReactNode {
       </Text>
       <Segments label={text.question} segments={segments} selected={kind} onSelect={select} />
       {kind === "custom" && (
-        <Field
+        <TextField
           label={text.field}
           hint={text.hint}
           error={size && "problem" in size ? text.problems[size.problem] : undefined}

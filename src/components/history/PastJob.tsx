@@ -7,7 +7,7 @@ import { deleteJob } from "@/store/thunks/cleanUp";
 import { useMissingOutputs } from "@/store/useMissingOutputs";
 import { useJobLabel } from "../hooks/useJobLabel";
 import { useWording } from "../hooks/useWording";
-import { Emblem } from "../ui/Emblem";
+import { IconTile } from "../ui/IconTile";
 import { Column, Row } from "../ui/Flex";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
@@ -55,7 +55,7 @@ export function PastJob({ record, onSlide }: Props): ReactNode {
       onDelete={() => dispatch(deleteJob(job))}
     >
       <Row gap="m">
-        <Emblem icon={icon} tone={isGone ? "neutral" : STATE_TONES[job.state]} />
+        <IconTile icon={icon} tone={isGone ? "neutral" : STATE_TONES[job.state]} />
         <Column gap="xxs" fills>
           <Text variant="rowTitle">{source.originalName}</Text>
           <Text ink={job.state === "failed" ? "bad" : "text"}>{`${name} · ${outcome()}`}</Text>

@@ -7,7 +7,7 @@ import { useWording } from "../hooks/useWording";
 import { Card, Topic } from "../ui/Card";
 import { Column } from "../ui/Flex";
 import { ActionRow, Group } from "../ui/Group";
-import { Point, Waiting } from "../ui/Notes";
+import { NoteLine, Waiting } from "../ui/Notes";
 import { Text } from "../ui/Text";
 
 /** From the gravest to the mildest. */
@@ -31,7 +31,7 @@ function ChangeList({ changes }: { changes: FieldChange[] }): ReactNode {
       <Card>
         {groups.map(({ kind, fields }) => (
           <Column key={kind} gap="xs">
-            <Point tone={kind === "shrunk" ? "neutral" : "caution"} text={text.kinds[kind]} />
+            <NoteLine tone={kind === "shrunk" ? "neutral" : "caution"} text={text.kinds[kind]} />
             {fields.slice(0, showsAll ? undefined : FIRST_ROWS).map(({ name, page }, index) => (
               <Text key={index} variant="strong" numberOfLines={LABEL_LINES}>
                 {text.field(format.number(page), name || text.unnamed)}

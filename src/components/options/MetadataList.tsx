@@ -5,7 +5,7 @@ import type { HiddenKind, MetadataReport } from "@/types/metadataReport";
 import { Failure } from "../Failure";
 import { useWording } from "../hooks/useWording";
 import { Card, Fact, Topic } from "../ui/Card";
-import { Point, Waiting } from "../ui/Notes";
+import { NoteLine, Waiting } from "../ui/Notes";
 import { Text } from "../ui/Text";
 
 /** A property can hold a whole document. */
@@ -30,7 +30,7 @@ function Findings({ properties, attachments, markupAuthors, found }: MetadataRep
   const kinds = (Object.keys(found) as HiddenKind[]).filter((kind) => found[kind]);
 
   if (facts.length + kinds.length === 0) {
-    return <Point tone="good" text={text.nothingFound} />;
+    return <NoteLine tone="good" text={text.nothingFound} />;
   }
   return (
     <>
@@ -38,7 +38,7 @@ function Findings({ properties, attachments, markupAuthors, found }: MetadataRep
         <Fact key={index} {...fact} />
       ))}
       {kinds.map((kind) => (
-        <Point key={kind} icon="remove-circle-outline" text={text.hiddenKinds[kind]} />
+        <NoteLine key={kind} icon="remove-circle-outline" text={text.hiddenKinds[kind]} />
       ))}
     </>
   );
@@ -50,7 +50,7 @@ export function MetadataList({ sourceId }: { sourceId: string }): ReactNode {
   return (
     <Topic icon="eye-off-outline" title={text.title}>
       {reply.state === "answered" && reply.answer.isInvoice && (
-        <Point tone="caution" text={text.invoiceLost} />
+        <NoteLine tone="caution" text={text.invoiceLost} />
       )}
       <Card>
         {reply.state === "waiting" && <Waiting text={text.searching} />}

@@ -3,7 +3,7 @@ import type { AnalysedSource } from "@/rules/analysis";
 import type { Plan } from "@/rules/beforeRun";
 import { CompressOptions } from "../compress/CompressOptions";
 import { useWording } from "../hooks/useWording";
-import { Point } from "../ui/Notes";
+import { NoteLine } from "../ui/Notes";
 import { FieldChanges } from "./FieldChanges";
 import { MetadataList } from "./MetadataList";
 import { OptionToggles } from "./OptionToggles";
@@ -18,14 +18,14 @@ function FlatteningCost({
   return (
     <>
       {source.formFieldCount + source.annotationCount === 0 && (
-        <Point text={text.nothingToFlatten} />
+        <NoteLine text={text.nothingToFlatten} />
       )}
       {source.formFieldCount === 0 && source.annotationCount > 0 && !includeAnnotations && (
-        <Point text={text.noFields} />
+        <NoteLine text={text.noFields} />
       )}
-      {emptyFieldCount > 0 && <Point tone="caution" text={text.emptyFields(emptyFieldCount)} />}
+      {emptyFieldCount > 0 && <NoteLine tone="caution" text={text.emptyFields(emptyFieldCount)} />}
       {emptySignatureCount > 0 && (
-        <Point tone="caution" text={text.emptySignatures(emptySignatureCount)} />
+        <NoteLine tone="caution" text={text.emptySignatures(emptySignatureCount)} />
       )}
       <FieldChanges sourceId={source.id} target="pageContent" />
     </>
@@ -62,7 +62,7 @@ export function WorkflowOptions({
       return (
         <>
           <OptionToggles names={["includeAnnotations"]} options={options} />
-          <Point text={words.options.flatten} />
+          <NoteLine text={words.options.flatten} />
           <FlatteningCost {...analysed} includeAnnotations={options.includeAnnotations} />
         </>
       );
@@ -70,7 +70,7 @@ export function WorkflowOptions({
       return (
         <>
           <OptionToggles names={["allowRasterize"]} options={options} />
-          <Point text={words.options.correction} />
+          <NoteLine text={words.options.correction} />
         </>
       );
   }

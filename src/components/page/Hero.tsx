@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import type { Tone } from "@/theme";
-import { Emblem } from "../ui/Emblem";
+import { IconTile } from "../ui/IconTile";
 import { Column } from "../ui/Flex";
 import type { IconName } from "../ui/Icon";
 import { Text } from "../ui/Text";
@@ -16,7 +16,7 @@ interface Props {
 export function Hero({ icon, tone, title, headingLevel, children }: Props): ReactNode {
   return (
     <Column gap="m" align="center">
-      <Emblem icon={icon} tone={tone} isLarge />
+      <IconTile icon={icon} tone={tone} isLarge />
       <Text variant="hero" headingLevel={headingLevel} centred>
         {title}
       </Text>

@@ -6,7 +6,7 @@ import { PICTURE_LOSSES } from "@/types/vocabulary";
 import { useWording } from "../hooks/useWording";
 import { Card, Topic } from "../ui/Card";
 import { Column } from "../ui/Flex";
-import { Point } from "../ui/Notes";
+import { NoteLine } from "../ui/Notes";
 import { Text } from "../ui/Text";
 
 const LOOKS = {
@@ -39,7 +39,7 @@ function PictureLosses({ output, inherited }: FinishedRecord): ReactNode {
         </Text>
       )}
       {felt.map((loss) => (
-        <Point key={loss} text={words.limitations[loss]} {...LOOKS.warning} />
+        <NoteLine key={loss} text={words.limitations[loss]} {...LOOKS.warning} />
       ))}
       {unfelt.length > 0 && (
         <Text ink="muted">
@@ -61,10 +61,10 @@ export function Limitations(record: FinishedRecord): ReactNode {
     <Topic icon="information-circle-outline" title={text.limitations}>
       <Card>
         {(isNoGain || lostNothing) && (
-          <Point tone="good" text={isNoGain ? text.noGain.unchanged : text.noLimitations} />
+          <NoteLine tone="good" text={isNoGain ? text.noGain.unchanged : text.noLimitations} />
         )}
         {others.map((limitation) => (
-          <Point
+          <NoteLine
             key={limitation}
             text={words.limitations[limitation]}
             {...LOOKS[standingOf(limitation, job)]}

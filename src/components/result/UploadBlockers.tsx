@@ -5,7 +5,7 @@ import { fieldChangesOf } from "@/store/thunks/questions";
 import { useAnswer } from "@/store/useAnswer";
 import { useWording } from "../hooks/useWording";
 import { Card } from "../ui/Card";
-import { Point } from "../ui/Notes";
+import { NoteLine } from "../ui/Notes";
 import { Text } from "../ui/Text";
 
 export function UploadBlockers({ job, source, analysis, output }: FinishedRecord): ReactNode {
@@ -32,7 +32,7 @@ export function UploadBlockers({ job, source, analysis, output }: FinishedRecord
         {text.blockersTitle}
       </Text>
       {blockers.map((blocker) => (
-        <Point key={blocker} tone="caution" text={text.blockers[blocker]} />
+        <NoteLine key={blocker} tone="caution" text={text.blockers[blocker]} />
       ))}
     </Card>
   );

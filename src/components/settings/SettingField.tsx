@@ -3,9 +3,9 @@ import { type ComponentProps, type ReactNode, useCallback, useState } from "reac
 import type { z } from "zod";
 import type { SettingProblem } from "@/rules/settings";
 import { useWording } from "../hooks/useWording";
-import { Field } from "../ui/Field";
+import { TextField } from "../ui/TextField";
 
-interface Props<Value> extends Pick<ComponentProps<typeof Field>, "label" | "hint" | "inputMode"> {
+interface Props<Value> extends Pick<ComponentProps<typeof TextField>, "label" | "hint" | "inputMode"> {
   stored: Value;
   show(value: Value): string;
   schema: z.ZodType<Value, string>;
@@ -38,7 +38,7 @@ export function SettingField<Value>({
   const finish = (): void => setEdit(problem ? edit : undefined);
 
   return (
-    <Field
+    <TextField
       {...field}
       value={edit?.text ?? show(stored)}
       error={problem && words.settings.problems[problem]}

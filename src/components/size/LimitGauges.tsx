@@ -10,7 +10,7 @@ import { useLook } from "../hooks/useLook";
 import { useWording } from "../hooks/useWording";
 import { VERDICT_TONES } from "../symbols";
 import { Column } from "../ui/Flex";
-import { Point } from "../ui/Notes";
+import { NoteLine } from "../ui/Notes";
 import { Text } from "../ui/Text";
 
 export const LIMIT_KEYS = ["emailLimitMB", "uploadLimitMB"] as const;
@@ -53,7 +53,7 @@ export function LimitGauges({ bytes }: { bytes: number }): ReactNode {
         };
         return (
           <Column key={target.kind} gap="xs">
-            <Point tone={tone} text={words.size.fit[verdict](format.namedTarget(target))} />
+            <NoteLine tone={tone} text={words.size.fit[verdict](format.namedTarget(target))} />
             <View aria-hidden style={{ height: SIZE.limitMark, justifyContent: "center" }}>
               <View style={[bar, { backgroundColor: colors.border }]}>
                 <View style={[bar, fill]} />

@@ -11,7 +11,7 @@ import { Hero } from "../page/Hero";
 import { Card, Topic } from "../ui/Card";
 import { Group } from "../ui/Group";
 import { TONE_ICONS } from "../ui/Icon";
-import { Pill, Point } from "../ui/Notes";
+import { Pill, NoteLine } from "../ui/Notes";
 import { Text } from "../ui/Text";
 import { Part } from "./Part";
 
@@ -31,9 +31,9 @@ function PartLimitations({ outputs, inherited }: SplitRecord): ReactNode {
   return (
     <Topic icon="information-circle-outline" title={words.result.limitations}>
       <Card>
-        {own.length === 0 && <Point tone="good" text={words.split.nothingLost} />}
+        {own.length === 0 && <NoteLine tone="good" text={words.split.nothingLost} />}
         {own.map((kind) => (
-          <Point key={kind} tone="caution" icon="alert-circle" text={words.limitations[kind]} />
+          <NoteLine key={kind} tone="caution" icon="alert-circle" text={words.limitations[kind]} />
         ))}
         {earlier.length > 0 && (
           <Text variant="caption" ink="muted">
@@ -41,7 +41,7 @@ function PartLimitations({ outputs, inherited }: SplitRecord): ReactNode {
           </Text>
         )}
         {earlier.map((text) => (
-          <Point key={text} ink="muted" icon="remove-outline" text={text} />
+          <NoteLine key={text} ink="muted" icon="remove-outline" text={text} />
         ))}
       </Card>
     </Topic>

@@ -3,7 +3,7 @@ import type { ViewStyle } from "react-native";
 import { SIZE } from "@/theme";
 import type { IconButton } from "./Button";
 import { Icon } from "./Icon";
-import { Lens } from "./Lens";
+import { Glass } from "./Glass";
 import { Tappable } from "./Tappable";
 
 const DISC: ViewStyle = {
@@ -21,9 +21,9 @@ export function FloatingButton({
 }: ComponentProps<typeof IconButton>): ReactNode {
   return (
     <Tappable aria-label={label} onPress={onPress} style={{ alignItems: "center" }}>
-      <Lens style={DISC}>
+      <Glass style={DISC}>
         <Icon name={icon} ink="text" />
-      </Lens>
+      </Glass>
     </Tappable>
   );
 }

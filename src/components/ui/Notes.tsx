@@ -41,7 +41,7 @@ export function Pill({
 }
 
 /** A line of text after a small icon. */
-export function Point({
+export function NoteLine({
   text,
   tone = "neutral",
   icon = TONE_ICONS[tone],

@@ -1,6 +1,6 @@
 /** Walks through every screen, in either language, and stops at each. */
 import type { Messages } from "@/lang/en/messages";
-import { holdNextJob } from "./backstage";
+import { holdNextJob } from "./browserStorage";
 import { lockedLetter, longNamedForm, PASSWORD, renamedText, signedLetter } from "./documents";
 import type { Visitor } from "./visitor";
 

@@ -14,7 +14,7 @@ interface Props extends TextInputProps {
   accessory?: ReactNode;
 }
 
-export function Field({ label, hint, error, accessory, ...input }: Props): ReactNode {
+export function TextField({ label, hint, error, accessory, ...input }: Props): ReactNode {
   const { colors, space, type } = useLook();
   const { fontFamily, fontSize } = type.label;
   useAnnouncement(error);

@@ -3,8 +3,8 @@ import { View, type ViewProps } from "react-native";
 import { SIZE } from "@/theme";
 import { useLook } from "../hooks/useLook";
 
-/** The ground of a floating button: solid here, and glass in Lens.ios.tsx. */
-export function Lens({ style, children }: Pick<ViewProps, "style" | "children">): ReactNode {
+/** The ground of a floating button: solid here, and glass in Glass.ios.tsx. */
+export function Glass({ style, children }: Pick<ViewProps, "style" | "children">): ReactNode {
   const { colors } = useLook();
   const solid = {
     backgroundColor: colors.card,

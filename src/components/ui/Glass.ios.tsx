@@ -5,7 +5,7 @@ import type { ViewProps } from "react-native";
 import { BLUR_INTENSITY } from "@/theme";
 
 /** Glass from iOS 26, and a blur before it. */
-export function Lens({ style, children }: Pick<ViewProps, "style" | "children">): ReactNode {
+export function Glass({ style, children }: Pick<ViewProps, "style" | "children">): ReactNode {
   if (isLiquidGlassAvailable()) {
     return <GlassView style={style}>{children}</GlassView>;
   }

@@ -10,8 +10,8 @@ interface Props {
   isLarge?: boolean;
 }
 
-/** An icon on a tinted ground: a tile in a row, or the round picture that heads a screen. */
-export function Emblem({ icon, tone = "brand", isLarge }: Props): ReactNode {
+/** An icon on a tinted ground: a tile in a row, or the round icon that heads a screen. */
+export function IconTile({ icon, tone = "brand", isLarge }: Props): ReactNode {
   const { colors } = useLook();
   const side = isLarge ? SIZE.hero : SIZE.target;
   return (
