@@ -14,7 +14,7 @@ import { existingFile, phoneFiles, receive, uriOf } from "./phone/files";
 import { phoneRasterizer } from "./phone/rasterizer";
 import { type OutsideFile, system } from "./phone/system";
 
-const { later } = namingFailures((thrown) => PrepError.from(thrown, "FileAccessFailed"));
+const { namedAsync } = namingFailures((thrown) => PrepError.from(thrown, "FileAccessFailed"));
 
 async function loadFont(): Promise<Uint8Array> {
   const { localUri, uri } = await Asset.fromModule(fontAsset).downloadAsync();
@@ -52,7 +52,7 @@ function watchArrivals(onArrival: (arriving: Promise<OfferedFile>) => void): () 
     // Android keeps the last link for as long as the process lives, and would bring its file again.
     clearInitialURL();
     for (const uri of system.takeArrivals(link)) {
-      onArrival(later(() => system.holdArrival(uri)).then(offered));
+      onArrival(namedAsync(() => system.holdArrival(uri)).then(offered));
     }
   };
   // The router gives up on the first link after 150 ms on Android, so it is read here.
@@ -69,7 +69,7 @@ function unlessAlreadySharing(thrown: { code?: string }): void {
 }
 
 function share(path: string): Promise<void> {
-  return later(() =>
+  return namedAsync(() =>
     shareAsync(existingFile(path).uri, { mimeType: "application/pdf" }).catch(unlessAlreadySharing),
   );
 }
@@ -86,8 +86,8 @@ export const device: Device = {
     ...phoneFiles,
     copy: (from, to) => receive(to, (target) => existingFile(from).copy(target)),
   },
-  prepare: () => later(prepare),
-  pickPdf: () => later(pickPdf),
+  prepare: () => namedAsync(prepare),
+  pickPdf: () => namedAsync(pickPdf),
   watchArrivals,
   share,
   preview: share,

@@ -3,28 +3,28 @@ import { PrepError } from "@/types/errors";
 
 /** Runs a file operation, and throws what `name` makes of its failure. */
 export function namingFailures(name: (thrown: unknown) => PrepError): {
-  now<T>(work: () => T): T;
-  later<T>(work: () => T | Promise<T>): Promise<T>;
+  named<T>(work: () => T): T;
+  namedAsync<T>(work: () => T | Promise<T>): Promise<T>;
 } {
   const rethrow = (thrown: unknown): never => {
     throw thrown instanceof PrepError ? thrown : name(thrown);
   };
   return {
-    now(work) {
+    named(work) {
       try {
         return work();
       } catch (thrown) {
         return rethrow(thrown);
       }
     },
-    later: (work) => Promise.resolve().then(work).catch(rethrow),
+    namedAsync: (work) => Promise.resolve().then(work).catch(rethrow),
   };
 }
 
-type PictureCall<Request> = (request: Request, signal: AbortSignal) => Promise<Uint8Array>;
+type RasterizerCall<Request> = (request: Request, signal: AbortSignal) => Promise<Uint8Array>;
 
 /** Answers Cancel at once, since an image codec cannot be stopped: its late result is dropped. */
-export function pictureCall<Request>(work: PictureCall<Request>): PictureCall<Request> {
+export function rasterizerCall<Request>(work: RasterizerCall<Request>): RasterizerCall<Request> {
   return (request, signal) =>
     new Promise((resolve, reject) => {
       const cancel = (): void => reject(new PrepError("Cancelled"));

@@ -2,7 +2,7 @@
 import { init, type WrappedPdfiumModule } from "@embedpdf/pdfium";
 
 /** Four bytes a pixel, row after row: red, green, blue and an opaque alpha. */
-export type Pixels = Uint8ClampedArray<ArrayBuffer>;
+export type RgbaBytes = Uint8ClampedArray<ArrayBuffer>;
 
 const WHITE = 0xffffffff;
 /** FPDF_REVERSE_BYTE_ORDER gives RGB. FPDF_ANNOT is left off: the engine bakes appearances in. */
@@ -20,7 +20,7 @@ export function drawOnlyPage(
   pdf: Uint8Array,
   width: number,
   height: number,
-): Pixels {
+): RgbaBytes {
   const { malloc, free } = library.pdfium.wasmExports;
   const releases: (() => void)[] = [];
   const hold = (pointer: number, release: (pointer: number) => void, failure: string): number => {
@@ -44,7 +44,7 @@ export function drawOnlyPage(
     const bitmap = hold(
       library.FPDFBitmap_Create(width, height, 0),
       library.FPDFBitmap_Destroy,
-      "has no memory for the picture",
+      "has no memory for the image",
     );
     library.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, WHITE);
     library.FPDF_RenderPageBitmap(bitmap, page, 0, 0, width, height, 0, RENDER_FLAGS);

@@ -13,13 +13,13 @@ export function contentType(file: Inspection): ContentType {
 
 /** The verdict, or a sharper one where the file allows it. It picks the advisor's sentence. */
 export type ContentKind =
-  ContentType | "phonePhotos" | "blackAndWhiteScan" | "searchableScan" | "textWithHeavyPictures";
+  ContentType | "phonePhotos" | "blackAndWhiteScan" | "searchableScan" | "textWithHeavyImages";
 
 export function contentKind(file: Inspection): ContentKind {
   if (file.traits.isPhonePhotos) return "phonePhotos";
   if (file.traits.isBlackAndWhiteScan) return "blackAndWhiteScan";
   if (file.traits.isSearchableScan) return "searchableScan";
   const type = contentType(file);
-  const picturesDominate = file.traits.bytes.pictures > file.sizeBytes / 2;
-  return type === "textVector" && picturesDominate ? "textWithHeavyPictures" : type;
+  const imagesDominate = file.traits.bytes.pictures > file.sizeBytes / 2;
+  return type === "textVector" && imagesDominate ? "textWithHeavyImages" : type;
 }

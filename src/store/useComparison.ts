@@ -15,7 +15,9 @@ export function useComparison(sourceId: string, copy: ComparedCopy): Reply<Compa
     void opening.then((opened) => controller.signal.aborted || setReply(opened));
     return () => {
       controller.abort();
-      void opening.then((opened) => (opened.state === "answered" ? opened.answer.close() : undefined));
+      void opening.then((opened) =>
+        opened.state === "answered" ? opened.answer.close() : undefined,
+      );
     };
   }, [dispatch, sourceId, copy]);
 

@@ -41,7 +41,7 @@ export interface PixelRequest extends PixelSize {
   path: string;
 }
 
-export interface PictureRequest extends PixelRequest {
+export interface JpegRequest extends PixelRequest {
   /** JPEG quality from 0 to 1, on libjpeg's scale. */
   quality: number;
 }
@@ -57,14 +57,14 @@ export interface Rasterizer {
    * Draws the only page of a plain PDF on white, as a grey or RGB JPEG. The page has no encryption,
    * annotations, rotation or crop, and its MediaBox is [0 0 width height]: one point is one pixel.
    */
-  renderPage(request: PictureRequest, signal: AbortSignal): Promise<Uint8Array>;
+  renderPage(request: JpegRequest, signal: AbortSignal): Promise<Uint8Array>;
   /** The same drawing as four bytes a pixel, from the top row: red, green, blue and one unused. */
   renderPixels(request: PixelRequest, signal: AbortSignal): Promise<Uint8Array>;
   /**
    * Scales a grey or RGB JPEG that has no EXIF block or colour profile, without aliasing. Only where
    * an image codec does that faster than `renderPage`.
    */
-  scaleJpeg?(request: PictureRequest, signal: AbortSignal): Promise<Uint8Array>;
+  scaleJpeg?(request: JpegRequest, signal: AbortSignal): Promise<Uint8Array>;
   /** The same scaling, with raw pixels as its output. */
   decodeJpeg?(request: PixelRequest, signal: AbortSignal): Promise<Uint8Array>;
 }

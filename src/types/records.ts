@@ -16,7 +16,7 @@ const ratio = z.number().min(0).max(1);
 
 /** What the advisors know of a file beyond its counts. It holds nothing of the document's text. */
 const traitsSchema = z.object({
-  /** Adds up to the file's size. */
+  /** Adds up to the file's size. `pictures` weighs its images: the command's JSON has this name. */
   bytes: z.object({ pictures: count, fonts: count, content: count, other: count }),
   /** Scanned pages with invisible, searchable text behind them. */
   isSearchableScan: z.boolean(),

@@ -4,7 +4,7 @@ import { pathToFileURL } from "node:url";
 import { device } from "@/platform/device";
 import { failureOf } from "../platform/support/filesContract";
 import { container, disk, pathOf, providers } from "./support/nativeFileSystem";
-import { nativePageRenderer } from "./support/nativePictures";
+import { nativePageRenderer } from "./support/nativeRenderer";
 import { build, haptics, picker, sharing } from "./support/setup";
 
 const isAndroid = process.env.EXPO_OS === "android";

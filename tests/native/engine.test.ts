@@ -9,7 +9,7 @@ import { encrypt, formPdf, scanPdf, signedPdf } from "../support/fixtures";
 import { imagesOf, infoOf, qpdfSeverity, textOf, worstDifference } from "../support/readers";
 import { onHermes } from "./support/hermes";
 import { container, disk } from "./support/nativeFileSystem";
-import { nativePageRenderer } from "./support/nativePictures";
+import { nativePageRenderer } from "./support/nativeRenderer";
 import { build } from "./support/setup";
 
 const PASSWORD = "clé";

@@ -4,7 +4,7 @@ import { phoneFiles, uriOf } from "@/platform/phone/files";
 import { phoneRasterizer } from "@/platform/phone/rasterizer";
 import { failureOf, FILES_CONTRACT, save } from "../platform/support/filesContract";
 import { disk, isUncounted, pathOf } from "./support/nativeFileSystem";
-import { nativePageRenderer } from "./support/nativePictures";
+import { nativePageRenderer } from "./support/nativeRenderer";
 
 const { signal } = new AbortController();
 

@@ -49,7 +49,7 @@ describe("the content advisor", () => {
     expect(contentKind(file({ imagePageRatio: 1 }, { isSearchableScan: true }))).toBe(
       "searchableScan",
     );
-    expect(contentKind(file({}, { bytes: { pictures: 900 } }))).toBe("textWithHeavyPictures");
+    expect(contentKind(file({}, { bytes: { pictures: 900 } }))).toBe("textWithHeavyImages");
     expect(contentKind(file())).toBe("textVector");
   });
 });

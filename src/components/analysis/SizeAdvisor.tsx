@@ -14,7 +14,9 @@ export function SizeAdvisor({ source, analysis }: AnalysedSource): ReactNode {
       <Card>
         <LimitGauges bytes={source.sizeBytes} />
         {sizeHints.includes("heavyPages") && (
-          <NoteLine text={words.size.heavyPages(format.size(source.sizeBytes / source.pageCount))} />
+          <NoteLine
+            text={words.size.heavyPages(format.size(source.sizeBytes / source.pageCount))}
+          />
         )}
         {recommendedPreset && (
           <Fact label={words.size.recommended} value={words.presets[recommendedPreset].name} />

@@ -9,8 +9,16 @@ import { Waiting } from "../ui/Notes";
 import { Centred } from "./Centred";
 import { Zoomable } from "./Zoomable";
 
-function usePageImage({ draw }: Comparison, page: number, side: Side, isWanted: boolean): Reply<PageImage> {
-  const question = useMemo((): Question<PageImage> => (signal) => () => draw(page, side, signal), [draw, page, side]);
+function usePageImage(
+  { draw }: Comparison,
+  page: number,
+  side: Side,
+  isWanted: boolean,
+): Reply<PageImage> {
+  const question = useMemo(
+    (): Question<PageImage> => (signal) => () => draw(page, side, signal),
+    [draw, page, side],
+  );
   return useAnswer(isWanted ? question : null);
 }
 
@@ -32,16 +40,29 @@ export function ComparedPage({ comparison, page, side }: Props): ReactNode {
   const shown = side === firstSide ? first : other;
 
   if (shown.state === "failed") {
-    return <Centred><Failure error={shown.error} /></Centred>;
+    return (
+      <Centred>
+        <Failure error={shown.error} />
+      </Centred>
+    );
   }
   const images = [first, other].flatMap((reply) => (reply.state === "answered" ? [reply] : []));
-  const waiting = <Centred><Waiting text={text.drawing} /></Centred>;
+  const waiting = (
+    <Centred>
+      <Waiting text={text.drawing} />
+    </Centred>
+  );
   if (!images[0]) {
     return waiting;
   }
   return (
     <Zoomable content={images[0].answer}>
-      <View accessible role="img" aria-label={text.pageOf[side](format.number(page + 1))} style={StyleSheet.absoluteFill}>
+      <View
+        accessible
+        role="img"
+        aria-label={text.pageOf[side](format.number(page + 1))}
+        style={StyleSheet.absoluteFill}
+      >
         {images.map((image, index) => (
           <Image
             key={index}

@@ -33,7 +33,9 @@ export function PageTurner({ page, pageCount, onTurn }: Props): ReactNode {
     <Row spreads>
       <IconButton icon="chevron-back" label={text.previous} onPress={() => step(-1)} />
       <Row>
-        <Text variant="strong" maxFontSizeMultiplier={PINNED.typeScale}>{text.page}</Text>
+        <Text variant="strong" maxFontSizeMultiplier={PINNED.typeScale}>
+          {text.page}
+        </Text>
         <TextInput
           aria-label={text.pageNumber}
           inputMode="numeric"
@@ -55,7 +57,9 @@ export function PageTurner({ page, pageCount, onTurn }: Props): ReactNode {
             fontSize: type.value.fontSize,
           }}
         />
-        <Text variant="strong" maxFontSizeMultiplier={PINNED.typeScale}>{text.of(format.number(pageCount))}</Text>
+        <Text variant="strong" maxFontSizeMultiplier={PINNED.typeScale}>
+          {text.of(format.number(pageCount))}
+        </Text>
       </Row>
       <IconButton icon="chevron-forward" label={text.next} onPress={() => step(1)} />
     </Row>

@@ -15,7 +15,13 @@ const BUTTON_STEP = 2;
 const DOUBLE_TAP_SCALE = 3;
 
 /** `content` gives the proportions of the children, which are stretched to them. */
-export function Zoomable({ content, children }: { content: PixelSize; children: ReactNode }): ReactNode {
+export function Zoomable({
+  content,
+  children,
+}: {
+  content: PixelSize;
+  children: ReactNode;
+}): ReactNode {
   const { colors, space } = useLook();
   const text = useWording().words.comparison;
   const [frame, setFrame] = useState<PixelSize>({ width: 0, height: 0 });
@@ -49,7 +55,9 @@ export function Zoomable({ content, children }: { content: PixelSize; children: 
     <View style={{ flex: 1 }}>
       <GestureDetector gesture={Gesture.Simultaneous(pinch, drag, doubleTap)}>
         <View
-          onLayout={({ nativeEvent: { layout } }) => setFrame({ width: layout.width, height: layout.height })}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setFrame({ width: layout.width, height: layout.height })
+          }
           style={{ flex: 1, alignItems: "center", justifyContent: "center", overflow: "hidden" }}
         >
           <Animated.View style={[fitted, placed]}>{children}</Animated.View>
@@ -57,7 +65,13 @@ export function Zoomable({ content, children }: { content: PixelSize; children: 
       </GestureDetector>
       <Row
         gap="xxs"
-        style={{ position: "absolute", right: space.s, bottom: space.s, borderRadius: RADIUS.round, backgroundColor: colors.card }}
+        style={{
+          position: "absolute",
+          right: space.s,
+          bottom: space.s,
+          borderRadius: RADIUS.round,
+          backgroundColor: colors.card,
+        }}
       >
         <IconButton icon="remove" label={text.zoomOut} onPress={() => zoomBy(1 / BUTTON_STEP)} />
         <IconButton icon="add" label={text.zoomIn} onPress={() => zoomBy(BUTTON_STEP)} />

@@ -20,15 +20,30 @@ interface Sizes {
 export const WHOLE: Viewport = { x: 0, y: 0, scale: 1 };
 
 /** The content never leaves an edge of the frame that it could cover. */
-export function moved({ x, y, scale }: Viewport, byX: number, byY: number, { frame, content }: Sizes): Viewport {
+export function moved(
+  { x, y, scale }: Viewport,
+  byX: number,
+  byY: number,
+  { frame, content }: Sizes,
+): Viewport {
   "worklet";
   const roomX = Math.max(0, (content.width * scale - frame.width) / 2);
   const roomY = Math.max(0, (content.height * scale - frame.height) / 2);
-  return { x: Math.max(-roomX, Math.min(roomX, x + byX)), y: Math.max(-roomY, Math.min(roomY, y + byY)), scale };
+  return {
+    x: Math.max(-roomX, Math.min(roomX, x + byX)),
+    y: Math.max(-roomY, Math.min(roomY, y + byY)),
+    scale,
+  };
 }
 
 /** What is under the given point of the frame stays there. */
-export function zoomed(viewport: Viewport, factor: number, atX: number, atY: number, sizes: Sizes): Viewport {
+export function zoomed(
+  viewport: Viewport,
+  factor: number,
+  atX: number,
+  atY: number,
+  sizes: Sizes,
+): Viewport {
   "worklet";
   const { frame, content } = sizes;
   const most = MAX_FRAMES_ACROSS * Math.max(frame.width / content.width, 1);

@@ -5,7 +5,10 @@ import type { SettingProblem } from "@/rules/settings";
 import { useWording } from "../hooks/useWording";
 import { TextField } from "../ui/TextField";
 
-interface Props<Value> extends Pick<ComponentProps<typeof TextField>, "label" | "hint" | "inputMode"> {
+interface Props<Value> extends Pick<
+  ComponentProps<typeof TextField>,
+  "label" | "hint" | "inputMode"
+> {
   stored: Value;
   show(value: Value): string;
   schema: z.ZodType<Value, string>;

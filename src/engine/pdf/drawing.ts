@@ -39,7 +39,7 @@ export interface Survey {
 }
 
 /** All that following some content has shown, in that content's own space. */
-export interface Drawing {
+export interface FollowedContent {
   survey: Survey;
   /** Every image XObject, also where it is clipped away or is part of a pattern, mask or glyph. */
   uses: { stream: PDFStream; matrix: Matrix }[];
@@ -52,13 +52,13 @@ export interface Drawing {
   borrowsFont: boolean;
 }
 
-export interface TextStyle {
+export interface TextState {
   font: PDFDict | undefined;
   fontSize: number;
   textMode: number;
 }
 
-export interface State extends TextStyle {
+export interface State extends TextState {
   matrix: Matrix;
   clip: Box;
   hasOwnFont: boolean;
@@ -68,8 +68,8 @@ export interface State extends TextStyle {
 }
 
 /** Content that is being followed. */
-export interface Frame {
-  drawing: Drawing;
+export interface OpenContent {
+  drawing: FollowedContent;
   scopes: Scopes;
   state: State;
   /** The patterns, masks and glyphs that are noted already, each with the sizes that it had. */
@@ -78,7 +78,7 @@ export interface Frame {
   plainFonts: Set<PDFDict>;
 }
 
-export const blankDrawing = (): Drawing => ({
+export const blankDrawing = (): FollowedContent => ({
   survey: {
     images: [],
     characters: 0,
@@ -94,7 +94,7 @@ export const blankDrawing = (): Drawing => ({
 });
 
 export function resource(
-  { drawing, scopes }: Frame,
+  { drawing, scopes }: OpenContent,
   category: string,
   name: string | undefined,
 ): PDFObject | undefined {
@@ -103,7 +103,7 @@ export function resource(
   return own ?? resourceNamed(scopes, category, name);
 }
 
-export function isNew({ noted }: Frame, object: PDFObject, matrix: Matrix): boolean {
+export function isNew({ noted }: OpenContent, object: PDFObject, matrix: Matrix): boolean {
   const sizes = noted.get(object) ?? new Set();
   const size = matrix.slice(0, 4).join();
   if (sizes.has(size)) {
@@ -113,7 +113,11 @@ export function isNew({ noted }: Frame, object: PDFObject, matrix: Matrix): bool
   return true;
 }
 
-export function include({ drawing, state }: Frame, inner: Drawing, matrix: Matrix): void {
+export function include(
+  { drawing, state }: OpenContent,
+  inner: FollowedContent,
+  matrix: Matrix,
+): void {
   drawing.isWhole &&= inner.isWhole;
   drawing.isSound &&= inner.isSound;
   drawing.borrowsResources ||= inner.borrowsResources;
@@ -126,7 +130,7 @@ export function include({ drawing, state }: Frame, inner: Drawing, matrix: Matri
 }
 
 /** False when there is no room for it. */
-export function noteUse(drawing: Drawing, stream: PDFStream, matrix: Matrix): boolean {
+export function noteUse(drawing: FollowedContent, stream: PDFStream, matrix: Matrix): boolean {
   const hasRoom = drawing.uses.length < MAX_IMAGES;
   if (hasRoom) {
     drawing.uses.push({ stream, matrix });
@@ -143,7 +147,7 @@ export function setFont(state: State, font: PDFObject | undefined, size: number)
 
 /** Returns the group of the soft mask that it sets, if any. */
 export function setGraphicsState(
-  { drawing, state }: Frame,
+  { drawing, state }: OpenContent,
   entries: PDFObject | undefined,
 ): PDFStream | undefined {
   drawing.survey.isOnlyImages &&= isNeutralState(entries);

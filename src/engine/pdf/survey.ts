@@ -5,8 +5,8 @@ import type { Page, PdfDocument } from "./document";
 import {
   blankDrawing,
   clip,
-  type Drawing,
-  type Frame,
+  type FollowedContent,
+  type OpenContent,
   include,
   isNew,
   noteUse,
@@ -17,7 +17,7 @@ import {
   showText,
   type State,
   type Survey,
-  type TextStyle,
+  type TextState,
   unitImage,
 } from "./drawing";
 import { type Box, boxAt, IDENTITY, type Matrix, multiply, pageBox, toMatrix } from "./geometry";
@@ -45,16 +45,16 @@ const EVERYWHERE: Box = [-1e9, -1e9, 1e9, 1e9];
 const MAX_FORMS = 5000;
 
 interface KnownForm {
-  drawing: Drawing;
+  drawing: FollowedContent;
   scopes: Scopes;
-  style: TextStyle;
+  style: TextState;
 }
 
 type InkState = State & { overprints?: boolean | undefined };
 
 type KnownForms = WeakMap<PDFStream, KnownForm>;
 
-const NO_STYLE: TextStyle = { font: undefined, fontSize: 1, textMode: 0 };
+const NO_STYLE: TextState = { font: undefined, fontSize: 1, textMode: 0 };
 
 const surveyedForms: KnownForms = new WeakMap();
 
@@ -83,7 +83,7 @@ export class Surveyor {
     this.knownForms = shownText ? new WeakMap() : surveyedForms;
   }
 
-  followPage(page: Page, overlay?: PDFStream): Promise<Drawing> {
+  followPage(page: Page, overlay?: PDFStream): Promise<FollowedContent> {
     this.formCount = 0;
     const streams = overlay ? [overlay] : contentStreams(page.dict);
     const scopes = [dictAt((overlay ?? page).dict, "Resources")];
@@ -91,7 +91,7 @@ export class Surveyor {
   }
 
   /** The form's own Matrix is not applied. */
-  async followForm(form: PDFStream, scopes: Scopes, style = NO_STYLE): Promise<Drawing> {
+  async followForm(form: PDFStream, scopes: Scopes, style = NO_STYLE): Promise<FollowedContent> {
     const known = this.knownForms.get(form);
     if (known && drawsTheSame(known, scopes, style)) {
       return known.drawing;
@@ -119,8 +119,8 @@ export class Surveyor {
     streams: PDFStream[],
     scopes: Scopes,
     bounds: Box,
-    { font, fontSize, textMode }: TextStyle,
-  ): Promise<Drawing> {
+    { font, fontSize, textMode }: TextState,
+  ): Promise<FollowedContent> {
     const { pacer } = this.pdf;
     const { text, isWhole } = await readContent(streams, pacer);
     const drawing = { ...blankDrawing(), isWhole };
@@ -134,7 +134,7 @@ export class Surveyor {
       textMode,
       hasOwnFont: false,
     };
-    const frame: Frame = { drawing, scopes, state, noted: new Map(), plainFonts: new Set() };
+    const frame: OpenContent = { drawing, scopes, state, noted: new Map(), plainFonts: new Set() };
     let path: Operation | "none" | "complex" = "none";
     for (const operation of operations(text)) {
       if (pacer.isDue) {
@@ -212,7 +212,7 @@ export class Surveyor {
     return drawing;
   }
 
-  private async draw(frame: Frame, object: PDFObject | undefined): Promise<void> {
+  private async draw(frame: OpenContent, object: PDFObject | undefined): Promise<void> {
     if (!(object instanceof PDFStream)) {
       return;
     }
@@ -237,14 +237,14 @@ export class Surveyor {
     include(frame, form, matrix);
   }
 
-  private noteInkSensitive({ uses }: Drawing, from: number): void {
+  private noteInkSensitive({ uses }: FollowedContent, from: number): void {
     for (const { stream } of uses.slice(from)) {
       this.inkSensitive.add(stream);
     }
   }
 
   /** A tiling pattern or a soft mask's group. */
-  private async notePaint(frame: Frame, paint: PDFStream, matrix: Matrix): Promise<void> {
+  private async notePaint(frame: OpenContent, paint: PDFStream, matrix: Matrix): Promise<void> {
     if (!isNew(frame, paint, matrix)) {
       return;
     }
@@ -253,7 +253,7 @@ export class Surveyor {
   }
 
   /** Every glyph of a Type 3 font counts as shown, at the size that the text has and where its line began. */
-  private async noteGlyphs(frame: Frame, font: PDFDict): Promise<void> {
+  private async noteGlyphs(frame: OpenContent, font: PDFDict): Promise<void> {
     const glyphs = dictAt(font, "CharProcs");
     if (!glyphs) {
       frame.plainFonts.add(font);
@@ -290,7 +290,7 @@ export function ownMatrix(form: PDFStream): Matrix {
   return toMatrix(numbersAt(form.dict, "Matrix"));
 }
 
-function drawsTheSame(known: KnownForm, scopes: Scopes, style: TextStyle): boolean {
+function drawsTheSame(known: KnownForm, scopes: Scopes, style: TextState): boolean {
   const { borrowsResources, borrowsFont, survey } = known.drawing;
   const hasSameResources =
     scopes.length === known.scopes.length &&

@@ -4,7 +4,7 @@ import { annotationsOf, appearancesOf, kindOf } from "./annotations";
 import { isInk } from "./colour";
 import { contentStreams, namesIn, readContent } from "./content";
 import type { Page, PdfDocument } from "./document";
-import type { Drawing } from "./drawing";
+import type { FollowedContent } from "./drawing";
 import { acroFormOf } from "./fields";
 import { dependsOnSystemFont, programOf, SUBSET_TAG } from "./fonts";
 import { boxAt, fit, IDENTITY, isEmpty, type Matrix, multiply, transformBox } from "./geometry";
@@ -176,9 +176,9 @@ async function follow(
   surveyor: Surveyor,
   { surveys, images }: Usage,
   unknown: Holdings,
-): Promise<Drawing[]> {
-  const drawings: Drawing[] = [];
-  async function note(drawing: Drawing, placement: Matrix | undefined): Promise<void> {
+): Promise<FollowedContent[]> {
+  const drawings: FollowedContent[] = [];
+  async function note(drawing: FollowedContent, placement: Matrix | undefined): Promise<void> {
     drawings.push(drawing);
     for (const { stream, matrix } of drawing.uses) {
       const uses = images.get(stream) ?? [];

@@ -16,7 +16,7 @@ import { removeXfa } from "./removeXfa";
 import { unlockFields } from "./unlockFields";
 import type { Workbench } from "./workbench";
 
-/** A visible signature's picture stays, as page content. Empty signature boxes stay fillable. */
+/** A visible signature's seal stays, as page content. Empty signature boxes stay fillable. */
 export async function removeSignatures(bench: Workbench): Promise<void> {
   const fields = await allFields(bench.pdf);
   const signed = fields.filter(signatureOf);

@@ -12,10 +12,10 @@ const contentTypes: Record<ContentType, string> = {
 const explanations: Record<ContentKind, string> = {
   textVector:
     "Mostly real text, which is already compact. Best Quality is the safe choice: pictures of these pages usually weigh more.",
-  textWithHeavyPictures:
+  textWithHeavyImages:
     "Real text with heavy images in it. Fit and Balanced shrink the images and keep all of the text.",
   scanned:
-    "Each page is a picture of paper. Files like this shrink well, and the only cost is some sharpness.",
+    "Each page is an image of paper. Files like this shrink well, and the only cost is some sharpness.",
   searchableScan:
     "A scan with searchable text behind it. Fit and Balanced shrink it and keep the search. The stronger presets lose it.",
   blackAndWhiteScan:
@@ -26,7 +26,7 @@ const explanations: Record<ContentKind, string> = {
   annotated:
     "It has highlights, notes or drawings. They stay visible in a compressed copy, but cannot be edited on pages that become pictures.",
   mixed:
-    "Some pages are text and some are pictures. Fit and Balanced shrink the images and keep all of the text.",
+    "Some pages are text and some are images. Fit and Balanced shrink the images and keep all of the text.",
 };
 
 export const analysis = {
@@ -45,7 +45,7 @@ export const analysis = {
     title: "Content",
     types: contentTypes,
     explanations,
-    parts: { pictures: "Pictures", fonts: "Fonts", content: "Page content", other: "Other" },
+    parts: { pictures: "Images", fonts: "Fonts", content: "Page content", other: "Other" },
     shells: {
       dynamicXfa:
         "This is a dynamic XFA form: its real pages exist only in Adobe Reader. For a copy that opens anywhere, print it to PDF from there.",

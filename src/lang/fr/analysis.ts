@@ -24,7 +24,7 @@ export const analysis: Messages["analysis"] = {
     explanations: {
       textVector:
         "Surtout du vrai texte, déjà compact. Qualité maximale est le choix sûr\u00a0: en images, ces pages pèsent souvent plus lourd.",
-      textWithHeavyPictures:
+      textWithHeavyImages:
         "Du vrai texte avec de lourdes images. Ajuster et Équilibré allègent les images et gardent tout le texte.",
       scanned:
         "Chaque page est une image du papier. Ce type de fichier se réduit bien, au seul prix d’un peu de netteté.",

@@ -5,7 +5,8 @@ export const comparison: Messages["comparison"] = {
   opening: "Ouverture des deux versions…",
   drawing: "Affichage de la page…",
   unchanged: "Chaque page a exactement le même aspect que dans l’original.",
-  locked: "La comparaison demande le mot de passe de ce fichier, oublié à la fermeture de l’application.",
+  locked:
+    "La comparaison demande le mot de passe de ce fichier, oublié à la fermeture de l’application.",
   sides: { original: "Original", copy: "Copie" },
   pageOf: {
     original: (page) => `Page ${page} de l’original`,

@@ -14,7 +14,7 @@ const NAMES_BY_CODE: Record<string, ErrorName> = {
 
 const codeOf = (thrown: unknown): string => (thrown as NodeJS.ErrnoException).code ?? "";
 
-const { now, later } = namingFailures((thrown) =>
+const { named, namedAsync } = namingFailures((thrown) =>
   PrepError.from(thrown, NAMES_BY_CODE[codeOf(thrown)] ?? "FileAccessFailed"),
 );
 
@@ -27,35 +27,35 @@ function whenMissing<T>(value: T): (thrown: unknown) => T {
 
 export const nodeFiles: Files = {
   openRead: (path) =>
-    later(() => {
+    namedAsync(() => {
       const descriptor = fs.openSync(path, "r");
       const { size } = fs.fstatSync(descriptor);
       return {
         size,
         read: (offset, length) =>
-          now(() => {
+          named(() => {
             const bytes = new Uint8Array(Math.max(0, Math.min(length, size - offset)));
             if (fs.readSync(descriptor, bytes, 0, bytes.length, offset) < bytes.length) {
               throw new PrepError("SourceChanged");
             }
             return bytes;
           }),
-        close: closeOnce(() => now(() => fs.closeSync(descriptor))),
+        close: closeOnce(() => named(() => fs.closeSync(descriptor))),
       };
     }),
 
   openWrite: (path) =>
-    later(() => {
+    namedAsync(() => {
       fs.mkdirSync(dirname(path), { recursive: true });
       const descriptor = fs.openSync(path, "wx");
       return {
-        write: (bytes) => now(() => fs.writeFileSync(descriptor, bytes)),
-        close: closeOnce(() => now(() => fs.closeSync(descriptor))),
+        write: (bytes) => named(() => fs.writeFileSync(descriptor, bytes)),
+        close: closeOnce(() => named(() => fs.closeSync(descriptor))),
       };
     }),
 
   move: (from, to) =>
-    later(async () => {
+    namedAsync(async () => {
       await fsp.mkdir(dirname(to), { recursive: true });
       // A rename would replace a file. A link refuses to, and so does an exclusive copy on the
       // volumes that have no links, such as a FAT memory stick.
@@ -63,12 +63,14 @@ export const nodeFiles: Files = {
       await fsp.unlink(from);
     }),
 
-  remove: (path) => later(() => fsp.rm(path, { recursive: true, force: true })),
+  remove: (path) => namedAsync(() => fsp.rm(path, { recursive: true, force: true })),
 
-  list: (folder) => later(() => fsp.readdir(folder).catch(whenMissing([]))),
+  list: (folder) => namedAsync(() => fsp.readdir(folder).catch(whenMissing([]))),
 
-  size: (path) => later(() => fsp.stat(path).then(({ size }) => size, whenMissing(null))),
+  size: (path) => namedAsync(() => fsp.stat(path).then(({ size }) => size, whenMissing(null))),
 
   freeBytes: (folder) =>
-    later(() => fsp.statfs(folder).then(({ bavail, bsize }) => bavail * bsize, whenMissing(null))),
+    namedAsync(() =>
+      fsp.statfs(folder).then(({ bavail, bsize }) => bavail * bsize, whenMissing(null)),
+    ),
 };

@@ -1,10 +1,10 @@
 import { readFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import { availableParallelism, tmpdir } from "node:os";
-import { pictureCall } from "@/platform/failures";
+import { rasterizerCall } from "@/platform/failures";
 import type { Ports } from "@/types/ports";
 import { nodeFiles } from "./files";
-import type { Pictures } from "./pictures";
+import type { NodeRasterizer } from "./rasterizer";
 import { makePrivateFolder } from "./privateFolders";
 
 /** sharp works in libuv's pool, which has four threads. */
@@ -16,27 +16,29 @@ export type NodePorts = Ports & { dispose(): Promise<void> };
 export function createNodePorts(): NodePorts {
   const scratchFolder = makePrivateFolder(tmpdir());
   const concurrency = Math.min(availableParallelism(), MAX_CONCURRENCY);
-  // Loaded for the first picture, so that lossless work starts fast and needs no WebAssembly.
-  let pictures: Promise<Pictures> | undefined;
-  const load = (): Promise<Pictures> =>
-    (pictures ??= import("./pictures").then((module) => module.createPictures(concurrency)));
+  // Loaded for the first rendering, so that lossless work starts fast and needs no WebAssembly.
+  let rasterizer: Promise<NodeRasterizer> | undefined;
+  const load = (): Promise<NodeRasterizer> =>
+    (rasterizer ??= import("./rasterizer").then((module) =>
+      module.createNodeRasterizer(concurrency),
+    ));
 
   return {
     files: nodeFiles,
     rasterizer: {
       concurrency,
-      renderPage: pictureCall(async (...call) => (await load()).renderPage(...call)),
-      renderPixels: pictureCall(async (...call) => (await load()).renderPixels(...call)),
-      decodeJpeg: pictureCall(async (...call) => (await load()).decodeJpeg(...call)),
-      scaleJpeg: pictureCall(async (...call) => (await load()).scaleJpeg(...call)),
+      renderPage: rasterizerCall(async (...call) => (await load()).renderPage(...call)),
+      renderPixels: rasterizerCall(async (...call) => (await load()).renderPixels(...call)),
+      decodeJpeg: rasterizerCall(async (...call) => (await load()).decodeJpeg(...call)),
+      scaleJpeg: rasterizerCall(async (...call) => (await load()).scaleJpeg(...call)),
     },
     scratchFolder,
     randomBytes: (length) => crypto.getRandomValues(new Uint8Array(length)),
     loadFont: async () =>
       new Uint8Array(await readFile(createRequire(import.meta.url).resolve(FONT))),
     async dispose() {
-      // A failure to load has already been reported to the call that needed a picture.
-      await Promise.allSettled([pictures?.then((loaded) => loaded.dispose())]);
+      // A failure to load has already been reported to the call that needed it.
+      await Promise.allSettled([rasterizer?.then((loaded) => loaded.dispose())]);
       await nodeFiles.remove(scratchFolder);
     },
   };

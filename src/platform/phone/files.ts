@@ -11,7 +11,7 @@ import { countedCopy } from "./countedCopy";
 const APP_FOLDER = "pdf-prep";
 const FULL_DISK_BYTES = 10 * MB;
 
-const { now, later } = namingFailures((thrown) => {
+const { named, namedAsync } = namingFailures((thrown) => {
   // Android names a full disk. iOS words it in the user's language, so there the free space tells.
   // That is null when iOS cannot tell, although the type says otherwise.
   const isFull =
@@ -36,17 +36,19 @@ export function existingFile(path: string): File {
 
 /** Removes a file or a whole folder, if it is there. */
 export function removeUri(uri: string): Promise<void> {
-  return later(() => [new File(uri), new Directory(uri)].find(({ exists }) => exists)?.delete());
+  return namedAsync(() =>
+    [new File(uri), new Directory(uri)].find(({ exists }) => exists)?.delete(),
+  );
 }
 
 /** Lets `bring` copy or move a file to a vacant `path`. Half a copy does not stay. */
 export async function receive(path: string, bring: (target: File) => Promise<void>): Promise<void> {
-  const target = now(() => new File(uriOf(path)));
+  const target = named(() => new File(uriOf(path)));
   if (target.exists) {
     throw new PrepError("FileAccessFailed", `${path} already exists`);
   }
   try {
-    await later(() => {
+    await namedAsync(() => {
       target.parentDirectory.create({ intermediates: true, idempotent: true });
       return bring(target);
     });
@@ -58,30 +60,30 @@ export async function receive(path: string, bring: (target: File) => Promise<voi
 
 export const phoneFiles: Files = {
   openRead: (path) =>
-    later(() => {
+    namedAsync(() => {
       const file = existingFile(path);
       const { size } = file;
       const handle = file.open(FileMode.ReadOnly);
       return {
         size,
         read: (offset, length) =>
-          now(() => {
+          named(() => {
             handle.offset = offset;
             return countedCopy(handle.readBytes(length));
           }),
-        close: closeOnce(() => now(() => handle.close())),
+        close: closeOnce(() => named(() => handle.close())),
       };
     }),
 
   openWrite: (path) =>
-    later(() => {
+    namedAsync(() => {
       const file = new File(uriOf(path));
       // iOS opens only a file that exists.
       file.create({ intermediates: true });
       const handle = file.open(FileMode.WriteOnly);
       return {
-        write: (bytes) => now(() => handle.writeBytes(bytes)),
-        close: closeOnce(() => now(() => handle.close())),
+        write: (bytes) => named(() => handle.writeBytes(bytes)),
+        close: closeOnce(() => named(() => handle.close())),
       };
     }),
 
@@ -90,13 +92,13 @@ export const phoneFiles: Files = {
   remove: (path) => removeUri(uriOf(path)),
 
   list: (path) =>
-    later(() => {
+    namedAsync(() => {
       const folder = new Directory(uriOf(path));
       return folder.exists ? folder.list().map(({ name }) => name) : [];
     }),
 
   size: (path) =>
-    later(() => {
+    namedAsync(() => {
       const file = new File(uriOf(path));
       return file.exists ? file.size : null;
     }),

@@ -1,6 +1,6 @@
 /**
  * Apple's JPEG quality has a scale of its own, which it does not publish. A JPEG's quantisation table
- * says how coarse it is, so trial pictures find the setting that matches a quality of libjpeg's.
+ * says how coarse it is, so trial images find the setting that matches a quality of libjpeg's.
  */
 import { segments } from "@/engine/pdf/jpeg";
 
@@ -9,7 +9,7 @@ const QUANTISATION_TABLES = 0xdb;
 const [TABLE_START, TABLE_END] = [5, 69];
 /** The geometric mean of table K.1 of ITU-T T.81, which libjpeg scales. */
 const STANDARD_STEP = 45.27;
-/** At 100 Apple stops subsampling colour, and a picture grows several times. */
+/** At 100 Apple stops subsampling colour, and an image grows several times. */
 const HIGHEST_PERCENT = 99;
 
 function libjpegStep(quality: number): number {

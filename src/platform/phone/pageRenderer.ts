@@ -7,7 +7,7 @@ interface PageRenderer {
   renderPixels(uri: string, width: number, height: number): Promise<Uint8Array>;
   /** Android only: what a provider tells of a file, whose address seldom holds its name. */
   describeContent(uri: string): Promise<{ name?: string | null; size?: number | null }>;
-  /** iOS only: a tiny picture from the encoder that `renderPage` uses. */
+  /** iOS only: a tiny image from the encoder that `renderPage` uses. */
   encodeBlankJpeg(quality: number): Promise<Uint8Array>;
   /** iOS only: Android's manifest keeps the whole app out of backups. */
   excludeFromBackup(uri: string): Promise<void>;

@@ -1,5 +1,5 @@
-/** The phone's pictures, from the system's PDF renderer and JPEG encoder. */
-import { pictureCall } from "@/platform/failures";
+/** The phone's images, from the system's PDF renderer and JPEG encoder. */
+import { rasterizerCall } from "@/platform/failures";
 import type { Rasterizer } from "@/types/ports";
 import { countedCopy } from "./countedCopy";
 import { uriOf } from "./files";
@@ -9,11 +9,11 @@ import { system } from "./system";
 export const phoneRasterizer: Rasterizer = {
   // A decoded 300 dpi page weighs 35 MB.
   concurrency: 2,
-  renderPage: pictureCall(async ({ path, width, height, quality }) => {
+  renderPage: rasterizerCall(async ({ path, width, height, quality }) => {
     const ownQuality = await system.jpegQuality(quality);
     return countedCopy(await pageRenderer().renderPage(uriOf(path), width, height, ownQuality));
   }),
-  renderPixels: pictureCall(async ({ path, width, height }) =>
+  renderPixels: rasterizerCall(async ({ path, width, height }) =>
     countedCopy(await pageRenderer().renderPixels(uriOf(path), width, height)),
   ),
 };

@@ -22,15 +22,15 @@ async function download(address: string): Promise<Blob> {
 
 /** Fetches all that any workflow needs, so that from then on the network may be off. */
 async function connect(): Promise<Connection> {
-  const [engineScript, pictureScript, wasm, font] = await Promise.all([
+  const [engineScript, renderScript, wasm, font] = await Promise.all([
     download(require.unstable_resolveWorker("./engineWorker")),
-    download(require.unstable_resolveWorker("./pictureWorker")),
+    download(require.unstable_resolveWorker("./renderWorker")),
     download(Asset.fromModule(wasmAsset).uri),
     download(Asset.fromModule(fontAsset).uri),
   ]);
   const worker = startWorker<EngineWorker>(engineScript);
   try {
-    const engine = await worker.call((api) => api.launch({ pictureScript, wasm, font }));
+    const engine = await worker.call((api) => api.launch({ renderScript, wasm, font }));
     return { worker, engine };
   } catch (thrown) {
     worker.end();

@@ -12,7 +12,7 @@ import "./signals";
 const LOCK_PATIENCE_MS = 5000;
 
 export interface Downloads {
-  pictureScript: Blob;
+  renderScript: Blob;
   wasm: Blob;
   font: Blob;
 }
@@ -29,12 +29,12 @@ function claimFiles(): Promise<void> {
   });
 }
 
-async function launch({ pictureScript, wasm, font }: Downloads): Promise<PdfEngine & ProxyMarked> {
+async function launch({ renderScript, wasm, font }: Downloads): Promise<PdfEngine & ProxyMarked> {
   await claimFiles();
   await webFiles.remove(SCRATCH_FOLDER);
   const engine = createPdfEngine({
     files: webFiles,
-    rasterizer: createWebRasterizer(pictureScript, wasm),
+    rasterizer: createWebRasterizer(renderScript, wasm),
     scratchFolder: SCRATCH_FOLDER,
     randomBytes: (length) => crypto.getRandomValues(new Uint8Array(length)),
     loadFont: async () => new Uint8Array(await font.arrayBuffer()),

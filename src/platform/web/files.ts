@@ -13,7 +13,7 @@ const NAMES_BY_EXCEPTION: Record<string, ErrorName> = {
 };
 const COPY_CHUNK_BYTES = 4 << 20;
 
-const { now, later } = namingFailures((thrown) =>
+const { named, namedAsync } = namingFailures((thrown) =>
   PrepError.from(thrown, NAMES_BY_EXCEPTION[(thrown as Error).name] ?? "FileAccessFailed"),
 );
 
@@ -51,14 +51,16 @@ async function locateVacant(path: string): Promise<[FileSystemDirectoryHandle, s
 
 /** A view of the file on disk, which holds none of its bytes in memory. */
 export function blobAt(path: string): Promise<File> {
-  return later(async () => (await handleAt(path)).getFile());
+  return namedAsync(async () => (await handleAt(path)).getFile());
 }
 
 export async function saveBlob(blob: Blob, path: string): Promise<void> {
   const file = await webFiles.openWrite(path);
   try {
     for (let offset = 0; offset < blob.size; offset += COPY_CHUNK_BYTES) {
-      const chunk = await later(() => blob.slice(offset, offset + COPY_CHUNK_BYTES).arrayBuffer());
+      const chunk = await namedAsync(() =>
+        blob.slice(offset, offset + COPY_CHUNK_BYTES).arrayBuffer(),
+      );
       file.write(new Uint8Array(chunk));
     }
     file.close();
@@ -71,7 +73,7 @@ export async function saveBlob(blob: Blob, path: string): Promise<void> {
 
 export const webFiles: Files = {
   openRead: (path) =>
-    later(async () => {
+    namedAsync(async () => {
       const { access, release } = await borrow(path, async () =>
         (await handleAt(path)).createSyncAccessHandle(),
       );
@@ -79,7 +81,7 @@ export const webFiles: Files = {
       return {
         size,
         read: (offset, length) =>
-          now(() => {
+          named(() => {
             const bytes = new Uint8Array(Math.max(0, Math.min(length, size - offset)));
             return bytes.subarray(0, access.read(bytes, { at: offset }));
           }),
@@ -88,13 +90,13 @@ export const webFiles: Files = {
     }),
 
   openWrite: (path) =>
-    later(async () => {
+    namedAsync(async () => {
       const [folder, name] = await locateVacant(path);
       const handle = await folder.getFileHandle(name, { create: true });
       const access = await handle.createSyncAccessHandle();
       return {
         write(bytes) {
-          if (now(() => access.write(bytes)) !== bytes.length) {
+          if (named(() => access.write(bytes)) !== bytes.length) {
             throw new PrepError("NotEnoughStorage");
           }
         },
@@ -102,10 +104,11 @@ export const webFiles: Files = {
       };
     }),
 
-  move: (from, to) => later(async () => (await handleAt(from)).move(...(await locateVacant(to)))),
+  move: (from, to) =>
+    namedAsync(async () => (await handleAt(from)).move(...(await locateVacant(to)))),
 
   remove: (path) =>
-    later(() =>
+    namedAsync(() =>
       evict(path)
         .then(() => locate(path))
         .then(([folder, name]) => folder.removeEntry(name, { recursive: true }))
@@ -113,21 +116,21 @@ export const webFiles: Files = {
     ),
 
   list: (path) =>
-    later(() =>
+    namedAsync(() =>
       folderAt(path)
         .then((folder) => Array.fromAsync(folder.keys()))
         .catch(whenMissing([])),
     ),
 
   size: (path) =>
-    later(() =>
+    namedAsync(() =>
       handleAt(path)
         .then(async (handle) => (await handle.getFile()).size)
         .catch(whenMissing(null)),
     ),
 
   freeBytes: () =>
-    later(async () => {
+    namedAsync(async () => {
       const { quota, usage = 0 } = await navigator.storage.estimate();
       return quota === undefined ? null : quota - usage;
     }),

@@ -1,8 +1,8 @@
-/** Hands each picture to a worker of its own, which Cancel ends. Idle workers are used again. */
+/** Hands each image to a worker of its own, which Cancel ends. Idle workers are used again. */
 import type { Remote } from "comlink";
-import { pictureCall } from "@/platform/failures";
+import { rasterizerCall } from "@/platform/failures";
 import type { Rasterizer } from "@/types/ports";
-import type { PictureWorker } from "./pictureWorker";
+import type { RenderWorker } from "./renderWorker";
 import { type RunningWorker, startWorker } from "./startWorker";
 
 /** Each worker holds a page's pixels, and PDFium's memory never shrinks. */
@@ -10,13 +10,13 @@ const MAX_CONCURRENCY = 4;
 
 export function createWebRasterizer(script: Blob, wasm: Blob): Rasterizer {
   const concurrency = Math.min(navigator.hardwareConcurrency, MAX_CONCURRENCY);
-  const idle: RunningWorker<PictureWorker>[] = [];
+  const idle: RunningWorker<RenderWorker>[] = [];
 
   async function inWorker(
     signal: AbortSignal,
-    work: (api: Remote<PictureWorker>) => Promise<Uint8Array>,
+    work: (api: Remote<RenderWorker>) => Promise<Uint8Array>,
   ): Promise<Uint8Array> {
-    const worker = idle.pop() ?? startWorker<PictureWorker>(script);
+    const worker = idle.pop() ?? startWorker<RenderWorker>(script);
     signal.addEventListener("abort", worker.end);
     try {
       const bytes = await worker.call(work);
@@ -34,15 +34,17 @@ export function createWebRasterizer(script: Blob, wasm: Blob): Rasterizer {
 
   return {
     concurrency,
-    renderPage: pictureCall((request, signal) =>
+    renderPage: rasterizerCall((request, signal) =>
       inWorker(signal, (api) => api.renderPage(request, wasm)),
     ),
-    renderPixels: pictureCall((request, signal) =>
+    renderPixels: rasterizerCall((request, signal) =>
       inWorker(signal, (api) => api.renderPixels(request, wasm)),
     ),
-    decodeJpeg: pictureCall((request, signal) =>
+    decodeJpeg: rasterizerCall((request, signal) =>
       inWorker(signal, (api) => api.decodeJpeg(request)),
     ),
-    scaleJpeg: pictureCall((request, signal) => inWorker(signal, (api) => api.scaleJpeg(request))),
+    scaleJpeg: rasterizerCall((request, signal) =>
+      inWorker(signal, (api) => api.scaleJpeg(request)),
+    ),
   };
 }

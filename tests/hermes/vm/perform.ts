@@ -1,5 +1,5 @@
 /** Runs a scenario on ports that are the same in Node and on Hermes. */
-import { pictureCall } from "@/platform/failures";
+import { rasterizerCall } from "@/platform/failures";
 import { SCRATCH_FOLDER } from "@/types/device";
 import type { PixelRequest, Ports, Rasterizer } from "@/types/ports";
 import { memoryFiles } from "./memoryFiles";
@@ -23,11 +23,11 @@ export interface Outcome<Result = unknown> {
   files: Record<string, Uint8Array>;
 }
 
-type PictureCallName = Exclude<keyof Rasterizer, "concurrency">;
+type RasterizerCallName = Exclude<keyof Rasterizer, "concurrency">;
 
 /** What a VM cannot do by itself: Node does it and records it, and Hermes plays it back. */
 export interface Host {
-  picture(call: PictureCallName, request: PixelRequest, staged: Uint8Array): Promise<Uint8Array>;
+  picture(call: RasterizerCallName, request: PixelRequest, staged: Uint8Array): Promise<Uint8Array>;
   font(): Promise<Uint8Array>;
 }
 
@@ -58,8 +58,8 @@ export async function perform(
     throw new Error(`No scenario is named ${scenario}`);
   }
   const files = memoryFiles(initial);
-  const picture = (call: PictureCallName): Rasterizer["renderPixels"] =>
-    pictureCall(async (request) => host.picture(call, request, files.bytesOf(request.path)));
+  const picture = (call: RasterizerCallName): Rasterizer["renderPixels"] =>
+    rasterizerCall(async (request) => host.picture(call, request, files.bytesOf(request.path)));
   const ports: Ports = {
     files,
     rasterizer: {

@@ -3,7 +3,7 @@ import { randomFillSync, randomUUID } from "node:crypto";
 import { rmSync } from "node:fs";
 import { dirname, join } from "node:path";
 import { container, nativeFileSystem, nativeLegacyFileSystem } from "./nativeFileSystem";
-import { nativePageRenderer } from "./nativePictures";
+import { nativePageRenderer } from "./nativeRenderer";
 
 const FONT = "@expo-google-fonts/montserrat/400Regular/Montserrat_400Regular.ttf";
 

@@ -13,7 +13,7 @@ declare const trials: Trials;
 export async function browserTrials(): Promise<Trials & { dispose(): Promise<void> }> {
   const site = mkdtempSync(join(tmpdir(), "web-ports-"));
   buildSync({
-    entryPoints: ["src/platform/web/pictureWorker.ts", "tests/platform/support/trialWorker.ts"],
+    entryPoints: ["src/platform/web/renderWorker.ts", "tests/platform/support/trialWorker.ts"],
     entryNames: "[name]",
     bundle: true,
     outdir: site,

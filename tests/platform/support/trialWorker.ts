@@ -6,7 +6,7 @@ import { type Trials, trialsOn } from "./trials";
 
 const download = async (name: string) => (await fetch(name)).blob();
 
-const trials = Promise.all([download("pictureWorker.js"), download("pdfium.wasm")]).then((blobs) =>
+const trials = Promise.all([download("renderWorker.js"), download("pdfium.wasm")]).then((blobs) =>
   trialsOn({ files: webFiles, rasterizer: createWebRasterizer(...blobs), scratchFolder: "trials" }),
 );
 

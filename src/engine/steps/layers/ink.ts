@@ -31,7 +31,7 @@ const SAMPLED_DEPTH = 0.74;
 /** A JPEG leaves ripples around print, up to this share of its depth. */
 const RIPPLE = 0.11;
 
-export interface Ink extends PixelSize {
+export interface InkMask extends PixelSize {
   /** Packed rows, in which a 1 is ink. */
   mask: Uint8Array;
   /** Four numbers a tile: the sums of its cores' red, green and blue, and their count. */
@@ -40,8 +40,8 @@ export interface Ink extends PixelSize {
 
 /** Pale ink is kept apart, as a rule would share its colour with the figures on it and fade them. */
 export interface Inks {
-  pale: Ink;
-  dark: Ink;
+  pale: InkMask;
+  dark: InkMask;
   /** Not 0 for a cell with anything in it that is darker than paper. */
   marked: Grid;
 }
@@ -55,7 +55,7 @@ export async function findInks(
   pacer: Pacer,
 ): Promise<Inks> {
   const { width, height, pixels } = bitmap;
-  const newInk = (): Ink => ({
+  const newInk = (): InkMask => ({
     width,
     height,
     mask: new Uint8Array(pixels.length / 8),

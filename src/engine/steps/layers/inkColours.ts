@@ -1,7 +1,7 @@
 /** The colour of an ink, tile by tile, from a palette so short that plain print deflates to little. */
 import type { Pacer } from "@/engine/pdf/pacer";
 import { eachRow, type Grid, newGrid, TILE } from "./grid";
-import type { Ink } from "./ink";
+import type { InkMask } from "./ink";
 
 const MAX_COLOURS = 255;
 /** Against a change of tone. */
@@ -27,7 +27,7 @@ interface Shade {
 
 /** Tiles within `tolerance` may share a colour. Undefined when there is no ink. */
 export async function inkColours(
-  ink: Ink,
+  ink: InkMask,
   tolerance: number,
   pacer: Pacer,
 ): Promise<InkColours | undefined> {

@@ -23,7 +23,7 @@ import { actionType, isScript, onlyTurnsPage, opensAttachment, PAGE_TRIGGERS } f
 import type { FoundStream } from "./cleanStream";
 import { isLocalAddress, isLocalPath, mentionsPath, withoutFolders } from "./localPaths";
 import { photoCodecOf } from "./photoData";
-import { privateEntries, type Role, roleOf, roleOfStream } from "./privateEntries";
+import { privateEntries, type DictionaryRole, roleOf, roleOfStream } from "./privateEntries";
 
 /** An entry of a dictionary, or, with no `entry`, the dictionary itself. */
 export interface Finding {
@@ -220,7 +220,7 @@ class Search {
     }
   }
 
-  private notePrivate(dict: PDFDict | undefined, role: Role | undefined): void {
+  private notePrivate(dict: PDFDict | undefined, role: DictionaryRole | undefined): void {
     this.note("editorData", dict, ...(dict && role ? privateEntries(dict, role) : []));
   }
 

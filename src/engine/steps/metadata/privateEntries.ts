@@ -42,14 +42,14 @@ const STANDARD_ENTRIES = {
     Measure PtData Metadata FormType BBox Matrix Resources Group Ref LastModified`),
 };
 
-export type Role = keyof typeof STANDARD_ENTRIES;
+export type DictionaryRole = keyof typeof STANDARD_ENTRIES;
 
 const FIELD_TYPES = ["Tx", "Btn", "Ch", "Sig"];
 const BOOKMARK_KEYS = ["First", "Last", "Next", "Prev", "Parent"];
 const LINK_ACTIONS = ["GoTo", "GoToR", "URI", "Named"];
 
 /** `via` is the key that leads to it. Undefined for a kind whose entries are not listed here. */
-export function roleOf(dict: PDFDict, via: string): Role | undefined {
+export function roleOf(dict: PDFDict, via: string): DictionaryRole | undefined {
   const type = nameAt(dict, "Type");
   if (type === "Pages") {
     return "page";
@@ -74,7 +74,7 @@ export function roleOf(dict: PDFDict, via: string): Role | undefined {
   return via === "Resources" && !type ? "resources" : undefined;
 }
 
-export function roleOfStream(dict: PDFDict, via: string): Role | undefined {
+export function roleOfStream(dict: PDFDict, via: string): DictionaryRole | undefined {
   if (["Image", "Form"].includes(nameAt(dict, "Subtype") ?? "")) {
     return "xObject";
   }
@@ -86,7 +86,7 @@ function setOf(names: string): Set<string> {
 }
 
 /** A number or a flag identifies nobody, and may be a hint that its own program draws by. */
-export function privateEntries(dict: PDFDict, role: Role): string[] {
+export function privateEntries(dict: PDFDict, role: DictionaryRole): string[] {
   return dict
     .keys()
     .map((name) => asName(name) ?? "")

@@ -1,8 +1,8 @@
-/** Node's pictures: PDFium in worker threads, which Cancel can end, and sharp for JPEG. */
+/** Node's rasterizer: PDFium in worker threads, which Cancel can end, and sharp for JPEG. */
 import { createRequire } from "node:module";
 import sharp, { type Sharp } from "sharp";
 import Tinypool from "tinypool";
-import type { PictureRequest, PixelRequest, Rasterizer } from "@/types/ports";
+import type { JpegRequest, PixelRequest, Rasterizer } from "@/types/ports";
 
 // Each file is read once, and pages already run side by side.
 sharp.cache(false);
@@ -17,20 +17,20 @@ function scaled({ path, width, height }: PixelRequest): Sharp {
   return sharp(path).resize(width, height, { fit: "fill", kernel: "cubic" });
 }
 
-async function scaleJpeg(request: PictureRequest): Promise<Uint8Array> {
+async function scaleJpeg(request: JpegRequest): Promise<Uint8Array> {
   const image = scaled(request);
   const { channels } = await image.metadata();
   return encode(image.toColourspace(channels === 1 ? "b-w" : "srgb"), request.quality);
 }
 
-export interface Pictures extends Required<Omit<Rasterizer, "concurrency">> {
+export interface NodeRasterizer extends Required<Omit<Rasterizer, "concurrency">> {
   dispose(): Promise<void>;
 }
 
-export function createPictures(maxThreads: number): Pictures {
+export function createNodeRasterizer(maxThreads: number): NodeRasterizer {
   const filename = createRequire(import.meta.url).resolve("#render-worker");
   const pool = new Tinypool({ filename, minThreads: 0, maxThreads, idleTimeout: 10_000 });
-  const renderPixels: Pictures["renderPixels"] = async (request, signal) =>
+  const renderPixels: NodeRasterizer["renderPixels"] = async (request, signal) =>
     new Uint8Array(await pool.run(request, { signal }));
   return {
     renderPixels,

@@ -1,9 +1,9 @@
-/** A worker that makes one picture at a time: PDFium for a page, the browser's codec for JPEG. */
+/** A worker that makes one image at a time: PDFium for a page, the browser's codec for JPEG. */
 import "./importMeta"; // First: PDFium needs it as it loads.
 import type { WrappedPdfiumModule } from "@embedpdf/pdfium";
 import { expose, transfer } from "comlink";
-import { drawOnlyPage, type Pixels, startPdfium } from "@/platform/pdfium";
-import type { PictureRequest, PixelRequest, PixelSize } from "@/types/ports";
+import { drawOnlyPage, type RgbaBytes, startPdfium } from "@/platform/pdfium";
+import type { JpegRequest, PixelRequest, PixelSize } from "@/types/ports";
 import { blobAt } from "./files";
 
 let pdfium: Promise<WrappedPdfiumModule> | undefined;
@@ -17,7 +17,7 @@ function newSurface({ width, height }: PixelSize): Surface {
     willReadFrequently: true,
   });
   if (!surface) {
-    throw new Error("The browser has no memory for the picture");
+    throw new Error("The browser has no memory for the image");
   }
   return surface;
 }
@@ -42,14 +42,14 @@ async function encode({ canvas }: Surface, quality: number): Promise<Uint8Array>
   return handOver(await jpeg.arrayBuffer());
 }
 
-async function draw({ path, width, height }: PixelRequest, wasm: Blob): Promise<Pixels> {
+async function draw({ path, width, height }: PixelRequest, wasm: Blob): Promise<RgbaBytes> {
   const library = await (pdfium ??= wasm.arrayBuffer().then(startPdfium));
   const pdf = new Uint8Array(await (await blobAt(path)).arrayBuffer());
   return drawOnlyPage(library, pdf, width, height);
 }
 
-const pictures = {
-  async renderPage(request: PictureRequest, wasm: Blob): Promise<Uint8Array> {
+const renderer = {
+  async renderPage(request: JpegRequest, wasm: Blob): Promise<Uint8Array> {
     const surface = newSurface(request);
     surface.putImageData(new ImageData(await draw(request, wasm), request.width), 0, 0);
     return encode(surface, request.quality);
@@ -59,7 +59,7 @@ const pictures = {
     return handOver((await draw(request, wasm)).buffer);
   },
 
-  async scaleJpeg(request: PictureRequest): Promise<Uint8Array> {
+  async scaleJpeg(request: JpegRequest): Promise<Uint8Array> {
     return encode(await scaled(request), request.quality);
   },
 
@@ -71,6 +71,6 @@ const pictures = {
   },
 };
 
-export type PictureWorker = typeof pictures;
+export type RenderWorker = typeof renderer;
 
-expose(pictures);
+expose(renderer);
