@@ -57,4 +57,6 @@ export default defineConfig(
     rules: { "local/hermes": "error" },
   },
   prettier,
+  // After Prettier's settings, which turn it off.
+  { rules: { curly: "error" } },
 );

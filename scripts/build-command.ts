@@ -6,7 +6,9 @@ const shakePdfLib: Plugin = {
   name: "shake-pdf-lib",
   setup({ onResolve, resolve }) {
     onResolve({ filter: /./ }, async ({ path, importer, kind, resolveDir }) => {
-      if (!/@cantoo[/\\]pdf-lib/.test(importer)) return undefined;
+      if (!/@cantoo[/\\]pdf-lib/.test(importer)) {
+        return undefined;
+      }
       return { ...(await resolve(path, { kind, resolveDir })), sideEffects: false };
     });
   },

@@ -99,7 +99,9 @@ workflowVerb("correction", "make an unsigned, unrestricted copy to correct and s
 try {
   await program.parseAsync();
 } catch (thrown) {
-  if (!(thrown instanceof CommanderError)) throw thrown;
+  if (!(thrown instanceof CommanderError)) {
+    throw thrown;
+  }
   // Commander has printed the help, the version or what was wrong.
   if (thrown.exitCode !== 0) {
     process.exitCode = EXIT_USAGE;

@@ -24,7 +24,9 @@ export function askPassword(signal: AbortSignal): Promise<string> {
 export function progressLine(): { show(progress: Progress): void; wipe(): void } {
   let shown = "";
   const write = (text: string): void => {
-    if (process.stderr.isTTY && text !== shown) process.stderr.write(CLEAR_LINE + (shown = text));
+    if (process.stderr.isTTY && text !== shown) {
+      process.stderr.write(CLEAR_LINE + (shown = text));
+    }
   };
   return {
     show: ({ page, pageCount, fraction }) =>

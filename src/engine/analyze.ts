@@ -33,7 +33,9 @@ export async function analyze(pdf: PdfDocument): Promise<Inspection> {
   for (const page of pages.slice(0, SAMPLED_PAGES)) {
     const survey = await surveyPage(pdf, page);
     surveys.push(survey);
-    if (isImagePage(page, survey.images)) imagePages.push(survey);
+    if (isImagePage(page, survey.images)) {
+      imagePages.push(survey);
+    }
   }
   const mostAre = (test: (survey: Survey) => boolean): boolean =>
     imagePages.filter(test).length >= MOST_PAGES * surveys.length;
@@ -44,7 +46,9 @@ export async function analyze(pdf: PdfDocument): Promise<Inspection> {
   const kinds = { link: 0, widget: 0, popup: 0, markup: 0 };
   for (const annotation of await allAnnotations(pdf)) {
     kinds[kindOf(annotation)]++;
-    if (pdf.pacer.isDue) await pdf.pacer.rest();
+    if (pdf.pacer.isDue) {
+      await pdf.pacer.rest();
+    }
   }
   const { hasSignature, ...emptyCounts } = await countFields(pdf);
   const bytes = await weigh(pdf);
@@ -81,10 +85,16 @@ async function countFields(
 ): Promise<{ hasSignature: boolean; emptyFieldCount: number; emptySignatureCount: number }> {
   const counts = { hasSignature: false, emptyFieldCount: 0, emptySignatureCount: 0 };
   for (const field of await allFields(pdf)) {
-    if (signatureOf(field)) counts.hasSignature = true;
-    else if (isSignatureField(field)) counts.emptySignatureCount++;
-    else if (!hasValue(field) && !isPushButton(field)) counts.emptyFieldCount++;
-    if (pdf.pacer.isDue) await pdf.pacer.rest();
+    if (signatureOf(field)) {
+      counts.hasSignature = true;
+    } else if (isSignatureField(field)) {
+      counts.emptySignatureCount++;
+    } else if (!hasValue(field) && !isPushButton(field)) {
+      counts.emptyFieldCount++;
+    }
+    if (pdf.pacer.isDue) {
+      await pdf.pacer.rest();
+    }
   }
   return counts;
 }
@@ -105,12 +115,16 @@ async function weigh(pdf: PdfDocument): Promise<Traits["bytes"]> {
   const bytes = { pictures: 0, fonts: 0, content: 0 };
   await walkArtwork(pdf, [...pdf.pages.flatMap(artworkRoots), ...(await appearanceRoots(pdf))], {
     visit({ object, via }) {
-      if (!(object instanceof PDFStream)) return;
-      if (nameAt(object.dict, "Subtype") === "Image") bytes.pictures += object.getContentsSize();
-      else if (FONT_FILE_KEYS.includes(via) || via === "ToUnicode")
+      if (!(object instanceof PDFStream)) {
+        return;
+      }
+      if (nameAt(object.dict, "Subtype") === "Image") {
+        bytes.pictures += object.getContentsSize();
+      } else if (FONT_FILE_KEYS.includes(via) || via === "ToUnicode") {
         bytes.fonts += object.getContentsSize();
-      else if (via === "" || object.dict.has(key("BBox")))
+      } else if (via === "" || object.dict.has(key("BBox"))) {
         bytes.content += object.getContentsSize();
+      }
     },
   });
   return {

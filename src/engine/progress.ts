@@ -24,7 +24,9 @@ export function stageReporters(
       const isNews =
         fraction - last.fraction >= 1 / MAX_REPORTS ||
         (stageFraction === 1 && fraction > last.fraction);
-      if (!isNews) return;
+      if (!isNews) {
+        return;
+      }
       const named = fraction === 1 ? pageCount : (current?.index ?? 0) + 1;
       last = {
         fraction,

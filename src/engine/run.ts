@@ -37,13 +37,17 @@ export async function runJob(
         { ...copy, isSourceItself },
       ),
     );
-    if (signal.aborted) throw new PrepError("Cancelled");
+    if (signal.aborted) {
+      throw new PrepError("Cancelled");
+    }
     await ports.files.move(job.partialPath, job.outputPath);
     return { state: "succeeded", copy };
   } catch (thrown) {
     await ports.files.remove(job.partialPath);
     const error = PrepError.from(thrown);
-    if (error.name === "Cancelled") return { state: "cancelled" };
+    if (error.name === "Cancelled") {
+      return { state: "cancelled" };
+    }
     throw error;
   }
 }
@@ -60,7 +64,9 @@ async function writeCopy(
     { hasSignature: (await allFields(pdf)).some(signatureOf), shell: shellOf(pdf) },
     job,
   );
-  if (refused) throw new PrepError(refused);
+  if (refused) {
+    throw new PrepError(refused);
+  }
   const fate = fateOf(pdf, job);
   const pageCount = pdf.pages.length;
 
@@ -79,7 +85,9 @@ async function writeCopy(
       isSourceItself: false,
     };
   } catch (error) {
-    if (!(error instanceof NoGain)) throw error;
+    if (!(error instanceof NoGain)) {
+      throw error;
+    }
     await ports.files.remove(job.partialPath);
     // A source that needs repair is better handed back mended, where that is no larger.
     if (pdf.wasRepaired && job.options.preset !== "best") {
@@ -154,7 +162,9 @@ function smallerThan(sourceBytes: number, file: WritableFile): WritableFile {
     close: file.close,
     write(bytes) {
       written += bytes.length;
-      if (isNoGain(sourceBytes, written)) throw new NoGain();
+      if (isNoGain(sourceBytes, written)) {
+        throw new NoGain();
+      }
       file.write(bytes);
     },
   };

@@ -86,5 +86,7 @@ export function fateOf({ security }: PdfDocument, plan: Plan): ProtectionFate {
 }
 
 async function noteFields({ pdf, limitations }: Workbench): Promise<void> {
-  if ((await allFields(pdf)).length > 0) limitations.add("fieldsKept");
+  if ((await allFields(pdf)).length > 0) {
+    limitations.add("fieldsKept");
+  }
 }

@@ -2,7 +2,9 @@
 export function closeOnce(close: () => void): () => void {
   let isOpen = true;
   return () => {
-    if (!isOpen) return;
+    if (!isOpen) {
+      return;
+    }
     isOpen = false;
     close();
   };

@@ -28,7 +28,9 @@ export function rasterizerCall<Request>(work: RasterizerCall<Request>): Rasteriz
   return (request, signal) =>
     new Promise((resolve, reject) => {
       const cancel = (): void => reject(new PrepError("Cancelled"));
-      if (signal.aborted) return cancel();
+      if (signal.aborted) {
+        return cancel();
+      }
       signal.addEventListener("abort", cancel);
       work(request, signal)
         .then(resolve, (thrown: unknown) => reject(PrepError.from(thrown, "RasterizerFailed")))

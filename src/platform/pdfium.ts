@@ -24,7 +24,9 @@ export function drawOnlyPage(
   const { malloc, free } = library.pdfium.wasmExports;
   const releases: (() => void)[] = [];
   const hold = (pointer: number, release: (pointer: number) => void, failure: string): number => {
-    if (!pointer) throw new Error(`PDFium ${failure}`);
+    if (!pointer) {
+      throw new Error(`PDFium ${failure}`);
+    }
     releases.unshift(() => release(pointer));
     return pointer;
   };
@@ -53,6 +55,8 @@ export function drawOnlyPage(
       library.pdfium.HEAPU8.slice(start, start + width * height * 4).buffer,
     );
   } finally {
-    for (const release of releases) release();
+    for (const release of releases) {
+      release();
+    }
   }
 }

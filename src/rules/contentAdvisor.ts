@@ -4,10 +4,18 @@ import type { ContentType } from "@/types/vocabulary";
 
 /** The first rule that matches wins. */
 export function contentType(file: Inspection): ContentType {
-  if (file.formFieldCount > 0 && file.imagePageRatio < 0.5) return "form";
-  if (file.annotationCount > 0) return "annotated";
-  if (file.imagePageRatio >= 0.8 && file.textCharsPerPage < 50) return "scanned";
-  if (file.imagePageRatio <= 0.2) return "textVector";
+  if (file.formFieldCount > 0 && file.imagePageRatio < 0.5) {
+    return "form";
+  }
+  if (file.annotationCount > 0) {
+    return "annotated";
+  }
+  if (file.imagePageRatio >= 0.8 && file.textCharsPerPage < 50) {
+    return "scanned";
+  }
+  if (file.imagePageRatio <= 0.2) {
+    return "textVector";
+  }
   return "mixed";
 }
 
@@ -16,9 +24,15 @@ export type ContentKind =
   ContentType | "phonePhotos" | "blackAndWhiteScan" | "searchableScan" | "textWithHeavyImages";
 
 export function contentKind(file: Inspection): ContentKind {
-  if (file.traits.isPhonePhotos) return "phonePhotos";
-  if (file.traits.isBlackAndWhiteScan) return "blackAndWhiteScan";
-  if (file.traits.isSearchableScan) return "searchableScan";
+  if (file.traits.isPhonePhotos) {
+    return "phonePhotos";
+  }
+  if (file.traits.isBlackAndWhiteScan) {
+    return "blackAndWhiteScan";
+  }
+  if (file.traits.isSearchableScan) {
+    return "searchableScan";
+  }
   const type = contentType(file);
   const imagesDominate = file.traits.bytes.pictures > file.sizeBytes / 2;
   return type === "textVector" && imagesDominate ? "textWithHeavyImages" : type;

@@ -7,16 +7,28 @@ const MAIL_ENCODING_FACTOR = 1.37;
 
 export function sizeHints(sizeBytes: number, pageCount: number, limits: SizeLimits): SizeHint[] {
   const hints: SizeHint[] = [];
-  if (exceeds(sizeBytes, limits.emailLimitMB)) hints.push("overEmailLimit");
-  if (exceeds(sizeBytes, limits.uploadLimitMB)) hints.push("overUploadLimit");
-  if (sizeBytes / pageCount > MB) hints.push("heavyPages");
+  if (exceeds(sizeBytes, limits.emailLimitMB)) {
+    hints.push("overEmailLimit");
+  }
+  if (exceeds(sizeBytes, limits.uploadLimitMB)) {
+    hints.push("overUploadLimit");
+  }
+  if (sizeBytes / pageCount > MB) {
+    hints.push("heavyPages");
+  }
   return hints;
 }
 
 export function recommendedPreset(sizeBytes: number, { emailLimitMB }: SizeLimits): Preset {
-  if (!exceeds(sizeBytes, emailLimitMB)) return "best";
-  if (!exceeds(sizeBytes, 2 * emailLimitMB)) return "balanced";
-  if (!exceeds(sizeBytes, 5 * emailLimitMB)) return "smallLegible";
+  if (!exceeds(sizeBytes, emailLimitMB)) {
+    return "best";
+  }
+  if (!exceeds(sizeBytes, 2 * emailLimitMB)) {
+    return "balanced";
+  }
+  if (!exceeds(sizeBytes, 5 * emailLimitMB)) {
+    return "smallLegible";
+  }
   return "smallest";
 }
 

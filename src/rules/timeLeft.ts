@@ -9,7 +9,9 @@ export interface TimeLeft {
 }
 
 export function timeLeft(fraction: number, elapsedMs: number): TimeLeft | null {
-  if (elapsedMs < SETTLED.elapsedMs || fraction < SETTLED.fraction) return null;
+  if (elapsedMs < SETTLED.elapsedMs || fraction < SETTLED.fraction) {
+    return null;
+  }
   const exactSeconds = (elapsedMs / 1_000) * ((1 - fraction) / fraction);
   const seconds = Math.max(1, Math.ceil(exactSeconds / 5)) * 5;
   return seconds < 60

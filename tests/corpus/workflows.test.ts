@@ -18,7 +18,9 @@ const letters = (text: string) => text.replace(/\s/g, "");
 
 function missingFrom(after: string, before: string): string {
   const counts = new Map<string, number>();
-  for (const letter of after) counts.set(letter, (counts.get(letter) ?? 0) + 1);
+  for (const letter of after) {
+    counts.set(letter, (counts.get(letter) ?? 0) + 1);
+  }
   return [...before]
     .filter((letter) => counts.set(letter, (counts.get(letter) ?? 0) - 1).get(letter) < 0)
     .join("");
@@ -43,24 +45,34 @@ describe.skipIf(isAbsent)("the corpus", () => {
         const strips = workflow === "metadata" || workflow === "signingReady";
         expect(qpdfSeverity(copy.path, kept)).toBe(0);
         const info = infoOf(copy.path, kept);
-        if (workflow === "correction" || (workflow === "signingReady" && !password))
+        if (workflow === "correction" || (workflow === "signingReady" && !password)) {
           expect(info.Encrypted).toBe("no");
-        if (kept) expect(infoOf(copy.path).Pages).toBeUndefined();
-        if (workflow === "correction") expect(laidBare(copy.path)).not.toMatch(/\/FT \/Sig/);
-        if (flattens && !copy.limitations.includes("someStayLive"))
+        }
+        if (kept) {
+          expect(infoOf(copy.path).Pages).toBeUndefined();
+        }
+        if (workflow === "correction") {
+          expect(laidBare(copy.path)).not.toMatch(/\/FT \/Sig/);
+        }
+        if (flattens && !copy.limitations.includes("someStayLive")) {
           expect(fieldsOf(copy.path, kept)).toEqual([]);
-        if (strips)
+        }
+        if (strips) {
           expect(info).toMatchObject({ Producer: "", JavaScript: "no", "Metadata Stream": "no" });
+        }
 
-        if (strips)
+        if (strips) {
           expect(laidBare(copy.path, kept)).not.toMatch(
             /^ *\/(Author|Creator|ModDate) [(<]|[A-Z]:\\\\Users/m,
           );
+        }
 
         const losesSealOrIcon =
           (workflow === "correction" && signed === "1") ||
           (strips && file.includes("attachment-annotation"));
-        if (losesSealOrIcon) continue;
+        if (losesSealOrIcon) {
+          continue;
+        }
         const after = render(copy.path, { password: kept, ...VIEW });
         expect(after).toHaveLength(before.pages.length);
         const worst = Math.max(

@@ -45,8 +45,9 @@ describe("text fields", () => {
     const fixture = await Fixture.create();
     await fixture.kindOf(fixture.field("/FT/Tx/V(Latin)"));
     expect(fixture.fontLoads).toBe(0);
-    for (const value of ["один", "два"])
+    for (const value of ["один", "два"]) {
       await fixture.kindOf(fixture.field(`/FT/Tx/V${unicode(value)}`));
+    }
     expect(fixture.fontLoads).toBe(1);
   });
 

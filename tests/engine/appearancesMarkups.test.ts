@@ -119,7 +119,9 @@ test("entries of any type and size give well-formed content or none", async () =
     async (subtype, entries) => {
       const annotation = fixture.annotate(`${RECT}/V(a)/Subtype/${subtype}${entries.join("")}`);
       const appearance = await fixture.painter.appearanceOf(annotation);
-      if (!("form" in appearance)) return;
+      if (!("form" in appearance)) {
+        return;
+      }
       const form = fixture.document.context.lookup(appearance.form) as PDFRawStream;
       expect(`${form.dict} ${form.getContentsString()}`).not.toMatch(/NaN|Infinity|\de[+-]/);
     },

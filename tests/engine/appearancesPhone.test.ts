@@ -4,7 +4,9 @@ import { Fixture, unicode } from "./appearances/fixture";
 
 class Utf8OnlyDecoder extends TextDecoder {
   constructor(label = "utf-8") {
-    if (label !== "utf-8") throw new RangeError(`Unknown encoding: ${label}`);
+    if (label !== "utf-8") {
+      throw new RangeError(`Unknown encoding: ${label}`);
+    }
     super(label);
   }
 }

@@ -62,8 +62,9 @@ describe("Best Quality", () => {
     const twins = await best(
       sharingResources([`${WHOLE} /A Do`, `${WHOLE} /B Do`], await photo(1), await photo(1)),
     );
-    for (const copy of [unused, twins])
+    for (const copy of [unused, twins]) {
       expect(copy.sizeBytes).toBeLessThan((await scanJpeg(1)).length + 2000);
+    }
     expect(imagesOf(twins.path)).toHaveLength(2);
   });
 

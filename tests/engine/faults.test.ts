@@ -17,7 +17,9 @@ function rigged(nth: number, trip: (call: string) => void) {
   const watch =
     (call, work) =>
     (...args) => {
-      if (++state.calls === nth) trip(call);
+      if (++state.calls === nth) {
+        trip(call);
+      }
       return work(...args);
     };
   const counted = (open) => async (path) => {
@@ -82,9 +84,13 @@ describe.each(Object.entries(FAULTS))("%s, at every stage", (_, fault) => {
         );
       expect(["succeeded", "cancelled", "NotEnoughStorage", "RasterizerFailed"]).toContain(end);
       // A Cancel that arrives during the last rename comes too late.
-      if (end === "succeeded") expect(!hasTripped() || signal.aborted).toBe(true);
+      if (end === "succeeded") {
+        expect(!hasTripped() || signal.aborted).toBe(true);
+      }
       expect(readdirSync(dirname(job.outputPath))).toEqual(end === "succeeded" ? ["copy.pdf"] : []);
-      if (end === "succeeded") expect(qpdfSeverity(job.outputPath)).toBe(0);
+      if (end === "succeeded") {
+        expect(qpdfSeverity(job.outputPath)).toBe(0);
+      }
     });
     expect(checksum(path)).toBe(before);
   });

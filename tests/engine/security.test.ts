@@ -40,7 +40,9 @@ async function open(
 ): Promise<Security> {
   const { entries, fileId } = protectionOf(await protectedFile(recipe));
   const edited = edit ? entries.replace(...edit) : entries;
-  if (edit) expect(edited).not.toBe(entries);
+  if (edit) {
+    expect(edited).not.toBe(entries);
+  }
   return openSecurity({ encrypt: dict(edited), fileId, password, randomBytes, pacer });
 }
 

@@ -38,7 +38,9 @@ function expectWhole(path: string): void {
   expect(textOf(path, OWNER_PASSWORD)).toContain(PAGE_TEXT);
   expect(infoOf(path, OWNER_PASSWORD).Title).toBe(TITLE);
   const plain = laidBare(path, OWNER_PASSWORD);
-  for (const stream of [ATTACHMENT, DOCUMENT_XMP, PAGE_XMP]) expect(plain).toContain(stream);
+  for (const stream of [ATTACHMENT, DOCUMENT_XMP, PAGE_XMP]) {
+    expect(plain).toContain(stream);
+  }
 }
 
 describe.each(CASES)(
@@ -46,7 +48,9 @@ describe.each(CASES)(
   ({ cipher, objectStreams, clearMetadata }) => {
     test.each(PASSWORDS)("with the $kind password", async ({ user, password }) => {
       const options = [cipher === "RC4-40" ? "--print=n" : "--print=none"];
-      if (clearMetadata) options.push("--cleartext-metadata");
+      if (clearMetadata) {
+        options.push("--cleartext-metadata");
+      }
       const path = await protectedFile({ cipher, user, options, objectStreams });
       expect(await engine.analyze(path, password)).toMatchObject({
         pageCount: 1,

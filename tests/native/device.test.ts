@@ -41,7 +41,9 @@ afterEach(() => {
 describe("at launch", () => {
   it("clears what a killed job left, and keeps documents", async () => {
     const leftovers = [plant(`${APP}/scratch/staging.pdf`)];
-    if (!isAndroid) leftovers.push(plant(`${INBOX}/abandoned.pdf`));
+    if (!isAndroid) {
+      leftovers.push(plant(`${INBOX}/abandoned.pdf`));
+    }
     const output = plant(`${APP}/outputs/copy.pdf`);
     await device.prepare();
     expect([...leftovers, output].filter(existsSync)).toEqual([output]);

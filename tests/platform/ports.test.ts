@@ -50,7 +50,9 @@ describe.each([
 
   async function picture(trial: PictureTrial) {
     const jpeg = await trials.picture(trial);
-    if (typeof jpeg === "string") throw new Error(jpeg);
+    if (typeof jpeg === "string") {
+      throw new Error(jpeg);
+    }
     const { data, info } = await sharp(Uint8Array.from(jpeg))
       .raw()
       .toBuffer({ resolveWithObject: true });

@@ -10,6 +10,7 @@ test.each([
   ["NestedTooDeep", LIMITS.nesting],
   ["StreamTooLarge", LIMITS.inflatedStreamBytes / 1e6],
 ])("%s names its limit in both languages", (name, limit) => {
-  for (const errors of [english, french])
+  for (const errors of [english, french]) {
     expect(errors[name].replace(/\D/g, "")).toBe(String(limit));
+  }
 });

@@ -20,7 +20,9 @@ jest.mock("react-native-safe-area-context", () => {
 function bottomInsetOf(title: string): unknown {
   for (let view = screen.getByRole("heading", { name: title }).parent; view; view = view.parent) {
     const style = StyleSheet.flatten(view.props.style);
-    if (style?.paddingTop === mockInsets.top) return style.paddingBottom;
+    if (style?.paddingTop === mockInsets.top) {
+      return style.paddingBottom;
+    }
   }
 }
 

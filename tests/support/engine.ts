@@ -39,6 +39,8 @@ export function jobFor(
 export async function run(path: string, workflow: Workflow, choices?: Choices) {
   const job = jobFor(path, workflow, choices);
   const outcome = await engine.run(job, () => {}, NEVER);
-  if (outcome.state !== "succeeded") throw new Error("The job was cancelled");
+  if (outcome.state !== "succeeded") {
+    throw new Error("The job was cancelled");
+  }
   return { ...outcome.copy, path: job.outputPath };
 }

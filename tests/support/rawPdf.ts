@@ -86,6 +86,8 @@ export function revised(file: Buffer, objects: Record<number, string>): Buffer {
 export function edited(file: Uint8Array, from: string | RegExp, to: string): Buffer {
   const text = Buffer.from(file).toString("latin1");
   const changed = text.replace(from, to);
-  if (changed === text) throw new Error(`Nothing matches ${from}`);
+  if (changed === text) {
+    throw new Error(`Nothing matches ${from}`);
+  }
   return Buffer.from(changed, "latin1");
 }

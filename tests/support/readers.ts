@@ -4,7 +4,9 @@ import { spawnSync } from "node:child_process";
 function tool(command: string, args: (string | false | undefined)[]) {
   const given = args.filter((arg) => typeof arg === "string");
   const result = spawnSync(command, given, { maxBuffer: 1 << 30 });
-  if (result.error) throw result.error;
+  if (result.error) {
+    throw result.error;
+  }
   return result;
 }
 
@@ -99,14 +101,17 @@ export function colourAt(
  * stamp stands out, while the blur of a JPEG does not.
  */
 export function difference(a: Rendering, b: Rendering, tile = 10): number {
-  if (a.width !== b.width || a.height !== b.height) return Infinity;
+  if (a.width !== b.width || a.height !== b.height) {
+    return Infinity;
+  }
   const columns = Math.ceil(a.width / tile);
   const sums = new Int32Array(columns * Math.ceil(a.height / tile) * 3);
   for (let y = 0, at = 0; y < a.height; y++) {
     for (let x = 0; x < a.width; x++) {
       const cell = (Math.floor(y / tile) * columns + Math.floor(x / tile)) * 3;
-      for (let channel = 0; channel < 3; channel++, at++)
+      for (let channel = 0; channel < 3; channel++, at++) {
         sums[cell + channel]! += a.rgb[at]! - b.rgb[at]!;
+      }
     }
   }
   return sums.reduce((worst, sum) => Math.max(worst, Math.abs(sum)), 0) / tile ** 2;
@@ -119,6 +124,8 @@ export function worstDifference(
   options: { password?: string; size?: number; tile?: number } = {},
 ): number {
   const [before, after] = [render(a, options), render(b, options)];
-  if (before.length === 0 || before.length !== after.length) return Infinity;
+  if (before.length === 0 || before.length !== after.length) {
+    return Infinity;
+  }
   return Math.max(...before.map((page, index) => difference(page, after[index]!, options.tile)));
 }

@@ -35,7 +35,9 @@ export function walkArtwork(
   return walk(graph, roots, {
     leave,
     enter(reached) {
-      if (NOT_ARTWORK.has(nameAt(dictOf(reached.object), "Type") ?? "")) return false;
+      if (NOT_ARTWORK.has(nameAt(dictOf(reached.object), "Type") ?? "")) {
+        return false;
+      }
       visit?.(reached);
       // A composite font's widths are thousands of small arrays with nothing in them to find.
       return !(reached.via === "W" && reached.object instanceof PDFArray && !reached.ref);
@@ -66,7 +68,9 @@ export function layered(base: PDFDict, forms: PDFRef[]): { resources: PDFDict; d
   const objects = dictAt(base, "XObject")?.clone() ?? base.context.obj({});
   let number = 0;
   const draws = forms.map((form) => {
-    while (objects.has(key(`Layer${number}`))) number++;
+    while (objects.has(key(`Layer${number}`))) {
+      number++;
+    }
     objects.set(key(`Layer${number}`), form);
     return `q /Layer${number} Do Q`;
   });

@@ -10,7 +10,9 @@ export function resourceNamed(
   category: string,
   name: string | undefined,
 ): PDFObject | undefined {
-  if (name === undefined) return undefined;
+  if (name === undefined) {
+    return undefined;
+  }
   return scopes.map((scope) => valueAt(dictAt(scope, category), name)).find(Boolean);
 }
 

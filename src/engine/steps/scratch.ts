@@ -47,7 +47,9 @@ export class Scratch {
     for (const chunk of chunks) {
       file.write(chunk);
       length += chunk.length;
-      if (this.pacer.isDue) await this.pacer.rest();
+      if (this.pacer.isDue) {
+        await this.pacer.rest();
+      }
     }
     return length;
   }
@@ -82,7 +84,11 @@ export class Scratch {
   }
 
   async clear(): Promise<void> {
-    for (const file of this.openFiles.splice(0)) file.close();
-    if (this.fileCount > 0) await this.ports.files.remove(this.folder);
+    for (const file of this.openFiles.splice(0)) {
+      file.close();
+    }
+    if (this.fileCount > 0) {
+      await this.ports.files.remove(this.folder);
+    }
   }
 }

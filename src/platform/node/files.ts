@@ -20,7 +20,9 @@ const { named, namedAsync } = namingFailures((thrown) =>
 
 function whenMissing<T>(value: T): (thrown: unknown) => T {
   return (thrown) => {
-    if (codeOf(thrown) !== "ENOENT") throw thrown;
+    if (codeOf(thrown) !== "ENOENT") {
+      throw thrown;
+    }
     return value;
   };
 }

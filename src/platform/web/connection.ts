@@ -16,7 +16,9 @@ interface Connection {
 
 async function download(address: string): Promise<Blob> {
   const response = await fetch(address);
-  if (!response.ok) throw new Error(`${address}: ${response.status}`);
+  if (!response.ok) {
+    throw new Error(`${address}: ${response.status}`);
+  }
   return response.blob();
 }
 

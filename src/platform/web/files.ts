@@ -19,7 +19,9 @@ const { named, namedAsync } = namingFailures((thrown) =>
 
 function whenMissing<T>(value: T): (thrown: unknown) => T {
   return (thrown) => {
-    if ((thrown as Error).name !== "NotFoundError") throw thrown;
+    if ((thrown as Error).name !== "NotFoundError") {
+      throw thrown;
+    }
     return value;
   };
 }

@@ -20,8 +20,11 @@ export function createWebRasterizer(script: Blob, wasm: Blob): Rasterizer {
     signal.addEventListener("abort", worker.end);
     try {
       const bytes = await worker.call(work);
-      if (idle.length < concurrency && !signal.aborted) idle.push(worker);
-      else worker.end();
+      if (idle.length < concurrency && !signal.aborted) {
+        idle.push(worker);
+      } else {
+        worker.end();
+      }
       return bytes;
     } catch (thrown) {
       // WebAssembly that has trapped is not safe to use again.

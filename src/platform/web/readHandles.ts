@@ -15,7 +15,9 @@ export async function borrow(
 ): Promise<{ access: FileSystemSyncAccessHandle; release(): void }> {
   const shared = sharedByPath.get(path) ?? { opening: open(), readers: 0 };
   const forget = (): void => {
-    if (sharedByPath.get(path) === shared) sharedByPath.delete(path);
+    if (sharedByPath.get(path) === shared) {
+      sharedByPath.delete(path);
+    }
   };
   sharedByPath.set(path, shared);
   shared.readers++;
@@ -26,7 +28,9 @@ export async function borrow(
   return {
     access,
     release() {
-      if (--shared.readers > 0) return;
+      if (--shared.readers > 0) {
+        return;
+      }
       forget();
       access.close();
     },
@@ -36,6 +40,8 @@ export async function borrow(
 /** Closes the handles of a file, or of all the files in a folder. */
 export async function evict(path: string): Promise<void> {
   const within = [...sharedByPath].filter(([open]) => `${open}/`.startsWith(`${path}/`));
-  for (const [open] of within) sharedByPath.delete(open);
+  for (const [open] of within) {
+    sharedByPath.delete(open);
+  }
   await Promise.allSettled(within.map(async ([, { opening }]) => (await opening).close()));
 }

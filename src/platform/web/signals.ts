@@ -10,7 +10,9 @@ const handler: TransferHandler<AbortSignal, { aborted: boolean; port: MessagePor
   },
   deserialize({ aborted, port }) {
     const controller = new AbortController();
-    if (aborted) controller.abort();
+    if (aborted) {
+      controller.abort();
+    }
     port.onmessage = () => controller.abort();
     return controller.signal;
   },

@@ -18,15 +18,22 @@ export function layoutFindings(page: Page): Promise<string[]> {
     const findings: string[] = [];
     const controls = 'button, a, input:not([role="switch"]), [role="radio"], [role="checkbox"]';
     for (const element of document.querySelectorAll<HTMLElement>(`[dir="auto"], ${controls}`)) {
-      if (!element.checkVisibility() || element.closest('[aria-hidden="true"]')) continue;
+      if (!element.checkVisibility() || element.closest('[aria-hidden="true"]')) {
+        continue;
+      }
       const { left, right, width, height } = element.getBoundingClientRect();
       const name = element.ariaLabel ?? element.innerText;
       const isCut = !element.matches("input") && element.scrollWidth > element.clientWidth + 1;
       // History parks its delete buttons far outside the window until a row is swiped.
-      if (right < 0) continue;
-      if (left < 0 || right > innerWidth || isCut) findings.push(`clipped: ${name}`);
-      if (element.matches(controls) && Math.min(width, height) < target - 0.5)
+      if (right < 0) {
+        continue;
+      }
+      if (left < 0 || right > innerWidth || isCut) {
+        findings.push(`clipped: ${name}`);
+      }
+      if (element.matches(controls) && Math.min(width, height) < target - 0.5) {
         findings.push(`small: ${name}`);
+      }
     }
     return findings;
   }, TARGET);

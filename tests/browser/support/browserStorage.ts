@@ -18,8 +18,11 @@ export function storedFiles(page: Page): Promise<string[]> {
     const folders = [{ path: "", handle: await navigator.storage.getDirectory() }];
     for (const { path, handle } of folders) {
       for await (const [name, entry] of handle.entries()) {
-        if (entry.kind === "file") paths.push(path + name);
-        else folders.push({ path: `${path}${name}/`, handle: entry });
+        if (entry.kind === "file") {
+          paths.push(path + name);
+        } else {
+          folders.push({ path: `${path}${name}/`, handle: entry });
+        }
       }
     }
     return paths.sort();
@@ -43,12 +46,17 @@ export function midJob(page: Page, action: "cancel" | "reload" | "back"): Promis
         !document.querySelector(
           '[role="progressbar"][aria-valuemax="100"]:not([aria-valuenow="0"])',
         )
-      )
+      ) {
         return;
+      }
       observer.disconnect();
-      if (action === "reload") location.reload();
-      else if (action === "back") history.back();
-      else [...document.querySelectorAll("button")].find((b) => b.innerText === "Cancel")?.click();
+      if (action === "reload") {
+        location.reload();
+      } else if (action === "back") {
+        history.back();
+      } else {
+        [...document.querySelectorAll("button")].find((b) => b.innerText === "Cancel")?.click();
+      }
     }).observe(document.body, { subtree: true, childList: true, attributes: true });
   }, action);
 }
@@ -61,7 +69,9 @@ export async function holdNextJob(page: Page): Promise<() => Promise<void>> {
       this: MessagePort,
       ...call: Parameters<typeof post>
     ) {
-      if (call[0]?.path?.[0] !== "run") return post.apply(this, call);
+      if (call[0]?.path?.[0] !== "run") {
+        return post.apply(this, call);
+      }
       MessagePort.prototype.postMessage = post;
       addEventListener("release-job", () => post.apply(this, call), { once: true });
     } as typeof post;

@@ -43,7 +43,9 @@ export class Visitor {
 
   /** Fails unless each text comes into view. */
   async sees(...texts: Name[]): Promise<void> {
-    for (const text of texts) await this.text(text).first().waitFor();
+    for (const text of texts) {
+      await this.text(text).first().waitFor();
+    }
   }
 
   async fillIn(label: string, text: string): Promise<void> {

@@ -59,7 +59,9 @@ export class Flattened {
     let ink: Area | undefined;
     for (let y = bottom; y < top; y += 1 / SCALE) {
       for (let x = left; x < right; x += 1 / SCALE) {
-        if (this.colorAt(x, y).every((channel) => channel > 200)) continue;
+        if (this.colorAt(x, y).every((channel) => channel > 200)) {
+          continue;
+        }
         ink = ink ? [Math.min(ink[0], x), ink[1], Math.max(ink[2], x), y] : [x, y, x, y];
       }
     }

@@ -33,7 +33,9 @@ export async function onHermes<T>(work: () => T | Promise<T>): Promise<T> {
   try {
     return await work();
   } finally {
-    for (const restore of restorers) restore();
+    for (const restore of restorers) {
+      restore();
+    }
   }
 }
 

@@ -43,9 +43,13 @@ function folderUri(name: string): string {
 }
 
 function spend(bytes: number): void {
-  if (disk.freeBytes === null) return;
+  if (disk.freeBytes === null) {
+    return;
+  }
   disk.freeBytes = Math.max(0, disk.freeBytes - bytes);
-  if (disk.freeBytes > 0) return;
+  if (disk.freeBytes > 0) {
+    return;
+  }
   throw new Error(isAndroid ? "write failed: ENOSPC" : "L’espace disponible est insuffisant.");
 }
 
@@ -64,7 +68,9 @@ class Handle {
   }
 
   writeBytes(bytes: Uint8Array): void {
-    if (bytes[Symbol.toStringTag] !== "Uint8Array") throw new Error("Not a Uint8Array");
+    if (bytes[Symbol.toStringTag] !== "Uint8Array") {
+      throw new Error("Not a Uint8Array");
+    }
     spend(bytes.length);
     this.offset += fs.writeSync(this.descriptor, bytes, 0, bytes.length, this.offset);
   }
@@ -100,7 +106,9 @@ class FileSystemFile extends Entry {
   }
 
   create({ intermediates = false } = {}): void {
-    if (intermediates) fs.mkdirSync(dirname(pathOf(this.uri)), { recursive: true });
+    if (intermediates) {
+      fs.mkdirSync(dirname(pathOf(this.uri)), { recursive: true });
+    }
     fs.writeFileSync(pathOf(this.uri), "", { flag: "wx" });
   }
 
@@ -139,8 +147,12 @@ class FileSystemDirectory extends Entry {
   }
 
   create({ intermediates = false, idempotent = false } = {}): void {
-    if (this.exists && !idempotent) throw new Error("It already exists");
-    if (!this.exists) fs.mkdirSync(pathOf(this.uri), { recursive: intermediates });
+    if (this.exists && !idempotent) {
+      throw new Error("It already exists");
+    }
+    if (!this.exists) {
+      fs.mkdirSync(pathOf(this.uri), { recursive: intermediates });
+    }
   }
 
   listAsRecords() {

@@ -10,8 +10,9 @@ interface Case {
 
 export async function save(files: Files, path: string, ...chunks: ArrayLike<number>[]) {
   const file = await files.openWrite(path);
-  for (const chunk of chunks)
+  for (const chunk of chunks) {
     file.write(chunk instanceof Uint8Array ? chunk : Uint8Array.from(chunk));
+  }
   file.close();
 }
 
@@ -100,8 +101,9 @@ export const FILES_CONTRACT: Case[] = [
   {
     name: "removes a file and a whole folder",
     async observe(files, folder) {
-      for (const path of ["file", "tree/deep/file", "kept"])
+      for (const path of ["file", "tree/deep/file", "kept"]) {
         await save(files, `${folder}/${path}`, [1]);
+      }
       await files.remove(`${folder}/file`);
       await files.remove(`${folder}/tree`);
       return files.list(folder);

@@ -34,8 +34,12 @@ export function trialsOn({
       const path = freshPath();
       await save(files, path, input);
       const stop = new AbortController();
-      if (cancelAfterMs === 0) stop.abort();
-      if (cancelAfterMs) setTimeout(() => stop.abort(), cancelAfterMs);
+      if (cancelAfterMs === 0) {
+        stop.abort();
+      }
+      if (cancelAfterMs) {
+        setTimeout(() => stop.abort(), cancelAfterMs);
+      }
       return rasterizer[call]({ path, quality, ...size }, stop.signal).then(
         (jpeg) => [...jpeg],
         (thrown) => (thrown instanceof PrepError ? thrown.name : `unnamed: ${thrown}`),

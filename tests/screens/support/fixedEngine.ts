@@ -16,8 +16,12 @@ export type FakeForm = FakePdf & { fieldChanges?: FieldChange[] };
 
 function open({ path, password }: PdfSource): FakeForm {
   const pdf = phone.files.get(path);
-  if (!pdf) throw new PrepError("FileMissing");
-  if (pdf.unreadable) throw new PrepError(pdf.unreadable);
+  if (!pdf) {
+    throw new PrepError("FileMissing");
+  }
+  if (pdf.unreadable) {
+    throw new PrepError(pdf.unreadable);
+  }
   if (pdf.password && pdf.password !== password) {
     throw new PrepError(password ? "PasswordIncorrect" : "PasswordRequired");
   }
@@ -64,8 +68,12 @@ export const fixedEngine: PdfEngine = {
     const pdf = open(source);
     const { pageCount, sizeBytes: sourceBytes } = pdf.inspection;
     onProgress({ fraction: 0.36, page: 12, pageCount });
-    if (phone.runFailure) throw new PrepError(phone.runFailure, "7");
-    if (phone.stalled.has("run")) return aborted(signal).then(() => ({ state: "cancelled" }));
+    if (phone.runFailure) {
+      throw new PrepError(phone.runFailure, "7");
+    }
+    if (phone.stalled.has("run")) {
+      return aborted(signal).then(() => ({ state: "cancelled" }));
+    }
 
     const measured = options.preset && measure(pdf, options.preset);
     const bytes = options.keepSmallerPages ? measured?.keepingSmallerPages.bytes : measured?.bytes;

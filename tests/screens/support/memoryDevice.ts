@@ -6,7 +6,9 @@ import { type Offer, phone } from "./phone";
 const files: Device["files"] = {
   async copy(from, to) {
     const pdf = phone.files.get(from);
-    if (!pdf) throw new PrepError("FileMissing");
+    if (!pdf) {
+      throw new PrepError("FileMissing");
+    }
     phone.files.set(to, pdf);
   },
   async move(from, to) {
@@ -14,7 +16,9 @@ const files: Device["files"] = {
     phone.files.delete(from);
   },
   async remove(path) {
-    for (const gone of [path, ...phone.paths(`${path}/`)]) phone.files.delete(gone);
+    for (const gone of [path, ...phone.paths(`${path}/`)]) {
+      phone.files.delete(gone);
+    }
   },
   list: async (folder) => [
     ...new Set(phone.paths(`${folder}/`).map((path) => path.split("/")[1]!)),

@@ -10,7 +10,9 @@ import { phone } from "./phone";
 
 /** Lets every promise and effect that a step set off come to its end. */
 export async function settle(): Promise<void> {
-  for (let round = 0; round < 4; round++) await act(() => jest.advanceTimersByTimeAsync(50));
+  for (let round = 0; round < 4; round++) {
+    await act(() => jest.advanceTimersByTimeAsync(50));
+  }
 }
 
 export async function launchApp(initialUrl = "/"): Promise<ReturnType<typeof renderRouter>> {
@@ -71,7 +73,9 @@ export async function openOptions(workflow: string, pdf: FakePdf): Promise<void>
 /** From Home to Result. */
 export async function runWorkflow(workflow: string, pdf: FakePdf, preset?: RegExp): Promise<void> {
   await openOptions(workflow, pdf);
-  if (preset) await press(preset, "radio");
+  if (preset) {
+    await press(preset, "radio");
+  }
   await press("Run");
 }
 
@@ -82,7 +86,9 @@ export async function storedJobs(): Promise<HistoryRecord[]> {
 }
 
 export function expectShown(...texts: (string | RegExp)[]): void {
-  for (const text of texts) expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
+  for (const text of texts) {
+    expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
+  }
 }
 
 export function expectAbsent(text: string | RegExp): void {
