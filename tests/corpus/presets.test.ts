@@ -18,7 +18,7 @@ const errors: number[] = [];
 describe.skipIf(isAbsent)("on real files", () => {
   test.each([...corpus, ...heavy].filter(({ isShell }) => !isShell))(
     "each preset does to $file what was forecast",
-    async ({ file, path, password }) => {
+    async ({ path, password }) => {
       const sourceBytes = statSync(path).size;
       const forecast = await engine.forecast({ path, password }, NEVER);
       const [text, encryption] = [textOf(path, password), encryptionOf(path, password)];
