@@ -251,9 +251,13 @@ export class ObjectStore implements IndirectObjects {
 function forEachPart(object: PDFObject, visit: (part: PDFObject) => void): void {
   visit(object);
   if (object instanceof PDFDict) {
-    entriesOf(object).forEach((value) => forEachPart(value, visit));
+    for (const value of entriesOf(object).values()) {
+      forEachPart(value, visit);
+    }
   } else if (object instanceof PDFArray) {
-    itemsOf(object).forEach((item) => forEachPart(item, visit));
+    for (const item of itemsOf(object)) {
+      forEachPart(item, visit);
+    }
   } else if (object instanceof PDFStream) {
     forEachPart(object.dict, visit);
   }

@@ -26,22 +26,23 @@ export interface Spelling extends Omit<Graph, "pacer"> {
   encrypt?: ((bytes: Uint8Array) => Uint8Array) | undefined;
 }
 
+/** Recursing through `forEach` would use up Hermes's native stack ("nests as deep" in tests/hermes). */
 export function serialize(object: PDFObject, spelling: Spelling, depth = 0): string {
   if (depth > LIMITS.nesting + 8) {
     throw new PrepError("NestedTooDeep");
   }
   if (object instanceof PDFDict) {
     let text = "<<";
-    entriesOf(object).forEach((value, name) => {
+    for (const [name, value] of entriesOf(object)) {
       text += entry(name, member(value, spelling, depth));
-    });
+    }
     return `${text}>>`;
   }
   if (object instanceof PDFArray) {
     let text = "";
-    itemsOf(object).forEach((value) => {
+    for (const value of itemsOf(object)) {
       text += item(text, member(value, spelling, depth));
-    });
+    }
     return `[${text}]`;
   }
   return String(
@@ -72,14 +73,19 @@ export function* serializing(object: PDFObject, spelling: Spelling, depth = 0): 
 
 /** Below 0 as soon as the object has more parts than that. */
 function partsLeft(object: PDFObject, parts: number): number {
+  const inside =
+    object instanceof PDFDict
+      ? entriesOf(object).values()
+      : object instanceof PDFArray
+        ? itemsOf(object)
+        : [];
   let left = parts;
-  const count = (part: PDFObject): void => {
-    left = left < 0 ? left : partsLeft(part, left);
-  };
-  if (object instanceof PDFDict && (left -= entriesOf(object).size) >= 0) {
-    entriesOf(object).forEach(count);
-  } else if (object instanceof PDFArray && (left -= object.size()) >= 0) {
-    itemsOf(object).forEach(count);
+  for (const part of inside) {
+    left =
+      part instanceof PDFDict || part instanceof PDFArray ? partsLeft(part, left - 1) : left - 1;
+    if (left < 0) {
+      break;
+    }
   }
   return left;
 }
