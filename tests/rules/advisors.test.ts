@@ -4,32 +4,7 @@ import { DEFAULT_SETTINGS } from "@/rules/defaults";
 import { estimateBytes } from "@/rules/presets";
 import { mailEncodingMayExceed, recommendedPreset, sizeHints } from "@/rules/sizeAdvisor";
 import { PRESETS } from "@/types/vocabulary";
-
-const file = (facts = {}, traits = {}) => ({
-  sizeBytes: 1000,
-  pageCount: 1,
-  isEncrypted: false,
-  needsOpenPassword: false,
-  hasRestrictions: false,
-  hasSignature: false,
-  formFieldCount: 0,
-  annotationCount: 0,
-  imagePageRatio: 0,
-  textCharsPerPage: 0,
-  ...facts,
-  traits: {
-    bytes: { pictures: 0, fonts: 0, content: 0, other: 1000 },
-    isSearchableScan: false,
-    isBlackAndWhiteScan: false,
-    isPhonePhotos: false,
-    hasLinks: false,
-    isTagged: false,
-    emptyFieldCount: 0,
-    emptySignatureCount: 0,
-    shell: null,
-    ...traits,
-  },
-});
+import { inspection } from "../support/inspection";
 
 describe("the content advisor", () => {
   test.each([
@@ -41,16 +16,20 @@ describe("the content advisor", () => {
     [{ imagePageRatio: 0.2 }, "textVector"],
     [{ imagePageRatio: 0.21 }, "mixed"],
   ])("calls %o %s", (facts, verdict) => {
-    expect(contentType(file(facts))).toBe(verdict);
+    expect(contentType(inspection(facts))).toBe(verdict);
   });
 
   test("sharpens the verdict where the file allows it", () => {
-    expect(contentKind(file({ imagePageRatio: 1 }, { isPhonePhotos: true }))).toBe("phonePhotos");
-    expect(contentKind(file({ imagePageRatio: 1 }, { isSearchableScan: true }))).toBe(
+    expect(contentKind(inspection({ imagePageRatio: 1 }, { isPhonePhotos: true }))).toBe(
+      "phonePhotos",
+    );
+    expect(contentKind(inspection({ imagePageRatio: 1 }, { isSearchableScan: true }))).toBe(
       "searchableScan",
     );
-    expect(contentKind(file({}, { bytes: { pictures: 900 } }))).toBe("textWithHeavyImages");
-    expect(contentKind(file())).toBe("textVector");
+    expect(
+      contentKind(inspection({}, { bytes: { pictures: 900, fonts: 0, content: 0, other: 100 } })),
+    ).toBe("textWithHeavyImages");
+    expect(contentKind(inspection())).toBe("textVector");
   });
 });
 

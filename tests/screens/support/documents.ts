@@ -3,6 +3,7 @@ import type { Inspection } from "@/types/engine";
 import type { ErrorName } from "@/types/errors";
 import type { Traits } from "@/types/records";
 import type { Preset } from "@/types/vocabulary";
+import { inspection } from "../../support/inspection";
 
 export const MB = 1_000_000;
 
@@ -19,33 +20,11 @@ export interface FakePdf {
 }
 
 export function textPdf(facts: Partial<Inspection> = {}, traits: Partial<Traits> = {}): FakePdf {
-  const sizeBytes = facts.sizeBytes ?? 2 * MB;
-  const inspection: Inspection = {
-    sizeBytes,
-    pageCount: 40,
-    isEncrypted: false,
-    needsOpenPassword: false,
-    hasRestrictions: false,
-    hasSignature: false,
-    formFieldCount: 0,
-    annotationCount: 0,
-    imagePageRatio: 0,
-    textCharsPerPage: 2_000,
-    traits: {
-      bytes: { pictures: 0, fonts: 0, content: sizeBytes, other: 0 },
-      isSearchableScan: false,
-      isBlackAndWhiteScan: false,
-      isPhonePhotos: false,
-      hasLinks: false,
-      isTagged: false,
-      emptyFieldCount: 0,
-      emptySignatureCount: 0,
-      shell: null,
-      ...traits,
-    },
-    ...facts,
+  const text = { sizeBytes: 2 * MB, pageCount: 40, textCharsPerPage: 2_000 };
+  return {
+    inspection: inspection({ ...text, ...facts }, traits),
+    shares: { best: 0.8, balanced: 0.8, smallLegible: 6, smallest: 3 },
   };
-  return { inspection, shares: { best: 0.8, balanced: 0.8, smallLegible: 6, smallest: 3 } };
 }
 
 export const scanPdf = (): FakePdf => ({
