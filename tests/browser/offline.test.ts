@@ -27,6 +27,7 @@ test("10. All five workflows succeed with the network off, and none asks for it"
   }
   const jobs = await storedJobs(user.page);
   expect(jobs.map(({ job }) => job.state)).toEqual(Array(5).fill("succeeded"));
-  expect(jobs[2]?.outputs[0]?.rasterized).toBe(true);
+  // Shrinking an image takes the renderer, which must be at hand too.
+  expect(jobs[2]?.outputs[0]?.limitations).toContain("imagesShrunk");
   expect(user.requests.filter((url) => !/^(blob|data):/.test(url))).toEqual([]);
 });
