@@ -11,6 +11,8 @@ export const WORKFLOW_ICONS: Record<Workflow, IconName> = {
   metadata: "eye-off-outline",
 };
 
+export const SPLIT_ICON: IconName = "cut-outline";
+
 export const VERDICT_TONES: Record<ChoiceVerdict, Tone> = {
   fits: "good",
   mayFit: "caution",

@@ -4,10 +4,12 @@ import { useRetry } from "@/components/hooks/useRetry";
 import { useWording } from "@/components/hooks/useWording";
 import { Exit } from "@/components/page/Exit";
 import { ResultPage } from "@/components/page/ResultPage";
-import { NoCopy } from "@/components/result/NoCopy";
+import { JobWaysOn } from "@/components/result/JobWaysOn";
+import { NoOutput } from "@/components/result/NoOutput";
 import { Report } from "@/components/result/Report";
 import { SplitResult } from "@/components/split/SplitResult";
 import { Button } from "@/components/ui/Button";
+import { leastBytesIn } from "@/rules/target";
 import { selectRecord } from "@/store/slices/jobs";
 import { isSplit, type JobRecord } from "@/store/storage";
 import { useAppDispatch, useAppSelector } from "@/store/store";
@@ -21,9 +23,12 @@ function WorkflowResult(record: JobRecord): ReactNode {
   const [output] = record.outputs;
   const isMissing = useMissingOutputs(record.outputs).length > 0;
   if (!output || isMissing) {
+    const leastBytes = leastBytesIn(record.job.error);
     return (
       <ResultPage action={<Button label={text.tryAgain} onPress={() => retry(record)} />}>
-        <NoCopy {...record} />
+        <NoOutput record={record} titles={text}>
+          {leastBytes !== null && <JobWaysOn record={record} leastBytes={leastBytes} />}
+        </NoOutput>
       </ResultPage>
     );
   }

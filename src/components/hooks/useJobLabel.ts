@@ -1,6 +1,5 @@
 import type { HistoryRecord } from "@/store/storage";
-import { SPLIT_ICON } from "../split/icon";
-import { WORKFLOW_ICONS } from "../symbols";
+import { SPLIT_ICON, WORKFLOW_ICONS } from "../symbols";
 import type { IconName } from "../ui/Icon";
 import { useWording } from "./useWording";
 

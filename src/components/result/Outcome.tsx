@@ -16,7 +16,7 @@ import { Pill } from "../ui/Notes";
 import { Text } from "../ui/Text";
 import { useJobTarget } from "./useJobTarget";
 
-const EMBLEMS = {
+const HERO_ICONS = {
   over: { icon: "warning-outline", tone: "caution" },
   fellShort: { icon: "reorder-two", tone: "neutral" },
   done: { icon: "checkmark", tone: "brand" },
@@ -42,7 +42,7 @@ export function Headline({ job, source, output }: FinishedRecord): ReactNode {
   useAnnouncement(`${title}. ${status}`);
   return (
     <Hero
-      {...EMBLEMS[isOver ? "over" : short ? "fellShort" : "done"]}
+      {...HERO_ICONS[isOver ? "over" : short ? "fellShort" : "done"]}
       title={title}
       headingLevel={1}
     >

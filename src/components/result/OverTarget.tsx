@@ -2,6 +2,7 @@ import { type ReactNode, useMemo } from "react";
 import { leastBytesOf } from "@/rules/forecastAdvice";
 import { FIT_OPTIONS, type Target } from "@/rules/target";
 import type { FinishedRecord } from "@/store/storage";
+import { useAppSelector } from "@/store/store";
 import { compressOutput, reopenJob } from "@/store/thunks/followUps";
 import { fitForecastOf } from "@/store/thunks/questions";
 import { useAnswer } from "@/store/useAnswer";
@@ -57,6 +58,7 @@ function FitOffer({ record, target }: Props): ReactNode {
 export function OverTarget({ record, target }: Props): ReactNode {
   const { words, format } = useWording();
   const followUp = useFollowUp();
+  const isBusy = useAppSelector((state) => state.activity.isBusy);
   return (
     <Card>
       <Text variant="value" headingLevel={2}>
@@ -68,6 +70,7 @@ export function OverTarget({ record, target }: Props): ReactNode {
         <Button
           icon={WORKFLOW_ICONS.compress}
           label={words.result.next.compress}
+          disabled={isBusy}
           onPress={() => followUp(compressOutput(record, target), "/options")}
         />
       )}

@@ -4,6 +4,6 @@ import { useAppSelector } from "@/store/store";
 import type { Job } from "@/types/records";
 
 /** A job of release 1.0.0 stored none, and answers to the lower limit. */
-export function useJobTarget({ options }: Job): Target {
+export function useJobTarget({ options }: Pick<Job, "options">): Target {
   return targetOf(options, useAppSelector(selectSettings));
 }

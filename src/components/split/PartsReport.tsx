@@ -1,17 +1,15 @@
 import type { ReactNode } from "react";
 import { feltLosses } from "@/rules/afterRun";
-import { targetOf } from "@/rules/target";
-import { selectSettings } from "@/store/slices/preferences";
 import type { SplitRecord } from "@/store/storage";
-import { useAppSelector } from "@/store/store";
 import { type Limitation, LIMITATIONS, PICTURE_LOSSES } from "@/types/vocabulary";
 import { useAnnouncement } from "../hooks/useAnnouncement";
 import { useWording } from "../hooks/useWording";
 import { Hero } from "../page/Hero";
+import { useJobTarget } from "../result/useJobTarget";
 import { Card, Topic } from "../ui/Card";
 import { Group } from "../ui/Group";
 import { TONE_ICONS } from "../ui/Icon";
-import { Pill, NoteLine } from "../ui/Notes";
+import { NoteLine, Pill } from "../ui/Notes";
 import { Text } from "../ui/Text";
 import { Part } from "./Part";
 
@@ -58,7 +56,7 @@ export function PartsReport({ record, missingPaths }: Props): ReactNode {
   const { words, format } = useWording();
   const text = words.split;
   const { job, outputs } = record;
-  const target = targetOf(job.options, useAppSelector(selectSettings));
+  const target = useJobTarget(job);
   const title = text.done(format.number(outputs.length), outputs.length);
   useAnnouncement(title);
 

@@ -5,8 +5,8 @@ import { useAppSelector } from "@/store/store";
 import { splitOutput } from "@/store/thunks/splitting";
 import { useWording } from "../hooks/useWording";
 import { useJobTarget } from "../result/useJobTarget";
+import { SPLIT_ICON } from "../symbols";
 import { Button } from "../ui/Button";
-import { SPLIT_ICON } from "./icon";
 import { useSplit } from "./useSplit";
 
 /** Shows nothing unless the copy is over its target and can be split. */

@@ -1,3 +1,0 @@
-import type { IconName } from "../ui/Icon";
-
-export const SPLIT_ICON: IconName = "cut-outline";
