@@ -25,6 +25,13 @@ test("shows whole pages before Run and after, and a switch keeps the zoom and th
   await user.tap("Original", "radio");
   expect(await user.control("Page 2 of the original", "img").boundingBox()).toEqual(zoomed);
 
+  await user.control("Zoom in").focus();
+  await user.page.keyboard.press("ArrowLeft");
+  const original = user.control("Page 2 of the original", "img");
+  await eventually(async () => (await original.boundingBox())!.x).toBeCloseTo(zoomed.x + 78, 0);
+  await user.control("Next page").dblclick();
+  await user.control("Page 1 of the original", "img").waitFor();
+
   await user.tap("Back");
   await user.run();
   await user.tap("Before and after");

@@ -31,7 +31,7 @@ export function PageTurner({ page, pageCount, onTurn }: Props): ReactNode {
   }
   return (
     <Row spreads>
-      <IconButton icon="chevron-back" label={text.previous} onPress={() => step(-1)} />
+      <IconButton repeats icon="chevron-back" label={text.previous} onPress={() => step(-1)} />
       <Row>
         <Text variant="strong" maxFontSizeMultiplier={PINNED.typeScale}>
           {text.page}
@@ -61,7 +61,7 @@ export function PageTurner({ page, pageCount, onTurn }: Props): ReactNode {
           {text.of(format.number(pageCount))}
         </Text>
       </Row>
-      <IconButton icon="chevron-forward" label={text.next} onPress={() => step(1)} />
+      <IconButton repeats icon="chevron-forward" label={text.next} onPress={() => step(1)} />
     </Row>
   );
 }

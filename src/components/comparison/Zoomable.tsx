@@ -1,4 +1,4 @@
-/** A frame whose content can be pinched, dragged and double-tapped, or zoomed by its two buttons. */
+/** A frame whose content can be pinched, dragged and double-tapped, or take buttons and arrow keys. */
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -7,12 +7,15 @@ import { RADIUS } from "@/theme";
 import type { PixelSize } from "@/types/ports";
 import { useLook } from "../hooks/useLook";
 import { useWording } from "../hooks/useWording";
+import { moveOnArrows } from "../ui/browser";
 import { IconButton } from "../ui/Button";
 import { Row } from "../ui/Flex";
 import { moved, WHOLE, zoomed } from "./viewport";
 
 const BUTTON_STEP = 2;
 const DOUBLE_TAP_SCALE = 3;
+/** Of the frame. */
+const ARROW_STEP = 0.2;
 
 /** `content` gives the proportions of the children, which are stretched to them. */
 export function Zoomable({
@@ -41,18 +44,22 @@ export function Zoomable({
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .onEnd(({ x, y }) => {
-      const now = viewport.get();
-      viewport.set(now.scale > 1 ? WHOLE : zoomed(now, DOUBLE_TAP_SCALE, x, y, bounds));
+      const current = viewport.get();
+      viewport.set(current.scale > 1 ? WHOLE : zoomed(current, DOUBLE_TAP_SCALE, x, y, bounds));
     });
   const zoomBy = (factor: number): void =>
     viewport.set(zoomed(viewport.get(), factor, frame.width / 2, frame.height / 2, bounds));
+  const lookTowards = (x: number, y: number): void =>
+    viewport.set(
+      moved(viewport.get(), -x * ARROW_STEP * frame.width, -y * ARROW_STEP * frame.height, bounds),
+    );
   const placed = useAnimatedStyle(() => {
     const { x, y, scale } = viewport.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
 
   return (
-    <View style={{ flex: 1 }}>
+    <View style={{ flex: 1 }} {...moveOnArrows(text.arrows, lookTowards)}>
       <GestureDetector gesture={Gesture.Simultaneous(pinch, drag, doubleTap)}>
         <View
           onLayout={({ nativeEvent: { layout } }) =>
@@ -73,8 +80,13 @@ export function Zoomable({
           backgroundColor: colors.card,
         }}
       >
-        <IconButton icon="remove" label={text.zoomOut} onPress={() => zoomBy(1 / BUTTON_STEP)} />
-        <IconButton icon="add" label={text.zoomIn} onPress={() => zoomBy(BUTTON_STEP)} />
+        <IconButton
+          repeats
+          icon="remove"
+          label={text.zoomOut}
+          onPress={() => zoomBy(1 / BUTTON_STEP)}
+        />
+        <IconButton repeats icon="add" label={text.zoomIn} onPress={() => zoomBy(BUTTON_STEP)} />
       </Row>
     </View>
   );

@@ -63,13 +63,14 @@ interface IconButtonProps {
   icon: IconName;
   label: string;
   onPress(): void;
+  repeats?: boolean;
 }
 
-export function IconButton({ icon, label, onPress }: IconButtonProps): ReactNode {
+export function IconButton({ icon, label, ...press }: IconButtonProps): ReactNode {
   return (
     <Tappable
+      {...press}
       aria-label={label}
-      onPress={onPress}
       style={{ alignItems: "center", borderRadius: RADIUS.round }}
     >
       <Icon name={icon} />

@@ -2,8 +2,8 @@ import type { ComponentProps, ReactNode } from "react";
 import type { ViewStyle } from "react-native";
 import { SIZE } from "@/theme";
 import type { IconButton } from "./Button";
-import { Icon } from "./Icon";
 import { Glass } from "./Glass";
+import { Icon } from "./Icon";
 import { Tappable } from "./Tappable";
 
 const DISC: ViewStyle = {
@@ -18,7 +18,7 @@ export function FloatingButton({
   icon,
   label,
   onPress,
-}: ComponentProps<typeof IconButton>): ReactNode {
+}: Omit<ComponentProps<typeof IconButton>, "repeats">): ReactNode {
   return (
     <Tappable aria-label={label} onPress={onPress} style={{ alignItems: "center" }}>
       <Glass style={DISC}>

@@ -5,6 +5,8 @@ import { isRepeatedClick, pressOnSpace } from "./browser";
 
 interface Props extends Omit<PressableProps, "style" | "onPress"> {
   onPress(): void;
+  /** For a button that is pressed several times in a row. Any other takes a double click as one. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -15,13 +17,20 @@ const TARGET: ViewStyle = {
 };
 
 /** Large enough for a thumb, and dimmed while pressed. A button unless `role` says otherwise. */
-export function Tappable({ role = "button", style, disabled, onPress, ...rest }: Props): ReactNode {
+export function Tappable({
+  role = "button",
+  style,
+  disabled,
+  repeats,
+  onPress,
+  ...rest
+}: Props): ReactNode {
   return (
     <Pressable
       role={role}
       disabled={disabled}
       onPress={(event) => {
-        if (role !== "button" || !isRepeatedClick(event)) {
+        if (repeats || role !== "button" || !isRepeatedClick(event)) {
           onPress();
         }
       }}

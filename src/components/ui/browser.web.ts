@@ -15,6 +15,30 @@ export function pressOnSpace(press: () => void): object {
   };
 }
 
+const ARROWS: Record<string, [x: number, y: number]> = {
+  ArrowLeft: [-1, 0],
+  ArrowRight: [1, 0],
+  ArrowUp: [0, -1],
+  ArrowDown: [0, 1],
+};
+
+/** A view that is moved by dragging takes the focus there, and then the arrow keys. */
+export function moveOnArrows(label: string, move: (x: number, y: number) => void): object {
+  return {
+    role: "group",
+    "aria-label": label,
+    tabIndex: 0,
+    onKeyDown(event: KeyboardEvent) {
+      const direction = ARROWS[event.key];
+      // Alt with an arrow is the browser's Back or Forward.
+      if (direction && !event.altKey && !event.metaKey) {
+        event.preventDefault();
+        move(...direction);
+      }
+    },
+  };
+}
+
 /** Screens change at once there, so a double click on Run would go on to press Cancel. */
 export function isRepeatedClick({ nativeEvent }: GestureResponderEvent): boolean {
   return nativeEvent instanceof MouseEvent && nativeEvent.detail > 1;
