@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import type { SourceDocument } from "@/types/records";
 import { useWording } from "./hooks/useWording";
-import { IconTile } from "./ui/IconTile";
 import { Column, Row } from "./ui/Flex";
+import { IconTile } from "./ui/IconTile";
 import { Text } from "./ui/Text";
 
 interface Props {

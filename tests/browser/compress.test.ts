@@ -38,6 +38,26 @@ test("the target, every choice and Run are in view, and none moves when the fore
   expect(last.y + last.height).toBeLessThan(warning.y);
 });
 
+test("the last card stays in view with a typed size, under a note and a warning", async () => {
+  const user = await visit();
+  await user.openOptions("Compress", await lightForm());
+  await user.tap(/^Other/, "radio");
+  await user.fillIn("Largest size", "20 kB");
+  await user.sees(MEASURED);
+  const card = user.control(/^Smallest File/, "radio");
+  // A click would scroll to the card by itself.
+  await card.dispatchEvent("click");
+  await user.sees("Every page will become a picture");
+  const note = (await user.text(/^This will be over/).boundingBox())!;
+  await eventually(async () => {
+    const { y, height } = (await card.boundingBox())!;
+    return y + height;
+  }).toBeLessThan(note.y - 20);
+  const title = (await user.control("Back").boundingBox())!;
+  const field = (await user.control("Largest size", "textbox").boundingBox())!;
+  expect(field.y).toBeGreaterThan(title.y + title.height);
+});
+
 test("a typed size is reached in one run, with the text kept", async () => {
   const [user, form] = [await visit(), await lightForm()];
   await user.openOptions("Compress", form);
@@ -55,8 +75,10 @@ test("on a small phone, the warning about pictures is in view together with Run"
   const viewport = { width: 320, height: 568 };
   const user = await visit({ viewport });
   await user.openOptions("Compress", await heavyScan());
-  await user.tap(/^Smallest File/, "radio");
   await user.sees(MEASURED);
+  // It opens on the question, though the default preset is then below the footer.
+  expect((await user.text("What size must it fit?").boundingBox())!.y).toBeGreaterThan(60);
+  await user.tap(/^Smallest File/, "radio");
   for (const part of [user.text("Every page will become a picture"), user.control("Run")]) {
     const { y, height } = (await part.boundingBox())!;
     expect(y + height).toBeLessThan(viewport.height);

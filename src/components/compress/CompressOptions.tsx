@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import type { AnalysedSource } from "@/rules/analysis";
 import { canCompress } from "@/rules/beforeRun";
 import { keepingSmallerPagesHelps } from "@/rules/forecastAdvice";
@@ -14,6 +14,7 @@ import { Failure } from "../Failure";
 import { useWording } from "../hooks/useWording";
 import { FieldChanges } from "../options/FieldChanges";
 import { OptionToggles } from "../options/OptionToggles";
+import { AboveFooter } from "../page/Scroller";
 import { Card } from "../ui/Card";
 import { Column } from "../ui/Flex";
 import { Text } from "../ui/Text";
@@ -29,7 +30,7 @@ interface Props {
 export function CompressOptions({ analysed, options }: Props): ReactNode {
   const { words, format } = useWording();
   const text = words.compress;
-  const { id: sourceId, sizeBytes, formFieldCount } = analysed.source;
+  const { id: sourceId, sizeBytes, formFieldCount, hasSignature } = analysed.source;
   const outlook = useAppSelector(selectOutlook);
   const target = useAppSelector(selectTarget);
   const isMeasured = outlook !== null;
@@ -40,6 +41,9 @@ export function CompressOptions({ analysed, options }: Props): ReactNode {
 
   const { preset, keepSmallerPages } = options;
   const canRun = target && canCompress(analysed, options);
+  // The question and the signature warning are at the top, and are read first.
+  const [openedWith] = useState(options);
+  const keepsTop = options === openedWith || (hasSignature && !options.signatureWarningAccepted);
   const picturesAll = canRun && preset && picturesEveryPage(preset);
   const offersKeeping =
     picturesAll && (keepSmallerPages || (outlook && keepingSmallerPagesHelps(outlook, preset)));
@@ -51,13 +55,14 @@ export function CompressOptions({ analysed, options }: Props): ReactNode {
         <Column gap="xs" role="radiogroup" aria-label={text.choices}>
           <FitCard sourceId={sourceId} isSelected={options.fitsTarget} isEngineBusy={isMeasuring} />
           {PRESETS.map((each) => (
-            <PresetCard
-              key={each}
-              analysed={analysed}
-              options={options}
-              preset={each}
-              isMeasuring={isMeasuring}
-            />
+            <AboveFooter key={each} isOn={each === preset} keepsTop={keepsTop}>
+              <PresetCard
+                analysed={analysed}
+                options={options}
+                preset={each}
+                isMeasuring={isMeasuring}
+              />
+            </AboveFooter>
           ))}
         </Column>
         {measuring.state === "failed" ? (

@@ -6,9 +6,9 @@ import { selectSettings } from "@/store/slices/preferences";
 import { useAppDispatch, useAppSelector } from "@/store/store";
 import { useWording } from "../hooks/useWording";
 import { Segments } from "../ui/Choices";
-import { TextField } from "../ui/TextField";
 import { Column } from "../ui/Flex";
 import { Text } from "../ui/Text";
+import { TextField } from "../ui/TextField";
 import { useIsTyping } from "./useIsTyping";
 
 /** The one question of compress. Answering it selects Fit. */
@@ -50,6 +50,8 @@ export function TargetPicker(): ReactNode {
         <TextField
           label={text.field}
           hint={text.hint}
+          placeholder={text.example}
+          isCompact
           error={size && "problem" in size ? text.problems[size.problem] : undefined}
           value={typed ?? customSize}
           autoFocus={typed === ""}

@@ -7,9 +7,9 @@ import { deleteJob } from "@/store/thunks/cleanUp";
 import { useMissingOutputs } from "@/store/useMissingOutputs";
 import { useJobLabel } from "../hooks/useJobLabel";
 import { useWording } from "../hooks/useWording";
-import { IconTile } from "../ui/IconTile";
 import { Column, Row } from "../ui/Flex";
 import { Icon } from "../ui/Icon";
+import { IconTile } from "../ui/IconTile";
 import { Text } from "../ui/Text";
 import { SwipeToDelete } from "./SwipeToDelete";
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import type { Tone } from "@/theme";
-import { IconTile } from "../ui/IconTile";
 import { Column } from "../ui/Flex";
 import type { IconName } from "../ui/Icon";
+import { IconTile } from "../ui/IconTile";
 import { Text } from "../ui/Text";
 
 interface Props {

@@ -12,25 +12,47 @@ interface Props extends TextInputProps {
   error?: string;
   /** A button beside the input. */
   accessory?: ReactNode;
+  /** The label and the hint stand beside the input, where there is room. */
+  isCompact?: boolean;
 }
 
-export function TextField({ label, hint, error, accessory, ...input }: Props): ReactNode {
+export function TextField({
+  label,
+  hint,
+  error,
+  accessory,
+  isCompact,
+  ...input
+}: Props): ReactNode {
   const { colors, space, type } = useLook();
   const { fontFamily, fontSize } = type.label;
   useAnnouncement(error);
+  const name = <Text variant="strong">{label}</Text>;
+  const help = hint && (
+    <Text variant="caption" ink="muted">
+      {hint}
+    </Text>
+  );
   return (
     <Column gap="xs">
-      <Text variant="strong">{label}</Text>
-      <Row gap="xs">
+      {!isCompact && name}
+      <Row gap={isCompact ? "l" : "xs"} wraps={isCompact}>
+        {isCompact && (
+          <Column gap="xxs" style={{ maxWidth: "100%" }}>
+            {name}
+            {help}
+          </Column>
+        )}
         <TextInput
           aria-label={label}
           aria-invalid={error !== undefined}
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}
+          placeholderTextColor={colors.ink.muted}
           style={{
             flex: 1,
-            minWidth: 0,
+            minWidth: isCompact ? SIZE.column : 0,
             minHeight: SIZE.target,
             paddingHorizontal: space.m,
             borderRadius: RADIUS.row,
@@ -49,11 +71,7 @@ export function TextField({ label, hint, error, accessory, ...input }: Props): R
           {error}
         </Text>
       )}
-      {!error && hint && (
-        <Text variant="caption" ink="muted">
-          {hint}
-        </Text>
-      )}
+      {!error && !isCompact && help}
     </Column>
   );
 }

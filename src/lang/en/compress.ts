@@ -29,7 +29,8 @@ export const compress = {
     kinds: { emailLimit: "E-mail", uploadLimit: "Upload", custom: "Other" },
     anySize: "any size",
     field: "Largest size",
-    hint: "Such as 500 kB or 2 MB. A number alone is MB.",
+    hint: "A number alone is MB",
+    example: "e.g. 500 kB",
     problems,
     named: (size: string) => `${size} target`,
   },
@@ -48,9 +49,9 @@ export const compress = {
   notMeasured: "Not measured",
   noTarget: "Needs a size",
   unmeasured: (size: string) =>
-    `Your pages are being measured. An estimate is only a fixed share of the file’s size: ${size}`,
+    `Your pages are being measured. An estimate is only a fixed share of the original ${size}.`,
   measured: (size: string) =>
-    `Sizes in bold are measured. An estimate is only a fixed share of the file’s size: ${size}`,
+    `Sizes in bold are measured. An estimate is only a fixed share of the original ${size}.`,
   measuringFailed: "The sizes could not be measured, so only rough estimates are shown.",
   about: (size: string) => `about ${size}`,
   verdicts: {

@@ -6,7 +6,8 @@ export const compress: Messages["compress"] = {
     kinds: { emailLimit: "E-mail", uploadLimit: "Dépôt", custom: "Autre" },
     anySize: "au choix",
     field: "Taille maximale",
-    hint: "Par exemple 500\u00a0ko ou 2\u00a0Mo. Sans unité\u00a0: Mo.",
+    hint: "Sans unité\u00a0: en Mo",
+    example: "ex. 500\u00a0ko",
     problems: {
       sizeMissing: "Saisissez une taille, comme 500\u00a0ko ou 2\u00a0Mo.",
       sizeUnreadable: "Ce n’est pas une taille. Essayez 500\u00a0ko ou 2\u00a0Mo.",
@@ -31,9 +32,9 @@ export const compress: Messages["compress"] = {
   notMeasured: "Non mesuré",
   noTarget: "Taille à saisir",
   unmeasured: (size) =>
-    `La mesure de vos pages est en cours. Une estimation n’est qu’une part fixe du poids\u00a0: ${size}`,
+    `La mesure de vos pages est en cours. Une estimation n’est qu’une part fixe des ${size} d’origine.`,
   measured: (size) =>
-    `Les tailles en gras sont mesurées. Une estimation n’est qu’une part fixe du poids\u00a0: ${size}`,
+    `Les tailles en gras sont mesurées. Une estimation n’est qu’une part fixe des ${size} d’origine.`,
   measuringFailed:
     "Les tailles n’ont pas pu être mesurées\u00a0: seules des estimations sont affichées.",
   about: (size) => `env. ${size}`,
