@@ -25,7 +25,14 @@ function WorkflowResult(record: JobRecord): ReactNode {
   if (!output || isMissing) {
     const leastBytes = leastBytesIn(record.job.error);
     return (
-      <ResultPage action={<Button label={text.tryAgain} onPress={() => retry(record)} />}>
+      <ResultPage
+        action={
+          <Button
+            label={leastBytes === null ? text.tryAgain : text.changeSize}
+            onPress={() => retry(record)}
+          />
+        }
+      >
         <NoOutput record={record} titles={text}>
           {leastBytes !== null && <JobWaysOn record={record} leastBytes={leastBytes} />}
         </NoOutput>

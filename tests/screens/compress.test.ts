@@ -126,8 +126,8 @@ describe("Options", () => {
   test("warns a text file off pictures, but not at Balanced", async () => {
     await openOptions("Compress", textPdf());
     expect(card(/^Smallest File/).getByText("No smaller")).toBeOnTheScreen();
-    expect(card(/^Smallest File/).getByText("Gives up selectable text.")).toBeOnTheScreen();
-    expectAbsent(/(may|will) become|Keep smaller pages/);
+    expect(card(/^Smallest File/).getByText("You would get the original back.")).toBeOnTheScreen();
+    expectAbsent(/Gives up|(may|will) become|Keep smaller pages/);
     await press(/^Smallest File/, "radio");
     expectShown("Keep smaller pages", "This will not make it smaller.");
     await press("Use Best Quality");
@@ -179,7 +179,7 @@ describe("a Fit that cannot be had", () => {
     expectAbsent("Fit to 2 MB");
 
     await killAndRelaunch(`/result?job=${(await storedJobs())[0]?.job.id}`);
-    expectShown("The least it can reach is 2.35 MB.");
+    expectShown("The least it can reach is 2.35 MB.", "Change the size");
     await press(/^Fit to 2.35\sMB/);
     expectShown("Fits 2.35 MB target");
   });

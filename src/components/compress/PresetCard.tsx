@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import type { AnalysedSource } from "@/rules/analysis";
 import { canCompress } from "@/rules/beforeRun";
-import { bearsOutRecommendation, forecastFor } from "@/rules/forecastAdvice";
+import { bearsOutRecommendation, forecastFor, makesPictures } from "@/rules/forecastAdvice";
 import { estimateBytes } from "@/rules/presets";
 import { picturesEveryPage, presetChoice } from "@/rules/target";
 import { choiceVerdict } from "@/rules/verdicts";
@@ -30,6 +30,9 @@ export function PresetCard({ analysed, options, preset, isMeasuring }: Props): R
   const choice = presetChoice(preset, options.keepSmallerPages);
   const canRun = canCompress(analysed, { ...options, preset });
   const measured = canRun && outlook ? forecastFor(outlook.forecast, choice) : null;
+  // Its pictures would be larger, so the run hands back the source and loses nothing.
+  const keepsSource =
+    outlook && measured && measured.picturePageCount > 0 && !makesPictures(outlook, choice);
   const estimate = format.size(estimateBytes(analysed.source.sizeBytes, preset));
 
   const status = (): Status => {
@@ -62,8 +65,8 @@ export function PresetCard({ analysed, options, preset, isMeasuring }: Props): R
         {words.presets[preset].effect}
       </Text>
       {canRun && picturesEveryPage(preset) && (
-        <Text variant="caption" ink={measured?.losses.length ? "caution" : "muted"}>
-          {pictureCostText(wording, measured)}
+        <Text variant="caption" ink={measured?.losses.length && !keepsSource ? "caution" : "muted"}>
+          {keepsSource ? words.compress.cost.keepsSource : pictureCostText(wording, measured)}
         </Text>
       )}
     </ChoiceCard>

@@ -65,6 +65,7 @@ export const compress = {
     unknown: "May give up text, links and forms.",
     sharpness: "Gives up only some sharpness.",
     noPictures: "No page of this file becomes a picture.",
+    keepsSource: "You would get the original back.",
     givesUp: (named: string[]) => `Gives up ${listOf(named)}.`,
     givesUpMore: (first: string, count: string) => `Gives up ${first} and ${count} more.`,
   },

@@ -38,6 +38,7 @@ export const result = {
   missing: "This copy is no longer on the device",
   failed: "No copy was made",
   tryAgain: "Try again",
+  changeSize: "Change the size",
   noGain: {
     title: "No size reduction achieved",
     unchanged: "The copy is identical to your original, with nothing lost.",

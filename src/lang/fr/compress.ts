@@ -56,6 +56,7 @@ export const compress: Messages["compress"] = {
     unknown: "Peut perdre texte, liens et formulaires.",
     sharpness: "Ne perd qu’un peu de netteté.",
     noPictures: "Aucune page ne devient une image.",
+    keepsSource: "Vous retrouveriez l’original.",
     givesUp: (named) => `Perd\u00a0: ${named.join(", ")}.`,
     givesUpMore: (first, count) => `Perd\u00a0: ${first} et ${count} autres.`,
   },

@@ -37,6 +37,7 @@ export const result: Messages["result"] = {
   missing: "Cette copie n’est plus sur l’appareil",
   failed: "Aucune copie n’a été créée",
   tryAgain: "Réessayer",
+  changeSize: "Changer la taille",
   noGain: {
     title: "Aucune réduction de taille",
     unchanged: "La copie est identique à l’original, sans aucune perte.",
