@@ -270,6 +270,11 @@ describe("a file that cannot be copied whole is refused by name", async () => {
       edited(onePageBytes(), "/Font<<", "/Odd>>/Font<<"),
       "PageMissing: 1",
     ],
+    [
+      "content that is one long garble",
+      onePageBytes({ content: "\xf8\xf2".repeat(99) }),
+      "PageDamaged: 1",
+    ],
     ["a form with no data", withImage("<</Subtype/Form/BBox[0 0 1 1]>>"), "PageDamaged: 1"],
     [
       "a field in the place of a font",

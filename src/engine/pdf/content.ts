@@ -124,8 +124,10 @@ export function* operations(text: string): Iterable<Operation> {
 /** Bytes that are no drawing at all, as when a stream has lost its Filter. */
 export function isNoise(text: string): boolean {
   const sample = text.slice(0, NOISE_SAMPLE_BYTES);
-  // The last word may have been cut in two.
-  const opening = [...operations(sample)].filter(({ end }) => end < NOISE_SAMPLE_BYTES);
+  // The last word may have been cut in two, but no part of an operator is beyond ASCII.
+  const opening = [...operations(sample)].filter(
+    ({ end, operator }) => end < NOISE_SAMPLE_BYTES || /[\x80-\xff]/.test(operator),
+  );
   const strays = opening.filter(({ isSound }) => !isSound).length;
   return strays > opening.length / 2 && /[\x80-\xff]/.test(sample);
 }
