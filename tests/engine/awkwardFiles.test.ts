@@ -94,12 +94,20 @@ test("Remove Metadata searches a very long dictionary to its end", async () => {
 test.each([
   ["a signature's value is the catalog", "/Subtype/Widget/FT/Sig/T(s)/V 1 0 R"],
   ["a signature's value is the page", "/Subtype/Widget/FT/Sig/T(s)/V 3 0 R"],
+  ["a signature's value is the font", "/Subtype/Widget/FT/Sig/T(s)/V 5 0 R"],
   ["a markup's popup is the page", "/Subtype/Square/C[1 0 0]/Popup 3 0 R"],
+  ["a markup's popup is the font", "/Subtype/Square/C[1 0 0]/Popup 5 0 R"],
+  ["a field's widget is the font", "/Subtype/Widget/FT/Tx/T(t)/Kids[5 0 R]"],
 ])("the document stays whole where %s", async (_, entries) => {
   const source = onePage({
     page: "/Annots[10 0 R]",
     objects: { 10: `<<${entries}/Rect[0 0 9 9]>>` },
   });
+  expect(textOf((await run(source, "flatten")).path)).toContain("Hello");
+});
+
+test("the document stays whole where its font is listed as an annotation and as a field", async () => {
+  const source = onePage({ page: "/Annots[5 0 R]", catalog: "/AcroForm<</Fields[5 0 R]>>" });
   expect(textOf((await run(source, "flatten")).path)).toContain("Hello");
 });
 

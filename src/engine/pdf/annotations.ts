@@ -2,11 +2,11 @@
 import { PDFDict, PDFStream } from "@cantoo/pdf-lib";
 import type { Page, PdfDocument } from "./document";
 import { arrayAt, asDict, dictAt, eachDictAt, key, nameAt, valuesOf } from "./objects";
-import { isPageNode } from "./pageTree";
+import { isPageOrResource } from "./pageTree";
 
 export function* annotationsOf(pdf: PdfDocument, page: Page): Iterable<PDFDict> {
   for (const annotation of eachDictAt(page.dict, "Annots")) {
-    if (!pdf.discarded.has(annotation) && !isPageNode(annotation)) {
+    if (!pdf.discarded.has(annotation) && !isPageOrResource(annotation)) {
       yield annotation;
     }
   }

@@ -19,7 +19,7 @@ import {
   textAt,
   valueAt,
 } from "./objects";
-import { isPageNode } from "./pageTree";
+import { isPageOrResource } from "./pageTree";
 
 const PUSH_BUTTON = 1 << 16;
 
@@ -47,7 +47,7 @@ export async function listedFields(pdf: PdfDocument): Promise<Field[]> {
   const fields: Field[] = [];
   const seen = new Set<PDFDict>();
   async function visit(dict: PDFDict, ancestors: PDFDict[]): Promise<void> {
-    if (seen.has(dict) || pdf.discarded.has(dict) || isPageNode(dict)) {
+    if (seen.has(dict) || pdf.discarded.has(dict) || isPageOrResource(dict)) {
       return;
     }
     if (ancestors.length >= LIMITS.nesting) {
@@ -60,7 +60,7 @@ export async function listedFields(pdf: PdfDocument): Promise<Field[]> {
       if (kid.has(key("T")) || kid.has(key("Kids"))) {
         hasSubfields = true;
         await visit(kid, [dict, ...ancestors]);
-      } else if (!isPageNode(kid)) {
+      } else if (!isPageOrResource(kid)) {
         widgets.push(kid);
       }
     }

@@ -7,6 +7,8 @@ import { pageBox } from "./geometry";
 import { arrayAt, dictAt, key, nameAt, numberAt, numbersAt, valueAt } from "./objects";
 import type { Pacer } from "./pacer";
 
+const RESOURCE_TYPE = /^(Font|FontDescriptor|Encoding|ExtGState|Pattern|OCG)$/;
+
 const INHERITED = ["Resources", "MediaBox", "CropBox", "Rotate"];
 
 interface Branch {
@@ -99,9 +101,13 @@ export async function readPages(
   return pages;
 }
 
-/** A damaged file may list a page among its fields or annotations, where removing it would be fatal. */
 export function isPageNode(dict: PDFDict): boolean {
   return ["Page", "Pages", "Catalog"].includes(nameAt(dict, "Type") ?? "");
+}
+
+/** A damaged file may list one among its fields or annotations, where removing it would be fatal. */
+export function isPageOrResource(dict: PDFDict): boolean {
+  return isPageNode(dict) || RESOURCE_TYPE.test(nameAt(dict, "Type") ?? "");
 }
 
 function looksLikePage(dict: PDFDict): boolean {

@@ -4,7 +4,7 @@ import type { PdfDocument } from "@/engine/pdf/document";
 import { acroFormOf, type Field } from "@/engine/pdf/fields";
 import { walk } from "@/engine/pdf/graph";
 import { arrayAt, dictAt, dictsAt, holderOf, key } from "@/engine/pdf/objects";
-import { isPageNode } from "@/engine/pdf/pageTree";
+import { isPageOrResource } from "@/engine/pdf/pageTree";
 
 /** Lists each such widget in its parent, and so on up to the form. */
 export async function listStrayFields(pdf: PdfDocument, fields: Field[]): Promise<void> {
@@ -27,7 +27,7 @@ export async function listStrayFields(pdf: PdfDocument, fields: Field[]): Promis
     }
     for (let node = widget; !listed.has(node);) {
       const parent = dictAt(node, "Parent");
-      const owner = parent && !isPageNode(parent) && !discarded.has(parent) ? parent : form;
+      const owner = parent && !isPageOrResource(parent) && !discarded.has(parent) ? parent : form;
       if (owner === form || !dictsAt(owner, "Kids").includes(node)) {
         const entry = owner === form ? "Fields" : "Kids";
         const members = arrayAt(owner, entry) ?? context.obj([]);

@@ -5,7 +5,7 @@ import type { PdfDocument } from "@/engine/pdf/document";
 import { allFields, type Field } from "@/engine/pdf/fields";
 import { walk } from "@/engine/pdf/graph";
 import { asDict, dictAt, key, nameAt, removeEntries, streamAt, textAt } from "@/engine/pdf/objects";
-import { isPageNode } from "@/engine/pdf/pageTree";
+import { isPageOrResource } from "@/engine/pdf/pageTree";
 import { removeXfa } from "./removeXfa";
 import type { Workbench } from "./workbench";
 
@@ -70,7 +70,7 @@ export async function removeAnnotations(
   }
   for (const annotation of annotations) {
     const popup = dictAt(annotation, "Popup");
-    if (popup && !isPageNode(popup)) {
+    if (popup && !isPageOrResource(popup)) {
       discarded.add(popup);
     }
     if (pacer.isDue) {

@@ -8,7 +8,7 @@ import {
 } from "@/engine/pdf/fields";
 import { walk } from "@/engine/pdf/graph";
 import { asDict, dictAt, nameAt, removeEntries, valueAt } from "@/engine/pdf/objects";
-import { isPageNode } from "@/engine/pdf/pageTree";
+import { isPageOrResource } from "@/engine/pdf/pageTree";
 import { bakeIntoPages } from "./bakeIntoPages";
 import { listStrayFields } from "./listStrayFields";
 import { removeAnnotations } from "./removeAnnotations";
@@ -65,7 +65,7 @@ async function removeWithTraces(bench: Workbench, going: Field[], fields: Field[
     removeEntries(acroFormOf(pdf), "SigFlags");
   }
   removeEntries(pdf.catalog, "Perms", "DSS", "Legal");
-  for (const signature of signatures.filter((dict) => !isPageNode(dict))) {
+  for (const signature of signatures.filter((dict) => !isPageOrResource(dict))) {
     pdf.discarded.add(signature);
   }
   if (going.length > 0) {

@@ -16,7 +16,7 @@ import {
   valueAt,
   valuesOf,
 } from "@/engine/pdf/objects";
-import { isPageNode } from "@/engine/pdf/pageTree";
+import { isPageOrResource } from "@/engine/pdf/pageTree";
 import { paced, type Task } from "@/engine/pdf/task";
 import type { HiddenKind } from "@/types/metadataReport";
 import { actionType, isScript, onlyTurnsPage, opensAttachment, PAGE_TRIGGERS } from "./actions";
@@ -236,7 +236,7 @@ class Search {
 /** Found by its shape too: one that is on no page may still be named by a reply. */
 function isAnnotation(dict: PDFDict, via: string): boolean {
   const hasShape = dict.has(key("Rect")) && nameAt(dict, "Subtype") !== undefined;
-  return !isPageNode(dict) && (via === "Annots" || hasShape);
+  return !isPageOrResource(dict) && (via === "Annots" || hasShape);
 }
 
 /** A font, a glyph or a radio button's state may bear any name, so the value is checked too. */
