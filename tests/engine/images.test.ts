@@ -228,6 +228,34 @@ test("a barcode that is stored as a photo keeps 300 dpi", async () => {
   expect(imagesOf(copy.path)).toMatchObject([{ width: 600, height: 200 }]);
 });
 
+describe("a small image is judged as it is seen, through its mask:", async () => {
+  const bars = photoSamples(200, 1, 1).map((level) => (level % 2) * 255);
+  const code = await sharp(bars, { raw: { width: 200, height: 1, channels: 1 } })
+    .resize(1800, 600, { kernel: "nearest", fit: "fill" })
+    .toColourspace("b-w")
+    .raw()
+    .toBuffer();
+  const widthOf = async (levels: (bar: number, noise: number) => number) => {
+    const colours = photoSamples(1800, 600, 1).map((noise, at) => levels(code[at], noise));
+    const source = pageWithImage(
+      flateImage(colours, 1800, 600, "/ColorSpace/DeviceGray/SMask 11 0 R"),
+      {
+        content: "144 0 0 48 9 9 cm /I Do",
+        objects: { 11: flateImage(code, 1800, 600, "/ColorSpace/DeviceGray") },
+      },
+    );
+    return imagesOf((await balanced(source)).path)[0].width;
+  };
+
+  test("dark bars on nothing are a barcode", async () => {
+    expect(await widthOf((_, noise) => noise >> 2)).toBe(600);
+  });
+
+  test("a pale logo that is black where it does not show is none", async () => {
+    expect(await widthOf((bar, noise) => (bar ? 192 : 0) + (noise >> 2))).toBe(300);
+  });
+});
+
 describe("an image is left as it is", () => {
   const claimsJpx = (entries = "") =>
     stream(

@@ -1,7 +1,6 @@
 /** A barcode must still scan, and is often stored as a photo is. So its pixels are looked at. */
 import { imageAsPixels } from "@/engine/steps/rasterize/staging";
 import type { Workbench } from "@/engine/steps/workbench";
-import { opaqueImage } from "./bareImage";
 import { neededPixels, type SourceImage } from "./findImages";
 
 /** The narrowest bars in use, of 0.19 mm, then have over two pixels. */
@@ -16,7 +15,7 @@ const LEAST_SHARES = { each: 0.15, together: 0.8 };
 
 const verdicts = new WeakMap<SourceImage, boolean>();
 
-/** `dpi`, or more for a small image that is all black and white. */
+/** `dpi`, or more for a small image that looks all black and white, through its mask. */
 export async function barcodeSafeDpi(
   bench: Workbench,
   image: SourceImage,
@@ -31,7 +30,7 @@ export async function barcodeSafeDpi(
     width * height <= MOST.pixels;
   if (isAtRisk && !verdicts.has(image)) {
     const size = neededPixels(image, inches, LOOK_DPI);
-    const pixels = await imageAsPixels(bench, opaqueImage(image.stream), size, signal);
+    const pixels = await imageAsPixels(bench, image.stream, size, signal);
     verdicts.set(image, isBlackAndWhite(pixels));
   }
   return isAtRisk && verdicts.get(image) ? BARCODE_DPI : dpi;
