@@ -22,17 +22,19 @@ const PHOTOS: ImageRule[] = [
   { dpi: 110, quality: 0.6 },
   { dpi: 90, quality: 0.5 },
   { dpi: 72, quality: 0.45 },
+  { dpi: 72, quality: 0.35 },
 ];
 
-const WITH_LAYERS = PHOTOS.map((photos, index) => ({
+const WITH_LAYERS: ImageRule[] = PHOTOS.map((photos, index) => ({
   ...photos,
-  layers: LAYER_RULES[Math.round((index * (LAYER_RULES.length - 1)) / (PHOTOS.length - 1))],
+  layers: LAYER_RULES[index] ?? LAYER_RULES.at(-1),
+  takesSmallGains: true,
 }));
 
 export const FIT_RUNGS: CompressSettings[] = [
   LOSSLESS_SETTINGS,
   ...[null, ...PLAIN_IMAGES, ...WITH_LAYERS].map((images): CompressSettings => ({
-    trimsFonts: true,
+    fonts: images?.takesSmallGains ? "unhinted" : "trimmed",
     images,
     pictures: "none",
   })),

@@ -9,10 +9,13 @@ export interface ImageRule {
   quality: number;
   /** Set where a scan may be stored in layers. */
   layers?: LayerRule;
+  /** A target is still out of reach, so even a small graphic is worth shrinking. */
+  takesSmallGains?: boolean;
 }
 
 export interface CompressSettings {
-  trimsFonts: boolean;
+  /** Without its hints a font has the same outlines, and is less crisp only on a coarse screen. */
+  fonts: "whole" | "trimmed" | "unhinted";
   /** For images, and for pages that become pictures. Null leaves every pixel as it is. */
   images: ImageRule | null;
   /** `imagesOnly` pages have no text, link, field, markup or tag. They too must come out smaller. */
@@ -20,7 +23,7 @@ export interface CompressSettings {
 }
 
 export const LOSSLESS_SETTINGS: CompressSettings = {
-  trimsFonts: false,
+  fonts: "whole",
   images: null,
   pictures: "none",
 };
@@ -30,9 +33,9 @@ export const BALANCED_IMAGES: ImageRule = { dpi: 150, quality: 0.75 };
 
 const PRESET_SETTINGS: Record<Preset, CompressSettings> = {
   best: LOSSLESS_SETTINGS,
-  balanced: { trimsFonts: true, images: BALANCED_IMAGES, pictures: "imagesOnly" },
-  smallLegible: { trimsFonts: true, images: { dpi: 110, quality: 0.6 }, pictures: "all" },
-  smallest: { trimsFonts: true, images: { dpi: 72, quality: 0.45 }, pictures: "all" },
+  balanced: { fonts: "trimmed", images: BALANCED_IMAGES, pictures: "imagesOnly" },
+  smallLegible: { fonts: "trimmed", images: { dpi: 110, quality: 0.6 }, pictures: "all" },
+  smallest: { fonts: "trimmed", images: { dpi: 72, quality: 0.45 }, pictures: "all" },
 };
 
 const ESTIMATE_FACTORS: Record<Preset, number> = {

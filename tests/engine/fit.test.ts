@@ -3,7 +3,16 @@ import { describe, expect, test } from "vitest";
 import { album } from "../support/album";
 import { engine, jobFor, NEVER, run } from "../support/engine";
 import { checksum, encrypt, save, textPdf } from "../support/fixtures";
-import { encryptionOf, imagesOf, qpdfSeverity, textOf, worstDifference } from "../support/readers";
+import { flateImage, pageWithImage, photoJpeg, photoSamples } from "../support/images";
+import {
+  encryptionOf,
+  imagesOf,
+  laidBare,
+  qpdfSeverity,
+  textOf,
+  worstDifference,
+} from "../support/readers";
+import { hex, withCompositeFont, withSimpleFont } from "./fonts/documents";
 
 const photos = await album([900, 800, 700, 750, 850, 650]);
 const to = (bytes: number, more = {}) => ({
@@ -45,6 +54,41 @@ test("a file that fits losslessly is not degraded, even exactly at the target", 
     expect([checksum(copy.path), copy.limitations]).toEqual([checksum(best.path), []]);
   }
   expect(checksum((await fit(best.path, best.sizeBytes)).path)).toBe(checksum(best.path));
+});
+
+describe("on its lower rungs it takes small gains too:", () => {
+  const leastCopy = async (path: string) => fit(path, await leastOf(path, 100));
+
+  test("a Latin font loses its hints, and keeps its outlines", async () => {
+    const source = withSimpleFont({ text: "(D\\351j\\340 vu)", font: "/Encoding/WinAnsiEncoding" });
+    const [trimmed, least] = [await run(source, "compress"), await leastCopy(source)];
+    expect([trimmed, least].map(({ path }) => laidBare(path).includes("fpgm"))).toEqual([
+      true,
+      false,
+    ]);
+    expect(worstDifference(source, least.path, { size: 600 })).toBe(0);
+    expect(textOf(least.path)).toBe(textOf(source));
+  });
+
+  test("a composite font, which may assemble its strokes by its hints, keeps them", async () => {
+    const source = withCompositeFont({ text: hex(5, 6), descendant: "/CIDToGIDMap/Identity" });
+    expect(laidBare((await leastCopy(source)).path)).toContain("fpgm");
+  });
+
+  test("a small graphic is shrunk, to 110 dpi and no further", async () => {
+    const levels = photoSamples(400, 400, 1).map((level) => level >> 4);
+    const palette = `/ColorSpace[/Indexed/DeviceRGB 15<${photoSamples(16, 1).toString("hex")}>]`;
+    const source = pageWithImage(flateImage(levels, 400, 400, palette));
+    expect(imagesOf((await run(source, "compress")).path)[0].width).toBe(400);
+    expect(imagesOf((await leastCopy(source)).path)[0].width).toBe(220);
+  });
+});
+
+test("images that were coded differently and come out the same are stored once", async () => {
+  const twins = await album([700, 700], async (width, height, seed) =>
+    Buffer.concat([await photoJpeg(width, height), Buffer.alloc(seed!)]),
+  );
+  expect(laidBare((await fit(twins, 60_000)).path).match(/DCTDecode/g)).toHaveLength(1);
 });
 
 describe("below the last rung", () => {

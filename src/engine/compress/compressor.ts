@@ -31,8 +31,8 @@ const unitsOf = ({ images, pages }: Scope): Unit[] => [...images, ...pages];
 export class Compressor {
   private readonly units: Units;
   private readonly encoder: Encoder;
-  /** Of selections with no image or picture, by whether they trim a font. Most settings give one of these on text. */
-  private readonly plainCounts = new Map<boolean, Count>();
+  /** Of selections with no image or picture, by what they do to fonts. Most settings give one of these on text. */
+  private readonly plainCounts = new Map<CompressSettings["fonts"], Count>();
 
   constructor(private readonly bench: Workbench) {
     this.units = new Units(bench);
@@ -86,11 +86,11 @@ export class Compressor {
   /** What the copy would be: the writer counts its bytes on a draft. */
   async measure(selection: Selection): Promise<ChoiceForecast> {
     const { scope, taken, pictures, shrinksImages } = selection;
+    const fonts = scope.fonts.size > 0 ? scope.settings.fonts : "whole";
     const isPlain = taken.size + pictures.size === 0;
-    const count =
-      (isPlain && this.plainCounts.get(scope.fonts.size > 0)) || (await this.count(selection));
+    const count = (isPlain && this.plainCounts.get(fonts)) || (await this.count(selection));
     if (isPlain) {
-      this.plainCounts.set(scope.fonts.size > 0, count);
+      this.plainCounts.set(fonts, count);
     }
     const rule = scope.settings.images;
     const marginBytes = [...taken.values()].reduce(

@@ -57,7 +57,7 @@ export function imageUnit(bench: Workbench, image: SourceImage): ImageUnit {
         }
       );
     },
-    standIn: (bytes) =>
-      isWorthShrinking(image, bytes) ? streamOfWeight(standInDict, bytes) : undefined,
+    standIn: (bytes, rule) =>
+      isWorthShrinking(image, bytes, rule) ? streamOfWeight(standInDict, bytes) : undefined,
   };
 }

@@ -56,9 +56,9 @@ class Sample {
       const isLayered = [from, to].some((end) => this.encodingAt(end)?.isLayered);
       await pacedEach(pacer, this.units.slice(from + 1, to).entries(), ([offset, unit]) => {
         const bytes = this.predict(from, to, from + 1 + offset);
-        const object = unit.standIn(bytes);
+        const object = unit.standIn(bytes, this.rule);
         // A little more, and the encoding would not be worth taking: the unit would keep its weight.
-        const isBorderline = !unit.standIn(bytes * (1 + marginShare));
+        const isBorderline = !unit.standIn(bytes * (1 + marginShare), this.rule);
         const marginBytes = isBorderline ? unit.weight - bytes : bytes * marginShare;
         encodings.set(unit, object && { object, bytes, marginBytes, isLayered });
       });

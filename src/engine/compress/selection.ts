@@ -2,6 +2,7 @@
 import { type PDFObject, PDFStream } from "@cantoo/pdf-lib";
 import type { Page } from "@/engine/pdf/document";
 import { pacedEach, pacedFilter } from "@/engine/pdf/paced";
+import { mergeEqual } from "@/engine/steps/deduplicate";
 import type { Candidate } from "@/engine/steps/rasterize/candidates";
 import { type Picture, replacePages } from "@/engine/steps/rasterize/replacePages";
 import { withdrawBrokenClaims } from "@/engine/steps/withdrawBrokenClaims";
@@ -71,6 +72,12 @@ export async function apply(
   for (const [{ image }, { object }] of images) {
     pdf.replace(image.stream, object);
   }
+  // Images that were coded differently can come out the same. A prediction has no bytes to compare.
+  const encoded = [...images.values()].filter(({ marginBytes }) => marginBytes === 0);
+  await mergeEqual(
+    pdf,
+    encoded.map(({ object }) => object),
+  );
   if (shrinksImages) {
     limitations.add("imagesShrunk");
   }

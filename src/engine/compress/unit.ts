@@ -31,7 +31,7 @@ export interface Unit {
   /** Changes nothing in the document. Undefined when the unit is better left as it is. */
   encode(rule: ImageRule, append: Append, signal: AbortSignal): Promise<Encoding | undefined>;
   /** What `encode` would give if it came out at this size. It can be counted, but not written. */
-  standIn(bytes: number): PDFStream | undefined;
+  standIn(bytes: number, rule: ImageRule): PDFStream | undefined;
 }
 
 export type Encodings = Map<Unit, Encoding | undefined>;

@@ -29,7 +29,7 @@ interface ScanPage {
 /** The units that some settings may change. */
 export interface Scope {
   settings: CompressSettings;
-  /** Each font object's trimmed successor. Fonts have no settings, so they are encoded once. */
+  /** Each font object's trimmed successor. Fonts are never sampled. */
   fonts: Map<PDFObject, PDFObject>;
   images: ImageUnit[];
   pages: PageUnit[];
@@ -46,7 +46,10 @@ function once<Value>(work: () => Promise<Value>): () => Promise<Value> {
 export class Units {
   readonly weights = once(() => PageWeights.of(this.bench.pdf));
   private readonly usage = once(() => findUsage(this.bench.pdf));
-  private readonly fonts = once(async () => trimFonts(this.bench, await this.usage()));
+  private readonly fonts = {
+    trimmed: once(async () => trimFonts(this.bench, await this.usage(), { dropsHints: false })),
+    unhinted: once(async () => trimFonts(this.bench, await this.usage(), { dropsHints: true })),
+  };
   private readonly images = once(async () => {
     const { pdf } = this.bench;
     const units = new Map<PDFStream, ImageUnit>();
@@ -113,8 +116,8 @@ export class Units {
         isWorthTheLoss(weight, leastJpegBytes(picturePixels(candidate, rule.dpi))),
       );
     }
-    if (settings.trimsFonts && !(pictures === "all" && areAllDrawable)) {
-      scope.fonts = await this.fonts();
+    if (settings.fonts !== "whole" && !(pictures === "all" && areAllDrawable)) {
+      scope.fonts = await this.fonts[settings.fonts]();
     }
     return scope;
   }

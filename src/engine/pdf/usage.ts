@@ -6,7 +6,7 @@ import { contentStreams, namesIn, readContent } from "./content";
 import type { Page, PdfDocument } from "./document";
 import type { FollowedContent } from "./drawing";
 import { acroFormOf } from "./fields";
-import { dependsOnSystemFont, programOf, SUBSET_TAG } from "./fonts";
+import { dependsOnSystemFont, programOf } from "./fonts";
 import { boxAt, fit, IDENTITY, isEmpty, type Matrix, multiply, transformBox } from "./geometry";
 import { type Holdings, HoldingsFinder } from "./holdings";
 import { asDict, dictAt, holderOf, key, nameAt, textAt } from "./objects";
@@ -17,7 +17,7 @@ import { ownMatrix, type Survey, Surveyor } from "./survey";
 /** A lighter font program has too little to lose. */
 const LEAST_PROGRAM_BYTES = 4000;
 /** Text is followed for a font's sake only up to this many times the font's weight. */
-const CONTENT_PER_PROGRAM_BYTE = { whole: 20, subset: 4 };
+const CONTENT_PER_PROGRAM_BYTE = 20;
 
 export interface ImageUse {
   page: Page;
@@ -161,8 +161,7 @@ function weighFonts(
       continue;
     }
     heavy.add(font);
-    const kind = SUBSET_TAG.test(nameAt(font, "BaseFont") ?? "") ? "subset" : "whole";
-    if (bytes <= weight * CONTENT_PER_PROGRAM_BYTE[kind]) {
+    if (bytes <= weight * CONTENT_PER_PROGRAM_BYTE) {
       worthFollowing.add(font);
     }
   }

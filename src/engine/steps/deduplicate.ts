@@ -27,18 +27,22 @@ export async function deduplicate({ pdf }: Workbench): Promise<void> {
     leave: (object) => layers.add(object),
   });
   const artwork: PDFObject[] = [];
-  await walkArtwork(pdf, await roots(pdf), { leave: (object) => artwork.push(object) });
+  await walkArtwork(pdf, await roots(pdf), {
+    leave: (object) => layers.has(object) || artwork.push(object),
+  });
+  await mergeEqual(pdf, artwork);
+}
+
+/** Each object that equals an earlier one is replaced by it. */
+export async function mergeEqual(pdf: PdfDocument, objects: PDFObject[]): Promise<void> {
   const spelling = identitySpelling(pdf);
   const firstOfShape = new Map<string, PDFObject>();
   const rivals = new StreamRivals(pdf.pacer);
 
   // An object comes after those that it names, so merging fonts' files lets the fonts merge too.
-  for (const object of artwork) {
+  for (const object of objects) {
     if (pdf.pacer.isDue) {
       await pdf.pacer.rest();
-    }
-    if (layers.has(object)) {
-      continue;
     }
     const shape =
       object instanceof PDFStream

@@ -3,7 +3,7 @@ import { type PDFDict, PDFNumber, type PDFObject, type PDFStream } from "@cantoo
 import { archivalPart } from "@/engine/pdf/archival";
 import type { PdfDocument } from "@/engine/pdf/document";
 import { glyphSourceOf, programOf } from "@/engine/pdf/fonts";
-import { key } from "@/engine/pdf/objects";
+import { key, nameAt } from "@/engine/pdf/objects";
 import type { Usage } from "@/engine/pdf/usage";
 import type { Append } from "@/engine/steps/scratch";
 import type { Workbench } from "@/engine/steps/workbench";
@@ -29,6 +29,7 @@ interface TrimmedProgram {
 export async function trimFonts(
   { pdf, scratch }: Workbench,
   usage: Usage,
+  { dropsHints }: { dropsHints: boolean },
 ): Promise<Map<PDFObject, PDFObject>> {
   const successors = new Map<PDFObject, PDFObject>();
   const candidates = await trimmablePrograms(pdf, usage);
@@ -39,7 +40,7 @@ export async function trimFonts(
   await scratch.spool(async (append) => {
     const programs = new Map<PDFStream, TrimmedProgram>();
     for (const [stream, shown] of candidates) {
-      const trimmed = await unlessUnreadable(() => trim(pdf, stream, shown, append));
+      const trimmed = await unlessUnreadable(() => trim(pdf, stream, shown, append, dropsHints));
       if (trimmed) {
         programs.set(stream, trimmed);
       }
@@ -98,11 +99,17 @@ async function trimmablePrograms(
   return new Map([...programs].filter(([program]) => !whole.has(program)));
 }
 
+/** Some Chinese fonts assemble their strokes by their hints, so only Latin text can do without. */
+function isLatin({ font, text }: ShownFont): boolean {
+  return !text && /^(WinAnsi|MacRoman)Encoding$/.test(nameAt(font, "Encoding") ?? "");
+}
+
 async function trim(
   pdf: PdfDocument,
   stream: PDFStream,
   shown: Usage["shownCodes"],
   append: Append,
+  dropsHints: boolean,
 ): Promise<TrimmedProgram | undefined> {
   const { pacer } = pdf;
   const fonts: ShownFont[] = [];
@@ -116,7 +123,11 @@ async function trim(
   if (pdf.isClassic && program.cff && choice.hasByteCodes) {
     return undefined;
   }
-  const parts = await trimProgram(program, choice, pacer);
+  const parts = await trimProgram(
+    program,
+    { ...choice, dropsHints: dropsHints && fonts.every(isLatin) },
+    pacer,
+  );
   if (totalLength(parts) > bytes.length * MOST_KEPT && !program.tables) {
     return undefined;
   }

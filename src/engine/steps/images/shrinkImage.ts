@@ -21,7 +21,7 @@ import { scaleSoftMask } from "./softMask";
 /** A JPEG blurs a graphic's edges, so it must save this much of it, and this many bytes. */
 const GRAPHIC_SAVING = { share: 0.5, bytes: 30_000 };
 /** Below this, a diagram's labels and a screenshot's words cannot be read. */
-const LEAST_GRAPHIC_DPI = 150;
+const LEAST_GRAPHIC_DPI = 110;
 
 /** What the image weighs with these in its place. A mask that stays still counts. */
 export function weightWith({ ownMask }: SourceImage, encoded: ImageSet): number {
@@ -29,8 +29,12 @@ export function weightWith({ ownMask }: SourceImage, encoded: ImageSet): number 
   return weightOf(encoded) + (keepsMask ? ownMask.getContentsSize() + OBJECT_BYTES : 0);
 }
 
-export function isWorthShrinking({ kind, weight }: SourceImage, toBytes: number): boolean {
-  return kind === "graphic"
+export function isWorthShrinking(
+  { kind, weight }: SourceImage,
+  toBytes: number,
+  { takesSmallGains }: ImageRule,
+): boolean {
+  return kind === "graphic" && !takesSmallGains
     ? weight - toBytes >= Math.max(weight * GRAPHIC_SAVING.share, GRAPHIC_SAVING.bytes)
     : isWorthTheLoss(weight, toBytes);
 }
@@ -49,7 +53,7 @@ export async function shrinkImage(
   const { pdf } = bench;
   const { stream } = image;
   const worthwhile = (encoded: ImageSet | undefined): ImageSet | undefined =>
-    encoded && isWorthShrinking(image, weightWith(image, encoded)) ? encoded : undefined;
+    encoded && isWorthShrinking(image, weightWith(image, encoded), rule) ? encoded : undefined;
   if (image.kind === "oneBit") {
     return worthwhile(await inGroup4(pdf, image));
   }
@@ -103,13 +107,13 @@ async function asJpeg(
   const hasMatte = !!valueAt(streamAt(stream.dict, "SMask")?.dict, "Matte");
   const size = neededPixels(image, inches, hasMatte && !ownMask ? Infinity : dpi);
   const isImpossible = (hasMatte && !bare.colours) || (needsBands(size) && isMasked(stream.dict));
-  if (isImpossible || !isWorthShrinking(image, leastJpegBytes(size))) {
+  if (isImpossible || !isWorthShrinking(image, leastJpegBytes(size), rule)) {
     return undefined;
   }
 
   const encoded = await resample(bench, bare, jpeg, { ...size, quality }, signal);
   const [only] = encoded.images;
-  if (!ownMask || !only || !isWorthShrinking(image, weightOf(encoded))) {
+  if (!ownMask || !only || !isWorthShrinking(image, weightOf(encoded), rule)) {
     return encoded;
   }
   const maskSize = hasMatte ? size : neededPixels(sizeOf(ownMask.dict), inches, dpi);

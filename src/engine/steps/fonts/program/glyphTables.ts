@@ -1,4 +1,5 @@
 /** Empties the outlines and metrics of unused glyphs (ISO 14496-22, the glyf, loca and hmtx tables). */
+import { mergeUint8Arrays } from "@cantoo/pdf-lib";
 import type { Pacer } from "@/engine/pdf/pacer";
 import { ensure, numberIn, partOf, setNumber } from "./binary";
 import { tableOf, type Tables } from "./sfnt";
@@ -7,7 +8,7 @@ const LOCATION_FORMAT_AT = 50;
 const LONG_METRICS_COUNT_AT = 34;
 const MOST_FOR_SHORT_LOCATIONS = 0x1fffe;
 const GLYPH_HEADER_BYTES = 10;
-const [WORD_OFFSETS, MORE_COMPONENTS] = [0x01, 0x20];
+const [WORD_OFFSETS, MORE_COMPONENTS, HAS_HINTS] = [0x01, 0x20, 0x100];
 /** A component's flags for a scale, two scales or a matrix, with the bytes that each takes. */
 const TRANSFORMS = [
   [0x08, 2],
@@ -23,16 +24,18 @@ export function glyphCountOf(tables: Tables): number {
 export async function trimOutlines(
   tables: Tables,
   glyphs: Set<number>,
+  dropsHints: boolean,
   pacer: Pacer,
 ): Promise<Tables> {
   const count = glyphCountOf(tables);
   const outlines = new Map<number, Uint8Array>();
   let length = 0;
   for (const glyph of glyphs) {
-    const outline = outlineOf(tables, glyph);
+    const outline = dropsHints ? withoutHints(outlineOf(tables, glyph)) : outlineOf(tables, glyph);
     outlines.set(glyph, outline);
     length += padded(outline);
-    for (const component of componentsOf(outline)) {
+    for (const { start } of componentsOf(outline)) {
+      const component = numberIn(outline, start + 2, 2);
       if (component < count) {
         glyphs.add(component);
       }
@@ -77,16 +80,40 @@ function outlineOf(tables: Tables, glyph: number): Uint8Array {
   return partOf(tableOf(tables, "glyf"), locate(glyph), locate(glyph + 1) - locate(glyph));
 }
 
-function componentsOf(outline: Uint8Array): number[] {
-  const components: number[] = [];
+/** Where each component's record lies. A simple glyph has none. */
+function componentsOf(outline: Uint8Array): { start: number; end: number }[] {
+  const components = [];
   const hasNegativeContours = (outline[0] ?? 0) >= 0x80;
-  for (let at = GLYPH_HEADER_BYTES, hasMore = hasNegativeContours; hasMore;) {
-    const flags = numberIn(outline, at, 2);
-    components.push(numberIn(outline, at + 2, 2));
-    at += (flags & WORD_OFFSETS ? 8 : 6) + (TRANSFORMS.find(([flag]) => flags & flag)?.[1] ?? 0);
-    hasMore = (flags & MORE_COMPONENTS) !== 0;
+  for (let start = GLYPH_HEADER_BYTES, hasMore = hasNegativeContours; hasMore;) {
+    const flags = numberIn(outline, start, 2);
+    const end =
+      start +
+      (flags & WORD_OFFSETS ? 8 : 6) +
+      (TRANSFORMS.find(([flag]) => flags & flag)?.[1] ?? 0);
+    components.push({ start, end });
+    [start, hasMore] = [end, (flags & MORE_COMPONENTS) !== 0];
   }
   return components;
+}
+
+/** Hints follow a composite glyph's components, and a simple glyph's list of contours. */
+function withoutHints(outline: Uint8Array): Uint8Array {
+  const components = componentsOf(outline);
+  const last = components.at(-1);
+  if (last) {
+    const bare = new Uint8Array(partOf(outline, 0, last.end));
+    for (const { start } of components) {
+      setNumber(bare, start, 2, numberIn(bare, start, 2) & ~HAS_HINTS);
+    }
+    return bare;
+  }
+  if (outline.length <= GLYPH_HEADER_BYTES) {
+    return outline;
+  }
+  const lengthAt = GLYPH_HEADER_BYTES + 2 * numberIn(outline, 0, 2);
+  const pointsAt = lengthAt + 2 + numberIn(outline, lengthAt, 2);
+  const points = partOf(outline, pointsAt, outline.length - pointsAt);
+  return mergeUint8Arrays([outline.subarray(0, lengthAt), new Uint8Array(2), points]);
 }
 
 /** Zeros take next to no room once they are deflated. */

@@ -14,6 +14,8 @@ import { glyphCountOf, trimMetrics, trimOutlines } from "./glyphTables";
 import { trimFontNames, trimGlyphNames } from "./nameTables";
 import { isSfnt, readTables, type Tables, writeTables } from "./sfnt";
 
+const HINT_TABLES = ["cvt ", "fpgm", "prep"];
+
 /** TrueType has only tables, bare CFF has none, and OpenType has a CFF font among its tables. */
 export interface FontProgram {
   signature: Uint8Array;
@@ -60,7 +62,7 @@ export async function readProgram(bytes: Uint8Array, pacer: Pacer): Promise<Font
 /** Adds to the chosen glyphs those that they are composed of. */
 export async function trimProgram(
   { signature, tables, cff, characterMaps }: FontProgram,
-  { glyphs, keepsNumbers, hasByteCodes }: GlyphChoice,
+  { glyphs, keepsNumbers, hasByteCodes, dropsHints }: GlyphChoice & { dropsHints: boolean },
   pacer: Pacer,
 ): Promise<Uint8Array[]> {
   const compact = cff ? await trimCff(cff, glyphs, keepsNumbers, pacer) : [];
@@ -69,8 +71,11 @@ export async function trimProgram(
   }
   const outlines: Tables = cff
     ? new Map([["CFF ", mergeUint8Arrays(compact)]])
-    : await trimOutlines(tables, glyphs, pacer);
+    : await trimOutlines(tables, glyphs, dropsHints, pacer);
   const trimmed = new Map([...tables, ...outlines]);
+  for (const tag of dropsHints ? HINT_TABLES : []) {
+    trimmed.delete(tag);
+  }
 
   /** A flaw in one of these tables leaves it as it is. */
   async function shorten(
