@@ -8,7 +8,7 @@ import { walk } from "./pdf/graph";
 import { type Opening, readDocument, readExactly } from "./pdf/reader";
 import { FileStream } from "./pdf/streams";
 import { END_OF_STREAM } from "./pdf/writer";
-import type { Scratch } from "./steps/scratch";
+import type { Scratch } from "./workbench/scratch";
 
 interface Expected extends Pick<WrittenCopy, "pageCount" | "sizeBytes"> {
   /** A copy with no gain is the source's own bytes, which are taken as they are. */

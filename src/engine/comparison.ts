@@ -8,8 +8,8 @@ import type { Page } from "./pdf/document";
 import { Pacer } from "./pdf/pacer";
 import { pruneResources } from "./steps/pruneResources";
 import { drawWholePage } from "./steps/rasterize/wholePage";
-import { Scratch } from "./steps/scratch";
-import { openWorkbench, type Workbench } from "./steps/workbench";
+import { Scratch } from "./workbench/scratch";
+import { openWorkbench, type Workbench } from "./workbench/workbench";
 
 /** `signal` cancels the opening. After that, `close` ends it. */
 export async function openComparison(

@@ -8,7 +8,7 @@ import { runJob } from "./run";
 import { splitJob } from "./split/splitJob";
 import { findFieldChanges } from "./steps/findFieldChanges";
 import { reportMetadata } from "./steps/metadata/report";
-import { openWorkbench, withScratch, type Workbench } from "./steps/workbench";
+import { openWorkbench, withScratch, type Workbench } from "./workbench/workbench";
 
 export function createPdfEngine(ports: Ports): PdfEngine {
   function inspect<Result>(

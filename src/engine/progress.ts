@@ -1,6 +1,6 @@
 /** Adds the progress of a job's stages up to one bar and one page number, neither of which falls. */
 import type { Progress } from "@/types/engine";
-import type { Workbench } from "./steps/workbench";
+import type { Workbench } from "./workbench/workbench";
 
 /** More reports than this would only keep the screen busy. */
 const MAX_REPORTS = 200;

@@ -13,8 +13,8 @@ import { allFields, shellOf, signatureOf } from "./pdf/fields";
 import { rangeChunks } from "./pdf/streams";
 import { writeDocument } from "./pdf/writer";
 import { stageReporters } from "./progress";
-import type { Scratch } from "./steps/scratch";
-import { limitationsOf, openWorkbench, withScratch, type Workbench } from "./steps/workbench";
+import type { Scratch } from "./workbench/scratch";
+import { limitationsOf, openWorkbench, withScratch, type Workbench } from "./workbench/workbench";
 import { fateOf, recipeFor } from "./workflows";
 
 const WEIGHTS = { step: 1, slowStep: 100, writing: 4 };

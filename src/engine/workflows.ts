@@ -18,7 +18,7 @@ import { rasterizeDamagedPages } from "./steps/rasterize/rasterizeDamagedPages";
 import { removeProtection } from "./steps/removeProtection";
 import { removeSignatureFields } from "./steps/removeSignatures";
 import { withdrawBrokenClaims } from "./steps/withdrawBrokenClaims";
-import type { Step, Workbench } from "./steps/workbench";
+import type { Step, Workbench } from "./workbench/workbench";
 
 export interface Recipe {
   steps: Step[];

@@ -3,7 +3,7 @@ import { readFileSync } from "node:fs";
 import { describe, expect, test } from "vitest";
 import { writeDocument } from "@/engine/pdf/writer";
 import { planOverlays } from "@/engine/steps/bakeAppearances";
-import { openWorkbench, withScratch } from "@/engine/steps/workbench";
+import { openWorkbench, withScratch } from "@/engine/workbench/workbench";
 import { engine, NEVER, ports, run } from "../support/engine";
 import { save } from "../support/fixtures";
 import { laidBare } from "../support/readers";

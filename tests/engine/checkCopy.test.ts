@@ -5,7 +5,7 @@ import { describe, expect, test } from "vitest";
 import { checkCopy } from "@/engine/checkCopy";
 import { writeDocument } from "@/engine/pdf/writer";
 import { createPdfEngine } from "@/engine/pdfEngine";
-import { openWorkbench, withScratch } from "@/engine/steps/workbench";
+import { openWorkbench, withScratch } from "@/engine/workbench/workbench";
 import { jobFor, NEVER, ports } from "../support/engine";
 import { encrypt, save, textPdf, throughQpdf } from "../support/fixtures";
 import { edited, onePage, onePageBytes, revised, stream } from "../support/rawPdf";

@@ -1,7 +1,7 @@
 import { PDFRef, PDFStream } from "@cantoo/pdf-lib";
 import { expect, test } from "vitest";
 import { imageAsPixels } from "@/engine/steps/rasterize/staging";
-import { openWorkbench, withScratch } from "@/engine/steps/workbench";
+import { openWorkbench, withScratch } from "@/engine/workbench/workbench";
 import { NEVER, ports, run } from "../support/engine";
 import { scanImage } from "../support/fixtures";
 import { form, jpegImage, onePage, stream } from "../support/rawPdf";

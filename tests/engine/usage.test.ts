@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { nameAt } from "@/engine/pdf/objects";
 import { findUsage } from "@/engine/pdf/usage";
-import { openWorkbench, withScratch } from "@/engine/steps/workbench";
+import { openWorkbench, withScratch } from "@/engine/workbench/workbench";
 import { ports } from "../support/engine";
 import { form, onePage, stream } from "../support/rawPdf";
 

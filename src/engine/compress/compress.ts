@@ -3,7 +3,7 @@ import { compressRawStreams } from "@/engine/steps/compressRawStreams";
 import { deduplicate } from "@/engine/steps/deduplicate";
 import { liftInlineImages } from "@/engine/steps/images/liftInlineImages";
 import { OPENING_STEPS } from "@/engine/steps/opening";
-import type { Step, Workbench } from "@/engine/steps/workbench";
+import type { Step, Workbench } from "@/engine/workbench/workbench";
 import { type CompressSettings, presetSettings } from "@/rules/presets";
 import type { CompressGoal } from "@/types/compressGoal";
 import { Compressor } from "./compressor";

@@ -4,7 +4,7 @@
  */
 import type { Page } from "@/engine/pdf/document";
 import { writeDocument } from "@/engine/pdf/writer";
-import type { Workbench } from "@/engine/steps/workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 import type { CompressSettings, ImageRule } from "@/rules/presets";
 import type { ChoiceForecast } from "@/types/forecast";
 import { PICTURE_LOSSES } from "@/types/vocabulary";

@@ -2,7 +2,7 @@
 import type { PDFDict, PDFObject } from "@cantoo/pdf-lib";
 import { acroFormOf } from "@/engine/pdf/fields";
 import { pacedEach } from "@/engine/pdf/paced";
-import type { Workbench } from "@/engine/steps/workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 
 /**
  * `work` may replace and discard objects, and edit the catalog, the form and the pages. Nothing else

@@ -1,6 +1,6 @@
 /** Encodes units side by side into a scratch file, each at most once for a rule. */
 import { sideBySide } from "@/engine/steps/rasterize/sideBySide";
-import type { Workbench } from "@/engine/steps/workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 import type { ImageRule } from "@/rules/presets";
 import type { Encoding, Encodings, Unit } from "./unit";
 

@@ -1,5 +1,5 @@
 /** Finds the mildest rung that reaches a target: first on samples, then on the whole document. */
-import type { Workbench } from "@/engine/steps/workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 import { FIT_RUNGS } from "@/rules/fit";
 import { LOSSLESS_SETTINGS } from "@/rules/presets";
 import { PrepError } from "@/types/errors";

@@ -1,5 +1,5 @@
 /** Measures what each preset, and Fit, would give. */
-import type { Workbench } from "@/engine/steps/workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 import { type CompressSettings, presetSettings } from "@/rules/presets";
 import type { ChoiceForecast, FitForecast, Forecast } from "@/types/forecast";
 import { PRESETS } from "@/types/vocabulary";

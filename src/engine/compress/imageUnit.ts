@@ -10,7 +10,7 @@ import {
   shrinkImage,
   weightWith,
 } from "@/engine/steps/images/shrinkImage";
-import type { Workbench } from "@/engine/steps/workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 import { streamOfWeight, type Unit } from "./unit";
 
 export interface ImageUnit extends Unit {

@@ -6,7 +6,7 @@ import { sizeOf } from "@/engine/steps/images/findImages";
 import { isDecodable } from "@/engine/steps/images/intact";
 import type { Candidate } from "@/engine/steps/rasterize/candidates";
 import { drawPicture, picturePixels } from "@/engine/steps/rasterize/picture";
-import type { Workbench } from "@/engine/steps/workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 import type { ImageRule } from "@/rules/presets";
 import { streamOfWeight, type Unit } from "./unit";
 

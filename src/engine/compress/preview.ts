@@ -2,7 +2,7 @@
 import type { Page } from "@/engine/pdf/document";
 import { showPicture } from "@/engine/steps/rasterize/replacePages";
 import { drawWholePage } from "@/engine/steps/rasterize/wholePage";
-import type { Workbench } from "@/engine/steps/workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 import { isNoGain } from "@/rules/forecastAdvice";
 import { presetSettings } from "@/rules/presets";
 import type { PageImage } from "@/types/comparison";

@@ -6,7 +6,7 @@ import { mergeEqual } from "@/engine/steps/deduplicate";
 import type { Candidate } from "@/engine/steps/rasterize/candidates";
 import { type Picture, replacePages } from "@/engine/steps/rasterize/replacePages";
 import { withdrawBrokenClaims } from "@/engine/steps/withdrawBrokenClaims";
-import type { Workbench } from "@/engine/steps/workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 import { isWorthTheLoss } from "@/rules/presets";
 import type { ImageUnit } from "./imageUnit";
 import type { PageUnit } from "./pageUnit";

@@ -3,7 +3,7 @@ import type { PDFDict, PDFStream } from "@cantoo/pdf-lib";
 import type { Page } from "@/engine/pdf/document";
 import { FileStream } from "@/engine/pdf/streams";
 import { OBJECT_BYTES } from "@/engine/steps/images/imageSet";
-import type { Append } from "@/engine/steps/scratch";
+import type { Append } from "@/engine/workbench/scratch";
 import type { ImageRule } from "@/rules/presets";
 
 export interface Encoding {

@@ -11,7 +11,7 @@ import { leastJpegBytes } from "@/engine/steps/images/imageSet";
 import { findImages, hasOneBitMask } from "@/engine/steps/images/findImages";
 import { type Candidate, findCandidates } from "@/engine/steps/rasterize/candidates";
 import { picturePixels } from "@/engine/steps/rasterize/picture";
-import type { Workbench } from "@/engine/steps/workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 import { type CompressSettings, isWorthTheLoss } from "@/rules/presets";
 import { imageUnit, type ImageUnit } from "./imageUnit";
 import { pageUnit, type PageUnit, sparingUndecodable } from "./pageUnit";

@@ -7,7 +7,7 @@ import { asName, dictAt, itemsAt, key, removeEntries, streamAt } from "@/engine/
 import { readXmp, withoutNamespace, xmpStream } from "@/engine/pdf/xmp";
 import { removeXfa } from "@/engine/steps/removeXfa";
 import { withdrawBrokenClaims } from "@/engine/steps/withdrawBrokenClaims";
-import type { Workbench } from "@/engine/steps/workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 import { divideBookmarks } from "./bookmarks";
 import { divideForm } from "./form";
 import { divideLayers } from "./layers";

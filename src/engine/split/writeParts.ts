@@ -2,7 +2,7 @@
 import type { PdfDocument } from "@/engine/pdf/document";
 import { rangeChunks } from "@/engine/pdf/streams";
 import { writeDocument } from "@/engine/pdf/writer";
-import type { Workbench } from "@/engine/steps/workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 import { PrepError } from "@/types/errors";
 import type { SplitJob, WrittenPart } from "@/types/split";
 import { type Limitation, LIMITATIONS } from "@/types/vocabulary";

@@ -23,7 +23,7 @@ import type { FieldChangeKind } from "@/types/fieldChanges";
 import { type Appearance, BLANK, fileToolsOf, UNDRAWABLE } from "./appearances/appearance";
 import { type AppearancePainter, createAppearancePainter } from "./appearances/painter";
 import { newPrintLayer } from "./printLayer";
-import type { Workbench } from "./workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 
 const [HIDDEN, PRINT, NO_ROTATE, NO_VIEW] = [1 << 1, 1 << 2, 1 << 4, 1 << 5];
 /** A picture of one of these would lose what it holds, or pass for a redaction that was never made. */
@@ -37,7 +37,7 @@ const MORE_THAN_A_LOOK = [
   "Redact",
 ];
 
-/** A plan: nothing in the document changes, or leads to it, until it is drawn over its page. */
+/** Nothing in the document changes, or leads to it, until it is drawn over its page. */
 export interface Overlay {
   /** None when nothing shows. */
   form: PDFRef | undefined;

@@ -2,7 +2,7 @@ import type { PDFDict } from "@cantoo/pdf-lib";
 import { type Overlay, planOverlays } from "./bakeAppearances";
 import { drawOverPage } from "./drawOverPage";
 import { listPrintLayer } from "./printLayer";
-import type { Workbench } from "./workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 
 /** Makes annotations part of their pages. They themselves are left for the caller to remove. */
 export async function bakeIntoPages(

@@ -14,7 +14,7 @@ import { walk } from "@/engine/pdf/graph";
 import { key, nameAt, streamAt } from "@/engine/pdf/objects";
 import { hasPredictor } from "@/engine/pdf/predictor";
 import { FileStream, plainChunks } from "@/engine/pdf/streams";
-import type { Workbench } from "./workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 
 const WEAK_FILTERS = ["ASCIIHexDecode", "ASCII85Decode", "RunLengthDecode", "LZWDecode"];
 const FILTER_ENTRY_BYTES = "/Filter/FlateDecode".length;

@@ -7,7 +7,7 @@ import { dictOf } from "@/engine/pdf/graph";
 import { arrayAt, dictAt, key } from "@/engine/pdf/objects";
 import { PrepError } from "@/types/errors";
 import type { ResourceUse } from "./resourceUse";
-import type { Workbench } from "./workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 
 /** A page that has lost one of these shows without its images or its words. */
 const VITAL = ["XObject", "Font"];

@@ -14,7 +14,7 @@ import type { Pacer } from "@/engine/pdf/pacer";
 import { identitySpelling, serialize, serializing } from "@/engine/pdf/serializer";
 import { plainChunks } from "@/engine/pdf/streams";
 import { paced } from "@/engine/pdf/task";
-import type { Workbench } from "./workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 
 const FINGERPRINT_BYTES = 2048;
 const COMPARED_BYTES = 16_384;

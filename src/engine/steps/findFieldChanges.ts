@@ -3,7 +3,7 @@ import { kindOf } from "@/engine/pdf/annotations";
 import { allFields, type Field, fieldsByWidget, labelOf, signatureOf } from "@/engine/pdf/fields";
 import type { BakeTarget, FieldChange } from "@/types/fieldChanges";
 import { planOverlays } from "./bakeAppearances";
-import type { Workbench } from "./workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 
 export async function findFieldChanges(
   bench: Workbench,

@@ -6,7 +6,7 @@ import { anyCoversPage } from "./appearances/reading/coversPage";
 import { bakeIntoPages } from "./bakeIntoPages";
 import { holdsComment, removeAnnotations } from "./removeAnnotations";
 import { removeXfa } from "./removeXfa";
-import type { Step } from "./workbench";
+import type { Step } from "@/engine/workbench/workbench";
 
 export function flatten({ includeAnnotations }: { includeAnnotations: boolean }): Step {
   return async (bench) => {

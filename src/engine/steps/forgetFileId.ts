@@ -1,7 +1,7 @@
 import { PDFHexString } from "@cantoo/pdf-lib";
 import { archivalPart } from "@/engine/pdf/archival";
 import { dictAt, itemsAt, key, numberAt } from "@/engine/pdf/objects";
-import type { Workbench } from "./workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 
 const FIRST_REVISION_WITHOUT_ID = 5;
 

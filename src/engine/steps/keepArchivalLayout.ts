@@ -1,5 +1,5 @@
 import { archivalPart } from "@/engine/pdf/archival";
-import type { Workbench } from "./workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 
 /** PDF/A-1, which courts and archives ask for, forbids object streams and deflated metadata. */
 export async function keepArchivalLayout({ pdf }: Workbench): Promise<void> {

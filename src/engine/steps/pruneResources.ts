@@ -8,7 +8,7 @@ import { acroFormOf } from "@/engine/pdf/fields";
 import { arrayAt, asName, dictAt, key, removeEntries } from "@/engine/pdf/objects";
 import { DamageFinder } from "./damagedPages";
 import { ResourceReader, type ResourceUse } from "./resourceUse";
-import type { Workbench } from "./workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 
 /** A direct dictionary with more entries is not copied into each page that shares it. */
 const SMALL_CATEGORY = 16;

@@ -7,7 +7,7 @@ import { walk } from "@/engine/pdf/graph";
 import { asDict, dictAt, key, nameAt, removeEntries, streamAt, textAt } from "@/engine/pdf/objects";
 import { isPageOrResource } from "@/engine/pdf/pageTree";
 import { removeXfa } from "./removeXfa";
-import type { Workbench } from "./workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 
 /**
  * A field goes with its last widget, and so does any for which `alsoGoes` holds. A caller that has

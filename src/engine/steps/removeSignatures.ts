@@ -14,7 +14,7 @@ import { listStrayFields } from "./listStrayFields";
 import { removeAnnotations } from "./removeAnnotations";
 import { removeXfa } from "./removeXfa";
 import { unlockFields } from "./unlockFields";
-import type { Workbench } from "./workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 
 /** A visible signature's seal stays, as page content. Empty signature boxes stay fillable. */
 export async function removeSignatures(bench: Workbench): Promise<void> {

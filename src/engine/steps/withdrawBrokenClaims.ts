@@ -7,7 +7,7 @@ import { FONT_FILE_KEYS } from "@/engine/pdf/fonts";
 import { dictAt, key, nameAt, numberAt, streamAt, textAt } from "@/engine/pdf/objects";
 import { readXmp, withoutNamespace, withXmpValue, xmpStream } from "@/engine/pdf/xmp";
 import type { Limitation } from "@/types/vocabulary";
-import type { Workbench } from "./workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 
 /** Each of these draws on pages, outside any tag. */
 const BAKINGS: Limitation[] = ["fieldsFlattened", "markupsFlattened", "signaturesRemoved"];

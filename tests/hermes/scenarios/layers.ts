@@ -6,7 +6,7 @@ import { dictAt, key, numberAt, streamAt } from "@/engine/pdf/objects";
 import { writeDocument } from "@/engine/pdf/writer";
 import { storeImages } from "@/engine/steps/images/imageSet";
 import { inLayers } from "@/engine/steps/layers/inLayers";
-import { openWorkbench, withScratch } from "@/engine/steps/workbench";
+import { openWorkbench, withScratch } from "@/engine/workbench/workbench";
 import type { LayerRule } from "@/rules/layers";
 import type { Ports } from "@/types/ports";
 

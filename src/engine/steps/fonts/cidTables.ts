@@ -4,7 +4,7 @@ import { type Chunks, textChunks } from "@/engine/pdf/bytes";
 import type { PdfDocument } from "@/engine/pdf/document";
 import { glyphSourceOf, hasIdentityEncoding } from "@/engine/pdf/fonts";
 import { arrayAt, streamAt } from "@/engine/pdf/objects";
-import type { Append } from "@/engine/steps/scratch";
+import type { Append } from "@/engine/workbench/scratch";
 import { glyphMapOf } from "./chooseGlyphs";
 import type { CompositeText } from "./compositeText";
 import { readFontStream, writeFontStream } from "./fontStreams";

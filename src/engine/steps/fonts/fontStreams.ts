@@ -4,7 +4,7 @@ import { type Chunks, collect } from "@/engine/pdf/bytes";
 import { decodedChunks, deflated, UndecodableStream, withFilters } from "@/engine/pdf/filters";
 import type { Pacer } from "@/engine/pdf/pacer";
 import { FileStream } from "@/engine/pdf/streams";
-import type { Append } from "@/engine/steps/scratch";
+import type { Append } from "@/engine/workbench/scratch";
 import { ensure } from "./program/binary";
 
 /** A program is held in memory twice while it is read. The largest real ones have half as much. */

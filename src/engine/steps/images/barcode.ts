@@ -1,6 +1,6 @@
 /** A barcode must still scan, and is often stored as a photo is. So its pixels are looked at. */
 import { imageAsPixels } from "@/engine/steps/rasterize/staging";
-import type { Workbench } from "@/engine/steps/workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 import { neededPixels, type SourceImage } from "./findImages";
 
 /** The narrowest bars in use, of 0.19 mm, then have over two pixels. */

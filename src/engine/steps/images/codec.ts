@@ -3,7 +3,7 @@ import type { PDFStream } from "@cantoo/pdf-lib";
 import { filtersOf } from "@/engine/pdf/filters";
 import { frameOf, isColourProfile, isMetadata, isScan, segments } from "@/engine/pdf/jpeg";
 import { key, nameAt } from "@/engine/pdf/objects";
-import type { Workbench } from "@/engine/steps/workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 import { PrepError } from "@/types/errors";
 import { hasPlainDecode } from "./findImages";
 

@@ -6,7 +6,7 @@ import { UNIT_SQUARE } from "@/engine/pdf/geometry";
 import { frameOf } from "@/engine/pdf/jpeg";
 import { key, removeEntries } from "@/engine/pdf/objects";
 import { FileStream } from "@/engine/pdf/streams";
-import type { Append } from "@/engine/steps/scratch";
+import type { Append } from "@/engine/workbench/scratch";
 import { PrepError } from "@/types/errors";
 import type { PixelSize } from "@/types/ports";
 

@@ -7,7 +7,7 @@ import { decodedChunks, filtersOf, UndecodableStream, withoutFilter } from "@/en
 import { endsWithImage, frameOf, isJpeg, jpegChunks, segments } from "@/engine/pdf/jpeg";
 import { key, numberAt } from "@/engine/pdf/objects";
 import { imageAsPixels } from "@/engine/steps/rasterize/staging";
-import type { Workbench } from "@/engine/steps/workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 import { PrepError } from "@/types/errors";
 import type { PixelSize } from "@/types/ports";
 import { opaqueImage } from "./bareImage";

@@ -9,8 +9,8 @@ import { inlineImageAt } from "@/engine/pdf/inlineImage";
 import { inlineImageDict } from "@/engine/pdf/inlineImageDict";
 import { asName, dictAt, key } from "@/engine/pdf/objects";
 import { FileStream } from "@/engine/pdf/streams";
-import type { Append } from "@/engine/steps/scratch";
-import type { Workbench } from "@/engine/steps/workbench";
+import type { Append } from "@/engine/workbench/scratch";
+import type { Workbench } from "@/engine/workbench/workbench";
 
 /** The standard allows 4 kB, and some libraries put whole photos there. */
 const LARGE_BYTES = 30_000;

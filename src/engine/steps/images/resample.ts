@@ -2,7 +2,7 @@
 import type { PDFStream } from "@cantoo/pdf-lib";
 import { concatenate, multiply, UNIT_SQUARE } from "@/engine/pdf/geometry";
 import { imageAsJpeg, type JpegSettings } from "@/engine/steps/rasterize/staging";
-import type { Workbench } from "@/engine/steps/workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 import { type Band, drawInBands, needsBands } from "./bands";
 import type { BareImage } from "./bareImage";
 import { throughCodec } from "./codec";

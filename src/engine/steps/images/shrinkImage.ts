@@ -5,7 +5,7 @@ import { isJpeg } from "@/engine/pdf/jpeg";
 import { streamAt, valueAt } from "@/engine/pdf/objects";
 import { plainChunks } from "@/engine/pdf/streams";
 import { inLayers } from "@/engine/steps/layers/inLayers";
-import type { Workbench } from "@/engine/steps/workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 import { type ImageRule, isWorthTheLoss } from "@/rules/presets";
 import type { PixelSize } from "@/types/ports";
 import { needsBands } from "./bands";

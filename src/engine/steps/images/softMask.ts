@@ -4,7 +4,7 @@ import { type Chunks, collect } from "@/engine/pdf/bytes";
 import { deflated } from "@/engine/pdf/filters";
 import { key } from "@/engine/pdf/objects";
 import { imageAsPixels } from "@/engine/steps/rasterize/staging";
-import type { Workbench } from "@/engine/steps/workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 import type { PixelSize } from "@/types/ports";
 import { needsBands } from "./bands";
 import { opaqueImage } from "./bareImage";

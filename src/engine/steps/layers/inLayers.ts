@@ -8,7 +8,7 @@ import { MAX_PIXELS, needsBands } from "@/engine/steps/images/bands";
 import { throughCodec } from "@/engine/steps/images/codec";
 import { type NewImage, weightOf } from "@/engine/steps/images/imageSet";
 import { imageAsPixels } from "@/engine/steps/rasterize/staging";
-import type { Workbench } from "@/engine/steps/workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 import type { LayerRule } from "@/rules/layers";
 import type { PixelSize } from "@/types/ports";
 import { type Area, asPixels, type Bitmap, CELL, TILE } from "./grid";

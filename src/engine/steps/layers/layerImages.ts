@@ -8,7 +8,7 @@ import { deflated } from "@/engine/pdf/filters";
 import { encodeGroup4 } from "@/engine/pdf/group4";
 import { jpegImage, type NewImage } from "@/engine/steps/images/imageSet";
 import { imageAsJpeg } from "@/engine/steps/rasterize/staging";
-import type { Workbench } from "@/engine/steps/workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 import type { PixelSize } from "@/types/ports";
 import { type Area, CELL, eachRow, enlarged, type Pixels } from "./grid";
 import type { InkLayer } from "./separate";

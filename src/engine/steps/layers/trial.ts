@@ -8,7 +8,7 @@ import { key } from "@/engine/pdf/objects";
 import type { Pacer } from "@/engine/pdf/pacer";
 import { jpegImage } from "@/engine/steps/images/imageSet";
 import { imageAsJpeg, imageAsPixels } from "@/engine/steps/rasterize/staging";
-import type { Workbench } from "@/engine/steps/workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 import type { PixelSize } from "@/types/ports";
 import {
   type Area,

@@ -1,6 +1,6 @@
 import { invoiceFiles } from "@/engine/pdf/attachments";
 import { readXmp } from "@/engine/pdf/xmp";
-import type { Workbench } from "@/engine/steps/workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 import { findHidingPlaces } from "./hidingPlaces";
 
 /** Portals refuse scripts and attached files. An e-invoice's XML is what they are there to take. */

@@ -8,7 +8,7 @@ import { readXmp } from "@/engine/pdf/xmp";
 import { forgetFileId } from "@/engine/steps/forgetFileId";
 import { removeAnnotations } from "@/engine/steps/removeAnnotations";
 import { removeXfa } from "@/engine/steps/removeXfa";
-import type { Step, Workbench } from "@/engine/steps/workbench";
+import type { Step, Workbench } from "@/engine/workbench/workbench";
 import type { Limitation } from "@/types/vocabulary";
 import { type FoundStream, streamForCopy } from "./cleanStream";
 import { type Finding, findHidingPlaces } from "./hidingPlaces";

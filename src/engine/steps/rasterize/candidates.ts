@@ -8,7 +8,7 @@ import { paperInchesPerUnit } from "@/engine/pdf/pageKinds";
 import { identitySpelling, serialize } from "@/engine/pdf/serializer";
 import { type Survey, surveyPage } from "@/engine/pdf/survey";
 import { type Overlay, planOverlays } from "@/engine/steps/bakeAppearances";
-import type { Workbench } from "@/engine/steps/workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 
 const LOOK_ENTRIES = ["Contents", "Resources", "MediaBox", "CropBox", "UserUnit", "Group"].map(key);
 

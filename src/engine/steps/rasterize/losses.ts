@@ -4,7 +4,7 @@ import type { Page, PdfDocument } from "@/engine/pdf/document";
 import { dictAt, key } from "@/engine/pdf/objects";
 import type { Survey } from "@/engine/pdf/survey";
 import type { Overlay } from "@/engine/steps/bakeAppearances";
-import type { Workbench } from "@/engine/steps/workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 import { PICTURE_LOSSES, type PictureLoss } from "@/types/vocabulary";
 
 export function lossesOf(

@@ -2,7 +2,7 @@
 import { fit, multiply, pageBox, UNIT_SQUARE } from "@/engine/pdf/geometry";
 import { drawInBands, MAX_PIXELS } from "@/engine/steps/images/bands";
 import { type ImageSet, jpegImage } from "@/engine/steps/images/imageSet";
-import type { Workbench } from "@/engine/steps/workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 import type { ImageRule } from "@/rules/presets";
 import type { PixelSize } from "@/types/ports";
 import type { Candidate } from "./candidates";

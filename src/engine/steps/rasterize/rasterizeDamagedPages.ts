@@ -2,7 +2,7 @@
 import type { Page } from "@/engine/pdf/document";
 import { type Survey, surveyPage } from "@/engine/pdf/survey";
 import { storeImages } from "@/engine/steps/images/imageSet";
-import type { Step } from "@/engine/steps/workbench";
+import type { Step } from "@/engine/workbench/workbench";
 import { BALANCED_IMAGES } from "@/rules/presets";
 import { PrepError } from "@/types/errors";
 import { type Candidate, findCandidates } from "./candidates";

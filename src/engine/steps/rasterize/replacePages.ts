@@ -7,7 +7,7 @@ import { concatenate, fit, type Matrix, pageBox, UNIT_SQUARE } from "@/engine/pd
 import { dictOf } from "@/engine/pdf/graph";
 import { asDict, dictAt, key, nameAt, removeEntries, valuesOf } from "@/engine/pdf/objects";
 import { holdsComment, removeAnnotations } from "@/engine/steps/removeAnnotations";
-import type { Workbench } from "@/engine/steps/workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 import { PICTURE_LOSSES } from "@/types/vocabulary";
 import type { Candidate } from "./candidates";
 import { lossesOf } from "./losses";

@@ -1,4 +1,4 @@
-import type { Workbench } from "@/engine/steps/workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 
 /**
  * Works through the items in order, as many at once as the rasterizer can use. The first failure

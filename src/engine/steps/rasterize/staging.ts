@@ -9,7 +9,7 @@ import type { Page } from "@/engine/pdf/document";
 import { concatenate, type Matrix } from "@/engine/pdf/geometry";
 import { key } from "@/engine/pdf/objects";
 import { writeDocument } from "@/engine/pdf/writer";
-import type { Workbench } from "@/engine/steps/workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 import type { PixelSize } from "@/types/ports";
 import { settleLayers } from "./settleLayers";
 

@@ -12,7 +12,7 @@ import {
   turnClockwise,
   widthOf,
 } from "@/engine/pdf/geometry";
-import type { Workbench } from "@/engine/steps/workbench";
+import type { Workbench } from "@/engine/workbench/workbench";
 import type { PageImage } from "@/types/comparison";
 import { planPictureOverlays } from "./candidates";
 import { renderView } from "./staging";
