@@ -73,13 +73,16 @@ function qpdfCheck(path: string): ReturnType<typeof spawnSync> {
 
 /** A stream is copied with whatever flaw it came with. */
 function cameWithSource(complaint: string, source: string): boolean {
-  const { status, stderr } = qpdfCheck(source);
   // qpdf repairs the source in its own way, and may then stop short of a number in garbled content.
   const number = /overflow\/underflow converting (\d+)/.exec(complaint)?.[1];
   const isInContent =
-    number !== undefined &&
-    (readFileSync(source).includes(number) || String(stderr).includes("(content, offset"));
-  return status !== 0 || isInContent;
+    number !== undefined && (readFileSync(source).includes(number) || hasGarbledContent(source));
+  return isInContent || qpdfCheck(source).status !== 0;
+}
+
+function hasGarbledContent(path: string): boolean {
+  const { stderr } = spawnSync("pdftotext", [path, "-"]);
+  return /Unknown operator|Illegal character/.test(String(stderr));
 }
 
 function pageTexts(path: string, input?: Uint8Array): string[] {
