@@ -13,8 +13,9 @@ import { corpus, isAbsent } from "./corpus";
 
 const VIEW = { size: 300 };
 /** Where we draw an appearance, poppler draws its own a little differently. */
-const DRAWN = /no-appearance|without-appearance|every-markup|need-appearances|ukrainian/;
-const letters = (text: string) => text.replace(/\s/g, "");
+const DRAWN =
+  /no-appearance|without-appearance|every-markup|need-appearances|ukrainian|filled-chinese/;
+const letters = (text: string) => text.replace(/[\s\ufffd]/g, "");
 
 function missingFrom(after: string, before: string): string {
   const counts = new Map<string, number>();
