@@ -111,6 +111,11 @@ test("the document stays whole where its font is listed as an annotation and as 
   expect(textOf((await run(source, "flatten")).path)).toContain("Hello");
 });
 
+test("a page whose size is garbled is not cut down to a strip", async () => {
+  const source = onePage({ page: "/MediaBox[0 0 200 3-0]" });
+  expect(textOf((await run(source, "flatten")).path)).toContain("Hello");
+});
+
 test("a PDF/A-1 file keeps the layout that it must have", async () => {
   const xmp = `<x:xmpmeta><pdfaid:part>1</pdfaid:part></x:xmpmeta>${" ".repeat(500)}`;
   const bytes = onePageBytes({

@@ -261,6 +261,11 @@ describe("a file that cannot be copied whole is refused by name", async () => {
       "PageMissing: 1",
     ],
     [
+      "a page that ends in the middle of a key",
+      edited(onePageBytes(), "/Contents 4 0 R/Resources<</Font<</F 5 0 R>>>>", "/Con"),
+      "PageMissing: 1",
+    ],
+    [
       "a page that ends before its resources",
       edited(onePageBytes(), "/Resources", ">>/Resources"),
       "PageMissing: 1",

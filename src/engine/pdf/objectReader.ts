@@ -83,7 +83,9 @@ export class ObjectReader {
       value = yield* parsing(parser);
       wasRepaired = parser.wasLoose;
     }
-    const isWhole = value && !(value instanceof PDFDict && lacksItsData(value));
+    const isBroken =
+      value instanceof PDFDict && (lacksItsData(value) || (wasRepaired && isBarePage(value)));
+    const isWhole = value && !isBroken;
     if (wasRepaired || !isWhole) {
       onRepair();
     }
@@ -150,4 +152,9 @@ function lacksItsData(dict: PDFDict): boolean {
     ["BBox", "Length1"].some((name) => dict.has(key(name))) ||
     filtersOf(dict).some(({ name }) => name.endsWith("Decode"));
   return isOfStream && (numberAt(dict, "Length") ?? 0) > 0;
+}
+
+/** With a flaw in its syntax, it is likelier to have lost its content than to be blank. */
+function isBarePage(dict: PDFDict): boolean {
+  return nameAt(dict, "Type") === "Page" && !dict.has(key("Contents"));
 }

@@ -240,6 +240,12 @@ export class ObjectParser {
     const isNegative = source[start] === MINUS;
     this.offset += isNegative ? 1 : 0;
     let value = this.readDigits(0);
+    // In a list, "8-2" is two numbers with no space between them, as poppler reads it.
+    const runsOn = source[this.offset] === MINUS && value > 0 && Number.isSafeInteger(value);
+    if (runsOn && this.open.at(-1)?.items) {
+      this.wasLoose = true;
+      return isNegative ? 0 - value : value;
+    }
     if (source[this.offset] === POINT) {
       const fractionStart = ++this.offset;
       value = this.readDigits(value) / 10 ** (this.offset - fractionStart);
