@@ -280,6 +280,14 @@ describe("a file that cannot be copied whole is refused by name", async () => {
       onePageBytes({ content: "\xf8\xf2".repeat(99) }),
       "PageDamaged: 1",
     ],
+    [
+      "a field that ends before its place",
+      onePageBytes({
+        page: "/Annots[10 0 R]",
+        objects: { 10: "<</Subtype/Widget/FT/Tx/T(a)/V(b)/MK<<>>>>/Rect[0 0 99 20]>>" },
+      }),
+      "PageDamaged: 1",
+    ],
     ["a form with no data", withImage("<</Subtype/Form/BBox[0 0 1 1]>>"), "PageDamaged: 1"],
     [
       "a field in the place of a font",

@@ -21,7 +21,8 @@ const END_OF_STREAM = "endstream";
 /** A "%" right after the declared length may be data, so a comment counts only on a line of its own. */
 const AFTER_DATA = new RegExp(`^(?:[\\0\\s]*|[\\0 \\t]*[\\r\\n]${GAP}*)end(stream|obj)`);
 const AFTER_DATA_BYTES = 256;
-const CUT_OFF_PART = /(^|[\s>]|end)stream\s|\/(Resources|Annots|MediaBox|CropBox|Rotate)\b/;
+const CUT_OFF_PART =
+  /(^|[\s>]|end)stream\s|\/(Resources|Annots|MediaBox|CropBox|Rotate|Rect|AP|V|Kids)\b/;
 const AFTER_OBJECT = new RegExp(`^(?:>|${GAP})*(?:endobj|xref|$|${OBJECT_HEADER.source})`);
 
 export interface Place {
@@ -123,7 +124,7 @@ export function* readIndirectObject(
 
 /**
  * A stray ">>" or a spoilt keyword ends a dictionary early. A page would be left without its
- * content or its fonts, and a stream without its data.
+ * content or its fonts, a field without its place or its value, and a stream without its data.
  */
 function isCutOff(value: PDFObject, rest: string, wasLoose: boolean): boolean {
   if (!(value instanceof PDFDict)) {
