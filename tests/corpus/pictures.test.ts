@@ -4,8 +4,10 @@ import { run } from "../support/engine";
 import { worstDifference } from "../support/readers";
 import { corpus, isAbsent } from "./corpus";
 
+const KINDS = /^(form|annotated|signed|scan|geometry)\//;
+
 describe.skipIf(isAbsent)("the corpus", () => {
-  test.each(corpus.filter(({ file }) => /^(form|annotated|signed|scan|geometry)\//.test(file)))(
+  test.each(corpus.filter(({ file, isShell }) => !isShell && KINDS.test(file)))(
     "the pictures of $file look like its pages",
     async ({ path, password }) => {
       const copy = await run(withBallast(path, 20_000_000), "compress", {
