@@ -137,9 +137,13 @@ function isCutOff(value: PDFObject, rest: string, wasLoose: boolean): boolean {
   if (AFTER_OBJECT.test(rest)) {
     return false;
   }
-  const isBarePage = !value.has(key("Contents")) && nameAt(value, "Type") === "Page";
   const [inside = ""] = rest.split(/endobj|\d\s+obj/, 1);
-  return isBarePage || CUT_OFF_PART.test(inside);
+  return isBarePage(value) || CUT_OFF_PART.test(inside);
+}
+
+/** With a flaw in its syntax, it is likelier to have lost its content than to be blank. */
+export function isBarePage(dict: PDFDict): boolean {
+  return nameAt(dict, "Type") === "Page" && !dict.has(key("Contents"));
 }
 
 function matchAt(

@@ -6,7 +6,7 @@ import { gathered } from "./bytes";
 import type { IndexSource } from "./crossReference";
 import type { FileIndex } from "./fileIndex";
 import { decodedChunks, filtersOf, UndecodableStream } from "./filters";
-import { parsing, readIndirectObject } from "./indirectObject";
+import { isBarePage, parsing, readIndirectObject } from "./indirectObject";
 import { entriesOf } from "./libraryInternals";
 import { key, nameAt, numberAt } from "./objects";
 import { ObjectParser, type Parsing } from "./parser";
@@ -152,9 +152,4 @@ function lacksItsData(dict: PDFDict): boolean {
     ["BBox", "Length1"].some((name) => dict.has(key(name))) ||
     filtersOf(dict).some(({ name }) => name.endsWith("Decode"));
   return isOfStream && (numberAt(dict, "Length") ?? 0) > 0;
-}
-
-/** With a flaw in its syntax, it is likelier to have lost its content than to be blank. */
-function isBarePage(dict: PDFDict): boolean {
-  return nameAt(dict, "Type") === "Page" && !dict.has(key("Contents"));
 }
