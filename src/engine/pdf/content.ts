@@ -30,6 +30,11 @@ export function contentStreams(page: PDFDict): PDFStream[] {
   return itemsAt(page, "Contents").filter((item) => item instanceof PDFStream);
 }
 
+/** As it lies in the file, still compressed. */
+export function storedContentBytes(page: PDFDict): number {
+  return contentStreams(page).reduce((sum, stream) => sum + stream.getContentsSize(), 0);
+}
+
 export async function readContent(streams: PDFStream[], pacer: Pacer): Promise<Content> {
   const content = { text: "", isWhole: true };
   for (const stream of streams) {

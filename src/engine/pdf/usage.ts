@@ -2,7 +2,7 @@
 import type { PDFDict, PDFStream } from "@cantoo/pdf-lib";
 import { annotationsOf, appearancesOf, kindOf } from "./annotations";
 import { isInk } from "./colour";
-import { contentStreams, namesIn, readContent } from "./content";
+import { contentStreams, namesIn, readContent, storedContentBytes } from "./content";
 import type { Page, PdfDocument } from "./document";
 import type { FollowedContent } from "./drawing";
 import { acroFormOf } from "./fields";
@@ -148,7 +148,7 @@ function weighFonts(
   const wholePrograms = new Set([...unknown.fonts].map(programOf));
   const contentBytes = new Map<PDFDict, number>();
   for (const [page, { fonts }] of byPage) {
-    const bytes = contentStreams(page.dict).reduce((sum, part) => sum + part.getContentsSize(), 0);
+    const bytes = storedContentBytes(page.dict);
     for (const font of fonts) {
       contentBytes.set(font, (contentBytes.get(font) ?? 0) + bytes);
     }

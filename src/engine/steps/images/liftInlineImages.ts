@@ -2,7 +2,7 @@
 import { PDFArray, type PDFDict, type PDFObject } from "@cantoo/pdf-lib";
 import { resourcesOf } from "@/engine/pdf/artwork";
 import { textChunks } from "@/engine/pdf/bytes";
-import { contentStreams, operations, readContent } from "@/engine/pdf/content";
+import { contentStreams, operations, readContent, storedContentBytes } from "@/engine/pdf/content";
 import type { Page, PdfDocument } from "@/engine/pdf/document";
 import { deflated, filtersOf, withFilters } from "@/engine/pdf/filters";
 import { inlineImageAt } from "@/engine/pdf/inlineImage";
@@ -33,9 +33,7 @@ const FULL_SPACES = new Map(
 );
 
 export async function liftInlineImages({ pdf, scratch }: Workbench): Promise<void> {
-  const storedBytes = (page: Page): number =>
-    contentStreams(page.dict).reduce((sum, stream) => sum + stream.getContentsSize(), 0);
-  const heavy = pdf.pages.filter((page) => storedBytes(page) >= LARGE_BYTES);
+  const heavy = pdf.pages.filter((page) => storedContentBytes(page.dict) >= LARGE_BYTES);
   if (heavy.length === 0) {
     return;
   }
