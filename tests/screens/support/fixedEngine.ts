@@ -61,16 +61,22 @@ function measureFit(pdf: FakePdf, targetBytes: number): FitForecast {
   };
 }
 
+/** Gets part of the way into a job, where it fails if it was told to. */
+function begin(source, onProgress) {
+  const pdf = open(source);
+  onProgress({ fraction: 0.36, page: 12, pageCount: pdf.inspection.pageCount });
+  if (phone.runFailure) {
+    throw new PrepError(phone.runFailure, "7");
+  }
+  return pdf;
+}
+
 export const fixedEngine: PdfEngine = {
   analyze: async (path, password) => open({ path, password }).inspection,
 
   async run({ source, options, outputPath }, onProgress, signal) {
-    const pdf = open(source);
+    const pdf = begin(source, onProgress);
     const { pageCount, sizeBytes: sourceBytes } = pdf.inspection;
-    onProgress({ fraction: 0.36, page: 12, pageCount });
-    if (phone.runFailure) {
-      throw new PrepError(phone.runFailure, "7");
-    }
     if (phone.stalled.has("run")) {
       return aborted(signal).then(() => ({ state: "cancelled" }));
     }
@@ -109,12 +115,8 @@ export const fixedEngine: PdfEngine = {
   },
 
   async split({ source, maxBytes, outputFolder }, onProgress, signal) {
-    const pdf = open(source);
+    const pdf = begin(source, onProgress);
     const { pageCount, sizeBytes: sourceBytes } = pdf.inspection;
-    onProgress({ fraction: 0.36, page: 12, pageCount });
-    if (phone.runFailure) {
-      throw new PrepError(phone.runFailure, "7");
-    }
     if (phone.stalled.has("run")) {
       return aborted(signal).then(() => ({ state: "cancelled" }));
     }
