@@ -21,10 +21,12 @@ export function namingFailures(name: (thrown: unknown) => PrepError): {
   };
 }
 
-type RasterizerCall<Request> = (request: Request, signal: AbortSignal) => Promise<Uint8Array>;
+type RasterizerCall<Request, Result> = (request: Request, signal: AbortSignal) => Promise<Result>;
 
 /** Answers Cancel at once, since an image codec cannot be stopped: its late result is dropped. */
-export function rasterizerCall<Request>(work: RasterizerCall<Request>): RasterizerCall<Request> {
+export function rasterizerCall<Request, Result>(
+  work: RasterizerCall<Request, Result>,
+): RasterizerCall<Request, Result> {
   return (request, signal) =>
     new Promise((resolve, reject) => {
       const cancel = (): void => reject(new PrepError("Cancelled"));

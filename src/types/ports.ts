@@ -1,4 +1,5 @@
 /** All that the engine needs from a platform. Paths use "/" and mean nothing to the engine. */
+import type { Bitmap, ScanCut } from "./scanCut";
 
 /** Reads are synchronous, so that a PDF object can be fetched at the moment it is looked up. */
 export interface ReadableFile {
@@ -46,6 +47,12 @@ export interface JpegRequest extends PixelRequest {
   quality: number;
 }
 
+export interface JpegFile {
+  path: string;
+  /** Lets a codec decode no more pixels than are needed. */
+  ownSize: PixelSize;
+}
+
 /**
  * Each call rejects with RasterizerFailed and the platform's message, or with Cancelled soon after
  * `signal` aborts, and leaves no file of its own.
@@ -64,9 +71,11 @@ export interface Rasterizer {
    * Scales a grey or RGB JPEG that has no EXIF block or colour profile, without aliasing. Only where
    * an image codec does that faster than `renderPage`.
    */
-  scaleJpeg?(request: JpegRequest, signal: AbortSignal): Promise<Uint8Array>;
+  scaleJpeg?(request: JpegRequest & JpegFile, signal: AbortSignal): Promise<Uint8Array>;
   /** The same scaling, with raw pixels as its output. */
-  decodeJpeg?(request: PixelRequest, signal: AbortSignal): Promise<Uint8Array>;
+  decodeJpeg?(request: PixelRequest & JpegFile, signal: AbortSignal): Promise<Uint8Array>;
+  /** Runs the engine's own `cutScan` on another thread, where there is one. It takes the pixels away. */
+  cutScan?(bitmap: Bitmap, signal: AbortSignal): Promise<ScanCut | undefined>;
 }
 
 export interface Ports {

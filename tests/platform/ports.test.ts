@@ -113,10 +113,16 @@ describe.each([
     ]);
   });
 
-  it.each([4, 4.17, 7])("blends thin lines in a %d× reduction", async (factor) => {
+  it.each([2.7, 4, 4.17, 7, 11, 25])("blends thin lines in a %d× reduction", async (factor) => {
     const input = await greyJpeg(1200, (x, y) => (x % 3 === 0 || y % 3 === 0 ? 0 : 255));
     const side = Math.round(1200 / factor);
-    const { jpeg } = await picture({ call: "scaleJpeg", input, width: side, height: side });
+    const { jpeg } = await picture({
+      call: "scaleJpeg",
+      input,
+      side: 1200,
+      width: side,
+      height: side,
+    });
     const { mean, stdev } = (await sharp(Uint8Array.from(jpeg)).stats()).channels[0]!;
     // Four pixels in nine are white. Averaging leaves a deviation of up to 28; skipping pixels, 80.
     expect(mean).toBeCloseTo((255 * 4) / 9, -1.3);

@@ -2,7 +2,7 @@
  * Codes one-bit images in CCITT Group 4 (ITU-T T.6; ISO 32000-2, 7.4.6). Each row is told by where
  * its colour changes, against the changes of the row above.
  */
-import { mergeUint8Arrays } from "@cantoo/pdf-lib";
+import { concatBytes } from "@noble/hashes/utils.js";
 import type { Pacer } from "./pacer";
 
 /** A code is kept as a number with a 1 before its bits, which gives its length. */
@@ -184,6 +184,6 @@ class CodeWriter {
   /** Fills the last byte with zeros. */
   finish(): Uint8Array {
     this.write(1 << (-this.waitingBits & 7));
-    return mergeUint8Arrays([...this.full, this.chunk.subarray(0, this.length)]);
+    return concatBytes(...this.full, this.chunk.subarray(0, this.length));
   }
 }

@@ -15,6 +15,13 @@ export class Pacer {
 
   constructor(readonly signal: AbortSignal = new AbortController().signal) {}
 
+  /** For a thread of its own, which need not rest, and which Cancel ends. */
+  static alone(): Pacer {
+    const pacer = new Pacer();
+    pacer.sliceEnd = Infinity;
+    return pacer;
+  }
+
   /** Hot loops ask first, `if (pacer.isDue) await pacer.rest()`, as an await costs time. */
   get isDue(): boolean {
     return Date.now() >= this.sliceEnd;

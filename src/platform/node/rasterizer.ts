@@ -43,6 +43,14 @@ export function createNodeRasterizer(maxThreads: number): NodeRasterizer {
     },
     scaleJpeg,
     decodeJpeg: (request) => scaled(request).toColourspace("srgb").ensureAlpha().raw().toBuffer(),
+    cutScan(bitmap, signal) {
+      // sharp's memory cannot be handed to another thread.
+      const pixels = bitmap.pixels.slice();
+      return pool.run(
+        { ...bitmap, pixels },
+        { name: "cut", signal, transferList: [pixels.buffer] },
+      );
+    },
     dispose: () => pool.destroy(),
   };
 }

@@ -1,9 +1,12 @@
-/** A worker thread's task. Node cannot run TypeScript, so threads load the built copy. */
+/** A worker thread's tasks. Node cannot run TypeScript, so threads load the built copy. */
 import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import Tinypool from "tinypool";
+import { Pacer } from "@/engine/pdf/pacer";
+import { cutScan } from "@/engine/steps/layers/cutScan";
 import { drawOnlyPage, startPdfium } from "@/platform/pdfium";
 import type { PixelRequest } from "@/types/ports";
+import type { Bitmap, ScanCut } from "@/types/scanCut";
 
 const wasmPath = createRequire(import.meta.url).resolve("@embedpdf/pdfium/pdfium.wasm");
 // Not awaited here: under `node --jitless`, V8 can abort at a worker's top-level await.
@@ -12,4 +15,8 @@ const starting = startPdfium(readFileSync(wasmPath).buffer);
 export default async function render({ path, width, height }: PixelRequest): Promise<unknown> {
   const library = await starting;
   return Tinypool.move(drawOnlyPage(library, readFileSync(path), width, height).buffer);
+}
+
+export function cut(bitmap: Bitmap): Promise<ScanCut | undefined> {
+  return cutScan(bitmap, Pacer.alone());
 }

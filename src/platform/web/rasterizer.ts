@@ -1,5 +1,5 @@
 /** Hands each image to a worker of its own, which Cancel ends. Idle workers are used again. */
-import type { Remote } from "comlink";
+import { type Remote, transfer } from "comlink";
 import { rasterizerCall } from "@/platform/failures";
 import type { Rasterizer } from "@/types/ports";
 import type { RenderWorker } from "./renderWorker";
@@ -10,22 +10,24 @@ const MAX_CONCURRENCY = 4;
 
 export function createWebRasterizer(script: Blob, wasm: Blob): Rasterizer {
   const concurrency = Math.min(navigator.hardwareConcurrency, MAX_CONCURRENCY);
-  const idle: RunningWorker<RenderWorker>[] = [];
+  const idle = Array.from({ length: concurrency }, () => startWorker<RenderWorker>(script));
+  // While the user chooses a file. A failure is reported to the first call that needs PDFium.
+  void Promise.allSettled(idle.map((worker) => worker.call((api) => api.warmUp(wasm))));
 
-  async function inWorker(
+  async function inWorker<Result>(
     signal: AbortSignal,
-    work: (api: Remote<RenderWorker>) => Promise<Uint8Array>,
-  ): Promise<Uint8Array> {
+    work: (api: Remote<RenderWorker>) => Promise<Result>,
+  ): Promise<Result> {
     const worker = idle.pop() ?? startWorker<RenderWorker>(script);
     signal.addEventListener("abort", worker.end);
     try {
-      const bytes = await worker.call(work);
+      const result = await worker.call(work);
       if (idle.length < concurrency && !signal.aborted) {
         idle.push(worker);
       } else {
         worker.end();
       }
-      return bytes;
+      return result;
     } catch (thrown) {
       // WebAssembly that has trapped is not safe to use again.
       worker.end();
@@ -48,6 +50,9 @@ export function createWebRasterizer(script: Blob, wasm: Blob): Rasterizer {
     ),
     scaleJpeg: rasterizerCall((request, signal) =>
       inWorker(signal, (api) => api.scaleJpeg(request)),
+    ),
+    cutScan: rasterizerCall((bitmap, signal) =>
+      inWorker(signal, (api) => api.cutScan(transfer(bitmap, [bitmap.pixels.buffer]))),
     ),
   };
 }

@@ -2,9 +2,15 @@
 import "./importMeta"; // First: PDFium needs it as it loads.
 import type { WrappedPdfiumModule } from "@embedpdf/pdfium";
 import { expose, transfer } from "comlink";
+import { Pacer } from "@/engine/pdf/pacer";
+import { cutScan } from "@/engine/steps/layers/cutScan";
 import { drawOnlyPage, type RgbaBytes, startPdfium } from "@/platform/pdfium";
-import type { JpegRequest, PixelRequest, PixelSize } from "@/types/ports";
+import type { JpegFile, JpegRequest, PixelRequest, PixelSize } from "@/types/ports";
+import type { Bitmap, ScanCut } from "@/types/scanCut";
 import { blobAt } from "./files";
+
+/** Up to here the quick filter skips no pixel. */
+const MAX_BILINEAR_REDUCTION = 1.5;
 
 let pdfium: Promise<WrappedPdfiumModule> | undefined;
 
@@ -22,15 +28,23 @@ function newSurface({ width, height }: PixelSize): Surface {
   return surface;
 }
 
-async function scaled(request: PixelRequest): Promise<Surface> {
-  const bitmap = await createImageBitmap(await blobAt(request.path), {
-    resizeWidth: request.width,
-    resizeHeight: request.height,
-    resizeQuality: "high",
+/** A JPEG can be decoded at so many eighths of its size, which saves most of the time. */
+async function scaled({ path, ownSize, width, height }: PixelRequest & JpegFile): Promise<Surface> {
+  const eighths = Math.ceil(8 * Math.max(width / ownSize.width, height / ownSize.height));
+  const reduced = (side: number): number => Math.ceil((side * Math.min(eighths, 8)) / 8);
+  const decoder = new ImageDecoder({
+    type: "image/jpeg",
+    data: await (await blobAt(path)).arrayBuffer(),
+    desiredWidth: reduced(ownSize.width),
+    desiredHeight: reduced(ownSize.height),
   });
-  const surface = newSurface(request);
-  surface.drawImage(bitmap, 0, 0);
-  bitmap.close();
+  const { image } = await decoder.decode();
+  const surface = newSurface({ width, height });
+  const reduction = Math.max(image.displayWidth / width, image.displayHeight / height);
+  surface.imageSmoothingQuality = reduction > MAX_BILINEAR_REDUCTION ? "high" : "low";
+  surface.drawImage(image, 0, 0, width, height);
+  image.close();
+  decoder.close();
   return surface;
 }
 
@@ -42,13 +56,21 @@ async function encode({ canvas }: Surface, quality: number): Promise<Uint8Array>
   return handOver(await jpeg.arrayBuffer());
 }
 
+function loadPdfium(wasm: Blob): Promise<WrappedPdfiumModule> {
+  return (pdfium ??= wasm.arrayBuffer().then(startPdfium));
+}
+
 async function draw({ path, width, height }: PixelRequest, wasm: Blob): Promise<RgbaBytes> {
-  const library = await (pdfium ??= wasm.arrayBuffer().then(startPdfium));
+  const library = await loadPdfium(wasm);
   const pdf = new Uint8Array(await (await blobAt(path)).arrayBuffer());
   return drawOnlyPage(library, pdf, width, height);
 }
 
 const renderer = {
+  async warmUp(wasm: Blob): Promise<void> {
+    await loadPdfium(wasm);
+  },
+
   async renderPage(request: JpegRequest, wasm: Blob): Promise<Uint8Array> {
     const surface = newSurface(request);
     surface.putImageData(new ImageData(await draw(request, wasm), request.width), 0, 0);
@@ -59,16 +81,18 @@ const renderer = {
     return handOver((await draw(request, wasm)).buffer);
   },
 
-  async scaleJpeg(request: JpegRequest): Promise<Uint8Array> {
+  async scaleJpeg(request: JpegRequest & JpegFile): Promise<Uint8Array> {
     return encode(await scaled(request), request.quality);
   },
 
-  async decodeJpeg(request: PixelRequest): Promise<Uint8Array> {
+  async decodeJpeg(request: PixelRequest & JpegFile): Promise<Uint8Array> {
     const surface = await scaled(request);
     const { data } = surface.getImageData(0, 0, request.width, request.height);
     surface.canvas.width = 0;
     return handOver(data.buffer);
   },
+
+  cutScan: (bitmap: Bitmap): Promise<ScanCut | undefined> => cutScan(bitmap, Pacer.alone()),
 };
 
 export type RenderWorker = typeof renderer;

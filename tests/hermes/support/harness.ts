@@ -4,7 +4,7 @@ import { appendFile, copyFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { promisify } from "node:util";
 import { createNodePorts, type NodePorts } from "@/platform/node/ports";
-import type { JpegRequest } from "@/types/ports";
+import type { JpegFile, JpegRequest } from "@/types/ports";
 import type { Timing } from "../vm/eventLoop";
 import type { VmInput, VmOutput } from "../vm/main";
 import { pack, unpack } from "../vm/packing";
@@ -56,7 +56,7 @@ function recorder(
       record(pictureKey(call, request, staged), async () => {
         const path = newPath(ports);
         await writeFile(path, staged);
-        return ports.rasterizer[call]?.({ ...request, path } as JpegRequest, signal);
+        return ports.rasterizer[call]?.({ ...request, path } as JpegRequest & JpegFile, signal);
       }),
   };
 }

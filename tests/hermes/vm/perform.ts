@@ -23,7 +23,7 @@ export interface Outcome<Result = unknown> {
   files: Record<string, Uint8Array>;
 }
 
-type RasterizerCallName = Exclude<keyof Rasterizer, "concurrency">;
+type RasterizerCallName = "renderPage" | "renderPixels" | "scaleJpeg";
 
 /** What a VM cannot do by itself: Node does it and records it, and Hermes plays it back. */
 export interface Host {

@@ -8,6 +8,8 @@ export interface PictureTrial {
   input: number[];
   width: number;
   height: number;
+  /** Of a JPEG, which is square. */
+  side?: number;
   quality?: number;
   cancelAfterMs?: number;
 }
@@ -29,6 +31,7 @@ export function trialsOn({
       input,
       cancelAfterMs,
       quality = 0.9,
+      side = 200,
       ...size
     }: PictureTrial): Promise<number[] | string> {
       const path = freshPath();
@@ -40,7 +43,10 @@ export function trialsOn({
       if (cancelAfterMs) {
         setTimeout(() => stop.abort(), cancelAfterMs);
       }
-      return rasterizer[call]({ path, quality, ...size }, stop.signal).then(
+      return rasterizer[call](
+        { path, quality, ownSize: { width: side, height: side }, ...size },
+        stop.signal,
+      ).then(
         (jpeg) => [...jpeg],
         (thrown) => (thrown instanceof PrepError ? thrown.name : `unnamed: ${thrown}`),
       );

@@ -5,7 +5,8 @@ import { frameOf, isColourProfile, isMetadata, isScan, segments } from "@/engine
 import { key, nameAt } from "@/engine/pdf/objects";
 import type { Workbench } from "@/engine/workbench/workbench";
 import { PrepError } from "@/types/errors";
-import { hasPlainDecode } from "./findImages";
+import type { JpegFile } from "@/types/ports";
+import { hasPlainDecode, sizeOf } from "./findImages";
 
 const PLAIN_COMPONENTS = new Map([
   ["DeviceGray", 1],
@@ -17,7 +18,7 @@ export async function throughCodec(
   { ports, scratch }: Workbench,
   { dict }: PDFStream,
   jpeg: Uint8Array,
-  call: (path: string) => Promise<Uint8Array>,
+  call: (file: JpegFile) => Promise<Uint8Array>,
 ): Promise<Uint8Array | undefined> {
   const isPlain =
     frameOf(jpeg)?.components === PLAIN_COMPONENTS.get(nameAt(dict, "ColorSpace") ?? "") &&
@@ -29,7 +30,7 @@ export async function throughCodec(
   const path = scratch.newPath("jpg");
   await scratch.write(path, (file) => scratch.pour(withBareHeader(jpeg), file));
   try {
-    return await call(path);
+    return await call({ path, ownSize: sizeOf(dict) });
   } catch (error) {
     // Image codecs refuse a slightly flawed JPEG that PDF renderers draw whole.
     if (PrepError.from(error).name === "RasterizerFailed") {

@@ -1,5 +1,5 @@
 /** Renderers draw what they cannot decode as white, without a word. Such an image must stay as it is. */
-import type { PDFStream } from "@cantoo/pdf-lib";
+import { PDFRawStream, type PDFStream } from "@cantoo/pdf-lib";
 import { collect } from "@/engine/pdf/bytes";
 import { componentsOf } from "@/engine/pdf/colour";
 import type { PdfDocument } from "@/engine/pdf/document";
@@ -10,12 +10,18 @@ import { imageAsPixels } from "@/engine/steps/rasterize/staging";
 import type { Workbench } from "@/engine/workbench/workbench";
 import { PrepError } from "@/types/errors";
 import type { PixelSize } from "@/types/ports";
-import { opaqueImage } from "./bareImage";
+import { bareImage, opaqueImage } from "./bareImage";
 import { sizeOf } from "./findImages";
+import { type ImageSet, weightOf } from "./imageSet";
 
 const THUMBNAIL = { width: 64, height: 64 };
 /** No encoder spends more on a white JPEG. */
 const BLANK_JPEG = { bytes: 2000, bytesPerPixel: 1 / 40 };
+/** A JPEG rounds white, by a level or two. */
+const WHITE_IN_JPEG = 250;
+
+/** An image is tried at several rules, and inflating it can take seconds. */
+const sampleVerdicts = new WeakMap<PDFStream, Promise<boolean>>();
 
 export async function isDecodable(
   bench: Workbench,
@@ -62,7 +68,13 @@ export function unlessUndecodable(error: unknown): undefined {
 }
 
 /** False when an image that is stored as plain samples has fewer of them than its size needs. */
-export async function hasAllSamples(pdf: PdfDocument, image: PDFStream): Promise<boolean> {
+export function hasAllSamples(pdf: PdfDocument, image: PDFStream): Promise<boolean> {
+  const verdict = sampleVerdicts.get(image) ?? inflatesWhole(pdf, image);
+  sampleVerdicts.set(image, verdict);
+  return verdict;
+}
+
+async function inflatesWhole(pdf: PdfDocument, image: PDFStream): Promise<boolean> {
   const filters = filtersOf(image.dict);
   if (/^(DCT|JPX|CCITT|JBIG2)/.test(filters.at(-1)?.name ?? "")) {
     return true;
@@ -88,15 +100,32 @@ export async function hasAllSamples(pdf: PdfDocument, image: PDFStream): Promise
   return missing <= 0;
 }
 
-export function mayBeBlank(jpegBytes: number, { width, height }: PixelSize): boolean {
-  return jpegBytes <= BLANK_JPEG.bytes + width * height * BLANK_JPEG.bytesPerPixel;
+/** `encoded` was drawn from `image`, at `size`. It is looked at first, being far quicker to decode. */
+export async function cameOutBlank(
+  bench: Workbench,
+  image: PDFStream,
+  encoded: ImageSet,
+  size: PixelSize,
+  signal: AbortSignal,
+): Promise<boolean> {
+  if (weightOf(encoded) > BLANK_JPEG.bytes + size.width * size.height * BLANK_JPEG.bytesPerPixel) {
+    return false;
+  }
+  for (const { dict, bytes } of encoded.images) {
+    const { stream } = bareImage(bench.pdf, PDFRawStream.of(dict, bytes));
+    if (!(await drawsNothing(bench, stream, signal, WHITE_IN_JPEG))) {
+      return false;
+    }
+  }
+  return drawsNothing(bench, opaqueImage(image), signal);
 }
 
-export async function drawsNothing(
+async function drawsNothing(
   bench: Workbench,
   image: PDFStream,
   signal: AbortSignal,
+  white = 255,
 ): Promise<boolean> {
   const pixels = await imageAsPixels(bench, image, THUMBNAIL, signal);
-  return pixels.every((level, at) => level === 255 || at % 4 === 3);
+  return pixels.every((level, at) => level >= white || at % 4 === 3);
 }

@@ -22,7 +22,9 @@ export async function resample(
     jpeg &&
     scaleJpeg &&
     !needsBands(settings) &&
-    (await throughCodec(bench, stream, jpeg, (path) => scaleJpeg({ path, ...settings }, signal)));
+    (await throughCodec(bench, stream, jpeg, (file) =>
+      scaleJpeg({ ...file, ...settings }, signal),
+    ));
   if (scaled) {
     return { images: [jpegImage(pdf, scaled, colours)] };
   }

@@ -13,7 +13,7 @@ import { barcodeSafeDpi } from "./barcode";
 import { bareImage, opaqueImage } from "./bareImage";
 import { type ImageSet, leastJpegBytes, OBJECT_BYTES, weightOf } from "./imageSet";
 import { isMasked, neededPixels, sizeOf, type SourceImage } from "./findImages";
-import { drawsNothing, hasAllSamples, mayBeBlank, wholeJpeg } from "./intact";
+import { cameOutBlank, hasAllSamples, wholeJpeg } from "./intact";
 import { inGroup4 } from "./oneBit";
 import { resample } from "./resample";
 import { scaleSoftMask } from "./softMask";
@@ -68,13 +68,10 @@ export async function shrinkImage(
   if (!encoded || !(await hasAllSamples(pdf, stream))) {
     return undefined;
   }
-  const isSuspect = mayBeBlank(
-    weightOf(encoded),
-    neededPixels(image, image.inches, dpiFor(image, rule)),
-  );
-  return isSuspect && (await drawsNothing(bench, opaqueImage(stream), signal))
-    ? undefined
-    : encoded;
+  const size = neededPixels(image, image.inches, dpiFor(image, rule));
+  // Layers are made only where there is ink.
+  const isBlank = !encoded.isLayered && (await cameOutBlank(bench, stream, encoded, size, signal));
+  return isBlank ? undefined : encoded;
 }
 
 async function asLayers(

@@ -1,6 +1,7 @@
 /** Gathers cells of some kind, counted by squares of the page, into the rectangles that hold them. */
 import type { Pacer } from "@/engine/pdf/pacer";
-import { type Area, CELL, eachRow, enlarged, type Grid, newGrid, sizeOfAreas, touch } from "./grid";
+import type { Grid } from "@/types/scanCut";
+import { type Area, CELL, eachRow, enlarged, newGrid, sizeOfAreas, touch } from "./grid";
 
 const SQUARE_INCHES = 0.16;
 /** Of the page. A smaller hole is a plain part of a photograph. */

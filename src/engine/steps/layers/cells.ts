@@ -1,6 +1,7 @@
 /** The one look at the whole page: a few pixels of each block tell where there is more to see. */
 import type { Pacer } from "@/engine/pdf/pacer";
-import { type Bitmap, BLOCK, CELL, eachRow, type Grid, newGrid, type Pixels } from "./grid";
+import type { Bitmap, Grid, Pixels } from "@/types/scanCut";
+import { BLOCK, CELL, eachRow, newGrid } from "./grid";
 
 /** Places in a block, row by row. No dot of 3 by 3 pixels escapes these, one to a row and column. */
 const SPARSE_SAMPLES = [1, 7, 8, 14];

@@ -5,6 +5,7 @@
  */
 import type { Pacer } from "@/engine/pdf/pacer";
 import type { PixelSize } from "@/types/ports";
+import type { Grid, Pixels } from "@/types/scanCut";
 
 /** The side in pixels of what has one colour of paper. */
 export const BLOCK = 4;
@@ -12,19 +13,6 @@ export const BLOCK = 4;
 export const CELL = 8;
 /** Of what has one colour of ink. A bitmap's sides are multiples of it. */
 export const TILE = 16;
-
-/** One number a pixel, with red in its lowest byte, then green and blue. */
-export interface Pixels extends PixelSize {
-  pixels: Int32Array;
-}
-
-export interface Bitmap extends Pixels {
-  dpi: number;
-}
-
-export interface Grid extends PixelSize {
-  values: Uint8Array;
-}
 
 /** Whole places of a grid. `right` and `bottom` are just outside. */
 export interface Area {

@@ -3,7 +3,7 @@
  * and a JPEG of each photograph on it. Every mark is coded where it stands, from its own pixels.
  */
 import type { PDFStream } from "@cantoo/pdf-lib";
-import { type Box, concatenate, fit, UNIT_SQUARE } from "@/engine/pdf/geometry";
+import { concatenate, fit, UNIT_SQUARE } from "@/engine/pdf/geometry";
 import { MAX_PIXELS, needsBands } from "@/engine/steps/images/bands";
 import { throughCodec } from "@/engine/steps/images/codec";
 import { type NewImage, weightOf } from "@/engine/steps/images/imageSet";
@@ -11,14 +11,17 @@ import { imageAsPixels } from "@/engine/steps/rasterize/staging";
 import type { Workbench } from "@/engine/workbench/workbench";
 import type { LayerRule } from "@/rules/layers";
 import type { PixelSize } from "@/types/ports";
-import { type Area, asPixels, type Bitmap, CELL, TILE } from "./grid";
-import { inkLayer, paperLayer, photoLayer } from "./layerImages";
-import { separate } from "./separate";
-import { isTruerThanJpeg, SAMPLE_SIDE } from "./trial";
+import type { Bitmap, ScanCut } from "@/types/scanCut";
+import { cutScan } from "./cutScan";
+import { asPixels, TILE } from "./grid";
+import { inkLayer, jpegLayer } from "./layerImages";
+import { isTruerThanJpeg } from "./trial";
+import { SAMPLE_SIDE } from "./trialStrip";
 
 /** A mask has no greys, so it needs more pixels than a coarse scan has to show the same shapes. */
 const MAX_ENLARGEMENT = 2;
 const LEAST_DPI = 140;
+const PAPER = { scale: 1, quality: 0.5 };
 
 export interface Scan extends PixelSize {
   /** Opaque. */
@@ -28,6 +31,8 @@ export interface Scan extends PixelSize {
   /** Its own, as on paper: a phone's photo counts as A4. */
   dpi: number;
 }
+
+type BitmapSize = Omit<Bitmap, "pixels">;
 
 export interface LayeredScan {
   images: NewImage[];
@@ -42,79 +47,58 @@ export async function inLayers(
   rule: LayerRule,
   signal: AbortSignal,
 ): Promise<LayeredScan | undefined> {
-  const { pdf } = bench;
-  const bitmap = await bitmapOf(bench, scan, rule, signal);
-  const separation = bitmap && (await separate(bitmap, pdf.pacer));
-  if (!bitmap || !separation) {
+  const size = bitmapSize(scan, rule);
+  const cut = size && (await cutAt(bench, scan, size, signal));
+  if (!size || !cut) {
     return undefined;
   }
 
-  const paper = await paperLayer(bench, separation.paper, signal);
+  const paper = await jpegLayer(bench, cut.paper, PAPER, signal);
   const images = [paper];
   const draws = ["/L0 Do"];
-  for (const ink of separation.inks) {
+  for (const ink of cut.inks) {
     draws.push(`/L${images.length} Do`);
-    images.push(await inkLayer(pdf, ink, bitmap));
+    images.push(await inkLayer(bench.pdf, ink, size));
   }
-  const photoScale = Math.min(rule.photo.dpi, scan.dpi) / bitmap.dpi;
-  for (const area of separation.photos) {
-    draws.push(`q ${concatenate(fit(UNIT_SQUARE, boxOf(area, bitmap)))} /L${images.length} Do Q`);
-    images.push(
-      await photoLayer(
-        bench,
-        bitmap,
-        area,
-        { scale: photoScale, quality: rule.photo.quality },
-        signal,
-      ),
-    );
+  const scale = Math.min(rule.photo.dpi, scan.dpi) / size.dpi;
+  for (const photo of cut.photos) {
+    draws.push(`q ${concatenate(fit(UNIT_SQUARE, photo.box))} /L${images.length} Do Q`);
+    images.push(await jpegLayer(bench, photo, { scale, quality: rule.photo.quality }, signal));
   }
 
-  const paperBytes = paper.bytes.length;
-  const markBytes = weightOf({ images: images.slice(1) });
-  const isTruer = await isTruerThanJpeg(
-    bench,
-    bitmap,
-    separation,
-    { paperBytes, markBytes },
-    signal,
-  );
+  const weights = {
+    paperBytes: paper.bytes.length,
+    markBytes: weightOf({ images: images.slice(1) }),
+  };
+  const isTruer = await isTruerThanJpeg(bench, cut.strip, weights, signal);
   return isTruer ? { images, content: draws.join("\n") } : undefined;
 }
 
 /** Undefined for a scan too coarse, too large or too small to be taken apart. */
-async function bitmapOf(
-  bench: Workbench,
-  scan: Scan,
-  rule: LayerRule,
-  signal: AbortSignal,
-): Promise<Bitmap | undefined> {
+function bitmapSize(scan: Scan, rule: LayerRule): BitmapSize | undefined {
   const scale = Math.min(
     rule.dpi / scan.dpi,
     MAX_ENLARGEMENT,
     Math.sqrt(MAX_PIXELS / (scan.width * scan.height)),
   );
   const inTiles = (pixels: number): number => Math.floor((pixels * scale) / TILE) * TILE;
-  const size = { width: inTiles(scan.width), height: inTiles(scan.height) };
-  const dpi = scan.dpi * scale;
-  if (!(dpi >= LEAST_DPI && Math.min(size.width, size.height) >= SAMPLE_SIDE) || needsBands(size)) {
-    return undefined;
-  }
-  const { decodeJpeg } = bench.ports.rasterizer;
-  const decoded =
-    scan.jpeg &&
-    decodeJpeg &&
-    (await throughCodec(bench, scan.image, scan.jpeg, (path) =>
-      decodeJpeg({ path, ...size }, signal),
-    ));
-  return {
-    ...asPixels(decoded ?? (await imageAsPixels(bench, scan.image, size, signal)), size),
-    dpi,
-  };
+  const size = { width: inTiles(scan.width), height: inTiles(scan.height), dpi: scan.dpi * scale };
+  const isUsable = size.dpi >= LEAST_DPI && Math.min(size.width, size.height) >= SAMPLE_SIDE;
+  return isUsable && !needsBands(size) ? size : undefined;
 }
 
-/** Its place on the unit square, whose rows count from the bottom. */
-function boxOf({ left, top, right, bottom }: Area, { width, height }: PixelSize): Box {
-  const [across, down] = [CELL / width, CELL / height];
-  return [left * across, 1 - bottom * down, right * across, 1 - top * down];
+async function cutAt(
+  bench: Workbench,
+  { image, jpeg }: Scan,
+  { dpi, ...size }: BitmapSize,
+  signal: AbortSignal,
+): Promise<ScanCut | undefined> {
+  const { decodeJpeg, cutScan: cutOnThread } = bench.ports.rasterizer;
+  const decoded =
+    jpeg &&
+    decodeJpeg &&
+    (await throughCodec(bench, image, jpeg, (file) => decodeJpeg({ ...file, ...size }, signal)));
+  const pixels = decoded ?? (await imageAsPixels(bench, image, size, signal));
+  const bitmap = { ...asPixels(pixels, size), dpi };
+  return cutOnThread ? cutOnThread(bitmap, signal) : cutScan(bitmap, bench.pdf.pacer);
 }

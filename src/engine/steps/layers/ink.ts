@@ -5,7 +5,8 @@
  */
 import type { Pacer } from "@/engine/pdf/pacer";
 import type { PixelSize } from "@/types/ports";
-import { type Bitmap, CELL, eachRow, type Grid, newGrid, TILE } from "./grid";
+import type { Bitmap, Grid } from "@/types/scanCut";
+import { CELL, eachRow, newGrid, TILE } from "./grid";
 import type { Levels } from "./levels";
 
 /** Shares of a stroke's depth: its edge, and the core that gives its colour. */

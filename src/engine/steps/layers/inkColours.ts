@@ -1,6 +1,7 @@
 /** The colour of an ink, tile by tile, from a palette so short that plain print deflates to little. */
 import type { Pacer } from "@/engine/pdf/pacer";
-import { eachRow, type Grid, newGrid, TILE } from "./grid";
+import type { Grid, InkColours } from "@/types/scanCut";
+import { eachRow, newGrid, TILE } from "./grid";
 import type { InkMask } from "./ink";
 
 const MAX_COLOURS = 255;
@@ -11,11 +12,6 @@ const FILLED_CORES = TILE ** 2 / 2;
 const FILLED_TOLERANCE = 5;
 /** The rest of the palette is kept for print, so that no pen loses its colour. */
 const MAX_FILLED_COLOURS = 128;
-
-export interface InkColours extends Grid {
-  /** Three bytes for each of the values. */
-  palette: Uint8Array;
-}
 
 interface Shade {
   /** The first tile's colour, which the others are near. */

@@ -1,7 +1,8 @@
 /** What each cell's pixels are held against: the tone of the paper there, and of the ink nearby. */
 import type { Pacer } from "@/engine/pdf/pacer";
+import type { Grid } from "@/types/scanCut";
 import type { Cells } from "./cells";
-import { eachRow, type Grid, halved, spread } from "./grid";
+import { eachRow, halved, spread } from "./grid";
 
 /** What is fainter than this, or than the grain allows, stays in the paper's colour. */
 const FAINTEST_INK = 18;

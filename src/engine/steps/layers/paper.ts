@@ -1,7 +1,8 @@
 /** Takes the ink and its blurred rim out of the blocks' colours, which leaves the paper. */
 import type { Pacer } from "@/engine/pdf/pacer";
+import type { Bitmap, Grid, Pixels } from "@/types/scanCut";
 import { samplesOf } from "./cells";
-import { type Area, type Bitmap, BLOCK, CELL, eachRow, type Grid, type Pixels } from "./grid";
+import { type Area, BLOCK, CELL, eachRow } from "./grid";
 import type { Levels } from "./levels";
 
 /** A pixel is bare paper down to this share of the faintest ink's depth. */

@@ -1,8 +1,9 @@
 /** Finds the parts of a page that are not ink on paper, and so stay a JPEG. */
 import type { Pacer } from "@/engine/pdf/pacer";
+import type { Grid } from "@/types/scanCut";
 import { areasOf, countCell, inCells, newTally, type Tally } from "./areas";
 import type { Cells } from "./cells";
-import { type Area, eachRow, type Grid } from "./grid";
+import { type Area, eachRow } from "./grid";
 import { DISTINCT, type Levels } from "./levels";
 
 const BEND_REACH_INCHES = 0.075;

@@ -1,9 +1,10 @@
 /** Takes a scan's pixels apart: its paper, its inks and its photographs. */
 import type { Pacer } from "@/engine/pdf/pacer";
+import type { Bitmap, Grid, InkColours, Pixels } from "@/types/scanCut";
 import { surveyCells } from "./cells";
-import { type Area, type Bitmap, type Grid, newGrid, type Pixels, sizeOfAreas } from "./grid";
+import { type Area, newGrid, sizeOfAreas } from "./grid";
 import { findInks } from "./ink";
-import { inkColours, type InkColours } from "./inkColours";
+import { inkColours } from "./inkColours";
 import { findLevels } from "./levels";
 import { blankUnder, clearPaper } from "./paper";
 import { findPhotos } from "./photos";
@@ -12,7 +13,7 @@ import { findPhotos } from "./photos";
 const MAX_PHOTO_SHARE = 0.6;
 const COLOUR_TOLERANCE = { pale: 14, dark: 28 };
 
-export interface InkLayer {
+interface InkLayer {
   /** Packed rows of the bitmap's size, in which a 1 is ink. */
   mask: Uint8Array;
   colours: InkColours;

@@ -1,0 +1,57 @@
+/** A scan on its way into layers, as plain data that can cross between threads. */
+
+interface Size {
+  width: number;
+  height: number;
+}
+
+/** One number a pixel, with red in its lowest byte, then green and blue. */
+export interface Pixels extends Size {
+  pixels: Int32Array;
+}
+
+export interface Bitmap extends Pixels {
+  dpi: number;
+}
+
+/** One byte a place. */
+export interface Grid extends Size {
+  values: Uint8Array;
+}
+
+/** Three bytes a pixel. */
+export interface RgbImage extends Size {
+  samples: Uint8Array;
+}
+
+export interface InkColours extends Grid {
+  /** Three bytes for each of the values. */
+  palette: Uint8Array;
+}
+
+export interface Ink {
+  colours: InkColours;
+  /** Its mask, of the bitmap's size, in CCITT Group 4. */
+  group4: Uint8Array;
+}
+
+export interface Photo extends RgbImage {
+  /** Its place on the unit square. */
+  box: [left: number, bottom: number, right: number, top: number];
+}
+
+/** Squares of the scan, stacked, on which the layers are held against a JPEG. */
+export interface TrialStrip {
+  tones: Grid;
+  layersError: number;
+  /** The squares' shares of the paper's bytes, and of those of the inks and photographs. */
+  shares: { paper: number; marks: number };
+}
+
+export interface ScanCut {
+  paper: RgbImage;
+  /** In the order of drawing. There is at least one. */
+  inks: Ink[];
+  photos: Photo[];
+  strip: TrialStrip;
+}
