@@ -10,15 +10,10 @@ import type { ChoiceForecast } from "@/types/forecast";
 import { PICTURE_LOSSES } from "@/types/vocabulary";
 import { withDraft } from "./draft";
 import { type Encoded, Encoder } from "./encoder";
-import { predictEncodings } from "./sampling";
+import { type Precision, predictEncodings } from "./sampling";
 import { apply, select, type Selection } from "./selection";
 import type { Encodings, Unit } from "./unit";
 import { type Scope, Units } from "./units";
-
-/** A selection made partly of predictions. It can be counted, but not written. */
-export interface Prediction extends Selection {
-  encodings: Encodings;
-}
 
 type Count = Pick<ChoiceForecast, "bytes" | "picturePageCount" | "losses">;
 
@@ -52,8 +47,9 @@ export class Compressor {
 
   /** Several settings are sampled side by side, and those with one rule share their samples. */
   async predict<const All extends CompressSettings[]>(
-    ...all: All
-  ): Promise<{ [Index in keyof All]: Prediction }> {
+    all: All,
+    precision: Precision = "settled",
+  ): Promise<{ [Index in keyof All]: Selection }> {
     const scopes: Scope[] = [];
     const wanted = new Map<ImageRule, Set<Unit>>();
     for (const settings of all) {
@@ -66,18 +62,18 @@ export class Compressor {
         );
       }
     }
-    const predicted = await predictEncodings(this.encoder, wanted, this.bench.pdf.pacer);
-    const predictions: Prediction[] = [];
+    const predicted = await predictEncodings(this.encoder, wanted, precision, this.bench.pdf.pacer);
+    const predictions: Selection[] = [];
     for (const scope of scopes) {
       const encodings =
         (scope.settings.images && predicted.get(scope.settings.images)) ?? new Map();
-      predictions.push({ ...(await select(this.units, scope, encodings)), encodings });
+      predictions.push(await select(this.units, scope, encodings));
     }
-    return predictions as { [Index in keyof All]: Prediction };
+    return predictions as { [Index in keyof All]: Selection };
   }
 
   /** The prediction again, with all that this page shows really encoded. */
-  async encodePage({ scope, encodings }: Prediction, page: Page): Promise<Selection> {
+  async encodePage({ scope, encodings }: Selection, page: Page): Promise<Selection> {
     const shown = unitsOf(scope).filter(({ pages }) => pages.includes(page));
     const real = await this.encode(shown, scope.settings.images);
     return select(this.units, scope, new Map([...encodings, ...real]));
@@ -85,14 +81,16 @@ export class Compressor {
 
   /** What the copy would be: the writer counts its bytes on a draft. */
   async measure(selection: Selection): Promise<ChoiceForecast> {
-    const { scope, taken, pictures, shrinksImages } = selection;
+    const { scope, encodings, taken, pictures, shrinksImages } = selection;
     const fonts = scope.fonts.size > 0 ? scope.settings.fonts : "whole";
     const isPlain = taken.size + pictures.size === 0;
     const count = (isPlain && this.plainCounts.get(fonts)) || (await this.count(selection));
     if (isPlain) {
       this.plainCounts.set(fonts, count);
     }
-    const rule = scope.settings.images;
+    const real = scope.settings.images && this.encoder.at(scope.settings.images);
+    const isReal = (unit: Unit): boolean =>
+      !!real?.has(unit) && real.get(unit) === encodings.get(unit);
     const marginBytes = [...taken.values()].reduce(
       (sum, encoding) => sum + encoding.marginBytes,
       0,
@@ -102,7 +100,7 @@ export class Compressor {
       shrinksImages,
       marginBytes:
         marginBytes > 0 ? Math.ceil(Math.max(marginBytes, count.bytes * LEAST_MARGIN)) : 0,
-      isExact: !rule || unitsOf(scope).every((unit) => this.encoder.at(rule).has(unit)),
+      isExact: unitsOf(scope).every(isReal),
     };
   }
 

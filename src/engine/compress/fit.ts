@@ -1,10 +1,11 @@
 /** Finds the mildest rung that reaches a target: first on samples, then on the whole document. */
 import type { Workbench } from "@/engine/workbench/workbench";
 import { FIT_RUNGS } from "@/rules/fit";
-import { LOSSLESS_SETTINGS } from "@/rules/presets";
+import { BALANCED_IMAGES, LOSSLESS_SETTINGS } from "@/rules/presets";
 import { PrepError } from "@/types/errors";
 import type { ChoiceForecast, FitForecast } from "@/types/forecast";
-import type { Compressor, Prediction } from "./compressor";
+import type { Compressor } from "./compressor";
+import type { Precision } from "./sampling";
 import type { Selection } from "./selection";
 
 /** An encrypted string is spelt a few bytes longer or shorter each time that it is written. */
@@ -13,18 +14,21 @@ const ENCRYPTION_SLACK_BYTES = 500;
 const LEAST_SIZE_STEP_BYTES = 1000;
 /** The rungs that change no pixel are counted exactly, so each is tried in its turn. */
 const EXACT_RUNGS = FIT_RUNGS.filter(({ images }) => !images).length;
-const FIRST_LAYERED_RUNG = FIT_RUNGS.findIndex(({ images }) => images?.layers);
+/** The last without layers. */
+const BALANCED_RUNG = FIT_RUNGS.findIndex(({ images }) => images === BALANCED_IMAGES);
 const LAST_RUNG = FIT_RUNGS.length - 1;
+/** A target this many margins from a rough prediction is on that side of it for certain. */
+const CLEAR_MARGINS = 2;
 /** Of the progress bar: the search, and of what then remains, each full attempt. */
 const SHARES = { search: 0.2, attempt: 0.85 };
 
 interface Rung extends ChoiceForecast {
   index: number;
-  prediction: Prediction;
+  prediction: Selection;
 }
 
 export class Fitter {
-  private readonly rungs = new Map<number, Rung>();
+  private readonly rungs = { rough: new Map<number, Rung>(), settled: new Map<number, Rung>() };
   private readonly slackBytes: number;
   private readonly roomBytes: number;
 
@@ -59,42 +63,62 @@ export class Fitter {
   }
 
   async forecast(): Promise<FitForecast> {
-    const { bytes, marginBytes, isExact, shrinksImages, prediction } = await this.search();
-    const isSure = this.sourceFits || bytes + marginBytes <= this.roomBytes;
-    const last = isSure ? undefined : await this.measure(LAST_RUNG);
-    const isInReach = !last || last.bytes + last.marginBytes <= this.roomBytes;
+    const chosen = await this.measure((await this.search()).index, "settled");
+    const { bytes, isExact, shrinksImages, prediction } = chosen;
+    const last = await this.lastUnlessInReach(chosen);
     const isOutOfReach =
       last && last.bytes - last.marginBytes > this.roomBytes && bytes > this.roomBytes;
     return {
-      verdict: isInReach ? "fits" : isOutOfReach ? "over" : "mayFit",
+      verdict: !last ? "fits" : isOutOfReach ? "over" : "mayFit",
       bytes: Math.min(bytes, this.bench.pdf.sizeBytes),
       isExact,
       imageDpi: shrinksImages ? (prediction.scope.settings.images?.dpi ?? null) : null,
       usesLayers: [...prediction.taken.values()].some(({ isLayered }) => isLayered),
-      leastBytes: isInReach ? null : this.leastBytes(last.bytes + last.marginBytes),
+      leastBytes: last ? this.leastBytes(last.bytes + last.marginBytes) : null,
     };
   }
 
-  /**
-   * The mildest rung that is predicted to fit, or else the last. The halving is the same for every
-   * target, so a larger target never ends on a lower rung.
-   */
+  /** The mildest rung that is predicted to fit, or else the last. A larger target never ends lower. */
   async search(): Promise<Rung> {
     for (let index = 0; index < EXACT_RUNGS; index++) {
-      const rung = await this.measure(index);
+      const rung = await this.probe(index);
       if (this.sourceFits || rung.bytes <= this.roomBytes) {
         return rung;
       }
     }
-    let [low, high] = [EXACT_RUNGS, LAST_RUNG];
+    // The presets' forecast has most often sampled this one already.
+    const balanced = await this.probe(BALANCED_RUNG);
+    const isPlain = balanced.bytes <= this.roomBytes;
+    let [low, high] = isPlain ? [EXACT_RUNGS, BALANCED_RUNG] : [BALANCED_RUNG + 1, LAST_RUNG];
+    // The finest layers are so much smaller than a JPEG that they often do.
+    let next = isPlain ? this.likelyPlainRung(balanced) : low;
     while (low < high) {
-      // Layers are slow to sample, and the finest are so much smaller than a JPEG that they often do.
-      const middle = low === FIRST_LAYERED_RUNG ? low : (low + high) >> 1;
+      const index = Math.max(low, Math.min(next, high - 1));
       [low, high] =
-        (await this.measure(middle)).bytes <= this.roomBytes ? [low, middle] : [middle + 1, high];
+        (await this.probe(index)).bytes <= this.roomBytes ? [low, index] : [index + 1, high];
+      next = isPlain ? index : (low + high) >> 1;
       this.bench.report(SHARES.search / (high - low + 1));
     }
-    return this.measure(low);
+    return this.probe(low);
+  }
+
+  /** If bytes grew in step with pixels. The search walks on from there. */
+  private likelyPlainRung(balanced: Rung): number {
+    const dpi = BALANCED_IMAGES.dpi * Math.sqrt(this.roomBytes / balanced.bytes);
+    return FIT_RUNGS.findIndex(({ images }) => images && images.dpi <= dpi);
+  }
+
+  /** A run goes down until it fits, so one rung that surely does puts the target in reach. */
+  private async lastUnlessInReach(chosen: Rung): Promise<Rung | undefined> {
+    const surelyFits = ({ bytes, marginBytes }: Rung): boolean =>
+      bytes + marginBytes <= this.roomBytes;
+    const isInReach =
+      this.sourceFits ||
+      surelyFits(chosen) ||
+      (chosen.index < BALANCED_RUNG && surelyFits(await this.probe(BALANCED_RUNG))) ||
+      surelyFits(await this.probe(LAST_RUNG));
+    const last = isInReach ? undefined : await this.measure(LAST_RUNG, "settled");
+    return last && !surelyFits(last) ? last : undefined;
   }
 
   /** Then the copy is either the lossless one, being smaller, or the source's own bytes. */
@@ -107,12 +131,21 @@ export class Fitter {
     return Math.ceil(bytes / LEAST_SIZE_STEP_BYTES) * LEAST_SIZE_STEP_BYTES;
   }
 
-  private async measure(index: number): Promise<Rung> {
-    let rung = this.rungs.get(index);
+  /** Samples no more than it takes to tell on which side of the target a rung lies. */
+  private async probe(index: number): Promise<Rung> {
+    const rough = await this.measure(index, "rough");
+    const isClear = Math.abs(rough.bytes - this.roomBytes) > CLEAR_MARGINS * rough.marginBytes;
+    return isClear ? rough : this.measure(index, "settled");
+  }
+
+  private async measure(index: number, precision: Precision): Promise<Rung> {
+    const rough = this.rungs.rough.get(index);
+    let rung = rough?.isExact ? rough : this.rungs[precision].get(index);
     if (!rung) {
-      const [prediction] = await this.compressor.predict(FIT_RUNGS[index] ?? LOSSLESS_SETTINGS);
+      const settings = FIT_RUNGS[index] ?? LOSSLESS_SETTINGS;
+      const [prediction] = await this.compressor.predict([settings], precision);
       rung = { ...(await this.compressor.measure(prediction)), index, prediction };
-      this.rungs.set(index, rung);
+      this.rungs[precision].set(index, rung);
     }
     return rung;
   }

@@ -12,7 +12,7 @@ export async function forecast(bench: Workbench): Promise<Forecast> {
     [false, true].map((keepSmallerPages) => presetSettings({ preset, keepSmallerPages })),
   );
   const measured = new Map<CompressSettings, ChoiceForecast>();
-  for (const prediction of await compressor.predict(...new Set(choices))) {
+  for (const prediction of await compressor.predict([...new Set(choices)])) {
     measured.set(prediction.scope.settings, await compressor.measure(prediction));
   }
   const entries = PRESETS.map((preset, index) => {

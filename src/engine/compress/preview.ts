@@ -23,7 +23,7 @@ export async function previewCopy(bench: Workbench, goal: CompressGoal): Promise
   const prediction =
     "targetBytes" in goal
       ? (await new Fitter(bench, compressor, goal.targetBytes).search()).prediction
-      : (await compressor.predict(presetSettings(goal)))[0];
+      : (await compressor.predict([presetSettings(goal)]))[0];
   const changed = mostChangedPage(prediction);
   if (
     changed === null ||

@@ -157,10 +157,14 @@ function marginOf(gaps: Gap[]): number {
   return MARGIN_IN_SPREADS * spread + LEAST_MARGIN * sum(gaps.map(({ bytes }) => bytes));
 }
 
+/** A rough prediction stops after the first round, however wide its margin is. */
+export type Precision = "rough" | "settled";
+
 /** For each rule, an encoding of each of its units: real, or predicted. */
 export async function predictEncodings(
   encoder: Encoder,
   wanted: Map<ImageRule, Set<Unit>>,
+  precision: Precision,
   pacer: Pacer,
 ): Promise<Map<ImageRule, Encodings>> {
   const samples: Sample[] = [];
@@ -170,7 +174,7 @@ export async function predictEncodings(
       samples.push(new Sample(alike, rule, encoder.at(rule)));
     });
   }
-  for (;;) {
+  do {
     const requests = samples.flatMap((sample) =>
       sample.grow().map((unit) => ({ unit, rule: sample.rule })),
     );
@@ -178,7 +182,7 @@ export async function predictEncodings(
       break;
     }
     await encoder.encode(requests);
-  }
+  } while (precision === "settled");
   const predictions = new Map<ImageRule, Encodings>();
   for (const sample of samples) {
     const encodings = predictions.get(sample.rule) ?? new Map();

@@ -13,8 +13,11 @@ import type { PageUnit } from "./pageUnit";
 import type { Encoding, Encodings, Unit } from "./unit";
 import type { Scope, Units } from "./units";
 
+/** One that is made partly of predictions can be counted, but not written. */
 export interface Selection {
   scope: Scope;
+  /** What it was chosen from. */
+  encodings: Encodings;
   pictures: Map<Candidate, Picture>;
   /** Those that some page still shows. */
   images: Map<ImageUnit, Encoding>;
@@ -51,6 +54,7 @@ export async function select(units: Units, scope: Scope, encodings: Encodings): 
   await pacer.rest();
   return {
     scope,
+    encodings,
     pictures,
     images,
     taken: new Map<Unit, Encoding>([...images, ...rendered]),
