@@ -26,8 +26,8 @@ build({
   format: "esm",
   platform: "node",
   target: "node20",
-  // These find their own binaries and worker files.
-  external: ["sharp", "tinypool", "@embedpdf/pdfium"],
+  // These find their own binaries and worker files, and fontkit would double what is read at the start.
+  external: ["sharp", "tinypool", "@embedpdf/pdfium", "@cantoo/fontkit"],
   // commander is CommonJS, and requires Node's own modules.
   banner: {
     js: 'import { createRequire as makeRequire } from "node:module"; const require = makeRequire(import.meta.url);',

@@ -1,5 +1,5 @@
 /** All that the engine needs from a platform. Paths use "/" and mean nothing to the engine. */
-import type { Bitmap, ScanCut } from "./scanCut";
+import type { Bitmap, Pixels, ScanCut } from "./scanCut";
 
 /** Reads are synchronous, so that a PDF object can be fetched at the moment it is looked up. */
 export interface ReadableFile {
@@ -47,6 +47,11 @@ export interface JpegRequest extends PixelRequest {
   quality: number;
 }
 
+export interface EncodingRequest extends Omit<JpegRequest, "path"> {
+  /** Opaque, whatever its fourth bytes hold. */
+  source: Pixels;
+}
+
 export interface JpegFile {
   path: string;
   /** Lets a codec decode no more pixels than are needed. */
@@ -74,6 +79,8 @@ export interface Rasterizer {
   scaleJpeg?(request: JpegRequest & JpegFile, signal: AbortSignal): Promise<Uint8Array>;
   /** The same scaling, with raw pixels as its output. */
   decodeJpeg?(request: PixelRequest & JpegFile, signal: AbortSignal): Promise<Uint8Array>;
+  /** The same scaling, with raw pixels as its input. */
+  encodeJpeg?(request: EncodingRequest, signal: AbortSignal): Promise<Uint8Array>;
   /** Runs the engine's own `cutScan` on another thread, where there is one. It takes the pixels away. */
   cutScan?(bitmap: Bitmap, signal: AbortSignal): Promise<ScanCut | undefined>;
 }

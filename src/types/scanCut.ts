@@ -19,11 +19,6 @@ export interface Grid extends Size {
   values: Uint8Array;
 }
 
-/** Three bytes a pixel. */
-export interface RgbImage extends Size {
-  samples: Uint8Array;
-}
-
 export interface InkColours extends Grid {
   /** Three bytes for each of the values. */
   palette: Uint8Array;
@@ -35,7 +30,7 @@ export interface Ink {
   group4: Uint8Array;
 }
 
-export interface Photo extends RgbImage {
+export interface Photo extends Pixels {
   /** Its place on the unit square. */
   box: [left: number, bottom: number, right: number, top: number];
 }
@@ -49,7 +44,7 @@ export interface TrialStrip {
 }
 
 export interface ScanCut {
-  paper: RgbImage;
+  paper: Pixels;
   /** In the order of drawing. There is at least one. */
   inks: Ink[];
   photos: Photo[];

@@ -27,7 +27,7 @@ it("keeps a grey JPEG grey", async () => {
   const path = join(ports.scratchFolder, "grey.jpg");
   const create = { width: 40, height: 40, channels: 3, background: "#888" } as const;
   await sharp({ create }).toColourspace("b-w").toFile(path);
-  const request = { path, width: 20, height: 20, quality: 0.75 };
+  const request = { path, width: 20, height: 20, ownSize: create, quality: 0.75 };
   const jpeg = await ports.rasterizer.scaleJpeg(request, new AbortController().signal);
   expect((await sharp(jpeg).metadata()).channels).toBe(1);
 });

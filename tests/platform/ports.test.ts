@@ -129,6 +129,22 @@ describe.each([
     expect(stdev).toBeLessThan(35);
   });
 
+  it.each([200, 70])("encodes raw pixels as opaque, %d wide", async (width) => {
+    const jpeg = Uint8Array.from(await trials.encoded(width, 50));
+    const { data, info } = await sharp(jpeg).raw().toBuffer({ resolveWithObject: true });
+    expect([info.width, info.height]).toEqual([width, 50]);
+    expect([[...data.subarray(0, 3)], [...data.subarray(-3)]]).toEqual([
+      near(255, 0, 0),
+      near(0, 0, 255),
+    ]);
+  });
+
+  it("cuts a scan on another thread as the engine does on its own", async () => {
+    const [there, here] = await trials.masks();
+    expect(here[0].length).toBeGreaterThan(100);
+    expect(there).toEqual(here);
+  });
+
   it("writes fewer bytes at a lower quality", async () => {
     const input = await greyJpeg(200, (x, y) => (x * y) % 256);
     const at = (quality: number) =>

@@ -31,6 +31,7 @@ export function createNodePorts(): NodePorts {
       renderPixels: rasterizerCall(async (...call) => (await load()).renderPixels(...call)),
       decodeJpeg: rasterizerCall(async (...call) => (await load()).decodeJpeg(...call)),
       scaleJpeg: rasterizerCall(async (...call) => (await load()).scaleJpeg(...call)),
+      encodeJpeg: rasterizerCall(async (...call) => (await load()).encodeJpeg(...call)),
       cutScan: rasterizerCall(async (...call) => (await load()).cutScan(...call)),
     },
     scratchFolder,

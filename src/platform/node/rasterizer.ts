@@ -1,8 +1,19 @@
 /** Node's rasterizer: PDFium in worker threads, which Cancel can end, and sharp for JPEG. */
 import { createRequire } from "node:module";
-import sharp, { type Sharp } from "sharp";
+import type { default as Library, Sharp } from "sharp";
 import Tinypool from "tinypool";
-import type { JpegRequest, PixelRequest, Rasterizer } from "@/types/ports";
+import type {
+  EncodingRequest,
+  JpegFile,
+  JpegRequest,
+  PixelRequest,
+  PixelSize,
+  Rasterizer,
+} from "@/types/ports";
+
+const require = createRequire(import.meta.url);
+// Its many small files load a third faster this way.
+const sharp = require("sharp") as typeof Library;
 
 // Each file is read once, and pages already run side by side.
 sharp.cache(false);
@@ -13,14 +24,36 @@ function encode(image: Sharp, quality: number): Promise<Uint8Array> {
   return image.jpeg({ quality: Math.round(quality * 100), progressive: true }).toBuffer();
 }
 
-function scaled({ path, width, height }: PixelRequest): Sharp {
-  return sharp(path).resize(width, height, { fit: "fill", kernel: "cubic" });
+function scaled(image: Sharp, { width, height }: PixelSize): Sharp {
+  return image.resize(width, height, { fit: "fill", kernel: "cubic" });
 }
 
-async function scaleJpeg(request: JpegRequest): Promise<Uint8Array> {
-  const image = scaled(request);
+/**
+ * Decodes at a half, a quarter or an eighth, through libvips's options in a file's name. sharp does
+ * so itself, but not at the commonest ratios, such as 300 dpi to 150.
+ */
+function scaledFile(request: PixelRequest & JpegFile): Sharp {
+  const { path, ownSize, width, height } = request;
+  const ratio = Math.min(ownSize.width / width, ownSize.height / height);
+  const shrink = [2, 4, 8].find((whole) => ratio >= whole && ratio < 2 * whole);
+  return scaled(sharp(shrink ? `${path}[shrink=${shrink}]` : path), request);
+}
+
+async function scaleJpeg(request: JpegRequest & JpegFile): Promise<Uint8Array> {
+  const image = scaledFile(request);
   const { channels } = await image.metadata();
   return encode(image.toColourspace(channels === 1 ? "b-w" : "srgb"), request.quality);
+}
+
+/** In two steps, since sharp would scale before it drops the fourth bytes, and take them for alpha. */
+async function encodeJpeg({ source, quality, ...size }: EncodingRequest): Promise<Uint8Array> {
+  const { width, height, pixels } = source;
+  const bytes = new Uint8Array(pixels.buffer, pixels.byteOffset, pixels.byteLength);
+  const opaque = await sharp(bytes, { raw: { width, height, channels: 4 } })
+    .removeAlpha()
+    .raw()
+    .toBuffer();
+  return encode(scaled(sharp(opaque, { raw: { width, height, channels: 3 } }), size), quality);
 }
 
 export interface NodeRasterizer extends Required<Omit<Rasterizer, "concurrency">> {
@@ -28,8 +61,13 @@ export interface NodeRasterizer extends Required<Omit<Rasterizer, "concurrency">
 }
 
 export function createNodeRasterizer(maxThreads: number): NodeRasterizer {
-  const filename = createRequire(import.meta.url).resolve("#render-worker");
-  const pool = new Tinypool({ filename, minThreads: 0, maxThreads, idleTimeout: 10_000 });
+  const filename = require.resolve("#render-worker");
+  const poolOf = (threads: number): Tinypool =>
+    new Tinypool({ filename, minThreads: 0, maxThreads: threads, idleTimeout: 10_000 });
+  const pool = poolOf(maxThreads);
+  // Each thread compiles the loops anew, and decoding keeps the other cores busy.
+  const cutters = poolOf(Math.ceil(maxThreads / 2));
+  const spareMemory: SharedArrayBuffer[] = [];
   const renderPixels: NodeRasterizer["renderPixels"] = async (request, signal) =>
     new Uint8Array(await pool.run(request, { signal }));
   return {
@@ -42,15 +80,23 @@ export function createNodeRasterizer(maxThreads: number): NodeRasterizer {
       return encode(image.removeAlpha(), quality);
     },
     scaleJpeg,
-    decodeJpeg: (request) => scaled(request).toColourspace("srgb").ensureAlpha().raw().toBuffer(),
-    cutScan(bitmap, signal) {
-      // sharp's memory cannot be handed to another thread.
-      const pixels = bitmap.pixels.slice();
-      return pool.run(
-        { ...bitmap, pixels },
-        { name: "cut", signal, transferList: [pixels.buffer] },
-      );
+    encodeJpeg,
+    decodeJpeg: (request) =>
+      scaledFile(request).toColourspace("srgb").ensureAlpha().raw().toBuffer(),
+    async cutScan(bitmap, signal) {
+      // sharp's memory cannot go to another thread, and fresh memory takes six times as long to fill.
+      const { byteLength, length } = bitmap.pixels;
+      const spare = spareMemory.pop();
+      const memory =
+        spare && spare.byteLength >= byteLength ? spare : new SharedArrayBuffer(byteLength);
+      const pixels = new Int32Array(memory, 0, length);
+      pixels.set(bitmap.pixels);
+      const cut = await cutters.run({ ...bitmap, pixels }, { name: "cut", signal });
+      spareMemory.push(memory);
+      return cut;
     },
-    dispose: () => pool.destroy(),
+    async dispose() {
+      await Promise.all([pool.destroy(), cutters.destroy()]);
+    },
   };
 }

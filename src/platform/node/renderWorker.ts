@@ -9,11 +9,10 @@ import type { PixelRequest } from "@/types/ports";
 import type { Bitmap, ScanCut } from "@/types/scanCut";
 
 const wasmPath = createRequire(import.meta.url).resolve("@embedpdf/pdfium/pdfium.wasm");
-// Not awaited here: under `node --jitless`, V8 can abort at a worker's top-level await.
-const starting = startPdfium(readFileSync(wasmPath).buffer);
+let starting: ReturnType<typeof startPdfium> | undefined;
 
 export default async function render({ path, width, height }: PixelRequest): Promise<unknown> {
-  const library = await starting;
+  const library = await (starting ??= startPdfium(readFileSync(wasmPath).buffer));
   return Tinypool.move(drawOnlyPage(library, readFileSync(path), width, height).buffer);
 }
 

@@ -51,6 +51,9 @@ export function createWebRasterizer(script: Blob, wasm: Blob): Rasterizer {
     scaleJpeg: rasterizerCall((request, signal) =>
       inWorker(signal, (api) => api.scaleJpeg(request)),
     ),
+    encodeJpeg: rasterizerCall((request, signal) =>
+      inWorker(signal, (api) => api.encodeJpeg(request)),
+    ),
     cutScan: rasterizerCall((bitmap, signal) =>
       inWorker(signal, (api) => api.cutScan(transfer(bitmap, [bitmap.pixels.buffer]))),
     ),

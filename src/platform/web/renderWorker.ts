@@ -5,7 +5,13 @@ import { expose, transfer } from "comlink";
 import { Pacer } from "@/engine/pdf/pacer";
 import { cutScan } from "@/engine/steps/layers/cutScan";
 import { drawOnlyPage, type RgbaBytes, startPdfium } from "@/platform/pdfium";
-import type { JpegFile, JpegRequest, PixelRequest, PixelSize } from "@/types/ports";
+import type {
+  EncodingRequest,
+  JpegFile,
+  JpegRequest,
+  PixelRequest,
+  PixelSize,
+} from "@/types/ports";
 import type { Bitmap, ScanCut } from "@/types/scanCut";
 import { blobAt } from "./files";
 
@@ -39,12 +45,24 @@ async function scaled({ path, ownSize, width, height }: PixelRequest & JpegFile)
     desiredHeight: reduced(ownSize.height),
   });
   const { image } = await decoder.decode();
-  const surface = newSurface({ width, height });
-  const reduction = Math.max(image.displayWidth / width, image.displayHeight / height);
-  surface.imageSmoothingQuality = reduction > MAX_BILINEAR_REDUCTION ? "high" : "low";
-  surface.drawImage(image, 0, 0, width, height);
+  const shown = { width: image.displayWidth, height: image.displayHeight };
+  const surface = stretched(image, shown, { width, height });
   image.close();
   decoder.close();
+  return surface;
+}
+
+function stretched(image: CanvasImageSource, from: PixelSize, to: PixelSize): Surface {
+  const surface = newSurface(to);
+  const reduction = Math.max(from.width / to.width, from.height / to.height);
+  surface.imageSmoothingQuality = reduction > MAX_BILINEAR_REDUCTION ? "high" : "low";
+  surface.drawImage(image, 0, 0, to.width, to.height);
+  return surface;
+}
+
+function surfaceOf(bytes: RgbaBytes, size: PixelSize): Surface {
+  const surface = newSurface(size);
+  surface.putImageData(new ImageData(bytes, size.width), 0, 0);
   return surface;
 }
 
@@ -72,9 +90,7 @@ const renderer = {
   },
 
   async renderPage(request: JpegRequest, wasm: Blob): Promise<Uint8Array> {
-    const surface = newSurface(request);
-    surface.putImageData(new ImageData(await draw(request, wasm), request.width), 0, 0);
-    return encode(surface, request.quality);
+    return encode(surfaceOf(await draw(request, wasm), request), request.quality);
   },
 
   async renderPixels(request: PixelRequest, wasm: Blob): Promise<Uint8Array> {
@@ -90,6 +106,12 @@ const renderer = {
     const { data } = surface.getImageData(0, 0, request.width, request.height);
     surface.canvas.width = 0;
     return handOver(data.buffer);
+  },
+
+  async encodeJpeg({ source, quality, ...size }: EncodingRequest): Promise<Uint8Array> {
+    const opaque = source.pixels.map((pixel) => pixel | 0xff000000);
+    const { canvas } = surfaceOf(new Uint8ClampedArray(opaque.buffer), source);
+    return encode(stretched(canvas, source, size), quality);
   },
 
   cutScan: (bitmap: Bitmap): Promise<ScanCut | undefined> => cutScan(bitmap, Pacer.alone()),

@@ -34,6 +34,8 @@ export async function browserTrials(): Promise<Trials & { dispose(): Promise<voi
   server.close();
   return {
     files: (index) => page.evaluate((index) => trials.files(index), index),
+    encoded: (...size) => page.evaluate((size) => trials.encoded(...size), size),
+    masks: () => page.evaluate(() => trials.masks()),
     // Playwright carries a long array slowly, and a long string quickly.
     picture: (trial) =>
       page.evaluate((json) => trials.picture(JSON.parse(json)), JSON.stringify(trial)),

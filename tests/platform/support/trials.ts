@@ -1,4 +1,6 @@
 /** Calls on a platform's ports that take and give plain data, so they can cross into a browser. */
+import { Pacer } from "@/engine/pdf/pacer";
+import { cutScan } from "@/engine/steps/layers/cutScan";
 import { PrepError } from "@/types/errors";
 import type { Ports } from "@/types/ports";
 import { FILES_CONTRACT, save } from "./filesContract";
@@ -24,6 +26,30 @@ export function trialsOn({
   const freshPath = () => `${scratchFolder}/${crypto.randomUUID()}`;
   return {
     files: (index: number) => FILES_CONTRACT[index]!.observe(files, freshPath()),
+
+    /** Its left half is red and its right half blue, with nothing in the fourth bytes. */
+    async encoded(width: number, height: number): Promise<number[]> {
+      const pixels = new Int32Array(200 * 100).map((_, at) => (at % 200 < 100 ? 0xff : 0xff0000));
+      const request = { source: { width: 200, height: 100, pixels }, width, height, quality: 0.9 };
+      return [...(await rasterizer.encodeJpeg(request, new AbortController().signal))];
+    },
+
+    /** The masks of a page of black bars, cut on another thread and on this one. */
+    async masks(): Promise<number[][][]> {
+      const bars = () => ({
+        width: 320,
+        height: 480,
+        dpi: 200,
+        pixels: new Int32Array(320 * 480).map((_, at) =>
+          at % 40 < 3 && at % 9600 < 3200 ? 0 : -1,
+        ),
+      });
+      const cuts = [
+        await rasterizer.cutScan(bars(), new AbortController().signal),
+        await cutScan(bars(), new Pacer()),
+      ];
+      return cuts.map((cut) => cut.inks.map(({ group4 }) => [...group4]));
+    },
 
     /** The JPEG or the pixels, or the name of the failure. */
     async picture({

@@ -28,7 +28,8 @@ export function inCells(inches: number, dpi: number): number {
 
 export function newTally(cells: Grid, dpi: number, shares: Shares): Tally {
   const side = inCells(SQUARE_INCHES, dpi);
-  return { ...newGrid(cells, side), side, shares };
+  const { width, height, values } = newGrid(cells, side);
+  return { width, height, values, side, shares };
 }
 
 export function countCell({ values, width, side }: Tally, x: number, y: number): void {

@@ -25,12 +25,12 @@ export function samplesOf({ width, dpi }: Bitmap): number[] {
 }
 
 export async function surveyCells(bitmap: Bitmap, pacer: Pacer): Promise<Cells> {
-  const size = { width: bitmap.width / BLOCK, height: bitmap.height / BLOCK };
+  const [width, height] = [bitmap.width / BLOCK, bitmap.height / BLOCK];
   const cells: Cells = {
     lightest: newGrid(bitmap, CELL),
     darkest: newGrid(bitmap, CELL),
     mean: newGrid(bitmap, CELL),
-    blocks: { ...size, pixels: new Int32Array(size.width * size.height) },
+    blocks: { width, height, pixels: new Int32Array(width * height) },
   };
   const samples = samplesOf(bitmap);
   await eachRow(cells.mean.height, pacer, (row) => surveyRow(bitmap, samples, row, cells));

@@ -1,7 +1,7 @@
 /** All the work on a scan's pixels. It needs no document, so it can run on a thread of its own. */
 import { encodeGroup4 } from "@/engine/pdf/group4";
 import type { Pacer } from "@/engine/pdf/pacer";
-import type { Bitmap, Ink, Photo, Pixels, RgbImage, ScanCut } from "@/types/scanCut";
+import type { Bitmap, Ink, Photo, Pixels, ScanCut } from "@/types/scanCut";
 import { type Area, CELL, eachRow, enlarged } from "./grid";
 import { separate } from "./separate";
 import { cutStrip } from "./trialStrip";
@@ -28,37 +28,19 @@ export async function cutScan(bitmap: Bitmap, pacer: Pacer): Promise<ScanCut | u
       box: [area.left / width, 1 - area.bottom / height, area.right / width, 1 - area.top / height],
     });
   }
-  const { paper } = separation;
-  const all = { left: 0, top: 0, right: paper.width, bottom: paper.height };
-  return { paper: await cutOut(paper, all, pacer), inks, photos, strip };
+  return { paper: separation.paper, inks, photos, strip };
 }
 
-/** The area's width is a multiple of 4. */
 async function cutOut(
   source: Pixels,
   { left, top, right, bottom }: Area,
   pacer: Pacer,
-): Promise<RgbImage> {
+): Promise<Pixels> {
   const [width, height] = [right - left, bottom - top];
-  const rowWords = (width / 4) * 3;
-  const words = new Int32Array(rowWords * height);
+  const pixels = new Int32Array(width * height);
   await eachRow(height, pacer, (y) => {
-    packRgb(
-      source.pixels,
-      (top + y) * source.width + left,
-      words.subarray(y * rowWords, (y + 1) * rowWords),
-    );
+    const first = (top + y) * source.width + left;
+    pixels.set(source.pixels.subarray(first, first + width), y * width);
   });
-  return { width, height, samples: new Uint8Array(words.buffer) };
-}
-
-/** Four pixels fill three words. */
-function packRgb(pixels: Int32Array, first: number, words: Int32Array): void {
-  for (let from = first, to = 0, end = words.length; to < end; from += 4, to += 3) {
-    const second = pixels[from + 1] as number;
-    const third = pixels[from + 2] as number;
-    words[to] = ((pixels[from] as number) & 0xffffff) | (second << 24);
-    words[to + 1] = ((second >> 8) & 0xffff) | (third << 16);
-    words[to + 2] = ((third >> 16) & 0xff) | ((pixels[from + 3] as number) << 8);
-  }
+  return { width, height, pixels };
 }

@@ -1,6 +1,7 @@
 /**
  * A scan's pixels, and coarser grids of numbers about them. The loops of this folder run without a
  * JIT, so they call no function for a pixel, and cast an array's item in place of checking it.
+ * A grid is never made by spreading another: each would get a shape of its own, and a JIT start over.
  * A tone is the mean of red and green. Without blue, a yellow highlighter counts as paper.
  */
 import type { Pacer } from "@/engine/pdf/pacer";
@@ -37,9 +38,9 @@ export function touch(a: Area, b: Area): boolean {
   return a.left <= b.right && b.left <= a.right && a.top <= b.bottom && b.top <= a.bottom;
 }
 
-export function newGrid({ width, height }: PixelSize, side = 1): Grid {
-  const size = { width: Math.ceil(width / side), height: Math.ceil(height / side) };
-  return { ...size, values: new Uint8Array(size.width * size.height) };
+export function newGrid(size: PixelSize, side = 1): Grid {
+  const [width, height] = [Math.ceil(size.width / side), Math.ceil(size.height / side)];
+  return { width, height, values: new Uint8Array(width * height) };
 }
 
 export async function eachRow(

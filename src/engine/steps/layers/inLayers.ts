@@ -81,7 +81,8 @@ function bitmapSize(scan: Scan, rule: LayerRule): BitmapSize | undefined {
     MAX_ENLARGEMENT,
     Math.sqrt(MAX_PIXELS / (scan.width * scan.height)),
   );
-  const inTiles = (pixels: number): number => Math.floor((pixels * scale) / TILE) * TILE;
+  // A side that falls a pixel short of whole tiles gets them, as it then often needs no scaling.
+  const inTiles = (pixels: number): number => Math.floor(Math.ceil(pixels * scale) / TILE) * TILE;
   const size = { width: inTiles(scan.width), height: inTiles(scan.height), dpi: scan.dpi * scale };
   const isUsable = size.dpi >= LEAST_DPI && Math.min(size.width, size.height) >= SAMPLE_SIDE;
   return isUsable && !needsBands(size) ? size : undefined;

@@ -59,7 +59,7 @@ export async function inkColours(
     green / count,
     blue / count,
   ]);
-  return { ...grid, palette: new Uint8Array(palette.map(Math.round)) };
+  return { width, height, values, palette: new Uint8Array(palette.map(Math.round)) };
 }
 
 /** The shade before if it will do, as runs cost least; else the nearest, or a new one. */

@@ -1,5 +1,5 @@
 /** The layers as images. Ink is an image with a mask (ISO 32000-2, 8.9.6.3), as scanners write it. */
-import { PDFHexString } from "@cantoo/pdf-lib";
+import { PDFHexString, type PDFStream } from "@cantoo/pdf-lib";
 import { bytesToHex } from "@noble/hashes/utils.js";
 import { collect } from "@/engine/pdf/bytes";
 import { rgbSpace } from "@/engine/pdf/colour";
@@ -9,7 +9,8 @@ import { jpegImage, type NewImage } from "@/engine/steps/images/imageSet";
 import { imageAsJpeg } from "@/engine/steps/rasterize/staging";
 import type { Workbench } from "@/engine/workbench/workbench";
 import type { PixelSize } from "@/types/ports";
-import type { Ink, RgbImage } from "@/types/scanCut";
+import type { Ink, Pixels } from "@/types/scanCut";
+import { eachRow } from "./grid";
 
 interface JpegSettings {
   scale: number;
@@ -26,17 +27,42 @@ export function imageDict(
 /** The paper, or a photograph. */
 export async function jpegLayer(
   bench: Workbench,
-  source: RgbImage,
+  source: Pixels,
   { scale, quality }: JpegSettings,
   signal: AbortSignal,
 ): Promise<NewImage> {
-  const { pdf } = bench;
-  const image = pdf.context.stream(source.samples, {
+  const { pdf, ports } = bench;
+  const [width, height] = [Math.ceil(source.width * scale), Math.ceil(source.height * scale)];
+  const settings = { width, height, quality };
+  const jpeg =
+    (await ports.rasterizer.encodeJpeg?.({ source, ...settings }, signal)) ??
+    (await imageAsJpeg(bench, await asImage(pdf, source), settings, signal));
+  return jpegImage(pdf, jpeg);
+}
+
+/** Its width is a multiple of 4. */
+async function asImage({ context, pacer }: PdfDocument, source: Pixels): Promise<PDFStream> {
+  const { width, height, pixels } = source;
+  const rowWords = (width / 4) * 3;
+  const words = new Int32Array(rowWords * height);
+  await eachRow(height, pacer, (y) =>
+    packRgb(pixels, y * width, words.subarray(y * rowWords, (y + 1) * rowWords)),
+  );
+  return context.stream(new Uint8Array(words.buffer), {
     ...imageDict(source, 8),
     ColorSpace: "DeviceRGB",
   });
-  const size = { width: Math.ceil(source.width * scale), height: Math.ceil(source.height * scale) };
-  return jpegImage(pdf, await imageAsJpeg(bench, image, { ...size, quality }, signal));
+}
+
+/** Four pixels fill three words. */
+function packRgb(pixels: Int32Array, first: number, words: Int32Array): void {
+  for (let from = first, to = 0, end = words.length; to < end; from += 4, to += 3) {
+    const second = pixels[from + 1] as number;
+    const third = pixels[from + 2] as number;
+    words[to] = ((pixels[from] as number) & 0xffffff) | (second << 24);
+    words[to + 1] = ((second >> 8) & 0xffff) | (third << 16);
+    words[to + 2] = ((third >> 16) & 0xff) | ((pixels[from + 3] as number) << 8);
+  }
 }
 
 export async function inkLayer(

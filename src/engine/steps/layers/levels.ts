@@ -2,7 +2,7 @@
 import type { Pacer } from "@/engine/pdf/pacer";
 import type { Grid } from "@/types/scanCut";
 import type { Cells } from "./cells";
-import { eachRow, halved, spread } from "./grid";
+import { eachRow, halved, newGrid, spread } from "./grid";
 
 /** What is fainter than this, or than the grain allows, stays in the paper's colour. */
 const FAINTEST_INK = 18;
@@ -44,7 +44,8 @@ export async function findLevels(cells: Cells, pacer: Pacer): Promise<Levels> {
     pacer,
   );
 
-  const beneath = { ...ground, values: ground.values.slice() };
+  const beneath = newGrid(ground);
+  beneath.values.set(ground.values);
   await eachRow(ground.height, pacer, (y) => raiseSolids(beneath, cells.mean, light, ink, y));
   // Where two colours of paper meet, the darker one counts, so that it does not pass for ink.
   const paper = await spread(beneath, "darkest", [1, -1], pacer);
