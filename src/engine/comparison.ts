@@ -2,24 +2,22 @@
 import type { ComparedCopy, Comparison } from "@/types/comparison";
 import type { PdfSource } from "@/types/engine";
 import { PrepError } from "@/types/errors";
-import type { Ports } from "@/types/ports";
 import { type CopyPages, previewCopy } from "./compress/preview";
+import type { Keeper } from "./keeper";
 import type { Page } from "./pdf/document";
-import { Pacer } from "./pdf/pacer";
 import { pruneResources } from "./steps/pruneResources";
 import { drawWholePage } from "./steps/rasterize/wholePage";
-import { Scratch } from "./workbench/scratch";
 import { openWorkbench, type Workbench } from "./workbench/workbench";
 
 /** `signal` cancels the opening. After that, `close` ends it. */
 export async function openComparison(
-  ports: Ports,
+  keeper: Keeper,
   source: PdfSource,
   subject: ComparedCopy,
   signal: AbortSignal,
 ): Promise<Comparison> {
   const lifetime = new AbortController();
-  const scratch = new Scratch(ports, new Pacer(lifetime.signal));
+  const { scratch, open } = keeper.take(source, lifetime.signal);
   let queue: Promise<unknown> = Promise.resolve();
   /** A draft changes the document for a moment, so one thing is done at a time. */
   function inTurn<Result>(turnSignal: AbortSignal, work: () => Promise<Result>): Promise<Result> {
@@ -41,7 +39,7 @@ export async function openComparison(
   const stop = (): void => lifetime.abort();
   signal.addEventListener("abort", stop);
   try {
-    const original = await inTurn(signal, () => openWorkbench(ports, scratch, source));
+    const original = await inTurn(signal, open);
     const copy = await inTurn(signal, () =>
       "outputPath" in subject
         ? openOutput(original, { ...source, path: subject.outputPath }, subject.mostChangedPage)

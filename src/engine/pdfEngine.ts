@@ -4,6 +4,7 @@ import type { Ports } from "@/types/ports";
 import { analyze } from "./analyze";
 import { openComparison } from "./comparison";
 import { forecast, forecastFit } from "./compress/forecast";
+import { Keeper } from "./keeper";
 import { runJob } from "./run";
 import { splitJob } from "./split/splitJob";
 import { findFieldChanges } from "./steps/findFieldChanges";
@@ -11,6 +12,7 @@ import { reportMetadata } from "./steps/metadata/report";
 import { openWorkbench, withScratch, type Workbench } from "./workbench/workbench";
 
 export function createPdfEngine(ports: Ports): PdfEngine {
+  const keeper = new Keeper(ports);
   function inspect<Result>(
     source: PdfSource,
     signal: AbortSignal | undefined,
@@ -22,12 +24,21 @@ export function createPdfEngine(ports: Ports): PdfEngine {
   }
   return {
     analyze: (path, password) => inspect({ path, password }, undefined, ({ pdf }) => analyze(pdf)),
-    run: (job, onProgress, signal) => runJob(ports, job, onProgress, signal),
-    split: (job, onProgress, signal) => splitJob(ports, job, onProgress, signal),
-    forecast: (source, signal) => inspect(source, signal, forecast),
+    async run(job, onProgress, signal) {
+      const opener = job.workflow === "compress" ? keeper.take(job.source, signal) : undefined;
+      // A job may need all the memory that there is.
+      await keeper.release();
+      return runJob(ports, job, onProgress, signal, opener);
+    },
+    async split(job, onProgress, signal) {
+      await keeper.release();
+      return splitJob(ports, job, onProgress, signal);
+    },
+    forecast: (source, signal) => keeper.lend(source, signal, forecast),
     forecastFit: (source, targetBytes, signal) =>
-      inspect(source, signal, (bench) => forecastFit(bench, targetBytes)),
-    openComparison: (...call) => openComparison(ports, ...call),
+      keeper.lend(source, signal, (bench) => forecastFit(bench, targetBytes)),
+    release: () => keeper.release(),
+    openComparison: (...call) => openComparison(keeper, ...call),
     findMetadata: (source, signal) => inspect(source, signal, ({ pdf }) => reportMetadata(pdf)),
     findFieldChanges: (source, target, signal) =>
       inspect(source, signal, (bench) => findFieldChanges(bench, target)),

@@ -9,12 +9,18 @@ import type { Ports, WritableFile } from "@/types/ports";
 import { type Limitation, LIMITATIONS, PICTURE_LOSSES } from "@/types/vocabulary";
 import { checkCopy } from "./checkCopy";
 import { NoGain } from "./compress/compress";
-import { allFields, shellOf, signatureOf } from "./pdf/fields";
+import { groundsForRefusal } from "./pdf/fields";
 import { rangeChunks } from "./pdf/streams";
 import { writeDocument } from "./pdf/writer";
 import { stageReporters } from "./progress";
-import type { Scratch } from "./workbench/scratch";
-import { limitationsOf, openWorkbench, withScratch, type Workbench } from "./workbench/workbench";
+import {
+  clearing,
+  freshOpener,
+  limitationsOf,
+  openWorkbench,
+  withScratch,
+  type Workbench,
+} from "./workbench/workbench";
 import { fateOf, recipeFor } from "./workflows";
 
 const WEIGHTS = { step: 1, slowStep: 100, writing: 4 };
@@ -24,10 +30,11 @@ export async function runJob(
   job: EngineJob,
   onProgress: (progress: Progress) => void,
   signal: AbortSignal,
+  opener = freshOpener(ports, job.source, signal),
 ): Promise<RunOutcome> {
   try {
-    const { isSourceItself, ...copy } = await withScratch(ports, signal, (scratch) =>
-      writeCopy(ports, scratch, job, onProgress),
+    const { isSourceItself, ...copy } = await clearing(opener.scratch, async () =>
+      writeCopy(await opener.open(), job, onProgress),
     );
     await withScratch(ports, signal, (scratch) =>
       checkCopy(
@@ -53,17 +60,12 @@ export async function runJob(
 }
 
 async function writeCopy(
-  ports: Ports,
-  scratch: Scratch,
+  bench: Workbench,
   job: EngineJob,
   onProgress: (progress: Progress) => void,
 ): Promise<WrittenCopy & { isSourceItself: boolean }> {
-  const bench = await openWorkbench(ports, scratch, job.source);
-  const { pdf } = bench;
-  const refused = refusal(
-    { hasSignature: (await allFields(pdf)).some(signatureOf), shell: shellOf(pdf) },
-    job,
-  );
+  const { pdf, ports, scratch } = bench;
+  const refused = refusal(await groundsForRefusal(pdf), job);
   if (refused) {
     throw new PrepError(refused);
   }
@@ -92,7 +94,8 @@ async function writeCopy(
     // A source that needs repair is better handed back mended, where that is no larger.
     if (pdf.wasRepaired && job.options.preset !== "best") {
       const options = { ...job.options, preset: "best", fitsTarget: false } as const;
-      const mended = await writeCopy(ports, scratch, { ...job, options }, () => {});
+      const afresh = await openWorkbench(ports, scratch, job.source);
+      const mended = await writeCopy(afresh, { ...job, options }, () => {});
       onProgress({ fraction: 1, page: pageCount, pageCount });
       return mended;
     }
@@ -120,7 +123,7 @@ async function rewrite(
   onProgress: (progress: Progress) => void,
 ): Promise<number> {
   const { pdf, scratch } = bench;
-  const { steps, slowStep } = recipeFor(pdf, job);
+  const { steps, slowStep } = recipeFor(bench, job);
   const weights = [
     ...steps.map((step) => (step === slowStep ? WEIGHTS.slowStep : WEIGHTS.step)),
     WEIGHTS.writing,

@@ -3,7 +3,7 @@ import { type Plan, protectionFate, type ProtectionFate } from "@/rules/beforeRu
 import { DEFAULT_SETTINGS } from "@/rules/defaults";
 import { compressGoal } from "@/rules/target";
 import type { JobOptions } from "@/types/records";
-import { LOSSLESS_STEPS, shrink } from "./compress/compress";
+import { losslessStepsLeft, shrink } from "./compress/compress";
 import type { PdfDocument } from "./pdf/document";
 import { allFields } from "./pdf/fields";
 import { compressRawStreams } from "./steps/compressRawStreams";
@@ -26,12 +26,12 @@ export interface Recipe {
   slowStep?: Step;
 }
 
-export function recipeFor(pdf: PdfDocument, plan: Plan): Recipe {
+export function recipeFor(bench: Workbench, plan: Plan): Recipe {
   const { workflow, options } = plan;
-  const unprotect = fateOf(pdf, plan) === "protectionRemoved" ? [removeProtection] : [];
+  const unprotect = fateOf(bench.pdf, plan) === "protectionRemoved" ? [removeProtection] : [];
   switch (workflow) {
     case "compress":
-      return compress(options);
+      return compress(bench, options);
     case "flatten":
       return {
         steps: [...OPENING_STEPS, flatten(options), withdrawBrokenClaims, compressRawStreams],
@@ -70,12 +70,13 @@ export function recipeFor(pdf: PdfDocument, plan: Plan): Recipe {
   }
 }
 
-function compress(options: JobOptions): Recipe {
+function compress(bench: Workbench, options: JobOptions): Recipe {
+  const lossless = losslessStepsLeft(bench);
   if (options.preset === "best") {
-    return { steps: LOSSLESS_STEPS };
+    return { steps: lossless };
   }
   const slowStep = shrink(compressGoal(options, DEFAULT_SETTINGS));
-  return { steps: [...LOSSLESS_STEPS, slowStep], slowStep };
+  return { steps: [...lossless, slowStep], slowStep };
 }
 
 export function fateOf({ security }: PdfDocument, plan: Plan): ProtectionFate {

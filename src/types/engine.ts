@@ -11,6 +11,11 @@ export interface PdfSource {
   path: string;
   /** Held in memory only: never in the store, a route, a file or a log. */
   password?: string;
+  /**
+   * A forecast may keep its work, in memory and scratch files, for the next call on this path. The
+   * file must then stay as it is until `release`, a run or a split.
+   */
+  staysPrepared?: boolean;
 }
 
 /** What `analyze` measures. src/rules turns it into verdicts. */
@@ -41,7 +46,7 @@ export interface Progress {
 export type WrittenCopy = Omit<OutputFile, "jobId" | "path" | "name">;
 export type RunOutcome = { state: "succeeded"; copy: WrittenCopy } | { state: "cancelled" };
 
-/** Calls other than `run` and `split` reject with Cancelled when their signal aborts. None leaves a file. */
+/** Calls other than `run` and `split` reject with Cancelled when their signal aborts. None leaves a file unasked. */
 export interface PdfEngine {
   /** Throws PasswordRequired when the file needs a password and none is given. */
   analyze(path: string, password?: string): Promise<Inspection>;
@@ -59,6 +64,8 @@ export interface PdfEngine {
   /** Measures each preset's size on a sample of the images and pages. */
   forecast(source: PdfSource, signal: AbortSignal): Promise<Forecast>;
   forecastFit(source: PdfSource, targetBytes: number, signal: AbortSignal): Promise<FitForecast>;
+  /** Lets go of the document that stays prepared. */
+  release(): Promise<void>;
   /** Its scratch files go when it is closed. */
   openComparison(source: PdfSource, copy: ComparedCopy, signal: AbortSignal): Promise<Comparison>;
   findMetadata(source: PdfSource, signal: AbortSignal): Promise<MetadataReport>;

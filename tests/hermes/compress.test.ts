@@ -38,8 +38,8 @@ test("shrinks masked, inline and one-bit images in a protected file", async () =
 
 test("forecasts and fits photos, and names the least size", async () => {
   const { answers, copies } = await onHermes(photos, [
-    ["forecast", { path: SOURCE }, "$signal"],
-    ["forecastFit", { path: SOURCE }, 70_000, "$signal"],
+    ["forecast", { path: SOURCE, staysPrepared: true }, "$signal"],
+    ["forecastFit", { path: SOURCE, staysPrepared: true }, 70_000, "$signal"],
     fit("fitted", 70_000),
     fit("impossible", 5000),
   ]);

@@ -53,6 +53,14 @@ describe("Options", () => {
     expect(phone.stoppedForecasts).toBe(1);
   });
 
+  test("has the engine keep the source prepared, until the document is left", async () => {
+    await openOptions("Compress", scanPdf());
+    expect(phone.prepared).toMatch(/^sources\//);
+    await goBack();
+    await goBack();
+    expect(phone.prepared).toBeNull();
+  });
+
   test("has a note only for a selection that will not fit, with Fit a tap away", async () => {
     await openOptions("Compress", scanPdf());
     expect(card(/^Best Quality/).getByText("Over 10 MB")).toBeOnTheScreen();

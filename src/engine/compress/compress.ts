@@ -16,17 +16,30 @@ export class NoGain extends Error {}
 /** Best Quality, which every other choice includes. */
 export const LOSSLESS_STEPS = [...OPENING_STEPS, liftInlineImages, deduplicate, compressRawStreams];
 
+/** Of the documents that have been prepared. Each holds what has been encoded so far. */
+const compressors = new WeakMap<Workbench, Compressor>();
+
+export function losslessStepsLeft(bench: Workbench): Step[] {
+  return compressors.has(bench) ? [] : LOSSLESS_STEPS;
+}
+
 /** For the calls that measure and show, and write nothing. */
 export async function prepare(bench: Workbench): Promise<Compressor> {
-  for (const step of LOSSLESS_STEPS) {
+  for (const step of losslessStepsLeft(bench)) {
     await step(bench);
   }
-  return new Compressor(bench);
+  return compressorOf(bench);
+}
+
+function compressorOf(bench: Workbench): Compressor {
+  const compressor = compressors.get(bench) ?? new Compressor(bench);
+  compressors.set(bench, compressor);
+  return compressor;
 }
 
 export function shrink(goal: CompressGoal): Step {
   return async (bench) => {
-    const compressor = new Compressor(bench);
+    const compressor = compressorOf(bench);
     const selection = await ("targetBytes" in goal
       ? new Fitter(bench, compressor, goal.targetBytes).fit()
       : encodePreset(bench, compressor, presetSettings(goal)));

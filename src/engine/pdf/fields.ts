@@ -167,3 +167,10 @@ export function shellOf(pdf: PdfDocument): Shell | null {
     ? "dynamicXfa"
     : null;
 }
+
+/** What a job may be refused for. */
+export async function groundsForRefusal(
+  pdf: PdfDocument,
+): Promise<{ hasSignature: boolean; shell: ReturnType<typeof shellOf> }> {
+  return { hasSignature: (await allFields(pdf)).some(signatureOf), shell: shellOf(pdf) };
+}

@@ -13,7 +13,8 @@ export class Pacer {
   /** A phone's timer waits for the next frame. One set as the slice starts is due by its end. */
   private earlyTurn: Promise<void> | undefined;
 
-  constructor(readonly signal: AbortSignal = new AbortController().signal) {}
+  /** A document that is handed on to another call takes that call's `signal`. */
+  constructor(public signal: AbortSignal = new AbortController().signal) {}
 
   /** For a thread of its own, which need not rest, and which Cancel ends. */
   static alone(): Pacer {

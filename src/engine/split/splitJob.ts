@@ -1,7 +1,7 @@
 /** Cuts a PDF between pages into the fewest parts that fit. All of them appear, or none. */
 import { checkCopy } from "@/engine/checkCopy";
 import { LOSSLESS_STEPS } from "@/engine/compress/compress";
-import { allFields, shellOf, signatureOf } from "@/engine/pdf/fields";
+import { groundsForRefusal } from "@/engine/pdf/fields";
 import { stageReporters } from "@/engine/progress";
 import type { Scratch } from "@/engine/workbench/scratch";
 import { openWorkbench, withScratch } from "@/engine/workbench/workbench";
@@ -59,8 +59,7 @@ async function writeChecked(
 ): Promise<WrittenPart[]> {
   const bench = await openWorkbench(ports, scratch, job.source);
   const { pdf } = bench;
-  const file = { hasSignature: (await allFields(pdf)).some(signatureOf), shell: shellOf(pdf) };
-  const refused = splitRefusal(file, job.signatureWarningAccepted);
+  const refused = splitRefusal(await groundsForRefusal(pdf), job.signatureWarningAccepted);
   if (refused) {
     throw new PrepError(refused);
   }

@@ -28,17 +28,28 @@ export interface Workbench {
 
 export type Step = (bench: Workbench) => Promise<void>;
 
+export function failureOf(thrown: unknown, signal: AbortSignal): PrepError {
+  return signal.aborted ? new PrepError("Cancelled") : PrepError.from(thrown);
+}
+
 /** Runs `work` with files that are cleared afterwards, and gives any failure a name. */
-export async function withScratch<Result>(
+export function withScratch<Result>(
   ports: Ports,
   signal: AbortSignal | undefined,
   work: (scratch: Scratch) => Promise<Result>,
 ): Promise<Result> {
-  const scratch = new Scratch(ports, new Pacer(signal));
+  return clearing(new Scratch(ports, new Pacer(signal)), work);
+}
+
+/** The same with files that are there already. */
+export async function clearing<Result>(
+  scratch: Scratch,
+  work: (scratch: Scratch) => Promise<Result>,
+): Promise<Result> {
   try {
     return await work(scratch);
   } catch (error) {
-    throw signal?.aborted ? new PrepError("Cancelled") : PrepError.from(error);
+    throw failureOf(error, scratch.pacer.signal);
   } finally {
     await scratch.clear();
   }
@@ -61,6 +72,17 @@ export async function openWorkbench(
     mostChangedPage: null,
     report() {},
   };
+}
+
+/** A document for one call, which clears `scratch` when it is done. */
+export interface Opener {
+  scratch: Scratch;
+  open(): Promise<Workbench>;
+}
+
+export function freshOpener(ports: Ports, source: PdfSource, signal: AbortSignal): Opener {
+  const scratch = new Scratch(ports, new Pacer(signal));
+  return { scratch, open: () => openWorkbench(ports, scratch, source) };
 }
 
 /** What Result must say of the steps so far. */

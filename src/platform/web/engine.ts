@@ -9,6 +9,7 @@ export const webEngine: PdfEngine = {
   analyze: (...call) => inWorker((_, engine) => engine.analyze(...call)),
   forecast: (...call) => inWorker((_, engine) => engine.forecast(...call)),
   forecastFit: (...call) => inWorker((_, engine) => engine.forecastFit(...call)),
+  release: () => inWorker((_, engine) => engine.release()),
   async openComparison(...call) {
     const { remote, ...pages } = await inWorker(async (_, engine) => {
       const remote = (await engine.openComparison(...call)) as unknown as Remote<Comparison>;

@@ -44,6 +44,7 @@ export function clearAppFiles(): AppThunk<boolean | undefined> {
     }
     dispatch(jobsReplaced({ records: [], unreadable: [] }));
     passwords.clear();
+    await device.engine.release();
     for (const folder of [SOURCES_FOLDER, OUTPUTS_FOLDER, SCRATCH_FOLDER]) {
       await device.files.remove(folder);
     }

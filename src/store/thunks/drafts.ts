@@ -49,8 +49,9 @@ export function openDraft({
   options,
   bring,
 }: DraftSeed): AppThunk<Draft> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { device }) => {
     try {
+      await device.engine.release();
       await bring?.();
       const draft: Draft = {
         identity,
@@ -128,9 +129,10 @@ export function unlockDraft(password: string): AppThunk<"incorrect" | undefined>
 
 /** Takes the draft's identity, since a screen may unmount after the next draft has opened. */
 export function closeDraft(identity: Draft["identity"]): AppThunk {
-  return reported(async (dispatch, getState) => {
+  return reported(async (dispatch, getState, { device }) => {
     if (getState().draft?.identity === identity) {
       dispatch(draftClosed());
+      await device.engine.release();
     }
     await dispatch(releaseSource(identity.id));
   });

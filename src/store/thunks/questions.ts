@@ -6,7 +6,7 @@ import type { BakeTarget, FieldChange } from "@/types/fieldChanges";
 import type { MetadataReport } from "@/types/metadataReport";
 import type { FitForecast, Forecast } from "@/types/forecast";
 import { sourcePath } from "../paths";
-import { draftChanged, fitMeasured } from "../slices/draft";
+import { type Draft, draftChanged, fitMeasured } from "../slices/draft";
 import { selectJob, selectJobs } from "../slices/jobs";
 import type { AppThunk } from "../store";
 import { recordJob } from "./running";
@@ -17,11 +17,21 @@ function pdfSource(sourceId: string, passwords: Map<string, string>): PdfSource 
   return { path: sourcePath(sourceId), password: passwords.get(sourceId) };
 }
 
+/** The draft's source stays prepared for Run, until the draft is closed. */
+function forecastSource(
+  sourceId: string,
+  passwords: Map<string, string>,
+  draft: Draft | null,
+): PdfSource {
+  return { ...pdfSource(sourceId, passwords), staysPrepared: draft?.identity.id === sourceId };
+}
+
 /** The answer goes to the job that is named, or else to the draft. */
 export function forecastOf(sourceId: string, jobId?: string): Question<Forecast> {
   return (signal) =>
     async (dispatch, getState, { device, passwords }) => {
-      const forecast = await device.engine.forecast(pdfSource(sourceId, passwords), signal);
+      const source = forecastSource(sourceId, passwords, getState().draft);
+      const forecast = await device.engine.forecast(source, signal);
       const record = selectJob(getState(), jobId);
       if (record) {
         await dispatch(recordJob({ ...record, forecast }));
@@ -36,7 +46,7 @@ export function forecastOf(sourceId: string, jobId?: string): Question<Forecast>
 export function fitForecastOf(sourceId: string, targetBytes: number): Question<FitForecast> {
   return (signal) =>
     async (dispatch, getState, { device, passwords }) => {
-      const source = pdfSource(sourceId, passwords);
+      const source = forecastSource(sourceId, passwords, getState().draft);
       const fit =
         fitRuledOut(selectJobs(getState()), sourceId, targetBytes) ??
         (await device.engine.forecastFit(source, targetBytes, signal));

@@ -151,6 +151,7 @@ export const fixedEngine: PdfEngine = {
       phone.stoppedForecasts++;
       throw new PrepError("Cancelled");
     }
+    phone.prepared = source.staysPrepared ? source.path : phone.prepared;
     return Object.fromEntries(PRESETS.map((preset) => [preset, measure(pdf, preset)])) as Forecast;
   },
 
@@ -158,6 +159,10 @@ export const fixedEngine: PdfEngine = {
     const pdf = open(source);
     const fit = measureFit(pdf, targetBytes);
     return pdf.misleadsFit && fit.verdict === "over" ? { ...fit, verdict: "mayFit" } : fit;
+  },
+
+  async release() {
+    phone.prepared = null;
   },
 
   async openComparison(source, copy) {

@@ -24,6 +24,8 @@ class Phone {
   /** Engine calls that go on until their signal aborts. */
   stalled = new Set<"run" | "forecast">();
   stoppedForecasts = 0;
+  /** The source that the engine keeps prepared. */
+  prepared: string | null = null;
   closedComparisons = 0;
   runFailure: ErrorName | null = null;
 
