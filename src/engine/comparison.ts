@@ -7,7 +7,7 @@ import type { Keeper } from "./keeper";
 import type { Page } from "./pdf/document";
 import { pruneResources } from "./steps/pruneResources";
 import { drawWholePage } from "./steps/rasterize/wholePage";
-import { openWorkbench, type Workbench } from "./workbench/workbench";
+import { failureOf, openWorkbench, type Workbench } from "./workbench/workbench";
 
 /** `signal` cancels the opening. After that, `close` ends it. */
 export async function openComparison(
@@ -20,12 +20,15 @@ export async function openComparison(
   const { scratch, open } = keeper.take(source, lifetime.signal);
   let queue: Promise<unknown> = Promise.resolve();
   /** A draft changes the document for a moment, so one thing is done at a time. */
-  function inTurn<Result>(turnSignal: AbortSignal, work: () => Promise<Result>): Promise<Result> {
-    const isCancelled = (): boolean => turnSignal.aborted || lifetime.signal.aborted;
+  function inTurn<Result>(
+    turnSignal: AbortSignal,
+    work: (signal: AbortSignal) => Promise<Result>,
+  ): Promise<Result> {
+    const either = AbortSignal.any([turnSignal, lifetime.signal]);
     const result = queue
-      .then(() => (isCancelled() ? Promise.reject(new PrepError("Cancelled")) : work()))
+      .then(() => (either.aborted ? Promise.reject(new PrepError("Cancelled")) : work(either)))
       .catch((error: unknown) => {
-        throw isCancelled() ? new PrepError("Cancelled") : PrepError.from(error);
+        throw failureOf(error, either);
       });
     queue = Promise.allSettled([result]);
     return result;
@@ -49,11 +52,9 @@ export async function openComparison(
       pageCount: original.pdf.pages.length,
       mostChangedPage: copy.mostChangedPage,
       draw: (index, side, drawSignal) =>
-        inTurn(drawSignal, () => {
+        inTurn(drawSignal, (stop) => {
           const page = pageAt(original, index);
-          return side === "copy"
-            ? copy.draw(page, lifetime.signal)
-            : drawWholePage(original, page, lifetime.signal);
+          return side === "copy" ? copy.draw(page, stop) : drawWholePage(original, page, stop);
         }),
       close,
     };

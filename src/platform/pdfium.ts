@@ -15,6 +15,21 @@ export async function startPdfium(wasmBinary: ArrayBuffer): Promise<WrappedPdfiu
   return library;
 }
 
+/**
+ * WebAssembly is optimised between calls only, and PDFium scales a whole image in one. Its first
+ * large image would take over twice as long, had it not scaled this one.
+ */
+export function rehearse(library: WrappedPdfiumModule): void {
+  const side = 600;
+  const image = `BI/W ${side}/H ${side}/BPC 8/CS/RGB ID ${"abc".repeat(side * side)} EI`;
+  const pdf = `%PDF-1.4
+    1 0 obj<</Type/Catalog/Pages<</Type/Pages/Count 1/Kids[2 0 R]>>>>endobj
+    2 0 obj<</Type/Page/MediaBox[0 0 1 1]/Resources<<>>/Contents 3 0 R>>endobj
+    3 0 obj<</Length ${image.length}>>stream\n${image}\nendstream endobj
+    trailer<</Root 1 0 R>>`;
+  drawOnlyPage(library, new TextEncoder().encode(pdf), side / 2, side / 2);
+}
+
 export function drawOnlyPage(
   library: WrappedPdfiumModule,
   pdf: Uint8Array,

@@ -11,6 +11,8 @@ export interface ImageRule {
   layers?: LayerRule;
   /** A target is still out of reach, so even a small graphic is worth shrinking. */
   takesSmallGains?: boolean;
+  /** Where this one would leave a diagram or a screenshot illegible. */
+  forGraphics?: ImageRule;
 }
 
 export interface CompressSettings {
@@ -31,11 +33,14 @@ export const LOSSLESS_SETTINGS: CompressSettings = {
 /** Balanced's, and that of a page which Correction Copy cannot copy. */
 export const BALANCED_IMAGES: ImageRule = { dpi: 150, quality: 0.75 };
 
+const LEGIBLE_IMAGES: ImageRule = { dpi: 110, quality: 0.6 };
+const SMALLEST_IMAGES: ImageRule = { dpi: 72, quality: 0.45, forGraphics: LEGIBLE_IMAGES };
+
 const PRESET_SETTINGS: Record<Preset, CompressSettings> = {
   best: LOSSLESS_SETTINGS,
   balanced: { fonts: "trimmed", images: BALANCED_IMAGES, pictures: "imagesOnly" },
-  smallLegible: { fonts: "trimmed", images: { dpi: 110, quality: 0.6 }, pictures: "all" },
-  smallest: { fonts: "trimmed", images: { dpi: 72, quality: 0.45 }, pictures: "all" },
+  smallLegible: { fonts: "trimmed", images: LEGIBLE_IMAGES, pictures: "all" },
+  smallest: { fonts: "trimmed", images: SMALLEST_IMAGES, pictures: "all" },
 };
 
 const ESTIMATE_FACTORS: Record<Preset, number> = {

@@ -93,3 +93,18 @@ test("opens the document once, and skips a page that is no longer wanted", async
   expect(opening.mock.calls.filter(([path]) => path === photos)).toHaveLength(1);
   await expect(comparison.draw(0, "copy", NEVER)).rejects.toThrow("Cancelled");
 });
+
+test("a page that is no longer wanted stops being drawn, and the next is not kept waiting", async () => {
+  const comparison = await engine.openComparison({ path: photos }, { targetBytes: 1e7 }, NEVER);
+  const stop = new AbortController();
+  vi.spyOn(ports.rasterizer, "renderPage").mockImplementationOnce(
+    (_, signal) =>
+      new Promise((_, reject) => {
+        signal.addEventListener("abort", reject);
+        stop.abort();
+      }),
+  );
+  await expect(comparison.draw(0, "original", stop.signal)).rejects.toThrow("Cancelled");
+  expect((await comparison.draw(1, "copy", NEVER)).uri).toMatch(/^data:image\/jpeg/);
+  await comparison.close();
+});

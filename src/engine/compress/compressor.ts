@@ -88,9 +88,11 @@ export class Compressor {
     if (isPlain) {
       this.plainCounts.set(fonts, count);
     }
-    const real = scope.settings.images && this.encoder.at(scope.settings.images);
+    const rule = scope.settings.images;
     const isReal = (unit: Unit): boolean =>
-      !!real?.has(unit) && real.get(unit) === encodings.get(unit);
+      !!rule &&
+      this.encoder.has({ unit, rule }) &&
+      this.encoder.get({ unit, rule }) === encodings.get(unit);
     const marginBytes = [...taken.values()].reduce(
       (sum, encoding) => sum + encoding.marginBytes,
       0,
@@ -123,10 +125,8 @@ export class Compressor {
     if (!rule) {
       return new Map();
     }
-    await this.encoder.encode(
-      units.map((unit) => ({ unit, rule })),
-      onEncoded,
-    );
-    return this.encoder.at(rule);
+    const requests = units.map((unit) => ({ unit, rule }));
+    await this.encoder.encode(requests, { onEncoded });
+    return new Map(requests.map((request) => [request.unit, this.encoder.get(request)]));
   }
 }

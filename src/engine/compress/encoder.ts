@@ -18,31 +18,60 @@ export interface Encoded {
   next: Unit | undefined;
 }
 
+export interface Listeners {
+  onEncoded?: ((encoded: Encoded) => void) | undefined;
+  /** Asked after each encoding for those that it makes necessary, until it has none. */
+  more?(): Request[];
+}
+
 export class Encoder {
   private readonly byRule = new Map<ImageRule, Encodings>();
 
   constructor(private readonly bench: Workbench) {}
 
-  /** All that has been encoded at this rule. */
-  at(rule: ImageRule): Encodings {
-    const encodings = this.byRule.get(rule) ?? new Map();
-    this.byRule.set(rule, encodings);
-    return encodings;
+  has(request: Request): boolean {
+    return this.encodingsFor(request).has(request.unit);
   }
 
-  async encode(requests: Request[], onEncoded?: (encoded: Encoded) => void): Promise<void> {
-    const todo = requests.filter(({ unit, rule }) => !this.at(rule).has(unit));
-    if (todo.length === 0) {
+  get(request: Request): Encoding | undefined {
+    return this.encodingsFor(request).get(request.unit);
+  }
+
+  async encode(requests: Request[], { onEncoded, more = () => [] }: Listeners): Promise<void> {
+    const todo: Request[] = [];
+    const begun = new Map<Encodings, Set<Unit>>();
+    const isNew = (request: Request): boolean => {
+      const encodings = this.encodingsFor(request);
+      const units = begun.get(encodings) ?? new Set();
+      begun.set(encodings, units);
+      return !this.has(request) && units.size < units.add(request.unit).size;
+    };
+    const add = (first: Request[]): Request[] => {
+      const start = todo.length;
+      for (let some = [...first, ...more()]; some.length > 0; some = more()) {
+        some.filter(isNew).forEach((request) => todo.push(request));
+      }
+      return todo.slice(start);
+    };
+    if (add(requests).length === 0) {
       return;
     }
     let done = 0;
     await this.bench.scratch.spool((append) =>
-      sideBySide(this.bench, todo, async ({ unit, rule }, signal) => {
-        const encoding = await unit.encode(rule, append, signal);
-        this.at(rule).set(unit, encoding);
+      sideBySide(this.bench, todo, async (request, signal) => {
+        const { unit, rule } = request;
+        const encoding = await unit.encode(unit.ruleFor(rule), append, signal);
+        this.encodingsFor(request).set(unit, encoding);
         done++;
         onEncoded?.({ unit, encoding, fraction: done / todo.length, next: todo[done]?.unit });
+        return add([]);
       }),
     );
+  }
+
+  private encodingsFor({ unit, rule }: Request): Encodings {
+    const encodings = this.byRule.get(unit.ruleFor(rule)) ?? new Map();
+    this.byRule.set(unit.ruleFor(rule), encodings);
+    return encodings;
   }
 }

@@ -41,6 +41,7 @@ export function imageUnit(bench: Workbench, image: SourceImage): ImageUnit {
     ].join(),
     density,
     sourcePixels,
+    ruleFor: (rule) => (image.kind === "graphic" && rule.forGraphics) || rule,
     extent(rule) {
       const { width, height } = neededPixels(image, image.inches, dpiFor(image, rule));
       // Fewer pixels, or fewer bytes to a pixel, each give a little less than their share.

@@ -41,6 +41,7 @@ export function pageUnit(bench: Workbench, candidate: Candidate, weight: number)
       (sum, { stream }) => sum + (stream ? pixelCount(stream) : 0),
       0,
     ),
+    ruleFor: (rule) => rule,
     extent,
     async encode(rule, append, signal) {
       const encoded = await drawPicture(bench, candidate, rule, signal);

@@ -6,7 +6,7 @@
 import { pacedEach } from "@/engine/pdf/paced";
 import type { Pacer } from "@/engine/pdf/pacer";
 import type { ImageRule } from "@/rules/presets";
-import type { Encoder } from "./encoder";
+import type { Encoder, Request } from "./encoder";
 import type { Encoding, Encodings, Unit } from "./unit";
 
 const SAMPLES_A_ROUND = 4;
@@ -18,6 +18,9 @@ const SETTLED_MARGIN = 0.08;
 /** Samples that happen to agree prove little. */
 const LEAST_MARGIN = 0.05;
 const MARGIN_IN_SPREADS = 3;
+
+/** A rough prediction stops after the first round, however wide its margin is. */
+export type Precision = "rough" | "settled";
 
 interface Gap {
   /** Places in the order, both sampled. */
@@ -32,21 +35,30 @@ class Sample {
   private readonly units: Unit[];
   private readonly extents: number[];
   private places: number[] = [];
+  private isLargeEnough = false;
 
   constructor(
     units: Unit[],
     readonly rule: ImageRule,
-    private readonly encoded: Encodings,
+    private readonly encoder: Encoder,
+    private readonly precision: Precision,
   ) {
     this.units = [...units].sort((a, b) => a.density - b.density);
     this.extents = this.units.map((unit) => unit.extent(rule));
   }
 
-  /** The units to encode next: none once the sample is large enough. */
-  grow(): Unit[] {
+  /** What to encode next: nothing while some of it is under way, or once it is large enough. */
+  grow(): Request[] {
+    if (
+      this.isLargeEnough ||
+      !this.requestsAt(this.places).every((request) => this.encoder.has(request))
+    ) {
+      return [];
+    }
     const added = this.places.length === 0 ? this.firstPlaces() : this.nextPlaces();
+    this.isLargeEnough = added.length === 0 || this.precision === "rough";
     this.places = [...this.places, ...added].sort((a, b) => a - b);
-    return added.flatMap((place) => this.units[place] ?? []);
+    return this.requestsAt(added);
   }
 
   async predictInto(encodings: Encodings, pacer: Pacer): Promise<void> {
@@ -63,9 +75,15 @@ class Sample {
         encodings.set(unit, object && { object, bytes, marginBytes, isLayered });
       });
     }
-    for (const unit of this.places.flatMap((place) => this.units[place] ?? [])) {
-      encodings.set(unit, this.encoded.get(unit));
+    for (const request of this.requestsAt(this.places)) {
+      encodings.set(request.unit, this.encoder.get(request));
     }
+  }
+
+  private requestsAt(places: number[]): Request[] {
+    return places
+      .flatMap((place) => this.units[place] ?? [])
+      .map((unit) => ({ unit, rule: this.rule }));
   }
 
   private firstPlaces(): number[] {
@@ -146,7 +164,7 @@ class Sample {
 
   private encodingAt(place: number): Encoding | undefined {
     const unit = this.units[place];
-    return unit && this.encoded.get(unit);
+    return unit && this.encoder.get({ unit, rule: this.rule });
   }
 }
 
@@ -156,9 +174,6 @@ function marginOf(gaps: Gap[]): number {
   const spread = Math.sqrt(sum(gaps.map((gap) => gap.spread ** 2)));
   return MARGIN_IN_SPREADS * spread + LEAST_MARGIN * sum(gaps.map(({ bytes }) => bytes));
 }
-
-/** A rough prediction stops after the first round, however wide its margin is. */
-export type Precision = "rough" | "settled";
 
 /** For each rule, an encoding of each of its units: real, or predicted. */
 export async function predictEncodings(
@@ -171,18 +186,15 @@ export async function predictEncodings(
   for (const [rule, units] of wanted) {
     await pacedEach(pacer, new Set([...units].map(({ kind }) => kind)), (kind) => {
       const alike = [...units].filter((unit) => unit.kind === kind);
-      samples.push(new Sample(alike, rule, encoder.at(rule)));
+      samples.push(new Sample(alike, rule, encoder, precision));
     });
   }
-  do {
-    const requests = samples.flatMap((sample) =>
-      sample.grow().map((unit) => ({ unit, rule: sample.rule })),
-    );
-    if (requests.length === 0) {
-      break;
-    }
-    await encoder.encode(requests);
-  } while (precision === "settled");
+  // The slowest go first, so that none is left to run alone at the end.
+  const more = (): Request[] =>
+    samples
+      .flatMap((sample) => sample.grow())
+      .sort((a, b) => b.unit.sourcePixels - a.unit.sourcePixels);
+  await encoder.encode([], { more });
   const predictions = new Map<ImageRule, Encodings>();
   for (const sample of samples) {
     const encodings = predictions.get(sample.rule) ?? new Map();

@@ -26,6 +26,8 @@ export interface Unit {
   density: number;
   /** How many pixels must be decoded to encode it. */
   sourcePixels: number;
+  /** The rule that it is encoded by, which several may come down to. */
+  ruleFor(rule: ImageRule): ImageRule;
   /** What the size of its encoding is roughly in proportion to. */
   extent(rule: ImageRule): number;
   /** Changes nothing in the document. Undefined when the unit is better left as it is. */

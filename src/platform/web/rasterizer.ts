@@ -3,7 +3,7 @@ import { type Remote, transfer } from "comlink";
 import { rasterizerCall } from "@/platform/failures";
 import type { Rasterizer } from "@/types/ports";
 import type { RenderWorker } from "./renderWorker";
-import { type RunningWorker, startWorker } from "./startWorker";
+import { startWorker } from "./startWorker";
 
 /** Each worker holds a page's pixels, and PDFium's memory never shrinks. */
 const MAX_CONCURRENCY = 4;

@@ -4,7 +4,7 @@ import type { WrappedPdfiumModule } from "@embedpdf/pdfium";
 import { expose, transfer } from "comlink";
 import { Pacer } from "@/engine/pdf/pacer";
 import { cutScan } from "@/engine/steps/layers/cutScan";
-import { drawOnlyPage, type RgbaBytes, startPdfium } from "@/platform/pdfium";
+import { drawOnlyPage, rehearse, type RgbaBytes, startPdfium } from "@/platform/pdfium";
 import type {
   EncodingRequest,
   JpegFile,
@@ -86,7 +86,7 @@ async function draw({ path, width, height }: PixelRequest, wasm: Blob): Promise<
 
 const renderer = {
   async warmUp(wasm: Blob): Promise<void> {
-    await loadPdfium(wasm);
+    rehearse(await loadPdfium(wasm));
   },
 
   async renderPage(request: JpegRequest, wasm: Blob): Promise<Uint8Array> {

@@ -12,5 +12,7 @@ const trials = Promise.all([download("renderWorker.js"), download("pdfium.wasm")
 
 expose({
   files: async (index) => (await trials).files(index),
+  encoded: async (...size) => (await trials).encoded(...size),
+  masks: async () => (await trials).masks(),
   picture: async (trial) => (await trials).picture(trial),
 } satisfies Trials);

@@ -13,7 +13,7 @@ const SAMPLES = 4000;
 const LEVELS = { dark: 90, light: 165 };
 const LEAST_SHARES = { each: 0.15, together: 0.8 };
 
-const verdicts = new WeakMap<SourceImage, boolean>();
+const verdicts = new WeakMap<SourceImage, Promise<boolean>>();
 
 /** `dpi`, or more for a small image that looks all black and white, through its mask. */
 export async function barcodeSafeDpi(
@@ -30,10 +30,9 @@ export async function barcodeSafeDpi(
     width * height <= MOST.pixels;
   if (isAtRisk && !verdicts.has(image)) {
     const size = neededPixels(image, inches, LOOK_DPI);
-    const pixels = await imageAsPixels(bench, image.stream, size, signal);
-    verdicts.set(image, isBlackAndWhite(pixels));
+    verdicts.set(image, imageAsPixels(bench, image.stream, size, signal).then(isBlackAndWhite));
   }
-  return isAtRisk && verdicts.get(image) ? BARCODE_DPI : dpi;
+  return isAtRisk && (await verdicts.get(image)) ? BARCODE_DPI : dpi;
 }
 
 function isBlackAndWhite(pixels: Uint8Array): boolean {

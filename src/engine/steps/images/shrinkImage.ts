@@ -8,7 +8,7 @@ import { inLayers } from "@/engine/steps/layers/inLayers";
 import type { Workbench } from "@/engine/workbench/workbench";
 import { type ImageRule, isWorthTheLoss } from "@/rules/presets";
 import type { PixelSize } from "@/types/ports";
-import { needsBands } from "./bands";
+import { MAX_PIXELS, needsBands } from "./bands";
 import { barcodeSafeDpi } from "./barcode";
 import { bareImage, opaqueImage } from "./bareImage";
 import { type ImageSet, leastJpegBytes, OBJECT_BYTES, weightOf } from "./imageSet";
@@ -108,7 +108,12 @@ async function asJpeg(
     return undefined;
   }
 
-  const encoded = await resample(bench, bare, jpeg, { ...size, quality }, signal);
+  const drawing = resample(bench, bare, jpeg, { ...size, quality }, signal);
+  if (image.width * image.height > MAX_PIXELS) {
+    // Its verdict is wanted next, and takes as long as the drawing.
+    await Promise.allSettled([drawing, hasAllSamples(bench.pdf, stream)]);
+  }
+  const encoded = await drawing;
   const [only] = encoded.images;
   if (!ownMask || !only || !isWorthShrinking(image, weightOf(encoded), rule)) {
     return encoded;
