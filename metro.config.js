@@ -7,4 +7,10 @@ const config = getDefaultConfig(__dirname);
 // The web build serves PDFium itself.
 config.resolver.assetExts.push("wasm");
 
+const FLAT_PDF_LIB = require.resolve("./scripts/flatPdfLib.js");
+config.resolver.resolveRequest = (context, name, platform) =>
+  name === "@cantoo/pdf-lib" && context.originModulePath !== FLAT_PDF_LIB
+    ? { type: "sourceFile", filePath: FLAT_PDF_LIB }
+    : context.resolveRequest(context, name, platform);
+
 module.exports = config;

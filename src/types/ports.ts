@@ -65,6 +65,8 @@ export interface JpegFile {
 export interface Rasterizer {
   /** How many requests are worth having under way at once. */
   readonly concurrency: number;
+  /** Where its input files must be written, if not among the others. */
+  readonly inputs?: Pick<Files, "openWrite" | "remove">;
   /**
    * Draws the only page of a plain PDF on white, as a grey or RGB JPEG. The page has no encryption,
    * annotations, rotation or crop, and its MediaBox is [0 0 width height]: one point is one pixel.

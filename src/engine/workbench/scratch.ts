@@ -3,7 +3,7 @@ import { bytesToHex } from "@noble/hashes/utils.js";
 import { type Chunks, withReadCache, withWriteBuffer } from "@/engine/pdf/bytes";
 import type { Pacer } from "@/engine/pdf/pacer";
 import type { FileRange } from "@/engine/pdf/streams";
-import type { Ports, ReadableFile, WritableFile } from "@/types/ports";
+import type { Files, Ports, ReadableFile, WritableFile } from "@/types/ports";
 
 export type Append = (chunks: Chunks) => Promise<FileRange>;
 
@@ -33,12 +33,29 @@ export class Scratch {
   async write<Result>(
     path: string,
     fill: (file: WritableFile) => Promise<Result>,
+    files: Pick<Files, "openWrite"> = this.ports.files,
   ): Promise<Result> {
-    const file = withWriteBuffer(await this.ports.files.openWrite(path));
+    const file = withWriteBuffer(await files.openWrite(path));
     try {
       return await fill(file);
     } finally {
       file.close();
+    }
+  }
+
+  /** A file for the rasterizer, which goes as soon as `use` has ended. */
+  async stage<Result>(
+    extension: string,
+    fill: (file: WritableFile) => Promise<unknown>,
+    use: (path: string) => Promise<Result>,
+  ): Promise<Result> {
+    const files = this.ports.rasterizer.inputs ?? this.ports.files;
+    const path = this.newPath(extension);
+    try {
+      await this.write(path, fill, files);
+      return await use(path);
+    } finally {
+      await files.remove(path);
     }
   }
 

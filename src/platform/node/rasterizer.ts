@@ -56,7 +56,7 @@ async function encodeJpeg({ source, quality, ...size }: EncodingRequest): Promis
   return encode(scaled(sharp(opaque, { raw: { width, height, channels: 3 } }), size), quality);
 }
 
-export interface NodeRasterizer extends Required<Omit<Rasterizer, "concurrency">> {
+export interface NodeRasterizer extends Required<Omit<Rasterizer, "concurrency" | "inputs">> {
   dispose(): Promise<void>;
 }
 

@@ -1,8 +1,9 @@
 /** Hands each image to a worker of its own, which Cancel ends. Idle workers are used again. */
+import { concatBytes } from "@noble/hashes/utils.js";
 import { type Remote, transfer } from "comlink";
 import { rasterizerCall } from "@/platform/failures";
-import type { Rasterizer } from "@/types/ports";
-import type { RenderWorker } from "./renderWorker";
+import type { PixelRequest, Rasterizer } from "@/types/ports";
+import type { Loaded, RenderWorker } from "./renderWorker";
 import { startWorker } from "./startWorker";
 
 /** Each worker holds a page's pixels, and PDFium's memory never shrinks. */
@@ -37,19 +38,34 @@ export function createWebRasterizer(script: Blob, wasm: Blob): Rasterizer {
     }
   }
 
+  // A file in the browser's storage takes longer to make and remove than a small image to draw.
+  const inputs = new Map<string, Uint8Array[]>();
+  function loaded<Request extends PixelRequest>(request: Request): Loaded<Request> {
+    const bytes = concatBytes(...(inputs.get(request.path) ?? []));
+    return transfer({ ...request, bytes }, [bytes.buffer]);
+  }
+
   return {
     concurrency,
+    inputs: {
+      async openWrite(path) {
+        const chunks: Uint8Array[] = [];
+        inputs.set(path, chunks);
+        return { write: (bytes) => void chunks.push(bytes), close() {} };
+      },
+      remove: async (path) => void inputs.delete(path),
+    },
     renderPage: rasterizerCall((request, signal) =>
-      inWorker(signal, (api) => api.renderPage(request, wasm)),
+      inWorker(signal, (api) => api.renderPage(loaded(request), wasm)),
     ),
     renderPixels: rasterizerCall((request, signal) =>
-      inWorker(signal, (api) => api.renderPixels(request, wasm)),
+      inWorker(signal, (api) => api.renderPixels(loaded(request), wasm)),
     ),
     decodeJpeg: rasterizerCall((request, signal) =>
-      inWorker(signal, (api) => api.decodeJpeg(request)),
+      inWorker(signal, (api) => api.decodeJpeg(loaded(request))),
     ),
     scaleJpeg: rasterizerCall((request, signal) =>
-      inWorker(signal, (api) => api.scaleJpeg(request)),
+      inWorker(signal, (api) => api.scaleJpeg(loaded(request))),
     ),
     encodeJpeg: rasterizerCall((request, signal) =>
       inWorker(signal, (api) => api.encodeJpeg(request)),

@@ -13,12 +13,14 @@ import type {
   PixelSize,
 } from "@/types/ports";
 import type { Bitmap, ScanCut } from "@/types/scanCut";
-import { blobAt } from "./files";
 
 /** Up to here the quick filter skips no pixel. */
 const MAX_BILINEAR_REDUCTION = 1.5;
 
 let pdfium: Promise<WrappedPdfiumModule> | undefined;
+
+/** A request with the bytes of the file that it names. */
+export type Loaded<Request> = Request & { bytes: Uint8Array<ArrayBuffer> };
 
 type Surface = OffscreenCanvasRenderingContext2D;
 
@@ -35,12 +37,18 @@ function newSurface({ width, height }: PixelSize): Surface {
 }
 
 /** A JPEG can be decoded at so many eighths of its size, which saves most of the time. */
-async function scaled({ path, ownSize, width, height }: PixelRequest & JpegFile): Promise<Surface> {
+async function scaled({
+  bytes,
+  ownSize,
+  width,
+  height,
+}: Loaded<PixelRequest & JpegFile>): Promise<Surface> {
   const eighths = Math.ceil(8 * Math.max(width / ownSize.width, height / ownSize.height));
   const reduced = (side: number): number => Math.ceil((side * Math.min(eighths, 8)) / 8);
   const decoder = new ImageDecoder({
     type: "image/jpeg",
-    data: await (await blobAt(path)).arrayBuffer(),
+    data: bytes,
+    transfer: [bytes.buffer],
     desiredWidth: reduced(ownSize.width),
     desiredHeight: reduced(ownSize.height),
   });
@@ -78,10 +86,11 @@ function loadPdfium(wasm: Blob): Promise<WrappedPdfiumModule> {
   return (pdfium ??= wasm.arrayBuffer().then(startPdfium));
 }
 
-async function draw({ path, width, height }: PixelRequest, wasm: Blob): Promise<RgbaBytes> {
-  const library = await loadPdfium(wasm);
-  const pdf = new Uint8Array(await (await blobAt(path)).arrayBuffer());
-  return drawOnlyPage(library, pdf, width, height);
+async function draw(
+  { bytes, width, height }: Loaded<PixelRequest>,
+  wasm: Blob,
+): Promise<RgbaBytes> {
+  return drawOnlyPage(await loadPdfium(wasm), bytes, width, height);
 }
 
 const renderer = {
@@ -89,19 +98,19 @@ const renderer = {
     rehearse(await loadPdfium(wasm));
   },
 
-  async renderPage(request: JpegRequest, wasm: Blob): Promise<Uint8Array> {
+  async renderPage(request: Loaded<JpegRequest>, wasm: Blob): Promise<Uint8Array> {
     return encode(surfaceOf(await draw(request, wasm), request), request.quality);
   },
 
-  async renderPixels(request: PixelRequest, wasm: Blob): Promise<Uint8Array> {
+  async renderPixels(request: Loaded<PixelRequest>, wasm: Blob): Promise<Uint8Array> {
     return handOver((await draw(request, wasm)).buffer);
   },
 
-  async scaleJpeg(request: JpegRequest & JpegFile): Promise<Uint8Array> {
+  async scaleJpeg(request: Loaded<JpegRequest & JpegFile>): Promise<Uint8Array> {
     return encode(await scaled(request), request.quality);
   },
 
-  async decodeJpeg(request: PixelRequest & JpegFile): Promise<Uint8Array> {
+  async decodeJpeg(request: Loaded<PixelRequest & JpegFile>): Promise<Uint8Array> {
     const surface = await scaled(request);
     const { data } = surface.getImageData(0, 0, request.width, request.height);
     surface.canvas.width = 0;

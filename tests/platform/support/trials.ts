@@ -61,7 +61,7 @@ export function trialsOn({
       ...size
     }: PictureTrial): Promise<number[] | string> {
       const path = freshPath();
-      await save(files, path, input);
+      await save({ ...files, ...rasterizer.inputs }, path, input);
       const stop = new AbortController();
       if (cancelAfterMs === 0) {
         stop.abort();

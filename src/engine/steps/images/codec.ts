@@ -3,9 +3,10 @@ import type { PDFStream } from "@cantoo/pdf-lib";
 import { filtersOf } from "@/engine/pdf/filters";
 import { frameOf, isColourProfile, isMetadata, isScan, segments } from "@/engine/pdf/jpeg";
 import { key, nameAt } from "@/engine/pdf/objects";
+import { imageAsPixels } from "@/engine/steps/rasterize/staging";
 import type { Workbench } from "@/engine/workbench/workbench";
 import { PrepError } from "@/types/errors";
-import type { JpegFile } from "@/types/ports";
+import type { JpegFile, PixelSize } from "@/types/ports";
 import { hasPlainDecode, sizeOf } from "./findImages";
 
 const PLAIN_COMPONENTS = new Map([
@@ -15,7 +16,7 @@ const PLAIN_COMPONENTS = new Map([
 
 /** Undefined where the PDF changes how the JPEG looks, or the codec refuses it. */
 export async function throughCodec(
-  { ports, scratch }: Workbench,
+  { scratch }: Workbench,
   { dict }: PDFStream,
   jpeg: Uint8Array,
   call: (file: JpegFile) => Promise<Uint8Array>,
@@ -27,19 +28,35 @@ export async function throughCodec(
   if (!isPlain) {
     return undefined;
   }
-  const path = scratch.newPath("jpg");
-  await scratch.write(path, (file) => scratch.pour(withBareHeader(jpeg), file));
   try {
-    return await call({ path, ownSize: sizeOf(dict) });
+    return await scratch.stage(
+      "jpg",
+      (file) => scratch.pour(withBareHeader(jpeg), file),
+      (path) => call({ path, ownSize: sizeOf(dict) }),
+    );
   } catch (error) {
     // Image codecs refuse a slightly flawed JPEG that PDF renderers draw whole.
     if (PrepError.from(error).name === "RasterizerFailed") {
       return undefined;
     }
     throw error;
-  } finally {
-    await ports.files.remove(path);
   }
+}
+
+/** Of any image, at this size. `jpeg` is its own JPEG file, if it is one. */
+export async function decodedPixels(
+  bench: Workbench,
+  image: PDFStream,
+  jpeg: Uint8Array | undefined,
+  size: PixelSize,
+  signal: AbortSignal,
+): Promise<Uint8Array> {
+  const { decodeJpeg } = bench.ports.rasterizer;
+  const decoded =
+    jpeg &&
+    decodeJpeg &&
+    (await throughCodec(bench, image, jpeg, (file) => decodeJpeg({ ...file, ...size }, signal)));
+  return decoded ?? imageAsPixels(bench, image, size, signal);
 }
 
 /** Without the EXIF rotation and the profile, which PDF ignores and codecs obey. */

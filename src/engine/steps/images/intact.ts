@@ -11,6 +11,7 @@ import type { Workbench } from "@/engine/workbench/workbench";
 import { PrepError } from "@/types/errors";
 import type { PixelSize } from "@/types/ports";
 import { bareImage, opaqueImage } from "./bareImage";
+import { decodedPixels } from "./codec";
 import { sizeOf } from "./findImages";
 import { type ImageSet, weightOf } from "./imageSet";
 
@@ -113,7 +114,14 @@ export async function cameOutBlank(
   }
   for (const { dict, bytes } of encoded.images) {
     const { stream } = bareImage(bench.pdf, PDFRawStream.of(dict, bytes));
-    if (!(await drawsNothing(bench, stream, signal, WHITE_IN_JPEG))) {
+    const pixels = await decodedPixels(
+      bench,
+      stream,
+      isJpeg(stream) ? bytes : undefined,
+      THUMBNAIL,
+      signal,
+    );
+    if (!isWhite(pixels, WHITE_IN_JPEG)) {
       return false;
     }
   }
@@ -124,8 +132,10 @@ async function drawsNothing(
   bench: Workbench,
   image: PDFStream,
   signal: AbortSignal,
-  white = 255,
 ): Promise<boolean> {
-  const pixels = await imageAsPixels(bench, image, THUMBNAIL, signal);
-  return pixels.every((level, at) => level >= white || at % 4 === 3);
+  return isWhite(await imageAsPixels(bench, image, THUMBNAIL, signal), 255);
+}
+
+function isWhite(pixels: Uint8Array, leastLevel: number): boolean {
+  return pixels.every((level, at) => level >= leastLevel || at % 4 === 3);
 }

@@ -5,9 +5,8 @@
 import type { PDFStream } from "@cantoo/pdf-lib";
 import { concatenate, fit, UNIT_SQUARE } from "@/engine/pdf/geometry";
 import { MAX_PIXELS, needsBands } from "@/engine/steps/images/bands";
-import { throughCodec } from "@/engine/steps/images/codec";
+import { decodedPixels } from "@/engine/steps/images/codec";
 import { type NewImage, weightOf } from "@/engine/steps/images/imageSet";
-import { imageAsPixels } from "@/engine/steps/rasterize/staging";
 import type { Workbench } from "@/engine/workbench/workbench";
 import type { LayerRule } from "@/rules/layers";
 import type { PixelSize } from "@/types/ports";
@@ -94,12 +93,8 @@ async function cutAt(
   { dpi, ...size }: BitmapSize,
   signal: AbortSignal,
 ): Promise<ScanCut | undefined> {
-  const { decodeJpeg, cutScan: cutOnThread } = bench.ports.rasterizer;
-  const decoded =
-    jpeg &&
-    decodeJpeg &&
-    (await throughCodec(bench, image, jpeg, (file) => decodeJpeg({ ...file, ...size }, signal)));
-  const pixels = decoded ?? (await imageAsPixels(bench, image, size, signal));
+  const { cutScan: cutOnThread } = bench.ports.rasterizer;
+  const pixels = await decodedPixels(bench, image, jpeg, size, signal);
   const bitmap = { ...asPixels(pixels, size), dpi };
   return cutOnThread ? cutOnThread(bitmap, signal) : cutScan(bitmap, bench.pdf.pacer);
 }

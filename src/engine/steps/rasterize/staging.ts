@@ -5,12 +5,12 @@
 import { type PDFDict, type PDFObject, PDFRef, type PDFStream } from "@cantoo/pdf-lib";
 import { layered, pageAsForm, resourcesOf } from "@/engine/pdf/artwork";
 import { contentStreams, readContent } from "@/engine/pdf/content";
-import type { Page } from "@/engine/pdf/document";
+import type { Page, PdfDocument } from "@/engine/pdf/document";
 import { concatenate, type Matrix } from "@/engine/pdf/geometry";
 import { key } from "@/engine/pdf/objects";
 import { writeDocument } from "@/engine/pdf/writer";
 import type { Workbench } from "@/engine/workbench/workbench";
-import type { PixelSize } from "@/types/ports";
+import type { PixelSize, WritableFile } from "@/types/ports";
 import { settleLayers } from "./settleLayers";
 
 export type JpegSettings = PixelSize & { quality: number };
@@ -88,23 +88,15 @@ function filledBy(image: PDFStream, width: number, height: number): Scene {
   };
 }
 
-async function withStagingFile(
-  bench: Workbench,
+function withStagingFile(
+  { pdf, scratch }: Workbench,
   scene: Scene,
   render: (path: string) => Promise<Uint8Array>,
 ): Promise<Uint8Array> {
-  const path = bench.scratch.newPath("pdf");
-  await writeStagingFile(bench, scene, path);
-  const rendered = await render(path);
-  await bench.ports.files.remove(path);
-  return rendered;
+  return scratch.stage("pdf", (file) => writeStagingFile(pdf, scene, file), render);
 }
 
-async function writeStagingFile(
-  { pdf, scratch }: Workbench,
-  scene: Scene,
-  path: string,
-): Promise<void> {
+async function writeStagingFile(pdf: PdfDocument, scene: Scene, file: WritableFile): Promise<void> {
   const { context } = pdf;
   const temporary: PDFRef[] = [];
   function register(object: PDFObject): PDFRef {
@@ -131,9 +123,7 @@ async function writeStagingFile(
   const Pages = register(context.obj({ Type: "Pages", Count: 1, Kids: [register(staged)] }));
   staged.set(key("Parent"), Pages);
   const Root = register(context.obj({ Type: "Catalog", Pages, OCProperties }));
-  await scratch.write(path, (file) =>
-    writeDocument({ ...pdf, trailer: context.obj({ Root }), security: undefined }, file),
-  );
+  await writeDocument({ ...pdf, trailer: context.obj({ Root }), security: undefined }, file);
   for (const ref of temporary) {
     context.delete(ref);
   }
