@@ -1,7 +1,7 @@
 // Jest runs the tests that need React Native's runtime. Vitest runs the rest.
 const preset = require("jest-expo/jest-preset");
 
-const ES_MODULES = ["@noble", "@reduxjs/toolkit", "immer", "react-redux"];
+const ES_MODULES = ["@noble", "@reduxjs/toolkit", "immer", "p-limit", "yocto-queue", "react-redux"];
 const [untransformed, ...alsoUntransformed] = preset.transformIgnorePatterns;
 
 const project = (folder, platformPreset) => ({

@@ -11,6 +11,7 @@ import {
   weightWith,
 } from "@/engine/steps/images/shrinkImage";
 import type { Workbench } from "@/engine/workbench/workbench";
+import { isSlowToDecode } from "./slowUnits";
 import { streamOfWeight, type Unit } from "./unit";
 
 export interface ImageUnit extends Unit {
@@ -41,6 +42,7 @@ export function imageUnit(bench: Workbench, image: SourceImage): ImageUnit {
     ].join(),
     density,
     sourcePixels,
+    isSlow: isSlowToDecode(stream),
     ruleFor: (rule) => (image.kind === "graphic" && rule.forGraphics) || rule,
     extent(rule) {
       const { width, height } = neededPixels(image, image.inches, dpiFor(image, rule));

@@ -8,6 +8,7 @@ import type { Candidate } from "@/engine/steps/rasterize/candidates";
 import { drawPicture, picturePixels } from "@/engine/steps/rasterize/picture";
 import type { Workbench } from "@/engine/workbench/workbench";
 import type { ImageRule } from "@/rules/presets";
+import { isSlowToDecode } from "./slowUnits";
 import { streamOfWeight, type Unit } from "./unit";
 
 const IMAGE_ENTRIES = {
@@ -41,6 +42,7 @@ export function pageUnit(bench: Workbench, candidate: Candidate, weight: number)
       (sum, { stream }) => sum + (stream ? pixelCount(stream) : 0),
       0,
     ),
+    isSlow: !!survey?.images.some(({ stream }) => stream && isSlowToDecode(stream)),
     ruleFor: (rule) => rule,
     extent,
     async encode(rule, append, signal) {

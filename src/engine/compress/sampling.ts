@@ -7,6 +7,7 @@ import { pacedEach } from "@/engine/pdf/paced";
 import type { Pacer } from "@/engine/pdf/pacer";
 import type { ImageRule } from "@/rules/presets";
 import type { Encoder, Request } from "./encoder";
+import { firstRulesOfSlow, scaleToLaterRules } from "./slowUnits";
 import type { Encoding, Encodings, Unit } from "./unit";
 
 const SAMPLES_A_ROUND = 4;
@@ -183,9 +184,11 @@ export async function predictEncodings(
   pacer: Pacer,
 ): Promise<Map<ImageRule, Encodings>> {
   const samples: Sample[] = [];
-  for (const [rule, units] of wanted) {
-    await pacedEach(pacer, new Set([...units].map(({ kind }) => kind)), (kind) => {
-      const alike = [...units].filter((unit) => unit.kind === kind);
+  const firstRules = firstRulesOfSlow(wanted);
+  for (const [rule, all] of wanted) {
+    const units = [...all].filter((unit) => (firstRules.get(unit) ?? rule) === rule);
+    await pacedEach(pacer, new Set(units.map(({ kind }) => kind)), (kind) => {
+      const alike = units.filter((unit) => unit.kind === kind);
       samples.push(new Sample(alike, rule, encoder, precision));
     });
   }
@@ -195,11 +198,10 @@ export async function predictEncodings(
       .flatMap((sample) => sample.grow())
       .sort((a, b) => b.unit.sourcePixels - a.unit.sourcePixels);
   await encoder.encode([], { more });
-  const predictions = new Map<ImageRule, Encodings>();
+  const predictions = new Map([...wanted.keys()].map((rule) => [rule, new Map() as Encodings]));
   for (const sample of samples) {
-    const encodings = predictions.get(sample.rule) ?? new Map();
-    await sample.predictInto(encodings, pacer);
-    predictions.set(sample.rule, encodings);
+    await sample.predictInto(predictions.get(sample.rule) as Encodings, pacer);
   }
+  scaleToLaterRules(firstRules, predictions);
   return predictions;
 }

@@ -26,6 +26,8 @@ export interface Unit {
   density: number;
   /** How many pixels must be decoded to encode it. */
   sourcePixels: number;
+  /** Decoding them takes seconds. */
+  isSlow: boolean;
   /** The rule that it is encoded by, which several may come down to. */
   ruleFor(rule: ImageRule): ImageRule;
   /** What the size of its encoding is roughly in proportion to. */

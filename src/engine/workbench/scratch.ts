@@ -1,5 +1,6 @@
 /** The files of one engine call. They all go when it ends, however it ends. */
 import { bytesToHex } from "@noble/hashes/utils.js";
+import pLimit, { type LimitFunction } from "p-limit";
 import { type Chunks, withReadCache, withWriteBuffer } from "@/engine/pdf/bytes";
 import type { Pacer } from "@/engine/pdf/pacer";
 import type { FileRange } from "@/engine/pdf/streams";
@@ -10,6 +11,7 @@ export type Append = (chunks: Chunks) => Promise<FileRange>;
 export class Scratch {
   private readonly folder: string;
   private readonly openFiles: ReadableFile[] = [];
+  private readonly inTurn: LimitFunction;
   private fileCount = 0;
 
   constructor(
@@ -17,6 +19,7 @@ export class Scratch {
     readonly pacer: Pacer,
   ) {
     this.folder = `${ports.scratchFolder}/${bytesToHex(ports.randomBytes(8))}`;
+    this.inTurn = pLimit(ports.rasterizer.concurrency);
   }
 
   newPath(extension: string): string {
@@ -43,20 +46,22 @@ export class Scratch {
     }
   }
 
-  /** A file for the rasterizer, which goes as soon as `use` has ended. */
-  async stage<Result>(
+  /** A file for the rasterizer, once it is free to take one. It goes as soon as `use` has ended. */
+  stage<Result>(
     extension: string,
     fill: (file: WritableFile) => Promise<unknown>,
     use: (path: string) => Promise<Result>,
   ): Promise<Result> {
     const files = this.ports.rasterizer.inputs ?? this.ports.files;
-    const path = this.newPath(extension);
-    try {
-      await this.write(path, fill, files);
-      return await use(path);
-    } finally {
-      await files.remove(path);
-    }
+    return this.inTurn(async () => {
+      const path = this.newPath(extension);
+      try {
+        await this.write(path, fill, files);
+        return await use(path);
+      } finally {
+        await files.remove(path);
+      }
+    });
   }
 
   async pour(chunks: Chunks, file: WritableFile): Promise<number> {

@@ -1,5 +1,7 @@
 /** What is too large for one JPEG, such as a screenshot of a whole web page, is drawn in bands. */
 import { type Box, concatenate, fit, type Matrix, UNIT_SQUARE } from "@/engine/pdf/geometry";
+import { sideBySide } from "@/engine/steps/rasterize/sideBySide";
+import type { Workbench } from "@/engine/workbench/workbench";
 import type { PixelSize } from "@/types/ports";
 import type { ImageSet, NewImage } from "./imageSet";
 
@@ -19,6 +21,7 @@ export function needsBands({ width, height }: PixelSize): boolean {
 }
 
 export async function drawInBands(
+  bench: Workbench,
   size: PixelSize,
   render: (band: Band) => Promise<NewImage>,
 ): Promise<ImageSet> {
@@ -30,17 +33,20 @@ export async function drawInBands(
   const [length, breadth] = isTall ? [height, width] : [width, height];
   const longest = Math.floor(Math.min(MAX_SIDE, MAX_PIXELS / breadth)) - OVERLAP_PIXELS;
   const step = Math.ceil(length / Math.ceil(length / longest));
-  const encoded = { images: [] as NewImage[], content: "" };
+  const bands: Band[] = [];
+  let content = "";
   for (let start = 0; start < length; start += step) {
     const end = Math.min(length, start + step + OVERLAP_PIXELS);
     const part: Box = isTall
       ? [0, start / length, 1, end / length]
       : [start / length, 0, end / length, 1];
     const pixels = isTall ? { width, height: end - start } : { width: end - start, height };
-    encoded.content += `q ${concatenate(fit(UNIT_SQUARE, part))} /L${encoded.images.length} Do Q\n`;
-    encoded.images.push(
-      await render({ ...pixels, matrix: fit(part, [0, 0, pixels.width, pixels.height]) }),
-    );
+    content += `q ${concatenate(fit(UNIT_SQUARE, part))} /L${bands.length} Do Q\n`;
+    bands.push({ ...pixels, matrix: fit(part, [0, 0, pixels.width, pixels.height]) });
   }
-  return encoded;
+  const images: NewImage[] = [];
+  await sideBySide(bench, [...bands.entries()], async ([index, band]) => {
+    images[index] = await render(band);
+  });
+  return { images, content };
 }

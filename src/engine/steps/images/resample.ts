@@ -28,7 +28,7 @@ export async function resample(
   if (scaled) {
     return { images: [jpegImage(pdf, scaled, colours)] };
   }
-  return drawInBands(settings, async (band) => {
+  return drawInBands(bench, settings, async (band) => {
     const shown = needsBands(settings) ? partOf(stream, band) : stream;
     return jpegImage(
       pdf,
