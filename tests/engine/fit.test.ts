@@ -1,7 +1,7 @@
 import { existsSync, readFileSync, statSync } from "node:fs";
-import { describe, expect, test } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 import { album } from "../support/album";
-import { engine, jobFor, NEVER, run } from "../support/engine";
+import { engine, jobFor, NEVER, ports, run } from "../support/engine";
 import { checksum, encrypt, save, textPdf } from "../support/fixtures";
 import { flateImage, pageWithImage, photoJpeg, photoSamples } from "../support/images";
 import {
@@ -131,6 +131,15 @@ describe("Fit's forecast", () => {
     const copy = await fit(photos, 100_000);
     expect([verdict, imageDpi! * 2]).toEqual(["fits", imagesOf(copy.path)[0].width]);
     expect(Math.abs(bytes / copy.sizeBytes - 1)).toBeLessThan(0.1);
+  });
+
+  test("tries no rung below Balanced's for a target well above it", async () => {
+    const { sizeBytes } = await run(photos, "compress");
+    const scaling = vi.spyOn(ports.rasterizer, "scaleJpeg");
+    expect(await forecast(sizeBytes * 2)).toMatchObject({ verdict: "fits" });
+    const qualities = scaling.mock.calls.map(([{ quality }]) => quality);
+    scaling.mockRestore();
+    expect(Math.min(...qualities)).toBe(0.75);
   });
 
   test("names a least size that works", async () => {

@@ -4,7 +4,7 @@ import { PRESETS } from "@/types/vocabulary";
 import { album } from "../support/album";
 import { engine, NEVER, ports, run } from "../support/engine";
 import { formPdf, save, scanImage, scanPdf, signedPdf } from "../support/fixtures";
-import { photoJpeg } from "../support/images";
+import { flateImage, pageWithImage, photoJpeg, photoSamples } from "../support/images";
 
 const CHOICES = PRESETS.flatMap((preset) =>
   [false, true].map((keepSmallerPages) => ({ preset, keepSmallerPages })),
@@ -66,5 +66,40 @@ describe("on many images", () => {
     expect(samples).toBeGreaterThan(4);
     expect(samples).toBeLessThanOrEqual(24);
     expect(Math.abs(bytes - real)).toBeLessThan(Math.min(marginBytes, real / 10));
+  });
+});
+
+describe("a lossless image", () => {
+  const widthsDrawn = (drawing) =>
+    drawing.mock.calls.map(([{ width }]) => width).sort((a, b) => a - b);
+
+  test("is drawn once for the two presets that keep it legible", async () => {
+    const levels = photoSamples(900, 900, 1).map((level) => level >> 4);
+    const palette = `/ColorSpace[/Indexed/DeviceRGB 15<${photoSamples(16, 1).toString("hex")}>]`;
+    const path = pageWithImage(flateImage(levels, 900, 900, palette));
+    const drawing = vi.spyOn(ports.rasterizer, "renderPage");
+    await engine.forecast({ path }, NEVER);
+    expect(widthsDrawn(drawing).filter((width) => width === 220)).toHaveLength(1);
+  });
+
+  test("that is enormous is decoded once as an image and once as a page, and the margins hold", async () => {
+    const side = 7200;
+    const tile = photoSamples(240, 240, 1);
+    const samples = Buffer.alloc(side * side);
+    for (let at = 0; at < samples.length; at += 30) {
+      samples.fill(tile[Math.floor(at / side / 30) * 240 + (at % side) / 30], at, at + 30);
+    }
+    const path = pageWithImage(flateImage(samples, side, side, "/ColorSpace/DeviceGray"));
+    const drawing = vi.spyOn(ports.rasterizer, "renderPage");
+    const forecast = await engine.forecast({ path }, NEVER);
+    expect(drawing).toHaveBeenCalledTimes(2);
+    for (const keepSmallerPages of [false, true]) {
+      const choice = { preset: "smallest", keepSmallerPages } as const;
+      const { bytes, marginBytes, isExact } = forecastFor(forecast, choice);
+      expect(isExact).toBe(false);
+      expect(Math.abs((await run(path, "compress", choice)).sizeBytes - bytes)).toBeLessThan(
+        marginBytes,
+      );
+    }
   });
 });

@@ -7,6 +7,7 @@ import type { PdfDocument } from "@/engine/pdf/document";
 import { walk } from "@/engine/pdf/graph";
 import { parsing } from "@/engine/pdf/indirectObject";
 import { ALWAYS_KEPT_OBJECTS } from "@/engine/pdf/objectStore";
+import { ObjectSet } from "@/engine/pdf/objectSet";
 import { dictAt, key, nameAt } from "@/engine/pdf/objects";
 import { Pacer } from "@/engine/pdf/pacer";
 import { ObjectParser } from "@/engine/pdf/parser";
@@ -14,9 +15,11 @@ import { readDocument } from "@/engine/pdf/reader";
 import { identitySpelling, serialize, serializing } from "@/engine/pdf/serializer";
 import { Table } from "@/engine/pdf/table";
 import { writeDocument } from "@/engine/pdf/writer";
+import { dividerFor } from "@/engine/split/divider";
+import { openWorkbench, withScratch } from "@/engine/workbench/workbench";
 import { ports, run } from "../support/engine";
 import { encrypt, save, throughQpdf } from "../support/fixtures";
-import { onePageBytes, stream } from "../support/rawPdf";
+import { onePageBytes, rawPdf, stream } from "../support/rawPdf";
 
 setFlagsFromString("--expose-gc");
 const gc = runInNewContext("gc");
@@ -109,6 +112,57 @@ describe("past the objects that always stay in memory", () => {
     expect(bare.match(/\/O \/Table/g)).toHaveLength(CELLS - 5);
   });
 
+  test("one that is discarded is dropped too, and stays out of the copy", async () => {
+    const { pdf, cell } = await opened();
+    const discarded = new WeakRef(cell(0));
+    pdf.discarded.add(cell(0));
+    await collectGarbage();
+    expect(discarded.deref()).toBeUndefined();
+    expect([0, 1].map((index) => pdf.discarded.hasTarget(PDFRef.of(FIRST_CELL + index)))).toEqual([
+      true,
+      false,
+    ]);
+    expect(await written(pdf)).not.toContain("cell 100");
+  });
+
+  test("a part has its own tags and no others, and Split holds none in memory", async () => {
+    const onPage = (cell: number) => (cell < FIRST_CELL + CELLS / 2 ? 3 : 4);
+    const page = (content: number) =>
+      `<</Type/Page/Parent 2 0 R/MediaBox[0 0 9 9]/Contents ${content} 0 R>>`;
+    const source = rawPdf({
+      1: "<</Type/Catalog/Fillers 10 0 R/Pages 2 0 R/StructTreeRoot<</K 11 0 R>>>>",
+      2: "<</Type/Pages/Count 2/Kids[3 0 R 4 0 R]>>",
+      3: page(5),
+      4: page(6),
+      5: stream("0 g"),
+      6: stream("1 g"),
+      10: `[${refs(fillers)}]`,
+      11: `<</S/Table/K[${refs(cells)}]>>`,
+      ...Object.fromEntries(
+        cells.map((cell) => [
+          cell,
+          `<</S/TD/P 11 0 R/Pg ${onPage(cell)} 0 R/T(cell ${cell})/Ref[${refs([100, 299])}]/K<</MCID ${cell}>>>>`,
+        ]),
+      ),
+      ...Object.fromEntries(fillers.map((filler) => [filler, "[]"])),
+    });
+    await withScratch(ports, undefined, async (scratch) => {
+      const bench = await openWorkbench(ports, scratch, { path: save(source) });
+      await walk(bench.pdf, [PDFRef.of(10)], {});
+      const divider = await dividerFor(bench);
+      const tag = new WeakRef(bench.pdf.context.lookup(PDFRef.of(FIRST_CELL + 1))!);
+      for (const start of [0, 1, 0]) {
+        const part = await divider.select({ start, end: start + 1 }, false);
+        await collectGarbage();
+        expect(tag.deref()).toBeUndefined();
+        const own = cells
+          .filter((cell) => onPage(cell) === 3 + start)
+          .map((cell) => `cell ${cell}`);
+        expect((await written(part.pdf)).match(/cell \d+/g)!.sort()).toEqual(own);
+      }
+    });
+  });
+
   test("a walk enters each once, though it is dropped between two references", async () => {
     const { pdf } = await opened();
     let count = 0;
@@ -155,7 +209,7 @@ test("a huge array or dictionary is parsed and spelt in pieces, to the same text
     }
   }
   const object = inPieces(parsing(new ObjectParser(typedArrayFor(text), context)))!;
-  const spelling = identitySpelling({ context, discarded: new Set() });
+  const spelling = identitySpelling({ context, discarded: new ObjectSet(context) });
   expect(inPieces(serializing(object, spelling))).toBe(text);
   expect(serialize(object, spelling)).toBe(text);
 });

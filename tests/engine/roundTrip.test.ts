@@ -5,6 +5,7 @@ import { expect, test } from "vitest";
 import { decodedChunks, deflated } from "@/engine/pdf/filters";
 import { ObjectParser } from "@/engine/pdf/parser";
 import { key, literalString } from "@/engine/pdf/objects";
+import { ObjectSet } from "@/engine/pdf/objectSet";
 import { identitySpelling, serialize } from "@/engine/pdf/serializer";
 import { mutations } from "../../scripts/mutation/mutations";
 import { outcomeOf } from "../../scripts/mutation/outcome";
@@ -36,7 +37,7 @@ const { object } = fc.letrec((tie) => ({
 }));
 
 test("any object is read back as it was written", () => {
-  const spelling = identitySpelling({ context, discarded: new Set() });
+  const spelling = identitySpelling({ context, discarded: new ObjectSet(context) });
   const property = fc.property(object, (written) => {
     const read = new ObjectParser(
       typedArrayFor(serialize(written, spelling)),

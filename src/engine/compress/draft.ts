@@ -1,6 +1,7 @@
 /** Lets a selection be applied, looked at, and taken back. */
 import type { PDFDict, PDFObject } from "@cantoo/pdf-lib";
 import { acroFormOf } from "@/engine/pdf/fields";
+import { ObjectSet } from "@/engine/pdf/objectSet";
 import { pacedEach } from "@/engine/pdf/paced";
 import type { Workbench } from "@/engine/workbench/workbench";
 
@@ -24,7 +25,7 @@ export async function withDraft<Result>(
   try {
     return await work({
       ...bench,
-      pdf: { ...pdf, discarded: new Set(pdf.discarded), replace },
+      pdf: { ...pdf, discarded: new ObjectSet(pdf.context, pdf.discarded), replace },
       limitations: new Set(bench.limitations),
       leftLive: new Set(bench.leftLive),
       pictures: { pageCount: 0, losses: new Set() },

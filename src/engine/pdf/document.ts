@@ -1,5 +1,6 @@
 /** An open PDF, as steps edit it and the writer saves it. */
 import type { PDFContext, PDFDict, PDFObject, PDFRef } from "@cantoo/pdf-lib";
+import type { ObjectSet } from "./objectSet";
 import type { Pacer } from "./pacer";
 import type { Security } from "./security/handler";
 
@@ -23,7 +24,7 @@ export interface Writable {
   /** Written as before PDF 1.5: no object streams, and a table for an index. */
   isClassic: boolean;
   /** Objects that are gone for good: the writer leaves them out wherever they are still named. */
-  discarded: Set<PDFObject>;
+  discarded: ObjectSet;
 }
 
 export interface PdfDocument extends Writable {

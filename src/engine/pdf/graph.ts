@@ -9,7 +9,7 @@ import {
 } from "@cantoo/pdf-lib";
 import type { Writable } from "./document";
 import { entriesOf, newRef } from "./libraryInternals";
-import { storeOf } from "./objectStore";
+import { type Identity, identityIn, storeOf } from "./objectStore";
 import { asName, hasIdentity, isString } from "./objects";
 import { Table } from "./table";
 
@@ -64,7 +64,7 @@ export async function walk(
   { enter, leave, onMissing, pass }: Visitor,
 ): Promise<void> {
   const store = storeOf(context);
-  const entered = new Table<true, PDFObject | number>();
+  const entered = new Table<true, Identity>();
   const stack = [frameOf(undefined, roots, undefined, "")];
   for (let frame, turns = 0; (frame = stack[stack.length - 1]);) {
     if (++turns >= IDLE_TURNS) {
@@ -86,7 +86,7 @@ export async function walk(
     const ref = value instanceof PDFRef ? value : undefined;
     if (ref && store?.isUnloaded(ref)) {
       const number = ref.objectNumber;
-      if (entered.has(number)) {
+      if (entered.has(number) || discarded.has(number)) {
         continue;
       }
       const links = pass && store.linksOf(number);
@@ -109,7 +109,7 @@ export async function walk(
     if (!object || !hasIdentity(object) || (!ref && isString(object)) || discarded.has(object)) {
       continue;
     }
-    const identity = store?.identityOf(object) ?? object;
+    const identity = identityIn(context, object);
     if (entered.has(identity)) {
       continue;
     }

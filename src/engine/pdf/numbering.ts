@@ -3,20 +3,17 @@ import { PDFNull, type PDFObject, type PDFRef, PDFStream } from "@cantoo/pdf-lib
 import type { Writable } from "./document";
 import { walk } from "./graph";
 import { newRef } from "./libraryInternals";
-import { type ObjectStore, storeOf } from "./objectStore";
+import { type Identity, identityIn, type ObjectStore, storeOf } from "./objectStore";
 import type { Spelling } from "./serializer";
 import { FileStream } from "./streams";
 import { Table } from "./table";
 
-/** An object, or the source's number for one that need not stay in memory until it is written. */
-export type Listed = PDFObject | number;
-
 export class Numbering {
   readonly streams: PDFStream[] = [];
-  readonly others: Listed[] = [];
+  readonly others: Identity[] = [];
   readonly spelling: Spelling;
   private readonly store: ObjectStore | undefined;
-  private readonly numbers = new Table<number, Listed>();
+  private readonly numbers = new Table<number, Identity>();
   /** The generation of each number that an encrypted stream keeps. */
   private readonly reserved = new Table<number>();
   private lastNumber = 0;
@@ -72,20 +69,20 @@ export class Numbering {
     return this.lastNumber;
   }
 
-  refOf(listed: Listed): PDFRef {
+  refOf(listed: Identity): PDFRef {
     const number = this.numbers.get(this.identityOf(listed)) ?? this.nextNumber();
     return newRef(number, this.reserved.get(number));
   }
 
-  objectOf(listed: Listed): PDFObject {
+  objectOf(listed: Identity): PDFObject {
     return typeof listed === "number" ? (this.store?.peek(listed) ?? PDFNull) : listed;
   }
 
-  identityOf(listed: Listed): Listed {
-    return typeof listed === "number" ? listed : (this.store?.identityOf(listed) ?? listed);
+  identityOf(listed: Identity): Identity {
+    return identityIn(this.pdf.context, listed);
   }
 
-  private referenceTo(identity: Listed): string | undefined {
+  private referenceTo(identity: Identity): string | undefined {
     const number = this.numbers.get(identity);
     return number === undefined ? undefined : `${number} ${this.reserved.get(number) ?? 0} R`;
   }

@@ -42,6 +42,15 @@ export function storeOf(context: PDFContext): ObjectStore | undefined {
   return stores.get(context);
 }
 
+/** An object, or the source's number for one that need not stay in memory. */
+export type Identity = PDFObject | number;
+
+/** Stands for the object in a table without holding it, and is the same once it is read again. */
+export function identityIn(context: PDFContext, object: Droppable | number): Identity {
+  const origin = typeof object === "number" ? undefined : object.origin;
+  return origin?.whole === object && origin.store.context === context ? origin.number : object;
+}
+
 export class ObjectStore implements IndirectObjects {
   readonly context: PDFContext = contextOver(this);
   readonly successors = new Map<PDFObject, PDFObject>();
@@ -130,13 +139,7 @@ export class ObjectStore implements IndirectObjects {
     return value instanceof PDFRef && !this.get(value) && !this.index.freed.has(value.objectNumber);
   }
 
-  /** Stands for the object in a table without holding it, and is the same once it is read again. */
-  identityOf(object: Droppable): PDFObject | number {
-    const { origin } = object;
-    return origin?.whole === object && origin.store === this ? origin.number : object;
-  }
-
-  /** It is only in the file, so it is neither changed, replaced nor discarded, and its identity is its number. */
+  /** It is only in the file, so it is neither changed nor replaced, and its identity is its number. */
   isUnloaded(ref: PDFRef): boolean {
     return (
       this.loadedCount >= ALWAYS_KEPT_OBJECTS &&

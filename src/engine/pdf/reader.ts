@@ -10,6 +10,7 @@ import type { FileIndex } from "./fileIndex";
 import { walk } from "./graph";
 import { OBJECT_HEADER } from "./indirectObject";
 import { ObjectReader } from "./objectReader";
+import { ObjectSet } from "./objectSet";
 import { ObjectStore } from "./objectStore";
 import { asDict, dictAt, isString, itemsAt, key, nameAt, numberAt } from "./objects";
 import type { Pacer } from "./pacer";
@@ -141,7 +142,7 @@ async function assemble(source: Source, index: FileIndex, opening: Opening): Pro
   const pages = await readPages(catalog, pacer, { wasRebuilt: index.wasRebuilt, onRepair });
   // A form's templates are pages outside the tree by design.
   await walk(
-    { context, pacer, discarded: new Set() },
+    { context, pacer, discarded: new ObjectSet(context) },
     [dictAt(catalog, "Names")?.get(key("Templates"))],
     {},
   );
@@ -154,7 +155,7 @@ async function assemble(source: Source, index: FileIndex, opening: Opening): Pro
     catalog,
     version,
     security,
-    discarded: new Set(),
+    discarded: new ObjectSet(context),
     pages,
     isClassic: false,
     isArchival: false,
@@ -189,7 +190,7 @@ async function unlock(
   const [id] = itemsAt(trailer, "ID");
   // Its strings, and the ID's, are not encrypted, so all of them are loaded before the key is known.
   const { context } = trailer;
-  await walk({ context, pacer: opening.pacer, discarded: new Set() }, [encrypt], {});
+  await walk({ context, pacer: opening.pacer, discarded: new ObjectSet(context) }, [encrypt], {});
   const fileId = isString(id) ? id.asBytes() : new Uint8Array(0);
   return openSecurity({ ...opening, encrypt, fileId, onRepair });
 }

@@ -22,8 +22,8 @@ export async function divideBookmarks(
   const tree = new Tree(pdf, withheld);
   const bookmarks = new Map<Node, Bookmark>();
   let lastPage = 0;
-  await tree.grow(catalog.get(key("Outlines")) ?? context.obj({}), (node) => {
-    const { value, dict, parent } = node;
+  await tree.grow(catalog.get(key("Outlines")) ?? context.obj({}), (node, dict) => {
+    const { value, parent } = node;
     if (!dict || node.isRepeat) {
       return [];
     }
@@ -42,7 +42,7 @@ export async function divideBookmarks(
   return async (part) => {
     const kept = new Map<Bookmark, Bookmark[]>();
     const listOf = new Map<Node | undefined, Bookmark[]>();
-    for (const node of (await tree.branches(part)).keys()) {
+    for (const node of await tree.branches(part)) {
       const bookmark = bookmarks.get(node);
       let list = listOf.get(node.parent) ?? [];
       // A chapter that starts in another part gives its place to its sections.

@@ -4,6 +4,7 @@ import { PDF_UA } from "@/engine/pdf/archival";
 import { documentAttachments } from "@/engine/pdf/attachments";
 import type { PdfDocument } from "@/engine/pdf/document";
 import { asName, dictAt, itemsAt, key, removeEntries, streamAt } from "@/engine/pdf/objects";
+import { pacedEach } from "@/engine/pdf/paced";
 import { readXmp, withoutNamespace, xmpStream } from "@/engine/pdf/xmp";
 import { removeXfa } from "@/engine/steps/removeXfa";
 import { withdrawBrokenClaims } from "@/engine/steps/withdrawBrokenClaims";
@@ -42,7 +43,7 @@ export async function dividerFor(bench: Workbench): Promise<Divider> {
   const associatedFiles = catalog.get(key("AF"));
   const names = dictAt(catalog, "Names")?.clone() ?? context.obj({});
   const places = await Places.of(pdf);
-  const withheld: Withheld = new Set(pdf.pages.map(({ dict }) => dict));
+  const withheld: Withheld = pdf.pages.map(({ dict }) => dict);
 
   const trims = [
     await divideAnnotations(pdf, places, withheld),
@@ -56,20 +57,18 @@ export async function dividerFor(bench: Workbench): Promise<Divider> {
   const trimTags = await divideTags(pdf, places, withheld);
   const trimLayers = divideLayers(pdf);
   await keepWhatIsShared(pdf, names);
-  for (const object of withheld) {
-    discarded.add(object);
-  }
 
-  let undoings: (() => void)[] = [];
+  // At first all that is withheld, and then what the last part admitted.
+  let toWithhold = withheld;
+  let replaced: PDFObject[] = [];
   async function select(range: PageRange, withAttachments: boolean): Promise<Part> {
-    for (const undo of undoings) {
-      undo();
-    }
-    undoings = [];
+    await pacedEach(pdf.pacer, toWithhold, (object) => discarded.add(object));
+    replaced.forEach(pdf.restore);
+    [toWithhold, replaced] = [[], []];
     const pages = pdf.pages.slice(range.start, range.end);
     function replace(object: PDFObject, successor: PDFObject): void {
       pdf.replace(object, successor);
-      undoings.push(() => pdf.restore(object));
+      replaced.push(object);
     }
     const part: Part = {
       ...range,
@@ -77,7 +76,7 @@ export async function dividerFor(bench: Workbench): Promise<Divider> {
       limitations: new Set(bench.limitations),
       admit(object) {
         if (discarded.delete(object)) {
-          undoings.push(() => discarded.add(object));
+          toWithhold.push(object);
         }
       },
     };

@@ -7,7 +7,7 @@ import { acroFormOf, allFields } from "@/engine/pdf/fields";
 import { dictAt, key, removeEntries } from "@/engine/pdf/objects";
 import { ByPage, setEntry, type Trim, type Withheld } from "./part";
 import type { Places } from "./places";
-import { listedAt, type Node, Tree } from "./tree";
+import { listedAt, type Node, Tree, withKids } from "./tree";
 
 /** Of the form's resources, these are never needed to type a value, and may be the pages' own. */
 const DRAWINGS = ["XObject", "Pattern", "Shading"];
@@ -21,17 +21,18 @@ export async function divideForm(
   const form = acroFormOf(pdf);
   const listedForm = catalog.get(key("AcroForm"));
   const tree = await fieldTree(pdf, places, withheld);
-  const fieldNodeCount = (await tree.branches({ start: 0, end: pdf.pages.length })).size;
+  const fieldNodeCount = (await tree.branches({ start: 0, end: pdf.pages.length })).length;
   const calculations = listedAt(form, "CO");
   const trimResources = await divideResources(pdf);
 
   return async (part) => {
     const branches = await tree.branches(part);
-    setEntry(catalog, "AcroForm", branches.size > 0 && listedForm);
+    setEntry(catalog, "AcroForm", branches.length > 0 && listedForm);
     if (form) {
       setEntry(form, "Fields", context.obj([]));
     }
-    for (const [{ dict }, kids] of branches) {
+    for (const [node, kids] of withKids(branches)) {
+      const dict = tree.dictOf(node);
       if (dict) {
         part.admit(dict);
       }
@@ -43,13 +44,13 @@ export async function divideForm(
         await pacer.rest();
       }
     }
-    if (!form || branches.size === 0) {
+    if (!form || branches.length === 0) {
       return;
     }
     part.admit(form);
     await trimResources(part);
     // A total worked out from some of its terms would be a wrong value.
-    const isWhole = branches.size === fieldNodeCount;
+    const isWhole = branches.length === fieldNodeCount;
     setEntry(form, "CO", isWhole && calculations.length > 0 && context.obj(calculations));
     if (!isWhole && calculations.length > 0) {
       part.limitations.add("calculationsStopped");
@@ -62,13 +63,13 @@ async function fieldTree(pdf: PdfDocument, places: Places, withheld: Withheld): 
   const tree = new Tree(pdf, withheld);
   const nodes = new Map<PDFDict | undefined, Node[]>();
   const grow = (root: PDFDict): Promise<void> =>
-    tree.grow(root, (node) => {
-      nodes.set(node.dict, [...(nodes.get(node.dict) ?? []), node]);
-      const resources = node.dict !== form && dictAt(node.dict, "DR")?.clone();
-      if (node.dict && resources && removeEntries(resources, ...DRAWINGS)) {
-        setEntry(node.dict, "DR", resources);
+    tree.grow(root, (node, dict) => {
+      nodes.set(dict, [...(nodes.get(dict) ?? []), node]);
+      const resources = dict !== form && dictAt(dict, "DR")?.clone();
+      if (dict && resources && removeEntries(resources, ...DRAWINGS)) {
+        setEntry(dict, "DR", resources);
       }
-      return listedAt(node.dict, node.dict === form ? "Fields" : "Kids");
+      return listedAt(dict, dict === form ? "Fields" : "Kids");
     });
 
   /** A widget may name a parent that does not list it, or that the form does not list. */

@@ -28,7 +28,7 @@ export async function divideAnnotations(
   }>();
   for (const page of pdf.pages) {
     for (const annotation of annotationsOf(pdf, page)) {
-      withheld.add(annotation);
+      withheld.push(annotation);
       const target = places.pageOpenedBy(annotation) ?? page.index;
       annotations.add(page.index, { annotation, target, destination: annotation.get(key("Dest")) });
       if (pdf.pacer.isDue) {
@@ -74,7 +74,7 @@ export async function divideJumps(
         const target = places.settle(valueAt(object, "D"));
         if (target !== undefined) {
           removeEntries(object, "SD");
-          withheld.add(object);
+          withheld.push(object);
           jumps.add(target, object);
         }
       }

@@ -5,6 +5,7 @@
 import type { PDFDict, PDFObject } from "@cantoo/pdf-lib";
 import type { PdfDocument } from "@/engine/pdf/document";
 import { key, removeEntries } from "@/engine/pdf/objects";
+import type { Identity } from "@/engine/pdf/objectStore";
 import type { Limitation } from "@/types/vocabulary";
 
 /** Indices of the source's pages. `end` is the first that is left out. */
@@ -18,14 +19,14 @@ export interface Part extends PageRange {
   pdf: PdfDocument;
   limitations: Set<Limitation>;
   /** Lets an object that was withheld into this part. */
-  admit(object: PDFObject): void;
+  admit(object: Identity): void;
 }
 
 /** Makes one structure of the document that of a part. */
 export type Trim = (part: Part) => Promise<void>;
 
 /** Objects that belong to some pages only. The writer leaves them out unless a part admits them. */
-export type Withheld = Set<PDFObject>;
+export type Withheld = Identity[];
 
 export function holds({ start, end }: PageRange, page: number): boolean {
   return page >= start && page < end;

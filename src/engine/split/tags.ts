@@ -3,14 +3,18 @@ import { PDFArray, type PDFDict, PDFNull, type PDFObject } from "@cantoo/pdf-lib
 import { annotationsOf } from "@/engine/pdf/annotations";
 import type { PdfDocument } from "@/engine/pdf/document";
 import { dictOf } from "@/engine/pdf/graph";
-import { dictAt, key, nameAt, numberAt, valueAt } from "@/engine/pdf/objects";
+import { dictAt, key, nameAt, numberAt, removeEntries, valueAt } from "@/engine/pdf/objects";
+import { pacedEach } from "@/engine/pdf/paced";
 import { nameTree, numberTree, readNumberTree, spellingOf } from "./keyedTrees";
 import { type Part, setEntry, type Withheld } from "./part";
 import type { Places } from "./places";
-import { listedAt, type Node, Tree } from "./tree";
+import { taggedObject, tagPlacer } from "./tagPlaces";
+import { type Node, Tree, withKids } from "./tree";
 
 /** These stand for all of an element's content, that on other pages too. */
 const REPLACEMENT_TEXTS = ["ActualText", "E"];
+const NOTABLE_ENTRIES = ["ID", "Obj", "Stm"].map(key);
+const HEADING = /^H\d+$/;
 
 /** Resolves to false where the tags are sound, but no longer what PDF/UA asks of them. */
 export async function divideTags(
@@ -27,61 +31,69 @@ export async function divideTags(
   }
   const parents = await readNumberTree(pdf, dictAt(root, "ParentTree"));
   const tree = new Tree(pdf, withheld);
-  await tree.grow(listedRoot, placer(tree, places, await pagesByElement(pdf, parents)));
+  const place = await tagPlacer(pdf, tree, places, parents);
+  // A part reads these and the tags that it cuts. The others go into it unread.
+  const notable = new Set<Node>();
+  await tree.grow(listedRoot, (node, dict) => {
+    if (dict && isNotable(dict, root, places)) {
+      notable.add(node);
+    }
+    return place(node, dict);
+  });
   const parentTreeRef = context.nextRef();
   setEntry(root, "ParentTree", parentTreeRef);
   const wholeElements = new Map<PDFDict, PDFDict>();
 
-  function setReplacementTexts(element: PDFDict, isCut: boolean): void {
-    if (isCut && !wholeElements.has(element)) {
-      wholeElements.set(element, element.clone());
+  function cutDown(element: PDFDict, kids: Node[]): void {
+    wholeElements.set(element, element.clone());
+    const values = kids.map((kid) => kid.value);
+    if (values.length > 0) {
+      setEntry(element, "K", values.length === 1 ? values[0] : context.obj(values));
     }
-    const whole = wholeElements.get(element);
-    for (const name of whole ? REPLACEMENT_TEXTS : []) {
-      setEntry(element, name, !isCut && whole?.get(key(name)));
-    }
+    removeEntries(element, ...REPLACEMENT_TEXTS);
   }
 
   return async (part) => {
-    const branches = await tree.branches(part, ({ dict }) => {
-      const tagged = taggedObject(dict);
+    await pacedEach(pacer, wholeElements, ([element, whole]) =>
+      ["K", ...REPLACEMENT_TEXTS].forEach((name) => setEntry(element, name, whole.get(key(name)))),
+    );
+    wholeElements.clear();
+    const branches = await tree.branches(part, (node) => {
+      const tagged = notable.has(node) && taggedObject(tree.dictOf(node));
       return !tagged || places.pageOf(tagged) === undefined || !pdf.discarded.has(tagged);
     });
     const cut = new Set<Node>();
     const ids = new Map<string, PDFObject>();
     const holders = new Set(part.pdf.pages.map(({ dict }) => dict));
     let [firstHeading, hasCutTable] = ["H1", false];
-    for (const [node, kids] of [...branches].reverse()) {
-      const { dict, value } = node;
-      if (pacer.isDue) {
-        await pacer.rest();
+    await pacedEach(pacer, withKids(branches), ([node, kids]) => {
+      if (node.identity === undefined) {
+        return;
       }
+      part.admit(node.identity);
+      const isCut = kids.length < node.kidCount || kids.some((kid) => cut.has(kid));
+      const dict = (isCut || notable.has(node)) && tree.dictOf(node);
       if (!dict) {
-        continue;
+        return;
       }
-      part.admit(dict);
-      if (kids.length > 0) {
-        const values = kids.map((kid) => kid.value);
-        setEntry(dict, "K", values.length === 1 ? values[0] : context.obj(values));
-      }
-      if (kids.length < node.kidCount || kids.some((kid) => cut.has(kid))) {
+      if (isCut) {
         cut.add(node);
+        cutDown(dict, kids);
       }
-      setReplacementTexts(dict, cut.has(node));
       const id = spellingOf(valueAt(dict, "ID"));
       if (id !== undefined) {
-        ids.set(id, value);
+        ids.set(id, node.value);
       }
       const holder = dictOf(valueAt(dict, "Obj") ?? valueAt(dict, "Stm"));
       if (holder) {
         holders.add(holder);
       }
       const role = roleOf(dict, root);
-      firstHeading = /^H\d+$/.test(role) ? role : firstHeading;
-      hasCutTable ||= role === "Table" && cut.has(node);
-    }
-    setEntry(catalog, "StructTreeRoot", branches.size > 0 && listedRoot);
-    setEntry(catalog, "MarkInfo", branches.size > 0 && markInfo);
+      firstHeading = HEADING.test(role) ? role : firstHeading;
+      hasCutTable ||= role === "Table" && isCut;
+    });
+    setEntry(catalog, "StructTreeRoot", branches.length > 0 && listedRoot);
+    setEntry(catalog, "MarkInfo", branches.length > 0 && markInfo);
     setEntry(root, "IDTree", nameTree(context, ids));
     context.assign(parentTreeRef, await parentTree(part.pdf, parents, holders));
     // Headings must start at the first level, and a table's cells need their headers.
@@ -89,60 +101,12 @@ export async function divideTags(
   };
 }
 
-/** Puts each piece of content on its page, and an empty element, such as a cell, beside its like. */
-function placer(
-  tree: Tree,
-  places: Places,
-  listedPages: Map<PDFObject | undefined, number>,
-): (node: Node) => PDFObject[] {
-  const pages = new Map<Node | undefined, number | undefined>();
-  let last: { order: number; page: number } | undefined;
-  let waiting: Node[] = [];
-  return (node) => {
-    const { dict, parent, order } = node;
-    const kids = listedAt(dict, "K");
-    const named = places.pageOf(taggedObject(dict)) ?? places.pageOf(dictAt(dict, "Pg"));
-    const page = named ?? listedPages.get(dict) ?? pages.get(parent);
-    if (node.isRepeat || kids.length > 0 || !parent) {
-      pages.set(node, page);
-      return kids;
-    }
-    const isElement = !!nameAt(dict, "S");
-    const own = isElement ? named : page;
-    if (own !== undefined) {
-      for (const leaf of [...waiting, node]) {
-        tree.place(leaf, own);
-      }
-      waiting = [];
-      last = { order, page: own };
-    } else if (isElement && last && last.order > parent.order) {
-      tree.place(node, last.page);
-    } else if (isElement) {
-      waiting.push(node);
-    }
-    return [];
-  };
-}
-
-/** For elements that do not name their page: each page lists the elements of its content. */
-async function pagesByElement(
-  { pages, context, pacer }: PdfDocument,
-  parents: Map<number, PDFObject>,
-): Promise<Map<PDFObject | undefined, number>> {
-  const found = new Map<PDFObject | undefined, number>();
-  for (const { dict, index } of pages) {
-    const elements = context.lookup(parents.get(numberAt(dict, "StructParents") ?? NaN));
-    for (const value of elements instanceof PDFArray ? elements.asArray() : []) {
-      const element = dictOf(context.lookup(value));
-      if (element && !element.has(key("Pg"))) {
-        found.set(element, index);
-      }
-      if (pacer.isDue) {
-        await pacer.rest();
-      }
-    }
-  }
-  return found;
+function isNotable(tag: PDFDict, root: PDFDict, places: Places): boolean {
+  return (
+    NOTABLE_ENTRIES.some((name) => tag.has(name)) ||
+    places.pageOf(tag) !== undefined ||
+    HEADING.test(roleOf(tag, root))
+  );
 }
 
 /** The way from each page, annotation and form back to its tags. */
@@ -152,10 +116,7 @@ async function parentTree(
   holders: Set<PDFDict>,
 ): Promise<PDFDict> {
   const { context, discarded, pacer } = pdf;
-  const isKept = (value: PDFObject): boolean => {
-    const element = context.lookup(value);
-    return !!element && !discarded.has(element);
-  };
+  const isKept = (value: PDFObject): boolean => !discarded.hasTarget(value);
   const own = new Map<number, PDFObject>();
   const annotations = pdf.pages.flatMap((page) => [...annotationsOf(pdf, page)]);
   for (const holder of [...holders, ...annotations]) {
@@ -173,11 +134,6 @@ async function parentTree(
     }
   }
   return numberTree(context, own);
-}
-
-/** Some writers list an annotation itself, in place of a reference to it. */
-function taggedObject(dict: PDFDict | undefined): PDFDict | undefined {
-  return dictAt(dict, "Obj") ?? dict;
 }
 
 function roleOf(element: PDFDict, root: PDFDict): string {

@@ -18,7 +18,7 @@ export function divideThreads(pdf: PdfDocument, places: Places, withheld: Withhe
   const threads = new ByPage<Thread>();
   // A bead of a thread that the catalog does not list is in no part.
   for (const bead of pdf.pages.flatMap(({ dict }) => dictsAt(dict, "B"))) {
-    withheld.add(bead);
+    withheld.push(bead);
   }
   for (const value of listedAt(catalog, "Threads")) {
     const dict = asDict(context.lookup(value));
@@ -29,7 +29,7 @@ export function divideThreads(pdf: PdfDocument, places: Places, withheld: Withhe
     const pages = new Set([...beads].flatMap((bead) => places.pageOf(dictAt(bead, "P")) ?? []));
     const thread = { value, objects: dict ? [dict, ...beads] : [], pages };
     for (const object of thread.objects) {
-      withheld.add(object);
+      withheld.push(object);
     }
     for (const page of pages) {
       threads.add(page, thread);

@@ -2,7 +2,11 @@
 import { PDFArray, type PDFDict, type PDFObject } from "@cantoo/pdf-lib";
 import type { Graph } from "@/engine/pdf/graph";
 import { asDict, key, valueAt } from "@/engine/pdf/objects";
+import { ObjectSet } from "@/engine/pdf/objectSet";
+import { type Identity, identityIn } from "@/engine/pdf/objectStore";
+import { pacedEach } from "@/engine/pdf/paced";
 import { isPageNode } from "@/engine/pdf/pageTree";
+import { Table } from "@/engine/pdf/table";
 import { ByPage, type PageRange, type Withheld } from "./part";
 
 export interface Node {
@@ -11,11 +15,15 @@ export interface Node {
   parent: Node | undefined;
   /** As its parent lists it: a reference, or the object itself. */
   value: PDFObject;
-  dict: PDFDict | undefined;
+  /** Of its dictionary. A tree of a million tags cannot hold them all. */
+  identity: Identity | undefined;
   /** Its dictionary was listed before, and its kids are there. */
   isRepeat: boolean;
   kidCount: number;
 }
+
+/** Returns the kids. */
+export type Visit = (node: Node, dict: PDFDict | undefined) => PDFObject[];
 
 /** The items of a list as they are stored, references unresolved. A lone value counts as one. */
 export function listedAt(dict: PDFDict | undefined, name: string): PDFObject[] {
@@ -27,21 +35,27 @@ export function listedAt(dict: PDFDict | undefined, name: string): PDFObject[] {
 }
 
 export class Tree {
-  private readonly nodes: Node[] = [];
+  private nodeCount = 0;
   private readonly placed = new ByPage<Node>();
-  private readonly seen = new Set<PDFDict>();
+  private readonly seen: ObjectSet;
 
   constructor(
     private readonly graph: Graph,
     private readonly withheld: Withheld,
-  ) {}
+  ) {
+    this.seen = new ObjectSet(graph.context);
+  }
+
+  dictOf({ value }: Node): PDFDict | undefined {
+    return asDict(this.graph.context.lookup(value));
+  }
 
   has(dict: PDFDict): boolean {
     return this.seen.has(dict);
   }
 
-  /** Adds `root` and all below it. `visit` meets each node in order, and returns its kids. */
-  async grow(root: PDFObject, visit: (node: Node) => PDFObject[]): Promise<void> {
+  /** Adds `root` and all below it. `visit` meets each node in order. */
+  async grow(root: PDFObject, visit: Visit): Promise<void> {
     const { context, discarded, pacer } = this.graph;
     const stack: { parent?: Node; kids: Iterator<PDFObject> }[] = [{ kids: [root].values() }];
     for (let level; (level = stack.at(-1));) {
@@ -59,16 +73,16 @@ export class Tree {
         continue;
       }
       const isRepeat = !!dict && this.seen.has(dict);
-      const node = { order: this.nodes.length, parent, value, dict, isRepeat, kidCount: 0 };
-      this.nodes.push(node);
+      const identity = dict && identityIn(context, dict);
+      const node = { order: this.nodeCount++, parent, value, identity, isRepeat, kidCount: 0 };
       if (parent) {
         parent.kidCount++;
       }
-      if (dict) {
-        this.seen.add(dict);
-        this.withheld.add(dict);
+      if (identity !== undefined) {
+        this.seen.add(identity);
+        this.withheld.push(identity);
       }
-      const below = visit(node);
+      const below = visit(node, dict);
       if (below.length > 0 && !isRepeat) {
         stack.push({ parent: node, kids: below.values() });
       }
@@ -79,33 +93,35 @@ export class Tree {
     this.placed.add(page, node);
   }
 
-  /** The nodes on these pages and their ancestors, in order, each with those of its kids. */
+  /** The nodes on these pages and their ancestors, in order. */
   async branches(
     range: PageRange,
     isWanted: (node: Node) => boolean = () => true,
-  ): Promise<Map<Node, Node[]>> {
+  ): Promise<Node[]> {
     const { pacer } = this.graph;
-    const orders = new Set<number>();
-    for (const placed of this.placed.within(range)) {
+    const byOrder = new Table<Node>();
+    await pacedEach(pacer, this.placed.within(range), (placed) => {
       let node = isWanted(placed) ? placed : undefined;
-      for (; node && !orders.has(node.order); node = node.parent) {
-        orders.add(node.order);
+      for (; node && !byOrder.has(node.order); node = node.parent) {
+        byOrder.set(node.order, node);
       }
-      if (pacer.isDue) {
-        await pacer.rest();
-      }
-    }
-    const branches = new Map<Node, Node[]>();
-    for (const order of new Uint32Array([...orders]).sort()) {
-      const node = this.nodes[order] as Node;
-      branches.set(node, []);
-      if (node.parent) {
-        branches.get(node.parent)?.push(node);
-      }
-      if (pacer.isDue) {
-        await pacer.rest();
-      }
-    }
-    return branches;
+    });
+    const nodes: Node[] = [];
+    await pacedEach(pacer, byOrder.batches(), (batch) =>
+      batch.forEach(([, node]) => nodes.push(node)),
+    );
+    return nodes;
+  }
+}
+
+/** Goes through branches from the last, so that each node comes after those of its kids that they have. */
+export function* withKids(branches: Node[]): Iterable<[Node, Node[]]> {
+  const kidsSoFar = new Map<Node | undefined, Node[]>();
+  for (let at = branches.length - 1, node; (node = branches[at]); at--) {
+    yield [node, kidsSoFar.get(node)?.reverse() ?? []];
+    kidsSoFar.delete(node);
+    const siblings = kidsSoFar.get(node.parent) ?? [];
+    siblings.push(node);
+    kidsSoFar.set(node.parent, siblings);
   }
 }

@@ -9,6 +9,7 @@ import { inlineImageDict } from "@/engine/pdf/inlineImageDict";
 import { endsWithImage } from "@/engine/pdf/jpeg";
 import { key, removeEntries, valueAt } from "@/engine/pdf/objects";
 import type { Pacer } from "@/engine/pdf/pacer";
+import { ObjectSet } from "@/engine/pdf/objectSet";
 import { identitySpelling, serialize } from "@/engine/pdf/serializer";
 import { cleanImageFile } from "./photoData";
 
@@ -61,6 +62,9 @@ async function cleanInlinePhoto(
   removeEntries(dict, "Filter", "L", "Length", "DP", "DecodeParms");
   // Hexadecimal data cannot hold an "EI" that would end the image early.
   dict.set(key("F"), context.obj(["AHx", "DCT"]));
-  const spelt = serialize(dict, identitySpelling({ context, discarded: new Set() })).slice(2, -2);
+  const spelt = serialize(
+    dict,
+    identitySpelling({ context, discarded: new ObjectSet(context) }),
+  ).slice(2, -2);
   return `BI ${spelt} ID ${jpeg.map(bytesToHex).join("")}> EI`;
 }
