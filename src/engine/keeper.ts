@@ -1,10 +1,11 @@
 /**
  * Keeps a document as a forecast leaves it: prepared, and with its samples encoded. Fit's forecast,
- * the comparison and the run then go on from there. One call at a time has it, and a call that fails
- * or is cancelled never gives it back, as it may have stopped in the middle of a draft.
+ * the comparison and the run then go on from there. One call at a time has it. A call that fails
+ * does not give it back, as it may have stopped in the middle of a step or a draft.
  */
 import type { PdfSource } from "@/types/engine";
 import type { Ports } from "@/types/ports";
+import { SamplingCancelled } from "./compress/compressor";
 import type { PdfDocument } from "./pdf/document";
 import { groundsForRefusal } from "./pdf/fields";
 import type { Scratch } from "./workbench/scratch";
@@ -39,11 +40,19 @@ export class Keeper {
     try {
       const bench = await open();
       const mayKeep = source.staysPrepared && (await isKeepable(bench.pdf));
-      const result = await work(bench);
-      if (mayKeep && releaseCount === this.releaseCount) {
-        spare = this.kept?.bench.scratch;
-        this.kept = { path: source.path, bench };
-      }
+      const keep = (): void => {
+        if (mayKeep && releaseCount === this.releaseCount) {
+          spare = this.kept?.bench.scratch;
+          this.kept = { path: source.path, bench };
+        }
+      };
+      const result = await work(bench).catch((error: unknown) => {
+        if (error instanceof SamplingCancelled) {
+          keep();
+        }
+        throw error;
+      });
+      keep();
       return result;
     } catch (error) {
       throw failureOf(error, signal);

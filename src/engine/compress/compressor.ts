@@ -6,6 +6,7 @@ import type { Page } from "@/engine/pdf/document";
 import { writeDocument } from "@/engine/pdf/writer";
 import type { Workbench } from "@/engine/workbench/workbench";
 import type { CompressSettings, ImageRule } from "@/rules/presets";
+import { PrepError } from "@/types/errors";
 import type { ChoiceForecast } from "@/types/forecast";
 import { PICTURE_LOSSES } from "@/types/vocabulary";
 import { withDraft } from "./draft";
@@ -19,6 +20,13 @@ type Count = Pick<ChoiceForecast, "bytes" | "picturePageCount" | "losses">;
 
 /** A prediction that is a little off can also tip a page into staying, or becoming a picture. */
 const LEAST_MARGIN = 0.025;
+
+/** Unlike Cancel at any other moment, it leaves the document and the finished samples fit for use. */
+export class SamplingCancelled extends PrepError {
+  constructor() {
+    super("Cancelled");
+  }
+}
 
 const unitsOf = ({ images, pages }: Scope): Unit[] => [...images, ...pages];
 
@@ -62,7 +70,12 @@ export class Compressor {
         );
       }
     }
-    const predicted = await predictEncodings(this.encoder, wanted, precision, this.bench.pdf.pacer);
+    const { pacer } = this.bench.pdf;
+    const predicted = await predictEncodings(this.encoder, wanted, precision, pacer).catch(
+      (error: unknown) => {
+        throw PrepError.from(error).name === "Cancelled" ? new SamplingCancelled() : error;
+      },
+    );
     const predictions: Selection[] = [];
     for (const scope of scopes) {
       const encodings =

@@ -78,7 +78,7 @@ export class Scratch {
 
   /**
    * Keeps new streams in a file, so that memory stays flat. Their ranges can be read once `fill`
-   * has finished. Appends that overlap in time must each be a single chunk.
+   * has ended, also by Cancel. Appends that overlap in time must each be a single chunk.
    */
   async spool(fill: (append: Append) => Promise<void>): Promise<void> {
     const path = this.newPath("bin");
@@ -88,7 +88,7 @@ export class Scratch {
       },
     };
     let size = 0;
-    await this.write(path, (file) => {
+    const [filled] = await this.write(path, (file) => {
       const counted: WritableFile = {
         close: file.close,
         write(bytes) {
@@ -96,13 +96,17 @@ export class Scratch {
           size += bytes.length;
         },
       };
-      return fill(async (chunks) => ({
+      const append: Append = async (chunks) => ({
         file: spooled,
         offset: size,
         length: await this.pour(chunks, counted),
-      }));
+      });
+      return Promise.allSettled([fill(append)]);
     });
     spooled.read = withReadCache(await this.open(path)).read;
+    if (filled.status === "rejected") {
+      throw filled.reason;
+    }
   }
 
   async clear(): Promise<void> {

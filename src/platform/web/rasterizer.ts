@@ -8,6 +8,8 @@ import { startWorker } from "./startWorker";
 
 /** Each worker holds a page's pixels, and PDFium's memory never shrinks. */
 const MAX_CONCURRENCY = 4;
+/** After Cancel. A worker that is done by then is spared, as a new one is slow to start. */
+const GRACE_MS = 300;
 
 export function createWebRasterizer(script: Blob, wasm: Blob): Rasterizer {
   const concurrency = Math.min(navigator.hardwareConcurrency, MAX_CONCURRENCY);
@@ -20,10 +22,12 @@ export function createWebRasterizer(script: Blob, wasm: Blob): Rasterizer {
     work: (api: Remote<RenderWorker>) => Promise<Result>,
   ): Promise<Result> {
     const worker = idle.pop() ?? startWorker<RenderWorker>(script);
-    signal.addEventListener("abort", worker.end);
+    let ending: ReturnType<typeof setTimeout> | undefined;
+    const endSoon = (): unknown => (ending = setTimeout(worker.end, GRACE_MS));
+    signal.addEventListener("abort", endSoon);
     try {
       const result = await worker.call(work);
-      if (idle.length < concurrency && !signal.aborted) {
+      if (idle.length < concurrency) {
         idle.push(worker);
       } else {
         worker.end();
@@ -34,7 +38,8 @@ export function createWebRasterizer(script: Blob, wasm: Blob): Rasterizer {
       worker.end();
       throw thrown;
     } finally {
-      signal.removeEventListener("abort", worker.end);
+      clearTimeout(ending);
+      signal.removeEventListener("abort", endSoon);
     }
   }
 

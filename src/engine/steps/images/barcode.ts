@@ -2,6 +2,7 @@
 import { imageAsPixels } from "@/engine/steps/rasterize/staging";
 import type { Workbench } from "@/engine/workbench/workbench";
 import { neededPixels, type SourceImage } from "./findImages";
+import { Verdicts } from "./verdicts";
 
 /** The narrowest bars in use, of 0.19 mm, then have over two pixels. */
 const BARCODE_DPI = 300;
@@ -13,7 +14,7 @@ const SAMPLES = 4000;
 const LEVELS = { dark: 90, light: 165 };
 const LEAST_SHARES = { each: 0.15, together: 0.8 };
 
-const verdicts = new WeakMap<SourceImage, Promise<boolean>>();
+const verdicts = new Verdicts<SourceImage>();
 
 /** `dpi`, or more for a small image that looks all black and white, through its mask. */
 export async function barcodeSafeDpi(
@@ -28,11 +29,10 @@ export async function barcodeSafeDpi(
     (width > inches[0] * dpi || height > inches[1] * dpi) &&
     inches[0] * inches[1] <= MOST.squareInches &&
     width * height <= MOST.pixels;
-  if (isAtRisk && !verdicts.has(image)) {
-    const size = neededPixels(image, inches, LOOK_DPI);
-    verdicts.set(image, imageAsPixels(bench, image.stream, size, signal).then(isBlackAndWhite));
-  }
-  return isAtRisk && (await verdicts.get(image)) ? BARCODE_DPI : dpi;
+  const size = neededPixels(image, inches, LOOK_DPI);
+  const look = (): Promise<boolean> =>
+    imageAsPixels(bench, image.stream, size, signal).then(isBlackAndWhite);
+  return isAtRisk && (await verdicts.of(image, look)) ? BARCODE_DPI : dpi;
 }
 
 function isBlackAndWhite(pixels: Uint8Array): boolean {

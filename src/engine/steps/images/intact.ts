@@ -14,6 +14,7 @@ import { bareImage, opaqueImage } from "./bareImage";
 import { decodedPixels } from "./codec";
 import { sizeOf } from "./findImages";
 import { type ImageSet, weightOf } from "./imageSet";
+import { Verdicts } from "./verdicts";
 
 const THUMBNAIL = { width: 64, height: 64 };
 /** No encoder spends more on a white JPEG. */
@@ -21,8 +22,7 @@ const BLANK_JPEG = { bytes: 2000, bytesPerPixel: 1 / 40 };
 /** A JPEG rounds white, by a level or two. */
 const WHITE_IN_JPEG = 250;
 
-/** An image is tried at several rules, and inflating it can take seconds. */
-const sampleVerdicts = new WeakMap<PDFStream, Promise<boolean>>();
+const sampleVerdicts = new Verdicts<PDFStream>();
 
 export async function isDecodable(
   bench: Workbench,
@@ -70,9 +70,7 @@ export function unlessUndecodable(error: unknown): undefined {
 
 /** False when an image that is stored as plain samples has fewer of them than its size needs. */
 export function hasAllSamples(pdf: PdfDocument, image: PDFStream): Promise<boolean> {
-  const verdict = sampleVerdicts.get(image) ?? inflatesWhole(pdf, image);
-  sampleVerdicts.set(image, verdict);
-  return verdict;
+  return sampleVerdicts.of(image, () => inflatesWhole(pdf, image));
 }
 
 async function inflatesWhole(pdf: PdfDocument, image: PDFStream): Promise<boolean> {

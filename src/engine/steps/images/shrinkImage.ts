@@ -109,8 +109,8 @@ async function asJpeg(
   }
 
   const drawing = resample(bench, bare, jpeg, { ...size, quality }, signal);
-  if (image.width * image.height > MAX_PIXELS) {
-    // Its verdict is wanted next, and takes as long as the drawing.
+  // That verdict is wanted next, and takes as long. A small graphic most often stays, and needs none.
+  if (image.kind !== "graphic" || image.width * image.height > MAX_PIXELS) {
     await Promise.allSettled([drawing, hasAllSamples(bench.pdf, stream)]);
   }
   const encoded = await drawing;

@@ -10,9 +10,12 @@ import { needsBands } from "./bands";
 import { opaqueImage } from "./bareImage";
 import type { NewImage } from "./imageSet";
 import { isDecodable } from "./intact";
+import { Verdicts } from "./verdicts";
 
 const PNG_UP = 2;
 const ROWS_BYTES = 16_384;
+
+const verdicts = new Verdicts<PDFStream>();
 
 /** Undefined when the mask cannot be decoded for certain. */
 export async function scaleSoftMask(
@@ -24,7 +27,7 @@ export async function scaleSoftMask(
   const { pdf } = bench;
   const grey = opaqueImage(mask);
   grey.dict.set(key("ColorSpace"), key("DeviceGray"));
-  if (needsBands(size) || !(await isDecodable(bench, grey, signal))) {
+  if (needsBands(size) || !(await verdicts.of(mask, () => isDecodable(bench, grey, signal)))) {
     return undefined;
   }
   const pixels = await imageAsPixels(bench, grey, size, signal);
