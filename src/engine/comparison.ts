@@ -51,11 +51,20 @@ export async function openComparison(
     return {
       pageCount: original.pdf.pages.length,
       mostChangedPage: copy.mostChangedPage,
-      draw: (index, side, drawSignal) =>
-        inTurn(drawSignal, (stop) => {
+      async draw(index, side, drawSignal, detail = "full") {
+        const image = await inTurn(drawSignal, (stop) => {
           const page = pageAt(original, index);
-          return side === "copy" ? copy.draw(page, stop) : drawWholePage(original, page, stop);
-        }),
+          return side === "copy"
+            ? copy.draw(page, detail, stop)
+            : drawWholePage(original, page, detail, stop);
+        });
+        // While the two sides are being compared. A failure will come again when that page is drawn.
+        const next = side === "original" && detail === "full" && original.pdf.pages[index + 1];
+        if (next) {
+          void Promise.allSettled([inTurn(lifetime.signal, async () => copy.prepare?.(next))]);
+        }
+        return image;
+      },
       close,
     };
   } catch (error) {
@@ -76,7 +85,7 @@ async function openOutput(
   const copy = await openWorkbench(original.ports, original.scratch, output);
   return {
     mostChangedPage,
-    draw: ({ index }, signal) => drawWholePage(copy, pageAt(copy, index), signal),
+    draw: ({ index }, detail, signal) => drawWholePage(copy, pageAt(copy, index), detail, signal),
   };
 }
 

@@ -7,6 +7,9 @@ export type ComparedCopy = CompressGoal | { outputPath: string; mostChangedPage:
 
 export type Side = "original" | "copy";
 
+/** A `sketch` is as sharp as a screen shows a whole page, and is much quicker to draw. */
+export type Detail = "sketch" | "full";
+
 export interface PageImage extends PixelSize {
   /** A JPEG as a data address. */
   uri: string;
@@ -18,6 +21,6 @@ export interface Comparison {
   /** From 0. Null when every page looks as it did. */
   mostChangedPage: number | null;
   /** A whole page, from 0. Both sides come at one size. Calls are answered in turn. */
-  draw(page: number, side: Side, signal: AbortSignal): Promise<PageImage>;
+  draw(page: number, side: Side, signal: AbortSignal, detail?: Detail): Promise<PageImage>;
   close(): Promise<void>;
 }

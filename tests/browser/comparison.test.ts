@@ -42,7 +42,7 @@ test("shows whole pages before Run and after, and a switch keeps the zoom and th
     user.page
       .locator("img")
       .evaluateAll((all: HTMLImageElement[]) => all.map((image) => image.naturalWidth));
-  await eventually(widths).toEqual([1711, 1711]);
+  await eventually(widths).toEqual([775, 1711, 1711]);
   await user.tap("Back");
   await eventually(async () =>
     (await storedFiles(user.page)).filter((path) => path.includes("scratch")),

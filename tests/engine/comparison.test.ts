@@ -6,6 +6,7 @@ import { engine, NEVER, ports, run } from "../support/engine";
 import { formPdf, save, scanPdf, textPdf } from "../support/fixtures";
 import { onePage } from "../support/rawPdf";
 import { difference, render } from "../support/readers";
+import { photoJpeg } from "../support/images";
 
 const photos = await album([300, 900, 500]);
 const report = save(await scanPdf({ pages: 1, textPages: 2 }));
@@ -106,5 +107,31 @@ test("a page that is no longer wanted stops being drawn, and the next is not kep
   );
   await expect(comparison.draw(0, "original", stop.signal)).rejects.toThrow("Cancelled");
   expect((await comparison.draw(1, "copy", NEVER)).uri).toMatch(/^data:image\/jpeg/);
+  await comparison.close();
+});
+
+test("a sketch is the same page in fewer pixels, and the next page is encoded ahead", async () => {
+  let padding = 0;
+  const source = {
+    path: await album(Array(12).fill(500), (side) =>
+      photoJpeg(side, side).then((jpeg) => Buffer.concat([jpeg, Buffer.alloc(++padding)])),
+    ),
+  };
+  const comparison = await engine.openComparison(
+    source,
+    { preset: "balanced", keepSmallerPages: false },
+    NEVER,
+  );
+  const sketch = await comparison.draw(0, "copy", NEVER, "sketch");
+  const full = await comparison.draw(0, "original", NEVER);
+  expect(full.width / sketch.width).toBeGreaterThan(2);
+  expect(sketch.width / sketch.height).toBeCloseTo(full.width / full.height, 2);
+
+  await comparison.draw(0, "copy", NEVER, "sketch");
+  const scaling = vi.spyOn(ports.rasterizer, "scaleJpeg");
+  await comparison.draw(1, "copy", NEVER, "sketch");
+  expect(scaling).not.toHaveBeenCalled();
+  await comparison.draw(2, "copy", NEVER, "sketch");
+  expect(scaling).toHaveBeenCalledOnce();
   await comparison.close();
 });

@@ -2,7 +2,7 @@ import { type ReactNode, useMemo, useState } from "react";
 import { Image, StyleSheet, View } from "react-native";
 import type { Question } from "@/store/thunks/questions";
 import { type Reply, useAnswer } from "@/store/useAnswer";
-import type { Comparison, PageImage, Side } from "@/types/comparison";
+import type { Comparison, Detail, PageImage, Side } from "@/types/comparison";
 import { Failure } from "../Failure";
 import { useWording } from "../hooks/useWording";
 import { Waiting } from "../ui/Notes";
@@ -13,11 +13,12 @@ function usePageImage(
   { draw }: Comparison,
   page: number,
   side: Side,
+  detail: Detail,
   isWanted: boolean,
 ): Reply<PageImage> {
   const question = useMemo(
-    (): Question<PageImage> => (signal) => () => draw(page, side, signal),
-    [draw, page, side],
+    (): Question<PageImage> => (signal) => () => draw(page, side, signal, detail),
+    [draw, page, side, detail],
   );
   return useAnswer(isWanted ? question : null);
 }
@@ -32,11 +33,13 @@ interface Props {
 export function ComparedPage({ comparison, page, side }: Props): ReactNode {
   const { words, format } = useWording();
   const text = words.comparison;
-  // The side that shows is drawn first, and the other while it is being looked at.
+  // The side that shows is sketched and then drawn, and the other while it is being looked at.
   const [firstSide] = useState(side);
   const otherSide = firstSide === "copy" ? "original" : "copy";
-  const first = usePageImage(comparison, page, firstSide, true);
-  const other = usePageImage(comparison, page, otherSide, first.state !== "waiting");
+  const sketch = usePageImage(comparison, page, firstSide, "sketch", true);
+  const full = usePageImage(comparison, page, firstSide, "full", sketch.state !== "waiting");
+  const other = usePageImage(comparison, page, otherSide, "full", full.state !== "waiting");
+  const first = full.state === "waiting" ? sketch : full;
   const shown = side === firstSide ? first : other;
 
   if (shown.state === "failed") {
@@ -46,7 +49,12 @@ export function ComparedPage({ comparison, page, side }: Props): ReactNode {
       </Centred>
     );
   }
-  const images = [first, other].flatMap((reply) => (reply.state === "answered" ? [reply] : []));
+  // The sketch stays underneath, as the full image takes a moment to appear.
+  const images = [sketch, full, other].flatMap((reply) =>
+    reply.state === "answered"
+      ? [{ ...reply.answer, isShown: (reply === other) === (side === otherSide) }]
+      : [],
+  );
   const waiting = (
     <Centred>
       <Waiting text={text.drawing} />
@@ -56,7 +64,7 @@ export function ComparedPage({ comparison, page, side }: Props): ReactNode {
     return waiting;
   }
   return (
-    <Zoomable content={images[0].answer}>
+    <Zoomable content={images[0]}>
       <View
         accessible
         role="img"
@@ -67,11 +75,11 @@ export function ComparedPage({ comparison, page, side }: Props): ReactNode {
           <Image
             key={index}
             aria-hidden
-            source={{ uri: image.answer.uri }}
+            source={{ uri: image.uri }}
             // Android would otherwise decode it at the size of the view, and zooming would show nothing more.
             resizeMethod="none"
             fadeDuration={0}
-            style={[StyleSheet.absoluteFill, { opacity: image === shown ? 1 : 0 }]}
+            style={[StyleSheet.absoluteFill, { opacity: image.isShown ? 1 : 0 }]}
           />
         ))}
       </View>

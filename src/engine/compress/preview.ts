@@ -5,7 +5,7 @@ import { drawWholePage } from "@/engine/steps/rasterize/wholePage";
 import type { Workbench } from "@/engine/workbench/workbench";
 import { isNoGain } from "@/rules/forecastAdvice";
 import { presetSettings } from "@/rules/presets";
-import type { PageImage } from "@/types/comparison";
+import type { Detail, PageImage } from "@/types/comparison";
 import type { CompressGoal } from "@/types/compressGoal";
 import { prepare } from "./compress";
 import { withDraft } from "./draft";
@@ -15,7 +15,9 @@ import { mostChangedPage } from "./selection";
 export interface CopyPages {
   mostChangedPage: number | null;
   /** Takes the original's page. */
-  draw(page: Page, signal: AbortSignal): Promise<PageImage>;
+  draw(page: Page, detail: Detail, signal: AbortSignal): Promise<PageImage>;
+  /** Makes a later `draw` of this page quicker. */
+  prepare?(page: Page): Promise<unknown>;
 }
 
 export async function previewCopy(bench: Workbench, goal: CompressGoal): Promise<CopyPages> {
@@ -29,11 +31,15 @@ export async function previewCopy(bench: Workbench, goal: CompressGoal): Promise
     changed === null ||
     isNoGain(bench.pdf.sizeBytes, (await compressor.measure(prediction)).bytes)
   ) {
-    return { mostChangedPage: null, draw: (page, signal) => drawWholePage(bench, page, signal) };
+    return {
+      mostChangedPage: null,
+      draw: (page, detail, signal) => drawWholePage(bench, page, detail, signal),
+    };
   }
   return {
     mostChangedPage: changed,
-    async draw(page, signal) {
+    prepare: (page) => compressor.encodePage(prediction, page),
+    async draw(page, detail, signal) {
       const { images, pictures } = await compressor.encodePage(prediction, page);
       const picture = [...pictures].find(([{ alike }]) => alike.has(page));
       return withDraft(bench, (draft) => {
@@ -48,7 +54,7 @@ export async function previewCopy(bench: Workbench, goal: CompressGoal): Promise
             draft.pdf.discarded.add(annotation);
           }
         }
-        return drawWholePage(draft, page, signal);
+        return drawWholePage(draft, page, detail, signal);
       });
     },
   };

@@ -13,12 +13,12 @@ import {
   widthOf,
 } from "@/engine/pdf/geometry";
 import type { Workbench } from "@/engine/workbench/workbench";
-import type { PageImage } from "@/types/comparison";
+import type { Detail, PageImage } from "@/types/comparison";
 import { planPictureOverlays } from "./candidates";
 import { renderView } from "./staging";
 
-/** A4 at 200 dpi: finer than any preset, so zooming in shows what the copy lost. */
-const PIXELS = 3_900_000;
+/** In full, A4 at 200 dpi: finer than any preset, so zooming in shows what the copy lost. */
+const PIXELS: Record<Detail, number> = { sketch: 800_000, full: 3_900_000 };
 /** The largest texture that every phone takes. */
 const MAX_SIDE = 8192;
 const QUALITY = 0.9;
@@ -26,12 +26,13 @@ const QUALITY = 0.9;
 export async function drawWholePage(
   bench: Workbench,
   page: Page,
+  detail: Detail,
   signal: AbortSignal,
 ): Promise<PageImage> {
   const turn = turnClockwise(quarterTurns(page.dict));
   const shown = transformBox(pageBox(page.dict), turn);
   const scale = Math.min(
-    Math.sqrt(PIXELS / areaOf(shown)),
+    Math.sqrt(PIXELS[detail] / areaOf(shown)),
     MAX_SIDE / Math.max(widthOf(shown), heightOf(shown)),
   );
   const [width, height] = [Math.ceil(widthOf(shown) * scale), Math.ceil(heightOf(shown) * scale)];
