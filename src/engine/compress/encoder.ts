@@ -39,17 +39,21 @@ export class Encoder {
 
   async encode(requests: Request[], { onEncoded, more = () => [] }: Listeners): Promise<void> {
     const todo: Request[] = [];
-    const begun = new Map<Encodings, Set<Unit>>();
-    const isNew = (request: Request): boolean => {
-      const encodings = this.encodingsFor(request);
-      const units = begun.get(encodings) ?? new Set();
-      begun.set(encodings, units);
-      return !this.has(request) && units.size < units.add(request.unit).size;
+    const queued = new Map<ImageRule, Set<Unit>>();
+    const queue = (request: Request): void => {
+      const { unit } = request;
+      const rule = unit.ruleFor(request.rule);
+      const units = queued.get(rule) ?? new Set();
+      if (!units.has(unit) && !this.has(request)) {
+        queued.set(rule, units.add(unit));
+        todo.push({ unit, rule });
+      }
     };
+    /** Returns what it has added to the queue. */
     const add = (first: Request[]): Request[] => {
       const start = todo.length;
       for (let some = [...first, ...more()]; some.length > 0; some = more()) {
-        some.filter(isNew).forEach((request) => todo.push(request));
+        some.forEach(queue);
       }
       return todo.slice(start);
     };
@@ -60,7 +64,7 @@ export class Encoder {
     await this.bench.scratch.spool((append) =>
       sideBySide(this.bench, todo, async (request, signal) => {
         const { unit, rule } = request;
-        const encoding = await unit.encode(unit.ruleFor(rule), append, signal);
+        const encoding = await unit.encode(rule, append, signal);
         this.encodingsFor(request).set(unit, encoding);
         done++;
         onEncoded?.({ unit, encoding, fraction: done / todo.length, next: todo[done]?.unit });

@@ -17,8 +17,11 @@ const EXACT_RUNGS = FIT_RUNGS.filter(({ images }) => !images).length;
 /** The last without layers. */
 const BALANCED_RUNG = FIT_RUNGS.findIndex(({ images }) => images === BALANCED_IMAGES);
 const LAST_RUNG = FIT_RUNGS.length - 1;
-/** A target this many margins from a rough prediction is on that side of it for certain. */
-const CLEAR_MARGINS = 2;
+/**
+ * A target this far from a rough prediction is on that side of it: so many of its margins, and a share
+ * of its bytes, since an image that is predicted to stay as it is adds nothing to the margin.
+ */
+const CLEAR = { margins: 2, share: 0.25 };
 /** Of the progress bar: the search, and of what then remains, each full attempt. */
 const SHARES = { search: 0.2, attempt: 0.85 };
 
@@ -134,7 +137,8 @@ export class Fitter {
   /** Samples no more than it takes to tell on which side of the target a rung lies. */
   private async probe(index: number): Promise<Rung> {
     const rough = await this.measure(index, "rough");
-    const isClear = Math.abs(rough.bytes - this.roomBytes) > CLEAR_MARGINS * rough.marginBytes;
+    const doubt = Math.max(CLEAR.margins * rough.marginBytes, CLEAR.share * rough.bytes);
+    const isClear = Math.abs(rough.bytes - this.roomBytes) > doubt;
     return isClear ? rough : this.measure(index, "settled");
   }
 
