@@ -48,6 +48,7 @@ export async function openComparison(
         ? openOutput(original, { ...source, path: subject.outputPath }, subject.mostChangedPage)
         : previewCopy(original, subject),
     );
+    let lastInFull: number | undefined;
     return {
       pageCount: original.pdf.pages.length,
       mostChangedPage: copy.mostChangedPage,
@@ -58,8 +59,9 @@ export async function openComparison(
             ? copy.draw(page, detail, stop)
             : drawWholePage(original, page, detail, stop);
         });
-        // While the two sides are being compared. A failure will come again when that page is drawn.
-        const next = side === "original" && detail === "full" && original.pdf.pages[index + 1];
+        // Once both sides are there. A failure will come again when that page is drawn.
+        const next = detail === "full" && lastInFull === index && original.pdf.pages[index + 1];
+        lastInFull = detail === "full" ? index : undefined;
         if (next) {
           void Promise.allSettled([inTurn(lifetime.signal, async () => copy.prepare?.(next))]);
         }

@@ -33,7 +33,8 @@ export const LOSSLESS_SETTINGS: CompressSettings = {
 /** Balanced's, and that of a page which Correction Copy cannot copy. */
 export const BALANCED_IMAGES: ImageRule = { dpi: 150, quality: 0.75 };
 
-const LEGIBLE_IMAGES: ImageRule = { dpi: 110, quality: 0.6 };
+/** With fewer pixels, a diagram's labels and a screenshot's words cannot be read. */
+export const LEGIBLE_IMAGES: ImageRule = { dpi: 110, quality: 0.6 };
 const SMALLEST_IMAGES: ImageRule = { dpi: 72, quality: 0.45, forGraphics: LEGIBLE_IMAGES };
 
 const PRESET_SETTINGS: Record<Preset, CompressSettings> = {

@@ -123,6 +123,7 @@ test("a sketch is the same page in fewer pixels, and the next page is encoded ah
     NEVER,
   );
   const sketch = await comparison.draw(0, "copy", NEVER, "sketch");
+  await comparison.draw(0, "copy", NEVER);
   const full = await comparison.draw(0, "original", NEVER);
   expect(full.width / sketch.width).toBeGreaterThan(2);
   expect(sketch.width / sketch.height).toBeCloseTo(full.width / full.height, 2);

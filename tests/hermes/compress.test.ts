@@ -68,7 +68,7 @@ test("draws a page before and after", async () => {
     input,
     files: { [SOURCE]: readFileSync(photos) },
   });
-  expect(result.mostChangedPage).toBe(1);
+  expect([result.mostChangedPage, result.dropped]).toEqual([1, "Cancelled"]);
   expect(result.sides[0].uri).toMatch(/^data:image\/jpeg;base64,\/9j/);
   expect(result.sides[1].uri).not.toBe(result.sides[0].uri);
 });

@@ -30,12 +30,19 @@ function scaled(image: Sharp, { width, height }: PixelSize): Sharp {
 
 /**
  * Decodes at a half, a quarter or an eighth, through libvips's options in a file's name. sharp does
- * so itself, but not at the commonest ratios, such as 300 dpi to 150.
+ * so itself, but not at the commonest ratios, such as 300 dpi to 150. Sides that do not divide
+ * would lose their last pixels.
  */
 function scaledFile(request: PixelRequest & JpegFile): Sharp {
   const { path, ownSize, width, height } = request;
   const ratio = Math.min(ownSize.width / width, ownSize.height / height);
-  const shrink = [2, 4, 8].find((whole) => ratio >= whole && ratio < 2 * whole);
+  const shrink = [2, 4, 8].find(
+    (whole) =>
+      ratio >= whole &&
+      ratio < 2 * whole &&
+      ownSize.width % whole === 0 &&
+      ownSize.height % whole === 0,
+  );
   return scaled(sharp(shrink ? `${path}[shrink=${shrink}]` : path), request);
 }
 

@@ -14,8 +14,17 @@ const GRACE_MS = 300;
 export function createWebRasterizer(script: Blob, wasm: Blob): Rasterizer {
   const concurrency = Math.min(navigator.hardwareConcurrency, MAX_CONCURRENCY);
   const idle = Array.from({ length: concurrency }, () => startWorker<RenderWorker>(script));
-  // While the user chooses a file. A failure is reported to the first call that needs PDFium.
-  void Promise.allSettled(idle.map((worker) => worker.call((api) => api.warmUp(wasm))));
+  // While the user chooses a file. A call that finds no worker starts one, and hears of its failure.
+  for (const worker of idle) {
+    worker
+      .call((api) => api.warmUp(wasm))
+      .catch(() => {
+        if (idle.includes(worker)) {
+          idle.splice(idle.indexOf(worker), 1);
+          worker.end();
+        }
+      });
+  }
 
   async function inWorker<Result>(
     signal: AbortSignal,
@@ -50,6 +59,15 @@ export function createWebRasterizer(script: Blob, wasm: Blob): Rasterizer {
     return transfer({ ...request, bytes }, [bytes.buffer]);
   }
 
+  const codec: Pick<Rasterizer, "decodeJpeg" | "scaleJpeg"> = {
+    decodeJpeg: rasterizerCall((request, signal) =>
+      inWorker(signal, (api) => api.decodeJpeg(loaded(request))),
+    ),
+    scaleJpeg: rasterizerCall((request, signal) =>
+      inWorker(signal, (api) => api.scaleJpeg(loaded(request))),
+    ),
+  };
+
   return {
     concurrency,
     inputs: {
@@ -66,12 +84,7 @@ export function createWebRasterizer(script: Blob, wasm: Blob): Rasterizer {
     renderPixels: rasterizerCall((request, signal) =>
       inWorker(signal, (api) => api.renderPixels(loaded(request), wasm)),
     ),
-    decodeJpeg: rasterizerCall((request, signal) =>
-      inWorker(signal, (api) => api.decodeJpeg(loaded(request))),
-    ),
-    scaleJpeg: rasterizerCall((request, signal) =>
-      inWorker(signal, (api) => api.scaleJpeg(loaded(request))),
-    ),
+    ...("ImageDecoder" in globalThis && codec),
     encodeJpeg: rasterizerCall((request, signal) =>
       inWorker(signal, (api) => api.encodeJpeg(request)),
     ),

@@ -16,6 +16,8 @@ import type { Bitmap, ScanCut } from "@/types/scanCut";
 
 /** Up to here the quick filter skips no pixel. */
 const MAX_BILINEAR_REDUCTION = 1.5;
+/** A last reduction by less than this would leave some thin lines sharp and others blurred. */
+const HEADROOM = 1.3;
 
 let pdfium: Promise<WrappedPdfiumModule> | undefined;
 
@@ -43,17 +45,21 @@ async function scaled({
   width,
   height,
 }: Loaded<PixelRequest & JpegFile>): Promise<Surface> {
-  const eighths = Math.ceil(8 * Math.max(width / ownSize.width, height / ownSize.height));
-  const reduced = (side: number): number => Math.ceil((side * Math.min(eighths, 8)) / 8);
+  const needed = 8 * Math.max(width / ownSize.width, height / ownSize.height);
+  const eighths = Math.min(8, Number.isInteger(needed) ? needed : Math.ceil(needed * HEADROOM));
+  const desiredWidth = Math.ceil((ownSize.width * eighths) / 8);
   const decoder = new ImageDecoder({
     type: "image/jpeg",
     data: bytes,
     transfer: [bytes.buffer],
-    desiredWidth: reduced(ownSize.width),
-    desiredHeight: reduced(ownSize.height),
+    desiredWidth,
+    desiredHeight: Math.ceil((ownSize.height * eighths) / 8),
   });
   const { image } = await decoder.decode();
-  const shown = { width: image.displayWidth, height: image.displayHeight };
+  // The decoder pads it to whole pixels, and is free to take another size.
+  const share =
+    image.displayWidth === desiredWidth ? eighths / 8 : image.displayWidth / ownSize.width;
+  const shown = { width: ownSize.width * share, height: ownSize.height * share };
   const surface = stretched(image, shown, { width, height });
   image.close();
   decoder.close();
@@ -64,7 +70,7 @@ function stretched(image: CanvasImageSource, from: PixelSize, to: PixelSize): Su
   const surface = newSurface(to);
   const reduction = Math.max(from.width / to.width, from.height / to.height);
   surface.imageSmoothingQuality = reduction > MAX_BILINEAR_REDUCTION ? "high" : "low";
-  surface.drawImage(image, 0, 0, to.width, to.height);
+  surface.drawImage(image, 0, 0, from.width, from.height, 0, 0, to.width, to.height);
   return surface;
 }
 

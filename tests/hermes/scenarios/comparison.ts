@@ -17,6 +17,10 @@ export async function firstChange(
     await draw(mostChangedPage!, "original", signal),
     await draw(mostChangedPage!, "copy", signal),
   ];
+  const stop = new AbortController();
+  const dropped = draw(0, "original", stop.signal).catch(({ name }) => name);
+  stop.abort();
+  const result = { mostChangedPage, sides, dropped: await dropped };
   await close();
-  return { mostChangedPage, sides };
+  return result;
 }

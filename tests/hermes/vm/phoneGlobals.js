@@ -3,6 +3,7 @@ import "./olderVm";
 import structuredClone from "@ungap/structured-clone";
 import { AbortController, AbortSignal } from "abort-controller/dist/abort-controller";
 import { installAbortSignalPatch } from "expo/src/winter/AbortSignal";
+import { DOMException } from "expo/src/winter/DOMException";
 import { TextDecoder } from "expo/src/winter/TextDecoder";
 
 const log = (...parts) => print("console:", ...parts);
@@ -13,11 +14,18 @@ Object.assign(globalThis, {
   window: globalThis,
   self: globalThis,
   process: { env: { NODE_ENV: "production" } },
-  console: { log, info: log, warn: log, error: log },
+  console: {
+    log,
+    info: log,
+    warn: log,
+    error: log,
+    assert: (holds, ...parts) => holds || log(...parts),
+  },
   performance: { now: () => Date.now() },
   queueMicrotask,
   AbortController,
   AbortSignal: installAbortSignalPatch(AbortSignal),
+  DOMException,
   TextDecoder,
   structuredClone,
 });

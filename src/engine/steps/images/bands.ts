@@ -20,10 +20,11 @@ export function needsBands({ width, height }: PixelSize): boolean {
   return width * height > MAX_PIXELS || Math.max(width, height) > MAX_SIDE;
 }
 
+/** With a `bench`, several are drawn at once. */
 export async function drawInBands(
-  bench: Workbench,
   size: PixelSize,
   render: (band: Band) => Promise<NewImage>,
+  bench?: Workbench,
 ): Promise<ImageSet> {
   const { width, height } = size;
   if (!needsBands(size)) {
@@ -45,8 +46,15 @@ export async function drawInBands(
     bands.push({ ...pixels, matrix: fit(part, [0, 0, pixels.width, pixels.height]) });
   }
   const images: NewImage[] = [];
-  await sideBySide(bench, [...bands.entries()], async ([index, band]) => {
+  const draw = async ([index, band]: [number, Band]): Promise<void> => {
     images[index] = await render(band);
-  });
+  };
+  if (bench) {
+    await sideBySide(bench, [...bands.entries()], draw);
+  } else {
+    for (const entry of bands.entries()) {
+      await draw(entry);
+    }
+  }
   return { images, content };
 }

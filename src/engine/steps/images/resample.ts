@@ -6,7 +6,10 @@ import type { Workbench } from "@/engine/workbench/workbench";
 import { type Band, drawInBands, needsBands } from "./bands";
 import type { BareImage } from "./bareImage";
 import { throughCodec } from "./codec";
-import { type ImageSet, jpegImage } from "./imageSet";
+import { type ImageSet, jpegImage, type NewImage } from "./imageSet";
+
+/** Each band is staged with the whole image, so those of a heavier one are drawn one at a time. */
+const LIGHT_BYTES = 5_000_000;
 
 /** `jpeg` is the image's own JPEG file, if it is one. */
 export async function resample(
@@ -28,14 +31,15 @@ export async function resample(
   if (scaled) {
     return { images: [jpegImage(pdf, scaled, colours)] };
   }
-  return drawInBands(bench, settings, async (band) => {
+  async function render(band: Band): Promise<NewImage> {
     const shown = needsBands(settings) ? partOf(stream, band) : stream;
     return jpegImage(
       pdf,
       await imageAsJpeg(bench, shown, { ...settings, ...band }, signal),
       colours,
     );
-  });
+  }
+  return drawInBands(settings, render, stream.getContentsSize() <= LIGHT_BYTES ? bench : undefined);
 }
 
 /** A form that shows only the band's part of the image. */

@@ -6,7 +6,7 @@ import { streamAt, valueAt } from "@/engine/pdf/objects";
 import { plainChunks } from "@/engine/pdf/streams";
 import { inLayers } from "@/engine/steps/layers/inLayers";
 import type { Workbench } from "@/engine/workbench/workbench";
-import { type ImageRule, isWorthTheLoss } from "@/rules/presets";
+import { type ImageRule, isWorthTheLoss, LEGIBLE_IMAGES } from "@/rules/presets";
 import type { PixelSize } from "@/types/ports";
 import { MAX_PIXELS, needsBands } from "./bands";
 import { barcodeSafeDpi } from "./barcode";
@@ -20,8 +20,6 @@ import { scaleSoftMask } from "./softMask";
 
 /** A JPEG blurs a graphic's edges, so it must save this much of it, and this many bytes. */
 const GRAPHIC_SAVING = { share: 0.5, bytes: 30_000 };
-/** Below this, a diagram's labels and a screenshot's words cannot be read. */
-const LEAST_GRAPHIC_DPI = 110;
 
 /** What the image weighs with these in its place. A mask that stays still counts. */
 export function weightWith({ ownMask }: SourceImage, encoded: ImageSet): number {
@@ -40,7 +38,7 @@ export function isWorthShrinking(
 }
 
 export function dpiFor({ kind }: SourceImage, { dpi }: ImageRule): number {
-  return kind === "graphic" ? Math.max(dpi, LEAST_GRAPHIC_DPI) : dpi;
+  return kind === "graphic" ? Math.max(dpi, LEGIBLE_IMAGES.dpi) : dpi;
 }
 
 /** Undefined when the image is better left as it is. */

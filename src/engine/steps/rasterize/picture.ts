@@ -34,7 +34,7 @@ export function drawPicture(
 ): Promise<ImageSet> {
   const { page, overlay } = candidate;
   const toUnitSquare = fit(pageBox(page.dict), UNIT_SQUARE);
-  return drawInBands(bench, picturePixels(candidate, dpi), async (band) => {
+  return drawInBands(picturePixels(candidate, dpi), async (band) => {
     const view = {
       ...band,
       page,
