@@ -8,7 +8,7 @@ import type { Workbench } from "@/engine/workbench/workbench";
 export async function sideBySide<Item>(
   { pdf: { pacer }, ports }: Workbench,
   items: Item[],
-  work: (item: Item, signal: AbortSignal) => Promise<Item[] | void>,
+  work: (item: Item, signal: AbortSignal) => Promise<Item[]> | Promise<void>,
 ): Promise<void> {
   const controller = new AbortController();
   const stop = (): void => controller.abort();
