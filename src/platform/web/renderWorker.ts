@@ -38,39 +38,41 @@ function newSurface({ width, height }: PixelSize): Surface {
   return surface;
 }
 
-/** A JPEG can be decoded at so many eighths of its size, which saves most of the time. */
-async function scaled({
-  bytes,
-  ownSize,
-  width,
-  height,
-}: Loaded<PixelRequest & JpegFile>): Promise<Surface> {
-  const needed = 8 * Math.max(width / ownSize.width, height / ownSize.height);
-  const eighths = Math.min(8, Number.isInteger(needed) ? needed : Math.ceil(needed * HEADROOM));
-  const desiredWidth = Math.ceil((ownSize.width * eighths) / 8);
+/** A JPEG can be decoded at a half, a quarter or an eighth, which saves most of the time. */
+async function scaled(request: Loaded<PixelRequest & JpegFile>): Promise<Surface> {
+  const { bytes, ownSize } = request;
+  const ratio = Math.min(ownSize.width / request.width, ownSize.height / request.height);
+  const shrink = [8, 4, 2].find((whole) => ratio === whole || ratio >= whole * HEADROOM) ?? 1;
+  const desiredWidth = Math.ceil(ownSize.width / shrink);
   const decoder = new ImageDecoder({
     type: "image/jpeg",
     data: bytes,
     transfer: [bytes.buffer],
     desiredWidth,
-    desiredHeight: Math.ceil((ownSize.height * eighths) / 8),
+    desiredHeight: Math.ceil(ownSize.height / shrink),
   });
   const { image } = await decoder.decode();
   // The decoder pads it to whole pixels, and is free to take another size.
-  const share =
-    image.displayWidth === desiredWidth ? eighths / 8 : image.displayWidth / ownSize.width;
-  const shown = { width: ownSize.width * share, height: ownSize.height * share };
-  const surface = stretched(image, shown, { width, height });
+  const taken = image.displayWidth === desiredWidth ? shrink : ownSize.width / image.displayWidth;
+  const shown = { width: ownSize.width / taken, height: ownSize.height / taken };
+  const surface = await stretched(image, shown, request);
   image.close();
   decoder.close();
   return surface;
 }
 
-function stretched(image: CanvasImageSource, from: PixelSize, to: PixelSize): Surface {
+async function stretched(
+  image: CanvasImageSource,
+  from: PixelSize,
+  to: PixelSize,
+): Promise<Surface> {
   const surface = newSurface(to);
   const reduction = Math.max(from.width / to.width, from.height / to.height);
-  surface.imageSmoothingQuality = reduction > MAX_BILINEAR_REDUCTION ? "high" : "low";
-  surface.drawImage(image, 0, 0, from.width, from.height, 0, 0, to.width, to.height);
+  // Chromium smooths a bitmap as it is told to, but not a decoder's frame.
+  const bitmap = reduction > MAX_BILINEAR_REDUCTION ? await createImageBitmap(image) : undefined;
+  surface.imageSmoothingQuality = bitmap ? "high" : "low";
+  surface.drawImage(bitmap ?? image, 0, 0, from.width, from.height, 0, 0, to.width, to.height);
+  bitmap?.close();
   return surface;
 }
 
@@ -126,7 +128,7 @@ const renderer = {
   async encodeJpeg({ source, quality, ...size }: EncodingRequest): Promise<Uint8Array> {
     const opaque = source.pixels.map((pixel) => pixel | 0xff000000);
     const { canvas } = surfaceOf(new Uint8ClampedArray(opaque.buffer), source);
-    return encode(stretched(canvas, source, size), quality);
+    return encode(await stretched(canvas, source, size), quality);
   },
 
   cutScan: (bitmap: Bitmap): Promise<ScanCut | undefined> => cutScan(bitmap, Pacer.alone()),
