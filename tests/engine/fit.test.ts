@@ -47,6 +47,11 @@ test("it takes the mildest rung: one byte less than a copy needs the next", asyn
   expect((await fit(photos, first.sizeBytes - 1)).sizeBytes).toBeLessThan(first.sizeBytes * 0.95);
 });
 
+test("an image a pixel over the rung's resolution is not scaled", async () => {
+  const source = await album([601]);
+  expect(imagesOf((await fit(source, statSync(source).size * 0.9)).path)[0].width).toBe(601);
+});
+
 test("a file that fits losslessly is not degraded, even exactly at the target", async () => {
   const best = await run(photos, "compress", { preset: "best" });
   for (const target of [best.sizeBytes, 10_000_000]) {

@@ -16,6 +16,11 @@ import type { Bitmap, ScanCut } from "@/types/scanCut";
 
 /** Up to here the quick filter skips no pixel. */
 const MAX_BILINEAR_REDUCTION = 1.5;
+/**
+ * A JPEG can be decoded at so many eighths of its size, which saves most of the time. Three is left out,
+ * as it makes a scan at 72 dpi 4% larger.
+ */
+const EIGHTHS = [1, 2, 4, 5, 6, 7];
 /** A last reduction by less than this would leave some thin lines sharp and others blurred. */
 const HEADROOM = 1.3;
 
@@ -38,23 +43,22 @@ function newSurface({ width, height }: PixelSize): Surface {
   return surface;
 }
 
-/** A JPEG can be decoded at a half, a quarter or an eighth, which saves most of the time. */
 async function scaled(request: Loaded<PixelRequest & JpegFile>): Promise<Surface> {
   const { bytes, ownSize } = request;
-  const ratio = Math.min(ownSize.width / request.width, ownSize.height / request.height);
-  const shrink = [8, 4, 2].find((whole) => ratio === whole || ratio >= whole * HEADROOM) ?? 1;
-  const desiredWidth = Math.ceil(ownSize.width / shrink);
+  const needed = 8 * Math.max(request.width / ownSize.width, request.height / ownSize.height);
+  const share = (EIGHTHS.find((some) => some === needed || some >= needed * HEADROOM) ?? 8) / 8;
+  const desiredWidth = Math.ceil(ownSize.width * share);
   const decoder = new ImageDecoder({
     type: "image/jpeg",
     data: bytes,
     transfer: [bytes.buffer],
     desiredWidth,
-    desiredHeight: Math.ceil(ownSize.height / shrink),
+    desiredHeight: Math.ceil(ownSize.height * share),
   });
   const { image } = await decoder.decode();
   // The decoder pads it to whole pixels, and is free to take another size.
-  const taken = image.displayWidth === desiredWidth ? shrink : ownSize.width / image.displayWidth;
-  const shown = { width: ownSize.width / taken, height: ownSize.height / taken };
+  const taken = image.displayWidth === desiredWidth ? share : image.displayWidth / ownSize.width;
+  const shown = { width: ownSize.width * taken, height: ownSize.height * taken };
   const surface = await stretched(image, shown, request);
   image.close();
   decoder.close();

@@ -107,6 +107,9 @@ function isOneBit(image: PDFDict): boolean {
   return boolAt(image, "ImageMask") || numberAt(image, "BitsPerComponent") === 1;
 }
 
+/** Scaling by a pixel or two would only blur, as where A4 at 300 dpi is rounded up. */
+const NEARLY_ALL = 0.998;
+
 /** The pixels that the largest use needs at this resolution, and never more than there are. */
 export function neededPixels(
   own: PixelSize,
@@ -114,7 +117,7 @@ export function neededPixels(
   dpi: number,
 ): PixelSize {
   const side = (pixels: number, length: number): number =>
-    Math.max(1, Math.min(pixels, Math.round(length * dpi)));
+    length * dpi >= pixels * NEARLY_ALL ? pixels : Math.max(1, Math.round(length * dpi));
   return { width: side(own.width, inches[0]), height: side(own.height, inches[1]) };
 }
 
