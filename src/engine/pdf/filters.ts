@@ -35,7 +35,7 @@ const ZLIB_HEADER_BYTES = 2;
 const DEFLATE_METHOD = 8;
 const DEFLATE_LEVEL = 5;
 /** Each takes some tens of milliseconds at most without a JIT. */
-const INFLATE_PIECE_BYTES = 4096;
+const INFLATE_PIECE_BYTES = { least: 1024, most: 4096, inflated: 1_048_576 };
 const DEFLATE_PIECE_BYTES = 8192;
 const CODEC_PIECE_BYTES = 16_384;
 
@@ -98,17 +98,25 @@ export function* withoutFilter(chunks: Chunks, filter: Filter, context: PDFConte
 function* inflated(chunks: Chunks): Chunks {
   const ready: Uint8Array[] = [];
   const inflater = new Inflate((chunk) => ready.push(chunk));
+  const { least, most, inflated: wanted } = INFLATE_PIECE_BYTES;
   let headerLeft = ZLIB_HEADER_BYTES;
-  for (const piece of inPieces(chunks, INFLATE_PIECE_BYTES)) {
-    const isHeader = headerLeft === ZLIB_HEADER_BYTES;
-    if (isHeader && ((piece[0] ?? 0) & 0x0f) !== DEFLATE_METHOD) {
+  let size = least;
+  for (const chunk of chunks) {
+    if (
+      headerLeft === ZLIB_HEADER_BYTES &&
+      chunk.length > 0 &&
+      ((chunk[0] ?? 0) & 0x0f) !== DEFLATE_METHOD
+    ) {
       throw new Error("No zlib header");
     }
-    if (piece.length > headerLeft) {
-      inflater.push(piece.subarray(headerLeft));
+    for (let start = headerLeft; start < chunk.length;) {
+      inflater.push(chunk.subarray(start, (start += size)));
+      // The white of a screenshot inflates a thousandfold.
+      const length = ready.reduce((sum, piece) => sum + piece.length, 1);
+      size = Math.max(least, Math.min(most, Math.floor((size * wanted) / length)));
+      yield* ready.splice(0);
     }
-    headerLeft = Math.max(0, headerLeft - piece.length);
-    yield* ready.splice(0);
+    headerLeft = Math.max(0, headerLeft - chunk.length);
   }
 }
 
