@@ -75,6 +75,9 @@ export class Keeper {
  * run must see a signature or a shell before any step has, to refuse it.
  */
 async function isKeepable(pdf: PdfDocument): Promise<boolean> {
+  if (pdf.security) {
+    return false;
+  }
   const { hasSignature, shell } = await groundsForRefusal(pdf);
-  return !pdf.security && !hasSignature && !shell;
+  return !hasSignature && !shell;
 }

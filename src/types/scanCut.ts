@@ -1,12 +1,8 @@
 /** A scan on its way into layers, as plain data that can cross between threads. */
-
-interface Size {
-  width: number;
-  height: number;
-}
+import type { PixelSize } from "./ports";
 
 /** One number a pixel, with red in its lowest byte, then green and blue. */
-export interface Pixels extends Size {
+export interface Pixels extends PixelSize {
   pixels: Int32Array;
 }
 
@@ -15,7 +11,7 @@ export interface Bitmap extends Pixels {
 }
 
 /** One byte a place. */
-export interface Grid extends Size {
+export interface Grid extends PixelSize {
   values: Uint8Array;
 }
 

@@ -50,10 +50,9 @@ export function ComparedPage({ comparison, page, side }: Props): ReactNode {
     );
   }
   // The sketch stays underneath, as the full image takes a moment to appear.
+  const visible = side === firstSide ? [sketch, full] : [other];
   const images = [sketch, full, other].flatMap((reply) =>
-    reply.state === "answered"
-      ? [{ ...reply.answer, isShown: (reply === other) === (side === otherSide) }]
-      : [],
+    reply.state === "answered" ? [{ ...reply.answer, isShown: visible.includes(reply) }] : [],
   );
   const waiting = (
     <Centred>

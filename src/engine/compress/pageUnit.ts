@@ -1,8 +1,7 @@
 /** A page that may become a picture. */
-import type { PDFStream } from "@cantoo/pdf-lib";
 import { isImagePage } from "@/engine/pdf/pageKinds";
 import { storeImages, weightOf } from "@/engine/steps/images/imageSet";
-import { sizeOf } from "@/engine/steps/images/findImages";
+import { pixelCount } from "@/engine/steps/images/findImages";
 import { isDecodable } from "@/engine/steps/images/intact";
 import type { Candidate } from "@/engine/steps/rasterize/candidates";
 import { drawPicture, picturePixels } from "@/engine/steps/rasterize/picture";
@@ -67,9 +66,4 @@ export function sparingUndecodable(bench: Workbench, unit: PageUnit): PageUnit {
       return unit.encode(rule, append, signal);
     },
   };
-}
-
-function pixelCount({ dict }: PDFStream): number {
-  const { width, height } = sizeOf(dict);
-  return width * height;
 }

@@ -5,7 +5,7 @@
 import type { PDFStream } from "@cantoo/pdf-lib";
 import { isJpeg } from "@/engine/pdf/jpeg";
 import { numberAt } from "@/engine/pdf/objects";
-import { sizeOf } from "@/engine/steps/images/findImages";
+import { pixelCount } from "@/engine/steps/images/findImages";
 import type { ImageRule } from "@/rules/presets";
 import type { Encodings, Unit } from "./unit";
 
@@ -14,9 +14,8 @@ const SLOW_PIXELS = 50_000_000;
 const MARGIN = 0.35;
 
 export function isSlowToDecode(image: PDFStream): boolean {
-  const { width, height } = sizeOf(image.dict);
   const bits = numberAt(image.dict, "BitsPerComponent") ?? 1;
-  return width * height > SLOW_PIXELS && bits > 1 && !isJpeg(image);
+  return pixelCount(image) > SLOW_PIXELS && bits > 1 && !isJpeg(image);
 }
 
 /** The rule at which each slow unit is first wanted. */

@@ -171,6 +171,6 @@ export function shellOf(pdf: PdfDocument): Shell | null {
 /** What a job may be refused for. */
 export async function groundsForRefusal(
   pdf: PdfDocument,
-): Promise<{ hasSignature: boolean; shell: ReturnType<typeof shellOf> }> {
+): Promise<{ hasSignature: boolean; shell: Shell | null }> {
   return { hasSignature: (await allFields(pdf)).some(signatureOf), shell: shellOf(pdf) };
 }

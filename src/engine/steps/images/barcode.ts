@@ -29,9 +29,10 @@ export async function barcodeSafeDpi(
     (width > inches[0] * dpi || height > inches[1] * dpi) &&
     inches[0] * inches[1] <= MOST.squareInches &&
     width * height <= MOST.pixels;
-  const size = neededPixels(image, inches, LOOK_DPI);
   const look = (): Promise<boolean> =>
-    imageAsPixels(bench, image.stream, size, signal).then(isBlackAndWhite);
+    imageAsPixels(bench, image.stream, neededPixels(image, inches, LOOK_DPI), signal).then(
+      isBlackAndWhite,
+    );
   return isAtRisk && (await verdicts.of(image, look)) ? BARCODE_DPI : dpi;
 }
 

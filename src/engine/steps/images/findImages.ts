@@ -86,6 +86,11 @@ export function sizeOf(image: PDFDict): PixelSize {
   return { width: numberAt(image, "Width") ?? 0, height: numberAt(image, "Height") ?? 0 };
 }
 
+export function pixelCount({ dict }: PDFStream): number {
+  const { width, height } = sizeOf(dict);
+  return width * height;
+}
+
 export function isMasked(image: PDFDict): boolean {
   return !!maskOf(image);
 }
