@@ -17,7 +17,7 @@ export async function openComparison(
   signal: AbortSignal,
 ): Promise<Comparison> {
   const lifetime = new AbortController();
-  const { scratch, open } = keeper.take(source, lifetime.signal);
+  const { scratch, open } = await keeper.take(source, lifetime.signal);
   let queue: Promise<unknown> = Promise.resolve();
   /** A draft changes the document for a moment, so one thing is done at a time. */
   function inTurn<Result>(
@@ -33,9 +33,10 @@ export async function openComparison(
     queue = Promise.allSettled([result]);
     return result;
   }
-  async function close(): Promise<void> {
+  async function close(copy?: CopyPages): Promise<void> {
     lifetime.abort();
     await queue;
+    await copy?.idle?.();
     await scratch.clear();
   }
 
@@ -48,26 +49,17 @@ export async function openComparison(
         ? openOutput(original, { ...source, path: subject.outputPath }, subject.mostChangedPage)
         : previewCopy(original, subject),
     );
-    let lastInFull: number | undefined;
     return {
       pageCount: original.pdf.pages.length,
       mostChangedPage: copy.mostChangedPage,
-      async draw(index, side, drawSignal, detail = "full") {
-        const image = await inTurn(drawSignal, (stop) => {
+      draw: (index, side, drawSignal, detail = "full") =>
+        inTurn(drawSignal, (stop) => {
           const page = pageAt(original, index);
           return side === "copy"
             ? copy.draw(page, detail, stop)
             : drawWholePage(original, page, detail, stop);
-        });
-        // Once both sides are there. A failure will come again when that page is drawn.
-        const next = detail === "full" && lastInFull === index && original.pdf.pages[index + 1];
-        lastInFull = detail === "full" ? index : undefined;
-        if (next) {
-          void Promise.allSettled([inTurn(lifetime.signal, async () => copy.prepare?.(next))]);
-        }
-        return image;
-      },
-      close,
+        }),
+      close: () => close(copy),
     };
   } catch (error) {
     await close();

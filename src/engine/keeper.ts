@@ -5,20 +5,30 @@
  */
 import type { PdfSource } from "@/types/engine";
 import type { Ports } from "@/types/ports";
-import { SamplingCancelled } from "./compress/compressor";
 import type { PdfDocument } from "./pdf/document";
 import { groundsForRefusal } from "./pdf/fields";
+import { Loan } from "./workbench/loan";
 import type { Scratch } from "./workbench/scratch";
-import { failureOf, freshOpener, type Opener, type Workbench } from "./workbench/workbench";
+import {
+  failureOf,
+  freshOpener,
+  Interrupted,
+  type Opener,
+  type Workbench,
+} from "./workbench/workbench";
 
 export class Keeper {
   private kept: { path: string; bench: Workbench } | undefined;
-  private releaseCount = 0;
+  /** Each with the end of its call. */
+  private readonly loans = new Map<Loan, Promise<unknown>>();
 
   constructor(private readonly ports: Ports) {}
 
   /** The kept document if it is this one, which is then no longer kept. */
-  take(source: PdfSource, signal: AbortSignal): Opener {
+  async take(source: PdfSource, signal: AbortSignal): Promise<Opener> {
+    await Promise.allSettled(
+      [...this.loans].map(([loan, ended]) => loan.isComingBack(source.path) && ended),
+    );
     const bench = this.kept?.path === source.path ? this.kept.bench : undefined;
     if (!bench) {
       return freshOpener(this.ports, source, signal);
@@ -29,44 +39,63 @@ export class Keeper {
   }
 
   /** `work` must leave the document prepared for compress, and otherwise as it was. */
-  async lend<Result>(
+  lend<Result>(
     source: PdfSource,
     signal: AbortSignal,
     work: (bench: Workbench) => Promise<Result>,
   ): Promise<Result> {
-    const { releaseCount } = this;
-    const { scratch, open } = this.take(source, signal);
-    let spare: Scratch | undefined = scratch;
-    try {
-      const bench = await open();
-      const mayKeep = source.staysPrepared && (await isKeepable(bench.pdf));
-      const keep = (): void => {
-        if (mayKeep && releaseCount === this.releaseCount) {
-          spare = this.kept?.bench.scratch;
-          this.kept = { path: source.path, bench };
-        }
-      };
-      const result = await work(bench).catch((error: unknown) => {
-        if (error instanceof SamplingCancelled) {
-          keep();
-        }
-        throw error;
+    const loan = new Loan(source, signal);
+    const result = this.workOn(source, loan, work)
+      .catch((error: unknown) => {
+        throw failureOf(error, signal);
+      })
+      .finally(() => {
+        loan.end();
+        this.loans.delete(loan);
       });
-      keep();
-      return result;
-    } catch (error) {
-      throw failureOf(error, signal);
-    } finally {
-      await spare?.clear();
-    }
+    this.loans.set(loan, result);
+    return result;
   }
 
   /** Also of a document that is lent at this moment. */
   async release(): Promise<void> {
     const { kept } = this;
     this.kept = undefined;
-    this.releaseCount++;
+    this.loans.forEach((_, loan) => loan.writeOff());
     await kept?.bench.scratch.clear();
+  }
+
+  private async workOn<Result>(
+    source: PdfSource,
+    loan: Loan,
+    work: (bench: Workbench) => Promise<Result>,
+  ): Promise<Result> {
+    const { scratch, open } = await this.take(source, loan.signal);
+    let spare: Scratch | undefined = scratch;
+    try {
+      const bench = await open();
+      if (loan.mayBeKept && !(await isKeepable(bench.pdf))) {
+        loan.writeOff();
+      }
+      const keep = (): void => {
+        if (loan.mayBeKept) {
+          bench.checkpoint = () => {};
+          spare = this.kept?.bench.scratch;
+          this.kept = { path: source.path, bench };
+        }
+      };
+      bench.checkpoint = () => loan.checkpoint();
+      const result = await work(bench).catch((error: unknown) => {
+        if (error instanceof Interrupted) {
+          keep();
+        }
+        throw error;
+      });
+      keep();
+      return result;
+    } finally {
+      await spare?.clear();
+    }
   }
 }
 

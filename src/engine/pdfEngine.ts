@@ -25,7 +25,8 @@ export function createPdfEngine(ports: Ports): PdfEngine {
   return {
     analyze: (path, password) => inspect({ path, password }, undefined, ({ pdf }) => analyze(pdf)),
     async run(job, onProgress, signal) {
-      const opener = job.workflow === "compress" ? keeper.take(job.source, signal) : undefined;
+      const opener =
+        job.workflow === "compress" ? await keeper.take(job.source, signal) : undefined;
       // A job may need all the memory that there is.
       await keeper.release();
       return runJob(ports, job, onProgress, signal, opener);

@@ -18,15 +18,18 @@ export const LOSSLESS_STEPS = [...OPENING_STEPS, liftInlineImages, deduplicate, 
 
 /** Of the documents that have been prepared. Each holds what has been encoded so far. */
 const compressors = new WeakMap<Workbench, Compressor>();
+const stepsDone = new WeakMap<Workbench, number>();
 
 export function losslessStepsLeft(bench: Workbench): Step[] {
-  return compressors.has(bench) ? [] : LOSSLESS_STEPS;
+  return LOSSLESS_STEPS.slice(stepsDone.get(bench));
 }
 
 /** For the calls that measure and show, and write nothing. */
 export async function prepare(bench: Workbench): Promise<Compressor> {
   for (const step of losslessStepsLeft(bench)) {
+    bench.checkpoint();
     await step(bench);
+    stepsDone.set(bench, LOSSLESS_STEPS.indexOf(step) + 1);
   }
   return compressorOf(bench);
 }

@@ -4,7 +4,7 @@
  */
 import type { Page } from "@/engine/pdf/document";
 import { writeDocument } from "@/engine/pdf/writer";
-import type { Workbench } from "@/engine/workbench/workbench";
+import { Interrupted, type Workbench } from "@/engine/workbench/workbench";
 import type { CompressSettings, ImageRule } from "@/rules/presets";
 import { PrepError } from "@/types/errors";
 import type { ChoiceForecast } from "@/types/forecast";
@@ -20,13 +20,6 @@ type Count = Pick<ChoiceForecast, "bytes" | "picturePageCount" | "losses">;
 
 /** A prediction that is a little off can also tip a page into staying, or becoming a picture. */
 const LEAST_MARGIN = 0.025;
-
-/** Unlike Cancel at any other moment, it leaves the document and the finished samples fit for use. */
-export class SamplingCancelled extends PrepError {
-  constructor() {
-    super("Cancelled");
-  }
-}
 
 const unitsOf = ({ images, pages }: Scope): Unit[] => [...images, ...pages];
 
@@ -61,6 +54,7 @@ export class Compressor {
     const scopes: Scope[] = [];
     const wanted = new Map<ImageRule, Set<Unit>>();
     for (const settings of all) {
+      this.bench.checkpoint();
       const scope = await this.units.scopeOf(settings);
       scopes.push(scope);
       if (settings.images) {
@@ -73,7 +67,7 @@ export class Compressor {
     const { pacer } = this.bench.pdf;
     const predicted = await predictEncodings(this.encoder, wanted, precision, pacer).catch(
       (error: unknown) => {
-        throw PrepError.from(error).name === "Cancelled" ? new SamplingCancelled() : error;
+        throw PrepError.from(error).name === "Cancelled" ? new Interrupted() : error;
       },
     );
     const predictions: Selection[] = [];
@@ -94,6 +88,7 @@ export class Compressor {
 
   /** What the copy would be: the writer counts its bytes on a draft. */
   async measure(selection: Selection): Promise<ChoiceForecast> {
+    this.bench.checkpoint();
     const { scope, encodings, taken, pictures, shrinksImages } = selection;
     const fonts = scope.fonts.size > 0 ? scope.settings.fonts : "whole";
     const isPlain = taken.size + pictures.size === 0;
@@ -130,7 +125,7 @@ export class Compressor {
     });
   }
 
-  private async encode(
+  async encode(
     units: Unit[],
     rule: ImageRule | null,
     onEncoded?: (encoded: Encoded) => void,

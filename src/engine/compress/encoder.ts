@@ -64,6 +64,7 @@ export class Encoder {
     await this.bench.scratch.spool((append) =>
       sideBySide(this.bench, todo, async (request, signal) => {
         const { unit, rule } = request;
+        this.bench.checkpoint();
         const encoding = await unit.encode(rule, append, signal);
         this.encodingsFor(request).set(unit, encoding);
         done++;

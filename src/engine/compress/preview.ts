@@ -7,17 +7,19 @@ import { isNoGain } from "@/rules/forecastAdvice";
 import { presetSettings } from "@/rules/presets";
 import type { Detail, PageImage } from "@/types/comparison";
 import type { CompressGoal } from "@/types/compressGoal";
+import { PrepError } from "@/types/errors";
 import { prepare } from "./compress";
 import { withDraft } from "./draft";
 import { Fitter } from "./fit";
+import { LookAhead } from "./lookAhead";
 import { mostChangedPage } from "./selection";
 
 export interface CopyPages {
   mostChangedPage: number | null;
   /** Takes the original's page. */
   draw(page: Page, detail: Detail, signal: AbortSignal): Promise<PageImage>;
-  /** Makes a later `draw` of this page quicker. */
-  prepare?(page: Page): Promise<unknown>;
+  /** Resolves once no work goes on between the draws. */
+  idle?(): Promise<unknown>;
 }
 
 export async function previewCopy(bench: Workbench, goal: CompressGoal): Promise<CopyPages> {
@@ -36,11 +38,17 @@ export async function previewCopy(bench: Workbench, goal: CompressGoal): Promise
       draw: (page, detail, signal) => drawWholePage(bench, page, detail, signal),
     };
   }
+  const ahead = new LookAhead(bench, compressor, prediction.scope);
   return {
     mostChangedPage: changed,
-    prepare: (page) => compressor.encodePage(prediction, page),
+    idle: () => ahead.ended(),
     async draw(page, detail, signal) {
+      await ahead.ended(page);
       const { images, pictures } = await compressor.encodePage(prediction, page);
+      if (signal.aborted) {
+        throw new PrepError("Cancelled");
+      }
+      ahead.startAround(page);
       const picture = [...pictures].find(([{ alike }]) => alike.has(page));
       return withDraft(bench, (draft) => {
         for (const [{ image, pages }, { object }] of images) {

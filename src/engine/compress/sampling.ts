@@ -192,11 +192,13 @@ export async function predictEncodings(
       samples.push(new Sample(alike, rule, encoder, precision));
     });
   }
-  // The slowest go first, so that none is left to run alone at the end.
+  // Run most often wants the first rule's. Then the slowest go first, so that none is left to run alone at the end.
+  const [firstRule] = wanted.keys();
+  const isLater = ({ rule }: Request): number => Number(rule !== firstRule);
   const more = (): Request[] =>
     samples
       .flatMap((sample) => sample.grow())
-      .sort((a, b) => b.unit.sourcePixels - a.unit.sourcePixels);
+      .sort((a, b) => isLater(a) - isLater(b) || b.unit.sourcePixels - a.unit.sourcePixels);
   await encoder.encode([], { more });
   const predictions = new Map([...wanted.keys()].map((rule) => [rule, new Map() as Encodings]));
   for (const sample of samples) {

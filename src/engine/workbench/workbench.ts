@@ -24,6 +24,15 @@ export interface Workbench {
   mostChangedPage: number | null;
   /** How far the current step is, from 0 to 1, and on which page if it goes page by page. */
   report(fraction: number, page?: Page): void;
+  /** Marks a moment from which a later call could go on. Throws Interrupted if this one is cancelled. */
+  checkpoint(): void;
+}
+
+/** Unlike Cancel at any other moment, it leaves the document and the finished samples fit for use. */
+export class Interrupted extends PrepError {
+  constructor() {
+    super("Cancelled");
+  }
 }
 
 export type Step = (bench: Workbench) => Promise<void>;
@@ -71,6 +80,7 @@ export async function openWorkbench(
     pictures: { pageCount: 0, losses: new Set() },
     mostChangedPage: null,
     report() {},
+    checkpoint() {},
   };
 }
 

@@ -1,9 +1,10 @@
-import type { Workbench } from "@/engine/workbench/workbench";
+import { Interrupted, type Workbench } from "@/engine/workbench/workbench";
+import { PrepError } from "@/types/errors";
 
 /**
  * Works through the items in order, as many at once as the rasterizer can use. `work` may give
  * more items. The first failure stops the rest, and is thrown only once they have all let go of
- * their files.
+ * their files. A checkpoint lets those under way finish.
  */
 export async function sideBySide<Item>(
   { pdf: { pacer }, ports }: Workbench,
@@ -21,7 +22,9 @@ export async function sideBySide<Item>(
       queue.push(...((await work(item, controller.signal)) ?? []));
     } catch (error) {
       failures.push(error);
-      stop();
+      if (!(error instanceof Interrupted)) {
+        stop();
+      }
     }
   }
   pacer.signal.addEventListener("abort", stop);
@@ -37,6 +40,6 @@ export async function sideBySide<Item>(
   }
   pacer.signal.removeEventListener("abort", stop);
   if (failures.length > 0) {
-    throw failures[0];
+    throw failures.find((failure) => PrepError.from(failure).name !== "Cancelled") ?? failures[0];
   }
 }
