@@ -10,6 +10,8 @@ export type Reply<Answer> =
   | { state: "answered"; answer: Answer }
   | { state: "failed"; error: PrepError };
 
+const WAITING = { state: "waiting" } as const;
+
 export function replyTo<Answer>(asked: Promise<Answer>): Promise<Reply<Answer>> {
   return asked.then(
     (answer) => ({ state: "answered", answer }),
@@ -42,5 +44,5 @@ export function useAnswer<Answer>(question: Question<Answer> | null): Reply<Answ
     return () => controller.abort();
   }, [dispatch, question, shouldAsk]);
 
-  return reply ?? { state: "waiting" };
+  return reply ?? WAITING;
 }

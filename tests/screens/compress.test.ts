@@ -10,6 +10,7 @@ import {
   killAndRelaunch,
   launchApp,
   openOptions,
+  pick,
   press,
   runWorkflow,
   settle,
@@ -46,11 +47,23 @@ describe("Options", () => {
     expect(phone.stoppedForecasts).toBe(1);
   });
 
-  test("stops the forecast when it is left", async () => {
+  test("has its sizes measured while Analysis is read, and only for Compress", async () => {
+    await pick(/^Flatten/, scanPdf());
+    expect(phone.prepared).toBeNull();
+    await press(/^Compress/, "radio");
+    expect(phone.prepared).toMatch(/^sources\//);
+  });
+
+  test("goes on with one forecast, until another workflow is chosen or the file is left", async () => {
     phone.stalled.add("forecast");
     await openOptions("Compress", scanPdf());
     await goBack();
+    expect(phone.stoppedForecasts).toBe(0);
+    await press(/^Flatten/, "radio");
     expect(phone.stoppedForecasts).toBe(1);
+    await press(/^Compress/, "radio");
+    await goBack();
+    expect(phone.stoppedForecasts).toBe(2);
   });
 
   test("has the engine keep the source prepared, until the document is left", async () => {

@@ -1,12 +1,10 @@
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useState } from "react";
 import type { AnalysedSource } from "@/rules/analysis";
 import { canCompress } from "@/rules/beforeRun";
 import { keepingSmallerPagesHelps } from "@/rules/forecastAdvice";
 import { picturesEveryPage } from "@/rules/target";
 import { selectOutlook, selectTarget } from "@/store/slices/draft";
 import { useAppSelector } from "@/store/store";
-import { forecastOf } from "@/store/thunks/questions";
-import { useAnswer } from "@/store/useAnswer";
 import type { JobOptions } from "@/types/records";
 import { PRESETS } from "@/types/vocabulary";
 import { CompareButton } from "../comparison/CompareButton";
@@ -19,6 +17,7 @@ import { Card } from "../ui/Card";
 import { Column } from "../ui/Flex";
 import { Text } from "../ui/Text";
 import { FitCard } from "./FitCard";
+import { useMeasuring } from "./Measuring";
 import { PresetCard } from "./PresetCard";
 import { TargetPicker } from "./TargetPicker";
 
@@ -34,9 +33,7 @@ export function CompressOptions({ analysed, options }: Props): ReactNode {
   const outlook = useAppSelector(selectOutlook);
   const target = useAppSelector(selectTarget);
   const isMeasured = outlook !== null;
-  const measuring = useAnswer(
-    useMemo(() => (isMeasured ? null : forecastOf(sourceId)), [isMeasured, sourceId]),
-  );
+  const measuring = useMeasuring();
   const isMeasuring = !isMeasured && measuring.state === "waiting";
 
   const { preset, keepSmallerPages } = options;

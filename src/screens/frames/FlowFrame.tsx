@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
+import { Measuring } from "@/components/compress/Measuring";
 import { Exit } from "@/components/page/Exit";
 import { useAppDispatch, useAppSelector } from "@/store/store";
 import { closeDraft } from "@/store/thunks/drafts";
@@ -17,11 +18,13 @@ export function FlowFrame(): ReactNode {
     return <Exit to="/" />;
   }
   return (
-    <BareStack>
-      <Stack.Screen name="analysis" />
-      <Stack.Screen name="options" />
-      <Stack.Screen name="processing" options={{ gestureEnabled: false }} />
-      <Stack.Screen name="split" />
-    </BareStack>
+    <Measuring>
+      <BareStack>
+        <Stack.Screen name="analysis" />
+        <Stack.Screen name="options" />
+        <Stack.Screen name="processing" options={{ gestureEnabled: false }} />
+        <Stack.Screen name="split" />
+      </BareStack>
+    </Measuring>
   );
 }
