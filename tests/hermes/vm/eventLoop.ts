@@ -1,4 +1,6 @@
 /** Timers that keep their delay, as the VM's own do not, and the measure of the longest pause. */
+declare const HermesInternal: { getInstrumentedStats(): { js_heapSize: number } };
+
 const queueTask = globalThis.setTimeout;
 
 interface Timer {
@@ -27,6 +29,8 @@ export interface Timing {
   elapsedMs: number;
   /** The longest time in which the screen could not have drawn. */
   longestPauseMs: number;
+  /** At its largest. The bytes of typed arrays, and so of all files, lie outside it. */
+  heapBytes: number;
 }
 
 /** For work that a phone does off the JavaScript thread, or not at all. */
@@ -43,14 +47,16 @@ export function runToEnd<Result>(work: () => Promise<Result>): Promise<[Result, 
     const startedAt = now();
     let turnStartedAt = startedAt;
     let longestPauseMs = 0;
+    let heapBytes = 0;
     let done: { result: Result } | undefined;
 
     function turn(): void {
       longestPauseMs = Math.max(longestPauseMs, now() - turnStartedAt);
+      heapBytes = Math.max(heapBytes, HermesInternal.getInstrumentedStats().js_heapSize);
       turnStartedAt = now();
       const [next] = timers;
       if (done) {
-        resolve([done.result, { elapsedMs: now() - startedAt, longestPauseMs }]);
+        resolve([done.result, { elapsedMs: now() - startedAt, longestPauseMs, heapBytes }]);
       } else if (!next) {
         reject(new Error("The scenario waits, and no timer is set"));
       } else {
