@@ -22,7 +22,7 @@ export interface InkColours extends Grid {
 
 export interface Ink {
   colours: InkColours;
-  /** Its mask, of the bitmap's size, in CCITT Group 4. */
+  /** Its mask, of the bitmap's size in whole tiles, in CCITT Group 4. */
   group4: Uint8Array;
 }
 

@@ -5,7 +5,7 @@ import sharp from "sharp";
 import { beforeAll, describe, expect, test } from "vitest";
 import { LAYER_RULES, type LayerRule } from "@/rules/layers";
 import { layeredCopy } from "../hermes/scenarios/layers";
-import { NEVER, ports } from "../support/engine";
+import { NEVER, ports, run } from "../support/engine";
 import { newFolder } from "../support/fixtures";
 import { imagesOf, qpdfSeverity, render } from "../support/readers";
 import { markedScan, MARKS, photoAt, type Place, scanOf, SHEET } from "./layers/fixture";
@@ -120,6 +120,32 @@ describe("a sheet with marks of every kind", () => {
     await expect(work).rejects.toMatchObject({ name: "Cancelled" });
   });
 });
+
+test.each(["poppler", "PDFium"] as const)(
+  "a scan that is not whole tiles keeps its pixels and its place, in %s",
+  async (reader) => {
+    const source = await markedScan(15);
+    const { path } = await run(source, "compress", {
+      preset: null,
+      fitsTarget: true,
+      target: { kind: "custom", bytes: 34_000 },
+    });
+    const mask = imagesOf(path).find(({ encoding }) => encoding === "ccitt");
+    expect(mask).toMatchObject({ width: 1200, height: 1200 });
+    const [scan, copy] = [await viewOf(source, reader), await viewOf(path, reader)];
+    // Poppler moves each image to whole pixels, so a photograph can lie a pixel off.
+    const least = reader === "poppler" ? 0.75 : 0.9;
+    for (const [name, place] of Object.entries(MARKS)) {
+      expect.soft(likeness(scan(place)[1]!, copy(place)[1]!), name).toBeGreaterThan(least);
+    }
+    for (const rim of [
+      [286, 0, 2, 288],
+      [0, 286, 288, 2],
+    ] as Place[]) {
+      expect(copy(rim).map((channel) => Math.round(mean(channel) / 255))).toEqual([0, 1, 0]);
+    }
+  },
+);
 
 test("print under a shadow is all ink, and the shadow is no photograph", async () => {
   const source = await scanOf((sheet) => sheet.print(12, [60, 60, 60], 22), {

@@ -35,9 +35,14 @@ interface Flaws {
   blur?: number;
   /** What is added to each channel at a point, such as a shadow or a photograph. */
   shade?: (x: number, y: number) => number;
+  /** So many pixels are missing at the right and the bottom, where the page is green. */
+  short?: number;
 }
 
-export async function scanOf(draw: (sheet: Sheet) => void, { blur = 0.8, shade }: Flaws = {}) {
+export async function scanOf(
+  draw: (sheet: Sheet) => void,
+  { blur = 0.8, shade, short = 0 }: Flaws = {},
+) {
   const original = await PDFDocument.create();
   draw(new Sheet(original.addPage([SHEET.width, SHEET.height])));
   const size = { width: PIXELS, height: PIXELS };
@@ -59,13 +64,18 @@ export async function scanOf(draw: (sheet: Sheet) => void, { blur = 0.8, shade }
     }
   }
   const jpeg = await sharp(pixels, { raw: { ...size, channels: 3 } })
+    .extract({ left: 0, top: 0, width: PIXELS - short, height: PIXELS - short })
     .jpeg({ quality: 88 })
     .toBuffer();
 
   const pdf = await PDFDocument.create();
   const page = pdf.addPage([SHEET.width, SHEET.height]);
   page.node.setXObject(PDFName.of("Scan"), (await pdf.embedJpg(new Uint8Array(jpeg))).ref);
-  const content = pdf.context.stream(`${SHEET.width} 0 0 ${SHEET.height} 0 0 cm /Scan Do`);
+  const side = (PIXELS - short) * points;
+  const ground = short > 0 ? `0 1 0 rg 0 0 ${SHEET.width} ${SHEET.height} re f ` : "";
+  const content = pdf.context.stream(
+    `${ground}${side} 0 0 ${side} 0 ${short * points} cm /Scan Do`,
+  );
   page.node.addContentStream(pdf.context.register(content));
   return save(await pdf.save());
 }
@@ -90,7 +100,7 @@ export const MARKS = {
 } satisfies Record<string, Place>;
 
 /** One of each of MARKS, with a pale rule right under each line of print. */
-export function markedScan() {
+export function markedScan(short = 0) {
   return scanOf(
     (sheet) => {
       sheet.print(MARKS.print[1], [20, 20, 20], 4);
@@ -107,6 +117,6 @@ export function markedScan() {
       sheet.fill([12, MARKS.whiteOnOrange[1] - 3, 264, 18], [245, 150, 40]);
       sheet.print(MARKS.whiteOnOrange[1], [255, 255, 255]);
     },
-    { shade: photoAt(MARKS.photo) },
+    { shade: photoAt(MARKS.photo), short },
   );
 }

@@ -113,7 +113,9 @@ function isOneBit(image: PDFDict): boolean {
 }
 
 /** Scaling by a pixel or two would only blur, as where A4 at 300 dpi is rounded up. */
-const NEARLY_ALL = 0.998;
+export function isNearlyOne(scale: number): boolean {
+  return Math.abs(scale - 1) <= 0.002;
+}
 
 /** The pixels that the largest use needs at this resolution, and never more than there are. */
 export function neededPixels(
@@ -122,7 +124,9 @@ export function neededPixels(
   dpi: number,
 ): PixelSize {
   const side = (pixels: number, length: number): number =>
-    length * dpi >= pixels * NEARLY_ALL ? pixels : Math.max(1, Math.round(length * dpi));
+    isNearlyOne(Math.min(1, (length * dpi) / pixels))
+      ? pixels
+      : Math.max(1, Math.round(length * dpi));
   return { width: side(own.width, inches[0]), height: side(own.height, inches[1]) };
 }
 

@@ -3,11 +3,13 @@ import { encodeGroup4 } from "@/engine/pdf/group4";
 import type { Pacer } from "@/engine/pdf/pacer";
 import type { Bitmap, Ink, Photo, Pixels, ScanCut } from "@/types/scanCut";
 import { type Area, CELL, eachRow, enlarged } from "./grid";
+import { padded } from "./padding";
 import { separate } from "./separate";
 import { cutStrip } from "./trialStrip";
 
 /** Undefined for a page with no ink, or that is mostly photographs. */
-export async function cutScan(bitmap: Bitmap, pacer: Pacer): Promise<ScanCut | undefined> {
+export async function cutScan(scan: Bitmap, pacer: Pacer): Promise<ScanCut | undefined> {
+  const bitmap = await padded(scan, pacer);
   const separation = await separate(bitmap, pacer);
   const strip = separation && (await cutStrip(bitmap, separation, pacer));
   if (!separation || !strip) {

@@ -6,6 +6,7 @@ import type { PDFStream } from "@cantoo/pdf-lib";
 import { concatenate, fit, UNIT_SQUARE } from "@/engine/pdf/geometry";
 import { MAX_PIXELS, needsBands } from "@/engine/steps/images/bands";
 import { decodedPixels } from "@/engine/steps/images/codec";
+import { isNearlyOne } from "@/engine/steps/images/findImages";
 import { type NewImage, weightOf } from "@/engine/steps/images/imageSet";
 import type { Workbench } from "@/engine/workbench/workbench";
 import type { LayerRule } from "@/rules/layers";
@@ -14,6 +15,7 @@ import type { Bitmap, ScanCut } from "@/types/scanCut";
 import { cutScan } from "./cutScan";
 import { asPixels, TILE } from "./grid";
 import { inkLayer, jpegLayer } from "./layerImages";
+import { inWholeTiles } from "./padding";
 import { isTruerThanJpeg } from "./trial";
 import { SAMPLE_SIDE } from "./trialStrip";
 
@@ -54,10 +56,12 @@ export async function inLayers(
 
   const paper = await jpegLayer(bench, cut.paper, PAPER, signal);
   const images = [paper];
-  const draws = ["/L0 Do"];
+  const whole = inWholeTiles(size);
+  const [right, bottom] = [whole.width / size.width, 1 - whole.height / size.height];
+  const draws = [concatenate(fit(UNIT_SQUARE, [0, bottom, right, 1])), "/L0 Do"];
   for (const ink of cut.inks) {
     draws.push(`/L${images.length} Do`);
-    images.push(await inkLayer(bench.pdf, ink, size));
+    images.push(await inkLayer(bench.pdf, ink, whole));
   }
   const scale = Math.min(rule.photo.dpi, scan.dpi) / size.dpi;
   for (const photo of cut.photos) {
@@ -80,9 +84,10 @@ function bitmapSize(scan: Scan, rule: LayerRule): BitmapSize | undefined {
     MAX_ENLARGEMENT,
     Math.sqrt(MAX_PIXELS / (scan.width * scan.height)),
   );
-  // A side that falls a pixel short of whole tiles gets them, as it then often needs no scaling.
-  const inTiles = (pixels: number): number => Math.floor(Math.ceil(pixels * scale) / TILE) * TILE;
-  const size = { width: inTiles(scan.width), height: inTiles(scan.height), dpi: scan.dpi * scale };
+  // What is scaled anyway is scaled to whole tiles, and needs no padding.
+  const side = (pixels: number): number =>
+    isNearlyOne(scale) ? pixels : Math.floor(Math.ceil(pixels * scale) / TILE) * TILE;
+  const size = { width: side(scan.width), height: side(scan.height), dpi: scan.dpi * scale };
   const isUsable = size.dpi >= LEAST_DPI && Math.min(size.width, size.height) >= SAMPLE_SIDE;
   return isUsable && !needsBands(size) ? size : undefined;
 }
