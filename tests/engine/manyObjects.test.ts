@@ -8,18 +8,19 @@ import { walk } from "@/engine/pdf/graph";
 import { parsing } from "@/engine/pdf/indirectObject";
 import { ALWAYS_KEPT_OBJECTS } from "@/engine/pdf/objectStore";
 import { ObjectSet } from "@/engine/pdf/objectSet";
-import { dictAt, key, nameAt } from "@/engine/pdf/objects";
+import { asDict, dictAt, key, nameAt } from "@/engine/pdf/objects";
 import { Pacer } from "@/engine/pdf/pacer";
 import { ObjectParser } from "@/engine/pdf/parser";
 import { readDocument } from "@/engine/pdf/reader";
 import { identitySpelling, serialize, serializing } from "@/engine/pdf/serializer";
 import { Table } from "@/engine/pdf/table";
+import { WeakTable } from "@/engine/pdf/weakTable";
 import { writeDocument } from "@/engine/pdf/writer";
 import { dividerFor } from "@/engine/split/divider";
 import { openWorkbench, withScratch } from "@/engine/workbench/workbench";
 import { ports, run } from "../support/engine";
 import { encrypt, save, throughQpdf } from "../support/fixtures";
-import { onePageBytes, rawPdf, stream } from "../support/rawPdf";
+import { onePage, onePageBytes, rawPdf, stream } from "../support/rawPdf";
 
 setFlagsFromString("--expose-gc");
 const gc = runInNewContext("gc");
@@ -177,6 +178,46 @@ describe("past the objects that always stay in memory", () => {
     expect(count).toBe(CELLS);
   });
 
+  test("a search loads only what may matter, and meets it by the same way", async () => {
+    const { pdf } = await opened();
+    const entered: string[] = [];
+    await walk(pdf, [PDFRef.of(11)], {
+      mayMatter: (dict, via) => via === "A" && nameAt(dict, "S") === "JavaScript",
+      enter: ({ object, via }) => !!entered.push(`${via} ${nameAt(asDict(object), "S")}`),
+    });
+    expect(entered.filter((entry) => /Link|JavaScript|Table/.test(entry))).toEqual([
+      "Odd Link",
+      "A JavaScript",
+    ]);
+  });
+
+  describe("what a workflow seeks is found, also inside another object", () => {
+    const source = onePage({
+      catalog: "/Fillers 10 0 R/StructTreeRoot<</K 11 0 R>>",
+      page: "/Annots[20 0 R]",
+      objects: {
+        10: `[${refs(fillers)}]`,
+        11: "<</S/Document/K[12 0 R 13 0 R]>>",
+        12: "<</S/TOCI/P 11 0 R/Ref[13 0 R]/A[<</O/Layout/Extra<</Author(SOMEONE)>>>>]/X 14 0 R>>",
+        13: "<</S/Annot/P 11 0 R/K[<</Type/OBJR/Obj 20 0 R>>]>>",
+        14: "[[<</FT/Sig/T(STRAY)>>] 15 0 R]",
+        15: "<</Usage 16 0 R>>",
+        16: "<</User<</Name(READER)>>>>",
+        20: "<</Subtype/Square/Rect[9 9 50 50]/C[1 0 0]/F 4>>",
+        ...Object.fromEntries(fillers.map((filler) => [filler, "[]"])),
+      },
+    });
+    test.each([
+      ["metadata", /SOMEONE|READER/],
+      ["correction", /STRAY/],
+      ["flatten", /OBJR/],
+    ])("by %s", async (workflow, sought) => {
+      const bare = spelt(readFileSync((await run(source, workflow)).path));
+      expect(bare).toContain("TOCI");
+      expect(bare).not.toMatch(sought);
+    });
+  });
+
   test.each([
     ["compress", "plain", () => bytes],
     ["metadata", "plain", () => bytes],
@@ -227,4 +268,21 @@ test("a table holds any key that a Map does, and lists its numbers in order", ()
     undefined,
   ]);
   expect([...table.batches()].flat().map(([key]) => key)).toEqual([0, 256, 70_000, 2 ** 23, 9e9]);
+});
+
+test("a weak table forgets what is gone as more comes, and finds all that is held", async () => {
+  const table = new WeakTable();
+  const held = [];
+  for (let number = 0; number < 200_000; number++) {
+    const value = { number };
+    table.set(number, value);
+    if (number % 100 === 0) {
+      held.push(value);
+    }
+    if (number % 10_000 === 0) {
+      await collectGarbage();
+    }
+  }
+  expect(table.size).toBeLessThan(60_000);
+  expect(held.filter((value) => table.get(value.number) !== value)).toEqual([]);
 });

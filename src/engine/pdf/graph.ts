@@ -8,7 +8,7 @@ import {
   PDFStream,
 } from "@cantoo/pdf-lib";
 import type { Writable } from "./document";
-import { entriesOf, newRef } from "./libraryInternals";
+import { entriesOf, itemsOf, newRef } from "./libraryInternals";
 import { type Identity, identityIn, storeOf } from "./objectStore";
 import { asName, hasIdentity, isString } from "./objects";
 import { Table } from "./table";
@@ -35,6 +35,11 @@ export interface Visitor {
    * entered: this gets its number, and the walk goes on to what it names, with an empty `via`.
    */
   pass?(objectNumber: number): void;
+  /**
+   * Makes a search of one cheap. Such an object is loaded and entered only if this is true of a dictionary
+   * in it, itself included. This gets a copy, which is of no use to hold or to change.
+   */
+  mayMatter?(dict: PDFDict, via: string): boolean;
 }
 
 export type Graph = Pick<Writable, "context" | "pacer" | "discarded">;
@@ -52,7 +57,7 @@ interface Frame {
   /** Those of an object that was passed are object numbers. */
   children: (PDFObject | number | undefined)[];
   /** A dictionary's keys, in the order of its values. */
-  keys: PDFName[] | undefined;
+  keys: (PDFName | undefined)[] | undefined;
   via: string;
   next: number;
 }
@@ -61,7 +66,7 @@ interface Frame {
 export async function walk(
   { context, pacer, discarded }: Graph,
   roots: (PDFObject | undefined)[],
-  { enter, leave, onMissing, pass }: Visitor,
+  { enter, leave, onMissing, pass, mayMatter }: Visitor,
 ): Promise<void> {
   const store = storeOf(context);
   const entered = new Table<true, Identity>();
@@ -97,6 +102,13 @@ export async function walk(
         turns = IDLE_TURNS;
         continue;
       }
+      const onward = mayMatter && frameBeyond(store.peek(number), viaOf(frame), mayMatter);
+      if (onward) {
+        entered.set(number, true);
+        stack.push(onward);
+        turns = IDLE_TURNS;
+        continue;
+      }
     }
 
     const object = ref ? context.lookup(ref) : value;
@@ -117,11 +129,40 @@ export async function walk(
       entered.set(identity, true);
     }
     turns = IDLE_TURNS;
-    const via = asName(frame.keys?.[frame.next - 1]) ?? frame.via;
+    const via = viaOf(frame);
     if (!enter || enter({ object, ref, via })) {
       stack.push(frameInside(object, ref && object, via));
     }
   }
+}
+
+/** Of the child that was taken last. */
+function viaOf({ keys, next, via }: Frame): string {
+  return asName(keys?.[next - 1]) ?? via;
+}
+
+/** The references in a dictionary or array, or undefined if it has to be entered. */
+function frameBeyond(
+  object: PDFObject | undefined,
+  via: string,
+  mayMatter: NonNullable<Visitor["mayMatter"]>,
+): Frame | undefined {
+  const refs: PDFRef[] = [];
+  const keys: (PDFName | undefined)[] = [];
+  let matters = !(object instanceof PDFDict || object instanceof PDFArray);
+  function look(part: PDFObject | undefined, key: PDFName | undefined): void {
+    if (part instanceof PDFRef) {
+      refs.push(part);
+      keys.push(key);
+    } else if (part instanceof PDFDict) {
+      matters ||= mayMatter(part, asName(key) ?? via);
+      entriesOf(part).forEach(look);
+    } else if (part instanceof PDFArray) {
+      itemsOf(part).forEach((item) => look(item, key));
+    }
+  }
+  look(object, undefined);
+  return matters ? undefined : frameOf(undefined, refs, keys, via);
 }
 
 function frameInside(object: PDFObject, indirect: Frame["object"], via: string): Frame {

@@ -22,6 +22,7 @@ import type { Parsing } from "./parser";
 import type { Security } from "./security/handler";
 import { Table } from "./table";
 import { atOnce, type Task } from "./task";
+import { WeakTable } from "./weakTable";
 
 /** At about a kilobyte each. */
 export const ALWAYS_KEPT_OBJECTS = 25_000;
@@ -61,7 +62,7 @@ export class ObjectStore implements IndirectObjects {
   hasAllPages = false;
   /** Null for one that cannot be read. */
   private readonly kept = new Table<PDFObject | null>();
-  private readonly droppable = new Table<WeakRef<PDFObject>>();
+  private readonly droppable = new WeakTable<PDFObject>();
   private readonly readAhead = new Map<number, PDFObject | undefined>();
   private readonly refs = new Table<PDFRef>();
   /** Where in `links` an object's list starts: its length, then the numbers that it names. */
@@ -198,7 +199,7 @@ export class ObjectStore implements IndirectObjects {
 
   private inMemory(number: number): PDFObject | null | undefined {
     const kept = this.kept.get(number);
-    return kept === undefined ? this.droppable.get(number)?.deref() : kept;
+    return kept === undefined ? this.droppable.get(number) : kept;
   }
 
   private load(number: number): PDFObject | undefined {
@@ -217,7 +218,7 @@ export class ObjectStore implements IndirectObjects {
           part.origin = origin;
         }
       });
-      this.droppable.set(number, new WeakRef(value));
+      this.droppable.set(number, value);
       this.kept.set(number, undefined);
       return value;
     }

@@ -18,7 +18,7 @@ export function divideLayers({ catalog }: PdfDocument): Trim {
       pdf.discarded.delete(layer);
     }
     removeEntries(catalog, "OCProperties");
-    await walk(pdf, [catalog], { enter: ({ object }) => !unused.delete(object) });
+    await walk(pdf, [catalog], { pass() {}, enter: ({ object }) => !unused.delete(object) });
     for (const layer of unused) {
       pdf.discarded.add(layer);
     }

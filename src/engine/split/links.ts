@@ -61,6 +61,8 @@ function isUnseenLink(annotation: PDFDict): boolean {
   return kindOf(annotation) === "link" && width === 0 && !dictAt(annotation, "AP");
 }
 
+const isJump = (action: PDFDict): boolean => nameAt(action, "S") === "GoTo";
+
 /** A jump can hang on a link, a bookmark, a field, a page, the catalog or another action. */
 export async function divideJumps(
   pdf: PdfDocument,
@@ -69,8 +71,9 @@ export async function divideJumps(
 ): Promise<Trim> {
   const jumps = new ByPage<PDFDict>();
   await walk(pdf, [pdf.catalog], {
+    mayMatter: isJump,
     enter({ object }) {
-      if (object instanceof PDFDict && nameAt(object, "S") === "GoTo") {
+      if (object instanceof PDFDict && isJump(object)) {
         const target = places.settle(valueAt(object, "D"));
         if (target !== undefined) {
           removeEntries(object, "SD");

@@ -1,5 +1,5 @@
 /** Takes annotations and fields out of the document, with all that hangs on them. */
-import type { PDFDict } from "@cantoo/pdf-lib";
+import { PDFArray, type PDFDict } from "@cantoo/pdf-lib";
 import { allAnnotations, annotationsOf, kindOf } from "@/engine/pdf/annotations";
 import type { PdfDocument } from "@/engine/pdf/document";
 import { allFields, type Field } from "@/engine/pdf/fields";
@@ -94,12 +94,14 @@ export async function removeAnnotations(
 /** A tag that points at an annotation is invalid without it (ISO 32000-2, 14.7.5.3). */
 async function removeTheirTags(pdf: PdfDocument): Promise<void> {
   await walk(pdf, [dictAt(pdf.catalog, "StructTreeRoot")?.get(key("K"))], {
-    enter({ object, via }) {
+    mayMatter: (dict) => dict.has(key("Obj")),
+    enter({ object }) {
       const target = dictAt(asDict(object), "Obj");
       if (target && pdf.discarded.has(target)) {
         pdf.discarded.add(object);
       }
-      return via === "" || via === "K";
+      // Not by the way that led here: another tag may name this one before its parent does.
+      return object instanceof PDFArray || !!asDict(object)?.has(key("K"));
     },
   });
 }

@@ -1,4 +1,5 @@
 /** No rewritten file can keep a signature valid, so none carries a broken one (ISO 32000-2, 12.8). */
+import type { PDFDict } from "@cantoo/pdf-lib";
 import {
   acroFormOf,
   allFields,
@@ -40,14 +41,19 @@ export async function removeSignatureFields(bench: Workbench): Promise<void> {
   await listStrayFields(bench.pdf, fields);
   // A field of a deleted page is in no list, but a tag or an action may still name it.
   await walk(bench.pdf, [bench.pdf.catalog], {
+    mayMatter: isOfTypeSig,
     enter({ object }) {
-      if (nameAt(asDict(object), "FT") === "Sig") {
+      if (isOfTypeSig(asDict(object))) {
         bench.pdf.discarded.add(object);
       }
       return true;
     },
   });
   removeXfa(bench);
+}
+
+function isOfTypeSig(dict: PDFDict | undefined): boolean {
+  return nameAt(dict, "FT") === "Sig";
 }
 
 async function removeWithTraces(bench: Workbench, going: Field[], fields: Field[]): Promise<void> {

@@ -59,6 +59,7 @@ export async function findHidingPlaces(pdf: PdfDocument): Promise<HidingPlaces> 
     }
   }
   await walk(pdf, [pdf.catalog], {
+    mayMatter: (dict, via) => new Search().findsIn(dict, via),
     enter({ object, ref, via }) {
       if (object instanceof PDFStream && ref) {
         const isContent = via === "Contents" || object.dict.has(key("BBox"));
@@ -138,6 +139,11 @@ class Search {
       this.notePrivate(dict, roleOf(dict, via));
       this.inAction(dict);
     }
+  }
+
+  findsIn(dict: PDFDict, via: string): boolean {
+    this.inObject(dict, via);
+    return this.findings.length + this.longDicts.length > 0;
   }
 
   /** The entries that `inObject` left, as it cannot rest. */
