@@ -193,11 +193,11 @@ describe("past the objects that always stay in memory", () => {
 
   describe("what a workflow seeks is found, also inside another object", () => {
     const source = onePage({
-      catalog: "/Fillers 10 0 R/StructTreeRoot<</K 11 0 R>>",
+      catalog: "/StructTreeRoot<</K 11 0 R>>",
       page: "/Annots[20 0 R]",
       objects: {
         10: `[${refs(fillers)}]`,
-        11: "<</S/Document/K[12 0 R 13 0 R]>>",
+        11: "<</S/Document/K[10 0 R 12 0 R 13 0 R]>>",
         12: "<</S/TOCI/P 11 0 R/Ref[13 0 R]/A[<</O/Layout/Extra<</Author(SOMEONE)>>>>]/X 14 0 R>>",
         13: "<</S/Annot/P 11 0 R/K[<</Type/OBJR/Obj 20 0 R>>]>>",
         14: "[[<</FT/Sig/T(STRAY)>>] 15 0 R]",
