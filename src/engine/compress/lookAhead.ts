@@ -9,8 +9,12 @@ import type { Compressor } from "./compressor";
 import type { Unit } from "./unit";
 import type { Scope } from "./units";
 
+/** The largest ones. Each takes a scratch file, and a page may have thousands. */
+const IMAGES_PER_PAGE = 8;
+
 export class LookAhead {
-  private readonly started = new Map<Unit, Promise<unknown>>();
+  private waiting: Unit[] = [];
+  private readonly running = new Map<Unit, Promise<void>>();
 
   constructor(
     private readonly bench: Workbench,
@@ -18,27 +22,43 @@ export class LookAhead {
     private readonly scope: Scope,
   ) {}
 
-  /** A failure is dropped: it will come again when that page is drawn. */
   startAround({ index }: Page): void {
-    const { pdf, ports } = this.bench;
-    const around = [(index + 1) % pdf.pages.length, index - 1].flatMap(
-      (place) => pdf.pages.at(place) ?? [],
+    const { pages } = this.bench.pdf;
+    this.waiting = [(index + 1) % pages.length, index - 1]
+      .flatMap((place) => pages.at(place) ?? [])
+      .flatMap((page) => this.largestOn(page));
+    this.startMore();
+  }
+
+  /** Resolves once what is under way has ended, for one page or for all. */
+  stop(page?: Page): Promise<unknown> {
+    this.waiting = [];
+    return Promise.all(
+      [...this.running].map(([{ pages }, ended]) => (!page || pages.includes(page)) && ended),
     );
-    // One worker stays free to draw.
-    for (const page of around.slice(0, ports.rasterizer.concurrency - 1)) {
-      const units = this.imagesOn(page).filter((unit) => !this.started.has(unit));
-      const ended = Promise.allSettled([this.compressor.encode(units, this.scope.settings.images)]);
-      units.forEach((unit) => this.started.set(unit, ended));
+  }
+
+  /** One worker stays free to draw. A failure is dropped: it will come again when its page is drawn. */
+  private startMore(): void {
+    const spare = this.bench.ports.rasterizer.concurrency - 1;
+    while (this.running.size < spare && this.waiting.length > 0) {
+      const unit = this.waiting.shift() as Unit;
+      if (!this.running.has(unit)) {
+        this.running.set(unit, this.encode(unit));
+      }
     }
   }
 
-  /** Of one page, or of all. */
-  ended(page?: Page): Promise<unknown> {
-    const units = page ? this.imagesOn(page) : [...this.started.keys()];
-    return Promise.all(units.map((unit) => this.started.get(unit)));
+  private async encode(unit: Unit): Promise<void> {
+    await Promise.allSettled([this.compressor.encode([unit], this.scope.settings.images)]);
+    this.running.delete(unit);
+    this.startMore();
   }
 
-  private imagesOn(page: Page): Unit[] {
-    return this.scope.images.filter(({ pages }) => pages.includes(page));
+  private largestOn(page: Page): Unit[] {
+    return this.scope.images
+      .filter(({ pages }) => pages.includes(page))
+      .sort((a, b) => b.sourcePixels - a.sourcePixels)
+      .slice(0, IMAGES_PER_PAGE);
   }
 }

@@ -41,9 +41,9 @@ export async function previewCopy(bench: Workbench, goal: CompressGoal): Promise
   const ahead = new LookAhead(bench, compressor, prediction.scope);
   return {
     mostChangedPage: changed,
-    idle: () => ahead.ended(),
+    idle: () => ahead.stop(),
     async draw(page, detail, signal) {
-      await ahead.ended(page);
+      await ahead.stop(page);
       const { images, pictures } = await compressor.encodePage(prediction, page);
       if (signal.aborted) {
         throw new PrepError("Cancelled");
