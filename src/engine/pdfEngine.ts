@@ -27,7 +27,7 @@ export function createPdfEngine(ports: Ports): PdfEngine {
     async run(job, onProgress, signal) {
       const opener =
         job.workflow === "compress" ? await keeper.take(job.source, signal) : undefined;
-      // A job may need all the memory that there is.
+      // One open document may need all the memory that there is.
       await keeper.release();
       return runJob(ports, job, onProgress, signal, opener);
     },
@@ -40,8 +40,13 @@ export function createPdfEngine(ports: Ports): PdfEngine {
       keeper.lend(source, signal, (bench) => forecastFit(bench, targetBytes)),
     release: () => keeper.release(),
     openComparison: (...call) => openComparison(keeper, ...call),
-    findMetadata: (source, signal) => inspect(source, signal, ({ pdf }) => reportMetadata(pdf)),
-    findFieldChanges: (source, target, signal) =>
-      inspect(source, signal, (bench) => findFieldChanges(bench, target)),
+    async findMetadata(source, signal) {
+      await keeper.release();
+      return inspect(source, signal, ({ pdf }) => reportMetadata(pdf));
+    },
+    async findFieldChanges(source, target, signal) {
+      await keeper.release();
+      return inspect(source, signal, (bench) => findFieldChanges(bench, target));
+    },
   };
 }

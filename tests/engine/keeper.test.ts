@@ -75,6 +75,16 @@ describe("after a forecast", () => {
     expect(scratchFiles()).toEqual([]);
   });
 
+  test.each([
+    ["metadata", () => engine.findMetadata({ path: photos }, NEVER)],
+    ["field changes", () => engine.findFieldChanges({ path: photos }, "pageContent", NEVER)],
+  ])("another workflow's search for %s lets go of it", async (_, search) => {
+    await engine.forecast(kept(photos), NEVER);
+    expect(scratchFiles()).not.toEqual([]);
+    await search();
+    expect(scratchFiles()).toEqual([]);
+  });
+
   test("a run on another file is of that file", async () => {
     const fresh = await run(form, "compress");
     await engine.forecast(kept(photos), NEVER);
