@@ -1,4 +1,4 @@
-import { useIsFocused } from "expo-router";
+import { useIsFocused, usePathname } from "expo-router";
 import { useEffect, useState } from "react";
 import { PrepError } from "@/types/errors";
 import { selectIsOccupied } from "./slices/activity";
@@ -21,7 +21,8 @@ export function replyTo<Answer>(asked: Promise<Answer>): Promise<Reply<Answer>> 
 
 /**
  * Asks a memoized question while the screen is in front and nothing else is under way, so that it
- * never delays Run. A question that was cut short is asked again. Null asks nothing.
+ * never delays Run. A question that was cut short is asked again. So is one that failed, once the
+ * screen changes. Null asks nothing.
  */
 export function useAnswer<Answer>(question: Question<Answer> | null): Reply<Answer> {
   const dispatch = useAppDispatch();
@@ -43,6 +44,12 @@ export function useAnswer<Answer>(question: Question<Answer> | null): Reply<Answ
     });
     return () => controller.abort();
   }, [dispatch, question, shouldAsk]);
+
+  const pathname = usePathname();
+  useEffect(
+    () => () => setLast((known) => (known?.reply.state === "failed" ? undefined : known)),
+    [pathname],
+  );
 
   return reply ?? WAITING;
 }

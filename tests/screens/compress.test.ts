@@ -66,6 +66,17 @@ describe("Options", () => {
     expect(phone.stoppedForecasts).toBe(2);
   });
 
+  test("tries a failed forecast again when it is opened again", async () => {
+    const forecast = jest.spyOn(fixedEngine, "forecast");
+    forecast.mockRejectedValue(new Error("RasterizerFailed"));
+    await openOptions("Compress", scanPdf());
+    await goBack();
+    forecast.mockRestore();
+    expect(phone.prepared).toBeNull();
+    await press("Continue");
+    expect(phone.prepared).toMatch(/^sources\//);
+  });
+
   test("has the engine keep the source prepared, until the document is left", async () => {
     await openOptions("Compress", scanPdf());
     expect(phone.prepared).toMatch(/^sources\//);
