@@ -3,6 +3,7 @@ import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import sharp from "sharp";
 import { beforeAll, describe, expect, test } from "vitest";
+import { bitmapSize } from "@/engine/steps/layers/inLayers";
 import { LAYER_RULES, type LayerRule } from "@/rules/layers";
 import { layeredCopy } from "../hermes/scenarios/layers";
 import { NEVER, ports, run } from "../support/engine";
@@ -146,6 +147,11 @@ test.each(["poppler", "PDFium"] as const)(
     }
   },
 );
+
+test("a scan just past the most pixels of a bitmap still has its finest layers", () => {
+  const size = bitmapSize({ width: 3468, height: 4624, dpi: 300 }, LAYER_RULES[0]);
+  expect(size).toMatchObject({ width: 3456, height: 4608 });
+});
 
 test("print under a shadow is all ink, and the shadow is no photograph", async () => {
   const source = await scanOf((sheet) => sheet.print(12, [60, 60, 60], 22), {

@@ -78,15 +78,16 @@ export async function inLayers(
 }
 
 /** Undefined for a scan too coarse, too large or too small to be taken apart. */
-function bitmapSize(scan: Scan, rule: LayerRule): BitmapSize | undefined {
+export function bitmapSize(scan: Scan, rule: LayerRule): BitmapSize | undefined {
   const scale = Math.min(
     rule.dpi / scan.dpi,
     MAX_ENLARGEMENT,
     Math.sqrt(MAX_PIXELS / (scan.width * scan.height)),
   );
+  const keepsPixels = isNearlyOne(scale) && !needsBands(scan);
   // What is scaled anyway is scaled to whole tiles, and needs no padding.
   const side = (pixels: number): number =>
-    isNearlyOne(scale) ? pixels : Math.floor(Math.ceil(pixels * scale) / TILE) * TILE;
+    keepsPixels ? pixels : Math.floor(Math.ceil(pixels * scale) / TILE) * TILE;
   const size = { width: side(scan.width), height: side(scan.height), dpi: scan.dpi * scale };
   const isUsable = size.dpi >= LEAST_DPI && Math.min(size.width, size.height) >= SAMPLE_SIDE;
   return isUsable && !needsBands(size) ? size : undefined;
