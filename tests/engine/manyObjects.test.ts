@@ -193,7 +193,7 @@ describe("past the objects that always stay in memory", () => {
 
   describe("what a workflow seeks is found, also inside another object", () => {
     const source = onePage({
-      catalog: "/StructTreeRoot<</K 11 0 R>>",
+      catalog: "/StructTreeRoot<</K 11 0 R/ParentTree<</Nums[0 17 0 R]>>>>",
       page: "/Annots[20 0 R]",
       objects: {
         10: `[${refs(fillers)}]`,
@@ -203,6 +203,7 @@ describe("past the objects that always stay in memory", () => {
         14: "[[<</FT/Sig/T(STRAY)>>] 15 0 R]",
         15: "<</Usage 16 0 R>>",
         16: "<</User<</Name(READER)>>>>",
+        17: "<</S/Annot/K<</Type/OBJR/Obj 20 0 R>>>>",
         20: "<</Subtype/Square/Rect[9 9 50 50]/C[1 0 0]/F 4>>",
         ...Object.fromEntries(fillers.map((filler) => [filler, "[]"])),
       },

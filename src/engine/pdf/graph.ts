@@ -37,7 +37,8 @@ export interface Visitor {
   pass?(objectNumber: number): void;
   /**
    * Makes a search of one cheap. Such an object is loaded and entered only if this is true of a dictionary
-   * in it, itself included. This gets a copy, which is of no use to hold or to change.
+   * in it, itself included; otherwise the walk goes on to all that it names. This gets a copy, which is of
+   * no use to hold or to change.
    */
   mayMatter?(dict: PDFDict, via: string): boolean;
 }

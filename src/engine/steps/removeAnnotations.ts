@@ -1,11 +1,11 @@
 /** Takes annotations and fields out of the document, with all that hangs on them. */
-import { PDFArray, type PDFDict } from "@cantoo/pdf-lib";
+import type { PDFDict } from "@cantoo/pdf-lib";
 import { allAnnotations, annotationsOf, kindOf } from "@/engine/pdf/annotations";
 import type { PdfDocument } from "@/engine/pdf/document";
 import { allFields, type Field } from "@/engine/pdf/fields";
 import { walk } from "@/engine/pdf/graph";
 import { asDict, dictAt, key, nameAt, removeEntries, streamAt, textAt } from "@/engine/pdf/objects";
-import { isPageOrResource } from "@/engine/pdf/pageTree";
+import { isPageNode, isPageOrResource } from "@/engine/pdf/pageTree";
 import { removeXfa } from "./removeXfa";
 import type { Workbench } from "@/engine/workbench/workbench";
 
@@ -93,15 +93,16 @@ export async function removeAnnotations(
 
 /** A tag that points at an annotation is invalid without it (ISO 32000-2, 14.7.5.3). */
 async function removeTheirTags(pdf: PdfDocument): Promise<void> {
-  await walk(pdf, [dictAt(pdf.catalog, "StructTreeRoot")?.get(key("K"))], {
+  await walk(pdf, [pdf.catalog.get(key("StructTreeRoot"))], {
     mayMatter: (dict) => dict.has(key("Obj")),
     enter({ object }) {
-      const target = dictAt(asDict(object), "Obj");
+      const dict = asDict(object);
+      const target = dictAt(dict, "Obj");
       if (target && pdf.discarded.has(target)) {
         pdf.discarded.add(object);
       }
-      // Not by the way that led here: another tag may name this one before its parent does.
-      return object instanceof PDFArray || !!asDict(object)?.has(key("K"));
+      // Not only kids: a tag that has lost its parent may still be in the parent tree.
+      return !dict || !isPageNode(dict);
     },
   });
 }
