@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 import { setFlagsFromString } from "node:v8";
 import { runInNewContext } from "node:vm";
 import { type PDFArray, PDFContext, type PDFDict, PDFRef, typedArrayFor } from "@cantoo/pdf-lib";
-import { describe, expect, test } from "vitest";
+import { afterEach, describe, expect, test, vi } from "vitest";
 import type { PdfDocument } from "@/engine/pdf/document";
 import { walk } from "@/engine/pdf/graph";
 import { parsing } from "@/engine/pdf/indirectObject";
@@ -17,6 +17,7 @@ import { Table } from "@/engine/pdf/table";
 import { WeakTable } from "@/engine/pdf/weakTable";
 import { writeDocument } from "@/engine/pdf/writer";
 import { dividerFor } from "@/engine/split/divider";
+import { findHidingPlaces } from "@/engine/steps/metadata/hidingPlaces";
 import { openWorkbench, withScratch } from "@/engine/workbench/workbench";
 import { ports, run } from "../support/engine";
 import { encrypt, save, throughQpdf } from "../support/fixtures";
@@ -29,6 +30,8 @@ async function collectGarbage() {
   await new Promise((resolve) => setTimeout(resolve));
   gc();
 }
+
+afterEach(() => vi.restoreAllMocks());
 
 const CELLS = 200;
 const FIRST_CELL = 100;
@@ -59,6 +62,23 @@ const bytes = onePageBytes({
     ...Object.fromEntries(fillers.map((filler) => [filler, "[]"])),
   },
 });
+
+function twoTaggedPages(entriesOf: (cell: number) => string) {
+  const page = (content: number) =>
+    `<</Type/Page/Parent 2 0 R/MediaBox[0 0 9 9]/Contents ${content} 0 R>>`;
+  return rawPdf({
+    1: "<</Type/Catalog/Fillers 10 0 R/Pages 2 0 R/StructTreeRoot<</K 11 0 R>>>>",
+    2: "<</Type/Pages/Count 2/Kids[3 0 R 4 0 R]>>",
+    3: page(5),
+    4: page(6),
+    5: stream("0 g"),
+    6: stream("1 g"),
+    10: `[${refs(fillers)}]`,
+    11: `<</S/Table/K[${refs(cells)}]>>`,
+    ...Object.fromEntries(cells.map((cell) => [cell, `<</S/TD/P 11 0 R${entriesOf(cell)}>>`])),
+    ...Object.fromEntries(fillers.map((filler) => [filler, "[]"])),
+  });
+}
 
 /** Each object once, as qpdf reads it. Throws on any warning. */
 const spelt = (file: Uint8Array) =>
@@ -128,25 +148,10 @@ describe("past the objects that always stay in memory", () => {
 
   test("a part has its own tags and no others, and Split holds none in memory", async () => {
     const onPage = (cell: number) => (cell < FIRST_CELL + CELLS / 2 ? 3 : 4);
-    const page = (content: number) =>
-      `<</Type/Page/Parent 2 0 R/MediaBox[0 0 9 9]/Contents ${content} 0 R>>`;
-    const source = rawPdf({
-      1: "<</Type/Catalog/Fillers 10 0 R/Pages 2 0 R/StructTreeRoot<</K 11 0 R>>>>",
-      2: "<</Type/Pages/Count 2/Kids[3 0 R 4 0 R]>>",
-      3: page(5),
-      4: page(6),
-      5: stream("0 g"),
-      6: stream("1 g"),
-      10: `[${refs(fillers)}]`,
-      11: `<</S/Table/K[${refs(cells)}]>>`,
-      ...Object.fromEntries(
-        cells.map((cell) => [
-          cell,
-          `<</S/TD/P 11 0 R/Pg ${onPage(cell)} 0 R/T(cell ${cell})/Ref[${refs([100, 299])}]/K<</MCID ${cell}>>>>`,
-        ]),
-      ),
-      ...Object.fromEntries(fillers.map((filler) => [filler, "[]"])),
-    });
+    const source = twoTaggedPages(
+      (cell) =>
+        `/Pg ${onPage(cell)} 0 R/T(cell ${cell})/Ref[${refs([100, 299])}]/K<</MCID ${cell}>>`,
+    );
     await withScratch(ports, undefined, async (scratch) => {
       const bench = await openWorkbench(ports, scratch, { path: save(source) });
       await walk(bench.pdf, [PDFRef.of(10)], {});
@@ -162,6 +167,33 @@ describe("past the objects that always stay in memory", () => {
         expect((await written(part.pdf)).match(/cell \d+/g)!.sort()).toEqual(own);
       }
     });
+  });
+
+  test("Split finds its tags without loading them, and cuts one that lies inside another", async () => {
+    const inner = (page: number) => `<</S/Span/T(page ${page})/Pg ${page} 0 R/K 0>>`;
+    const source = twoTaggedPages(
+      () => `/K<</S/P/ActualText(page both)/K[${inner(3)}${inner(4)}]>>`,
+    );
+    await withScratch(ports, undefined, async (scratch) => {
+      const bench = await openWorkbench(ports, scratch, { path: save(source) });
+      await walk(bench.pdf, [PDFRef.of(10)], {});
+      const loading = vi.spyOn(WeakTable.prototype, "set");
+      const divider = await dividerFor(bench);
+      expect(loading.mock.calls.map(([number]) => number)).not.toContain(FIRST_CELL);
+      for (const start of [0, 1, 0]) {
+        const part = await divider.select({ start, end: start + 1 }, false);
+        expect((await written(part.pdf)).match(/\(page \w+/g)).toEqual(
+          Array(CELLS).fill(`(page ${3 + start}`),
+        );
+      }
+    });
+  });
+
+  test("the search for metadata loads no tag's parent", async () => {
+    const { pdf } = await opened();
+    const loading = vi.spyOn(WeakTable.prototype, "set");
+    await findHidingPlaces(pdf);
+    expect(loading.mock.calls.map(([number]) => number)).not.toContain(11);
   });
 
   test("a walk enters each once, though it is dropped between two references", async () => {

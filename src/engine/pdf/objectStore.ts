@@ -52,6 +52,21 @@ export function identityIn(context: PDFContext, object: Droppable | number): Ide
   return origin?.whole === object && origin.store.context === context ? origin.number : object;
 }
 
+/**
+ * A lookup for a pass over very many dictionaries, which spares Hermes a weak reference to each. It may
+ * give a copy, which must not be changed. The copy has the right identity, and its parts have their own.
+ */
+export function glance(context: PDFContext, value: PDFObject | undefined): PDFObject | undefined {
+  const store = storeOf(context);
+  if (value instanceof PDFRef && store?.isUnloaded(value)) {
+    const copy = store.peek(value.objectNumber);
+    if (copy instanceof PDFDict) {
+      return Object.assign(copy, { origin: { store, number: value.objectNumber, whole: copy } });
+    }
+  }
+  return context.lookup(value);
+}
+
 export class ObjectStore implements IndirectObjects {
   readonly context: PDFContext = contextOver(this);
   readonly successors = new Map<PDFObject, PDFObject>();

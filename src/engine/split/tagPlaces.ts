@@ -2,7 +2,7 @@
 import { PDFArray, PDFDict, PDFNumber, type PDFObject } from "@cantoo/pdf-lib";
 import type { PdfDocument } from "@/engine/pdf/document";
 import { dictOf } from "@/engine/pdf/graph";
-import { type Identity, identityIn } from "@/engine/pdf/objectStore";
+import { glance, type Identity, identityIn } from "@/engine/pdf/objectStore";
 import { dictAt, key, nameAt, numberAt } from "@/engine/pdf/objects";
 import { Table } from "@/engine/pdf/table";
 import type { Places } from "./places";
@@ -80,8 +80,8 @@ async function pagesByElement(
   const found = new Table<number, Identity>();
   for (const { dict, index } of pages) {
     const elements = context.lookup(parents.get(numberAt(dict, "StructParents") ?? NaN));
-    for (const value of elements instanceof PDFArray ? elements.asArray() : []) {
-      const element = dictOf(context.lookup(value));
+    for (const value of new Set(elements instanceof PDFArray ? elements.asArray() : [])) {
+      const element = dictOf(glance(context, value));
       if (element && !element.has(key("Pg"))) {
         found.set(identityIn(context, element), index);
       }

@@ -3,13 +3,14 @@ import { PDFArray, type PDFDict, PDFNull, type PDFObject } from "@cantoo/pdf-lib
 import { annotationsOf } from "@/engine/pdf/annotations";
 import type { PdfDocument } from "@/engine/pdf/document";
 import { dictOf } from "@/engine/pdf/graph";
+import { glance } from "@/engine/pdf/objectStore";
 import { dictAt, key, nameAt, numberAt, removeEntries, valueAt } from "@/engine/pdf/objects";
 import { pacedEach } from "@/engine/pdf/paced";
 import { nameTree, numberTree, readNumberTree, spellingOf } from "./keyedTrees";
 import { type Part, setEntry, type Withheld } from "./part";
 import type { Places } from "./places";
 import { taggedObject, tagPlacer } from "./tagPlaces";
-import { type Node, Tree, withKids } from "./tree";
+import { type Node, Tree, type Visit, withKids } from "./tree";
 
 /** These stand for all of an element's content, that on other pages too. */
 const REPLACEMENT_TEXTS = ["ActualText", "E"];
@@ -34,12 +35,14 @@ export async function divideTags(
   const place = await tagPlacer(pdf, tree, places, parents);
   // A part reads these and the tags that it cuts. The others go into it unread.
   const notable = new Set<Node>();
-  await tree.grow(listedRoot, (node, dict) => {
+  const visit: Visit = (node, dict) => {
     if (dict && isNotable(dict, root, places)) {
       notable.add(node);
     }
     return place(node, dict);
-  });
+  };
+  // Copies will do: a tag that loses any kid is given the others anew.
+  await tree.grow(listedRoot, visit, (value) => glance(context, value));
   const parentTreeRef = context.nextRef();
   setEntry(root, "ParentTree", parentTreeRef);
   const wholeElements = new Map<PDFDict, PDFDict>();

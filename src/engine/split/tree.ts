@@ -1,9 +1,9 @@
 /** A tree of fields, bookmarks or tags, from which the branches that lead to some pages are taken. */
-import { PDFArray, type PDFDict, type PDFObject } from "@cantoo/pdf-lib";
+import { PDFArray, type PDFDict, PDFNull, type PDFObject } from "@cantoo/pdf-lib";
 import type { Graph } from "@/engine/pdf/graph";
-import { asDict, key, valueAt } from "@/engine/pdf/objects";
+import { asDict, key } from "@/engine/pdf/objects";
 import { ObjectSet } from "@/engine/pdf/objectSet";
-import { type Identity, identityIn } from "@/engine/pdf/objectStore";
+import { glance, type Identity, identityIn } from "@/engine/pdf/objectStore";
 import { pacedEach } from "@/engine/pdf/paced";
 import { isPageNode } from "@/engine/pdf/pageTree";
 import { Table } from "@/engine/pdf/table";
@@ -27,11 +27,12 @@ export type Visit = (node: Node, dict: PDFDict | undefined) => PDFObject[];
 
 /** The items of a list as they are stored, references unresolved. A lone value counts as one. */
 export function listedAt(dict: PDFDict | undefined, name: string): PDFObject[] {
-  const value = valueAt(dict, name);
+  const stored = dict?.get(key(name));
+  const value = dict && glance(dict.context, stored);
   if (value instanceof PDFArray) {
     return value.asArray();
   }
-  return value ? [dict?.get(key(name)) ?? value] : [];
+  return stored && value && value !== PDFNull ? [stored] : [];
 }
 
 export class Tree {
@@ -54,8 +55,12 @@ export class Tree {
     return this.seen.has(dict);
   }
 
-  /** Adds `root` and all below it. `visit` meets each node in order. */
-  async grow(root: PDFObject, visit: Visit): Promise<void> {
+  /** Adds `root` and all below it. `visit` meets each node in order, as `read` gives it. */
+  async grow(
+    root: PDFObject,
+    visit: Visit,
+    read = (value: PDFObject): PDFObject | undefined => this.graph.context.lookup(value),
+  ): Promise<void> {
     const { context, discarded, pacer } = this.graph;
     const stack: { parent?: Node; kids: Iterator<PDFObject> }[] = [{ kids: [root].values() }];
     for (let level; (level = stack.at(-1));) {
@@ -68,7 +73,7 @@ export class Tree {
         stack.pop();
         continue;
       }
-      const dict = asDict(context.lookup(value));
+      const dict = asDict(read(value));
       if (dict && (discarded.has(dict) || isPageNode(dict))) {
         continue;
       }

@@ -1,5 +1,5 @@
 /** Actions that run code, run unasked, or lead into a file that is attached (ISO 32000-2, 12.6). */
-import { PDFDict, type PDFObject } from "@cantoo/pdf-lib";
+import { PDFDict, type PDFObject, PDFRef } from "@cantoo/pdf-lib";
 import { isEmbeddedFile } from "@/engine/pdf/attachments";
 import { dictAt, dictsAt, key, nameAt, textAt } from "@/engine/pdf/objects";
 
@@ -7,8 +7,9 @@ import { dictAt, dictsAt, key, nameAt, textAt } from "@/engine/pdf/objects";
 export const PAGE_TRIGGERS = ["PO", "PC", "PV", "PI"];
 
 export function actionType(action: PDFObject | undefined): string | undefined {
-  // A tag has an S too, which is the name of a style. Its P is its parent.
-  return action instanceof PDFDict && !dictAt(action, "P") ? nameAt(action, "S") : undefined;
+  // A tag has an S too, which is the name of a style. Its P names its parent, which need not be loaded.
+  const isAction = action instanceof PDFDict && !(action.get(key("P")) instanceof PDFRef);
+  return isAction ? nameAt(action, "S") : undefined;
 }
 
 export function isScript(action: PDFObject | undefined): boolean {
