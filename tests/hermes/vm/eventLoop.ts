@@ -29,7 +29,7 @@ export interface Timing {
   elapsedMs: number;
   /** The longest time in which the screen could not have drawn. */
   longestPauseMs: number;
-  /** At its largest. The bytes of typed arrays, and so of all files, lie outside it. */
+  /** At the end, as it hardly shrinks. The bytes of typed arrays, and so of all files, lie outside it. */
   heapBytes: number;
 }
 
@@ -47,15 +47,15 @@ export function runToEnd<Result>(work: () => Promise<Result>): Promise<[Result, 
     const startedAt = now();
     let turnStartedAt = startedAt;
     let longestPauseMs = 0;
-    let heapBytes = 0;
     let done: { result: Result } | undefined;
 
     function turn(): void {
       longestPauseMs = Math.max(longestPauseMs, now() - turnStartedAt);
-      heapBytes = Math.max(heapBytes, HermesInternal.getInstrumentedStats().js_heapSize);
       turnStartedAt = now();
       const [next] = timers;
       if (done) {
+        // Asked for only now, as it waits for the collector and so would hide that one's pauses.
+        const heapBytes = HermesInternal.getInstrumentedStats().js_heapSize;
         resolve([done.result, { elapsedMs: now() - startedAt, longestPauseMs, heapBytes }]);
       } else if (!next) {
         reject(new Error("The scenario waits, and no timer is set"));
