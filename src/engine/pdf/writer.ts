@@ -45,9 +45,16 @@ export async function writeDocument(
   return output.size;
 }
 
+interface Member {
+  objectNumber: number;
+  offset: number;
+  text: string;
+}
+
 class Writer {
   private readonly progress = { done: 0, total: 1 };
-  private pack = { header: "", body: "", numbers: [] as number[] };
+  /** Joined only when full: on Hermes, adding to a long string waits for a whole collection. */
+  private pack = { members: [] as Member[], size: 0 };
 
   constructor(
     private readonly pdf: Writable,
@@ -158,21 +165,23 @@ class Writer {
   /** True once the pack is full. */
   private addToPack({ objectNumber }: PDFRef, text: string): boolean {
     const { pack } = this;
-    pack.header += `${objectNumber} ${pack.body.length} `;
-    pack.body += `${text}\n`;
-    return pack.numbers.push(objectNumber) >= PACK_MEMBERS || pack.body.length >= PACK_BYTES;
+    pack.members.push({ objectNumber, offset: pack.size, text });
+    pack.size += text.length + 1;
+    return pack.members.length >= PACK_MEMBERS || pack.size >= PACK_BYTES;
   }
 
   private *writePack(): Task {
-    const { header, body, numbers } = this.pack;
-    if (numbers.length === 0) {
+    const { members } = this.pack;
+    if (members.length === 0) {
       return;
     }
-    this.pack = { header: "", body: "", numbers: [] };
+    this.pack = { members: [], size: 0 };
     const container = this.numbering.nextNumber();
-    numbers.forEach((number, position) => this.output.notePacked(number, container, position));
+    members.forEach(({ objectNumber }, at) => this.output.notePacked(objectNumber, container, at));
+    const header = members.map(({ objectNumber, offset }) => `${objectNumber} ${offset} `).join("");
+    const body = members.map(({ text }) => `${text}\n`).join("");
     const bytes = yield* gathered(deflated(textChunks(header + body)));
-    const dict = { Type: "ObjStm", N: numbers.length, First: header.length, Filter: "FlateDecode" };
+    const dict = { Type: "ObjStm", N: members.length, First: header.length, Filter: "FlateDecode" };
     yield* this.writeStream(this.pdf.context.stream(bytes, dict), newRef(container));
   }
 
