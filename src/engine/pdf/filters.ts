@@ -34,8 +34,11 @@ const FULL_NAMES = new Map([
 const ZLIB_HEADER_BYTES = 2;
 const DEFLATE_METHOD = 8;
 const DEFLATE_LEVEL = 5;
-/** Each takes some tens of milliseconds at most without a JIT. */
-const INFLATE_PIECE_BYTES = { least: 1024, most: 4096, inflated: 1_048_576 };
+/**
+ * Each takes some tens of milliseconds at most without a JIT. Past 256 kB inflated at a time, fflate
+ * has to grow its buffer anew for each.
+ */
+const INFLATE_PIECE_BYTES = { first: 1024, least: 128, most: 4096, inflated: 131_072 };
 const DEFLATE_PIECE_BYTES = 8192;
 const CODEC_PIECE_BYTES = 16_384;
 
@@ -98,9 +101,9 @@ export function* withoutFilter(chunks: Chunks, filter: Filter, context: PDFConte
 function* inflated(chunks: Chunks): Chunks {
   const ready: Uint8Array[] = [];
   const inflater = new Inflate((chunk) => ready.push(chunk));
-  const { least, most, inflated: wanted } = INFLATE_PIECE_BYTES;
+  const { first, least, most, inflated: wanted } = INFLATE_PIECE_BYTES;
   let headerLeft = ZLIB_HEADER_BYTES;
-  let size = least;
+  let size = first;
   for (const chunk of chunks) {
     if (
       headerLeft === ZLIB_HEADER_BYTES &&
