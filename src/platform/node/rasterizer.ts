@@ -2,6 +2,8 @@
 import { createRequire } from "node:module";
 import type { default as Library, Sharp } from "sharp";
 import Tinypool from "tinypool";
+import { Pacer } from "@/engine/pdf/pacer";
+import { paddedCopy } from "@/engine/steps/layers/padding";
 import type {
   EncodingRequest,
   JpegFile,
@@ -74,7 +76,7 @@ export function createNodeRasterizer(maxThreads: number): NodeRasterizer {
   const pool = poolOf(maxThreads);
   // Each thread compiles the loops anew, and decoding keeps the other cores busy.
   const cutters = poolOf(Math.ceil(maxThreads / 2));
-  const spareMemory: SharedArrayBuffer[] = [];
+  const spareMemory: ArrayBufferLike[] = [];
   const renderPixels: NodeRasterizer["renderPixels"] = async (request, signal) =>
     new Uint8Array(await pool.run(request, { signal }));
   return {
@@ -92,14 +94,14 @@ export function createNodeRasterizer(maxThreads: number): NodeRasterizer {
       scaledFile(request).toColourspace("srgb").ensureAlpha().raw().toBuffer(),
     async cutScan(bitmap, signal) {
       // sharp's memory cannot go to another thread, and fresh memory takes six times as long to fill.
-      const { byteLength, length } = bitmap.pixels;
-      const spare = spareMemory.pop();
-      const memory =
-        spare && spare.byteLength >= byteLength ? spare : new SharedArrayBuffer(byteLength);
-      const pixels = new Int32Array(memory, 0, length);
-      pixels.set(bitmap.pixels);
-      const cut = await cutters.run({ ...bitmap, pixels }, { name: "cut", signal });
-      spareMemory.push(memory);
+      const shared = await paddedCopy(bitmap, Pacer.alone(), (length) => {
+        const bytes = length * Int32Array.BYTES_PER_ELEMENT;
+        const spare = spareMemory.pop();
+        const memory = spare && spare.byteLength >= bytes ? spare : new SharedArrayBuffer(bytes);
+        return new Int32Array(memory, 0, length);
+      });
+      const cut = await cutters.run(shared, { name: "cut", signal });
+      spareMemory.push(shared.pixels.buffer);
       return cut;
     },
     async dispose() {

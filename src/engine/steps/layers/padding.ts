@@ -13,10 +13,17 @@ export function inWholeTiles({ width, height }: PixelSize): PixelSize {
 
 export async function padded(scan: Bitmap, pacer: Pacer): Promise<Bitmap> {
   const { width, height } = inWholeTiles(scan);
-  if (width === scan.width && height === scan.height) {
-    return scan;
-  }
-  const pixels = new Int32Array(width * height);
+  const isWhole = width === scan.width && height === scan.height;
+  return isWhole ? scan : paddedCopy(scan, pacer, (length) => new Int32Array(length));
+}
+
+export async function paddedCopy(
+  scan: Bitmap,
+  pacer: Pacer,
+  roomFor: (pixelCount: number) => Int32Array,
+): Promise<Bitmap> {
+  const { width, height } = inWholeTiles(scan);
+  const pixels = roomFor(width * height);
   await eachRow(height, pacer, (y) => {
     const first = Math.min(y, scan.height - 1) * scan.width;
     const row = scan.pixels.subarray(first, first + scan.width);
