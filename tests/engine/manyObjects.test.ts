@@ -303,6 +303,18 @@ test("a table holds any key that a Map does, and lists its numbers in order", ()
   expect([...table.batches()].flat().map(([key]) => key)).toEqual([0, 256, 70_000, 2 ** 23, 9e9]);
 });
 
+test("a script whose P names no dictionary is not taken for a tag", async () => {
+  const source = onePage({
+    page: "/Annots[20 0 R]",
+    objects: {
+      20: "<</Subtype/Link/Rect[9 9 50 50]/A<</S/Launch/F(LEFTOVER)/P 21 0 R>>>>",
+      21: "(its arguments)",
+    },
+  });
+  const bare = spelt(readFileSync((await run(source, "metadata")).path));
+  expect(bare).not.toContain("LEFTOVER");
+});
+
 test("a weak table forgets what is gone as more comes, and finds all that is held", async () => {
   const table = new WeakTable();
   const held = [];

@@ -1,19 +1,27 @@
 /** Actions that run code, run unasked, or lead into a file that is attached (ISO 32000-2, 12.6). */
-import { PDFDict, type PDFObject, PDFRef } from "@cantoo/pdf-lib";
+import { type PDFDict, type PDFObject, PDFRef } from "@cantoo/pdf-lib";
 import { isEmbeddedFile } from "@/engine/pdf/attachments";
-import { dictAt, dictsAt, key, nameAt, textAt } from "@/engine/pdf/objects";
+import { asDict, dictAt, dictsAt, key, nameAt, textAt } from "@/engine/pdf/objects";
 
 /** An annotation's triggers for when its page opens, closes, or comes into or out of view. */
 export const PAGE_TRIGGERS = ["PO", "PC", "PV", "PI"];
 
+const STANDARD_ACTIONS = new Set<string | undefined>([
+  ...["GoTo", "GoToR", "GoToE", "GoToDp", "Launch", "Thread", "URI", "Sound", "Movie", "Hide"],
+  ...["Named", "SubmitForm", "ResetForm", "ImportData", "SetOCGState", "Rendition", "Trans"],
+  ...["GoTo3DView", "JavaScript", "RichMediaExecute"],
+]);
+
 export function actionType(action: PDFObject | undefined): string | undefined {
-  // A tag has an S too, which is the name of a style. Its P names its parent, which need not be loaded.
-  const isAction = action instanceof PDFDict && !(action.get(key("P")) instanceof PDFRef);
-  return isAction ? nameAt(action, "S") : undefined;
+  const dict = asDict(action);
+  const type = nameAt(dict, "S");
+  // A tag has an S too, which is the name of a style. Its P is its parent, loaded only when in doubt.
+  const isPlainlyTag = !STANDARD_ACTIONS.has(type) && dict?.get(key("P")) instanceof PDFRef;
+  return !type || isPlainlyTag || dictAt(dict, "P") ? undefined : type;
 }
 
 export function isScript(action: PDFObject | undefined): boolean {
-  const dict = action instanceof PDFDict ? action : undefined;
+  const dict = asDict(action);
   switch (actionType(action)) {
     case "JavaScript":
     case "Launch":
