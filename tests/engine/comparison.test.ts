@@ -139,6 +139,7 @@ describe("the pages around the one that shows", async () => {
     const { draw, close, encodedPages } = await open();
     await draw(2, "copy", NEVER, "sketch");
     await vi.waitFor(() => expect(encodedPages().sort()).toEqual([1, 2, 3]), 10_000);
+    expect(encodedPages()[0]).toBe(2);
     await draw(3, "copy", NEVER, "sketch");
     await draw(1, "copy", NEVER, "sketch");
     await close();
